@@ -1,0 +1,16 @@
+import type { LatLon } from '@/domain/geodesy/localFrame';
+
+export interface Quaternion {
+  x: number;
+  y: number;
+  z: number;
+  w: number;
+}
+
+/** The filtered position and orientation of the phone, without the nudge. Reused every frame. */
+export interface Pose extends LatLon {
+  hasPosition: boolean;
+  hasOrientation: boolean;
+  /** Camera-to-ENU rotation. The camera looks along its -Z axis, and +Y is up on the screen. */
+  orientation: Quaternion;
+}

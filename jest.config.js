@@ -1,0 +1,38 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Components, hooks, device adapters and the whole App, under one platform's preset. */
+function createAppProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpAppTests.ts'],
+    moduleNameMapper: {
+      // The preset resolves axios's XMLHttpRequest build, which cannot reach the test backend.
+      '^axios$': require.resolve('axios'),
+      '\\.css$': '<rootDir>/test/support/emptyModule.js',
+      ...moduleNameMapper,
+    },
+  };
+}
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(services|test/browser|test/conformance)/'],
+  moduleNameMapper,
+};
+
+const browserProject = {
+  displayName: 'browser',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+  globalSetup: '<rootDir>/test/support/exportPreview.ts',
+  moduleNameMapper,
+};
+
+module.exports = {
+  projects: [nodeProject, createAppProject('ios'), createAppProject('android'), browserProject],
+  testTimeout: 120_000,
+};

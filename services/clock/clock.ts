@@ -1,0 +1,6 @@
+export interface Clock {
+  /** Wall-clock time in epoch milliseconds. It can jump in either direction. */
+  getTimeMs(): number;
+  /** Milliseconds since an arbitrary origin. It never decreases. */
+  getMonotonicMs(): number;
+}

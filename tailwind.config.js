@@ -1,0 +1,15 @@
+const { COLORS, FONT_FAMILIES } = require('./constants/theme');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./{app,components}/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...COLORS, transparent: 'transparent' },
+    fontFamily: FONT_FAMILIES,
+    extend: {
+      borderRadius: { control: '14px', card: '16px', tile: '18px', sheet: '26px' },
+    },
+  },
+};
