@@ -26,17 +26,17 @@ const visualVariableSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('color'),
     ...visualVariableInput,
-    stops: z.array(z.object({ value: z.number(), color: colorSchema })),
+    stops: z.array(z.object({ value: z.number(), color: colorSchema })).min(1),
   }),
   z.object({
     type: z.literal('size'),
     ...visualVariableInput,
-    stops: z.array(z.object({ value: z.number(), sizePx: z.number() })),
+    stops: z.array(z.object({ value: z.number(), sizePx: z.number() })).min(1),
   }),
   z.object({
     type: z.literal('opacity'),
     ...visualVariableInput,
-    stops: z.array(z.object({ value: z.number(), opacity: z.number() })),
+    stops: z.array(z.object({ value: z.number(), opacity: z.number() })).min(1),
   }),
 ]);
 export type VisualVariable = z.infer<typeof visualVariableSchema>;
@@ -72,7 +72,7 @@ export const rendererSchema = z.discriminatedUnion('type', [
         z.object({ type: z.literal('percentOfTotal'), total: z.number() }),
       ])
       .nullable(),
-    /** `minValue < value <= maxValue`. The first class includes `minValue`; null is unbounded. */
+    /** Ascending and inclusive; a shared bound belongs to the lower class. Null is unbounded. */
     classes: z.array(
       z.object({ minValue: z.number().nullable(), maxValue: z.number(), ...labelledSymbol }),
     ),
@@ -80,6 +80,8 @@ export const rendererSchema = z.discriminatedUnion('type', [
   }),
 ]);
 export type Renderer = z.infer<typeof rendererSchema>;
+export type UniqueValueRenderer = Extract<Renderer, { type: 'uniqueValue' }>;
+export type ClassBreaksRenderer = Extract<Renderer, { type: 'classBreaks' }>;
 
 /** The grey symbol of unsupported renderers and of features that match no class. */
 export const FALLBACK_SYMBOL: MapSymbol = {
