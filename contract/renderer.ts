@@ -47,7 +47,8 @@ const commonProperties = {
   visualVariables: z.array(visualVariableSchema),
 };
 const labelledSymbol = { symbol: symbolSchema, label: z.string() };
-const defaultClassSchema = z.object(labelledSymbol).nullable();
+const symbolClassSchema = z.object(labelledSymbol);
+export type SymbolClass = z.infer<typeof symbolClassSchema>;
 
 export const rendererSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('simple'), ...commonProperties, ...labelledSymbol }),
@@ -59,7 +60,7 @@ export const rendererSchema = z.discriminatedUnion('type', [
     classes: z.array(
       z.object({ values: z.array(z.array(z.string().nullable())), ...labelledSymbol }),
     ),
-    defaultClass: defaultClassSchema,
+    defaultClass: symbolClassSchema.nullable(),
   }),
   z.object({
     type: z.literal('classBreaks'),
@@ -76,7 +77,7 @@ export const rendererSchema = z.discriminatedUnion('type', [
     classes: z.array(
       z.object({ minValue: z.number().nullable(), maxValue: z.number(), ...labelledSymbol }),
     ),
-    defaultClass: defaultClassSchema,
+    defaultClass: symbolClassSchema.nullable(),
   }),
 ]);
 export type Renderer = z.infer<typeof rendererSchema>;
