@@ -21,6 +21,16 @@ const SIGNATURES = { png: '\x89PNG', jpeg: '\xff\xd8\xff', gif: 'GIF8', bmp: 'BM
 /** The weight of a grey pixel. A saturated one adds up to 255, so it outweighs a white plate. */
 const BASE_PIXEL_WEIGHT = 16;
 
+/** sharp has no BMP decoder. bmp-ts sets alpha to 0 for the bit depths that have none. */
+function openBitmap(bytes: Buffer): Sharp {
+  const options = { toRGBA: true, maxResolutionInMP: MAX_INPUT_MEGAPIXELS };
+  const { data: pixels, width, height, bitPP: bitDepth } = decodeBmp(bytes, options);
+  if (bitDepth < 32) {
+    for (let offset = 3; offset < pixels.length; offset += CHANNEL_COUNT) pixels[offset] = 255;
+  }
+  return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
+}
+
 function openImage(bytes: Buffer): Sharp {
   if (bytes.length > MAX_INPUT_BYTE_COUNT) {
     throw new RangeError(`Picture has ${bytes.length} bytes; the limit is ${MAX_INPUT_BYTE_COUNT}`);
@@ -29,12 +39,9 @@ function openImage(bytes: Buffer): Sharp {
   if (!Object.values(SIGNATURES).some((signature) => header.startsWith(signature))) {
     throw new TypeError('Picture is not a PNG, JPEG, GIF or BMP file');
   }
-  if (!header.startsWith(SIGNATURES.bmp)) {
-    return sharp(bytes, { limitInputPixels: MAX_INPUT_MEGAPIXELS * 1e6, failOn: 'error' });
-  }
-  const bitmap = decodeBmp(bytes, { toRGBA: true, maxResolutionInMP: MAX_INPUT_MEGAPIXELS });
-  const { width, height } = bitmap;
-  return sharp(bitmap.data, { raw: { width, height, channels: CHANNEL_COUNT } });
+  return header.startsWith(SIGNATURES.bmp)
+    ? openBitmap(bytes)
+    : sharp(bytes, { limitInputPixels: MAX_INPUT_MEGAPIXELS * 1e6, failOn: 'error' });
 }
 
 /** Returns the mean colour of the heaviest bin of a histogram with eight levels per channel. */
