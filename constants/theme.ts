@@ -19,6 +19,7 @@ export const COLORS = {
   warning: '#F6D48A',
   'on-warning': '#5A3700',
   danger: '#A3473B',
+  'danger-dark': '#8A3328',
   'danger-light': '#F9E9E4',
   overlay: '#22251EE8',
   'on-overlay': '#FFFFFF',
@@ -47,4 +48,4 @@ export const SHADOWS = {
 
 /** Android's `sw600dp` qualifier, which also separates iPads from iPhones. */
 export const TABLET_MIN_WIDTH_PX = 600;
-export const SIDE_PANEL_WIDTH_PX = 400;
+export const SIDE_PANEL_WIDTH_PX = 372;

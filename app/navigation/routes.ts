@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Extent } from '@/contract/geometry';
@@ -28,5 +29,7 @@ export type StackScreenProps<RouteName extends keyof StackRoutes> = NativeStackS
   RouteName
 >;
 
-/** Tab screens navigate through the stack that contains the tabs. */
-export type TabScreenProps = Pick<StackScreenProps<'Tabs'>, 'navigation'>;
+export type TabScreenProps = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes>,
+  NativeStackScreenProps<StackRoutes>
+>;

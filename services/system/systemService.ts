@@ -13,5 +13,7 @@ export interface SystemService {
   playHaptic(effect: HapticEffect): void;
   keepScreenAwake(): Unsubscribe;
   clearImageCache(): Promise<void>;
+  /** Handles the Android back button in place of the navigator. */
+  interceptBackButton(onPress: () => void): Unsubscribe;
   watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
 }

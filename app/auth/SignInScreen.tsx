@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
+import { MessageScreen } from '@/components/ui/MessageScreen';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useSession } from '@/hooks/useSession';
+import { useSignIn } from '@/hooks/useSignIn';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { startDemo } = useSession();
+  const { showError } = useFeedback();
+  const { attempt, submitSignIn } = useSignIn();
+  const [organizationUrl, setOrganizationUrl] = useState('');
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <MessageScreen>
+        <View className="w-full max-w-md grow justify-center gap-3.5 self-center">
+          <View className="mb-5 items-center">
+            <Logo size={104} />
+            <Text
+              role="heading"
+              variant="display"
+              color="primary-dark"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="mt-3"
+            >
+              {t('common.appName')}
+            </Text>
+            <Text color="text-muted" className="text-center">
+              {t('auth.tagline')}
+            </Text>
+          </View>
+          <View className="gap-4 rounded-[22px] bg-panel p-4">
+            <TextField
+              label={t('auth.organizationUrl')}
+              icon="business-outline"
+              placeholder={t('auth.organizationUrlExample')}
+              value={organizationUrl}
+              onChangeText={setOrganizationUrl}
+              onSubmitEditing={() => submitSignIn(organizationUrl)}
+              error={attempt.status === 'failed' ? attempt.cause : null}
+              inputMode="url"
+              enterKeyHint="go"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+            <Button
+              label={t('auth.signIn')}
+              isBusy={attempt.status === 'pending'}
+              onPress={() => submitSignIn(organizationUrl)}
+            />
+          </View>
+          <Button
+            label={t('auth.tryDemo')}
+            variant="secondary"
+            icon="play-outline"
+            isDisabled={attempt.status === 'pending'}
+            onPress={() => startDemo().catch(showError)}
+          />
+          <Text variant="caption" color="text-muted" className="text-center">
+            {t('auth.demoNote')}
+          </Text>
+        </View>
+      </MessageScreen>
+    </KeyboardAvoidingView>
+  );
+}

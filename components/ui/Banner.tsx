@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TONES, type Tone } from './tones';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: { label: string; onPress(): void };
+  /** Square corners, for a banner that spans the screen under the header. */
+  isFullWidth?: boolean;
+  className?: string;
+}
+
+export function Banner({
+  message,
+  icon = 'warning-outline',
+  tone = 'warning',
+  action,
+  isFullWidth = false,
+  className = '',
+}: BannerProps): ReactElement {
+  const { backgroundClass, color } = TONES[tone];
+  const shapeClass = isFullWidth ? 'px-4' : 'rounded-control px-3';
+  return (
+    <View
+      aria-live="polite"
+      className={`flex-row items-center gap-2 ${shapeClass} ${backgroundClass} ${className}`}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <Text variant="captionBold" color={color} className="shrink grow py-2.5">
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={() => action.onPress()}
+          className="min-h-14 min-w-14 items-center justify-center px-1"
+        >
+          <Text variant="bodyBold" color={color} className="underline">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

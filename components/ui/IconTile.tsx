@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { TONES, type Tone } from './tones';
+
+export function IconTile({
+  icon,
+  tone = 'primary',
+}: {
+  icon: IconName;
+  tone?: Tone;
+}): ReactElement {
+  const { backgroundClass, color } = TONES[tone];
+  return (
+    <View
+      className={`h-[52px] w-[52px] items-center justify-center rounded-tile ${backgroundClass}`}
+    >
+      <Icon name={icon} size={26} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+/** A layout container over the camera or a map. Touches between its children reach what is below. */
+export function PassThroughView({ style, ...props }: ViewProps): ReactElement {
+  return <View style={[styles.passThrough, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });

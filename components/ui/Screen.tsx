@@ -1,0 +1,60 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** Returns the height of the home bar, or 0 where the tab bar already covers it. */
+function useBottomInsetPx(): number {
+  const { bottom } = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+/** The header above `children`, which shrink when the keyboard opens. */
+export function Screen({
+  children,
+  ...headerProps
+}: ScreenHeaderProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-1 bg-background">
+      <ScreenHeader {...headerProps} />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+interface ScreenBodyProps {
+  children: ReactNode;
+  /** Uses a tablet's whole width, for content in columns. */
+  isWide?: boolean;
+}
+
+/** The scrolling content of a screen, centred on a tablet. */
+export function ScreenBody({ children, isWide = false }: ScreenBodyProps): ReactElement {
+  const paddingBottom = useBottomInsetPx();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+    >
+      <View className={`w-full grow gap-4 self-center p-4 ${isWide ? 'max-w-6xl' : 'max-w-2xl'}`}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** A bar below the body that keeps the main action within reach of the thumb. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useBottomInsetPx();
+  return (
+    <View className="border-t border-secondary bg-surface" style={{ paddingBottom }}>
+      <View className="w-full max-w-2xl flex-row items-center gap-3 self-center px-4 py-3">
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,120 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SHADOWS, SIDE_PANEL_WIDTH_PX } from '@/constants/theme';
+import { useServices } from '@/hooks/useAppScope';
+import { useIsScreenVisible, useIsTablet } from '@/hooks/useDevice';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useSheetDrag } from './useSheetDrag';
+
+/** Keeps the AR status bar visible above the tallest sheet. */
+const TOP_CLEARANCE_PX = 84;
+
+interface SheetProps {
+  /** A string is shown as the heading. */
+  title: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+  /** Shown between the title and the close button. */
+  headerAction?: ReactNode;
+  /** A row of buttons that stays visible while the content scrolls. */
+  footer?: ReactNode;
+  /** The largest share of a phone's height that the sheet covers. */
+  maxHeightRatio?: number;
+}
+
+/**
+ * A bottom sheet on a phone and a side panel on a tablet. It is open while mounted, as the last
+ * child of a screen, and leaves the rest of that screen visible and usable.
+ */
+export function Sheet({
+  title,
+  onClose,
+  children,
+  headerAction,
+  footer,
+  maxHeightRatio = 0.62,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const isVisible = useIsScreenVisible();
+  const { dragGesture, dragStyle } = useSheetDrag(onClose);
+
+  useEffect(() => {
+    if (isVisible) return system.interceptBackButton(onClose);
+  }, [system, isVisible, onClose]);
+
+  const layoutStyle = isTablet
+    ? [styles.sidePanel, { marginBottom: insets.bottom + 12, marginRight: insets.right + 12 }]
+    : { maxHeight: height * maxHeightRatio, paddingBottom: insets.bottom };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + TOP_CLEARANCE_PX }]}
+    >
+      <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, layoutStyle, dragStyle]}>
+        <GestureDetector gesture={dragGesture}>
+          <View className="pl-[18px] pr-1.5">
+            <View className="mt-2 h-[5px] w-11 self-center rounded-full bg-header" />
+            <View className="flex-row items-center">
+              <View className="flex-1 pr-2">
+                {typeof title === 'string' ? (
+                  <Text role="heading" variant="title">
+                    {title}
+                  </Text>
+                ) : (
+                  title
+                )}
+              </View>
+              {headerAction}
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.content}>
+          <View className="gap-3 px-[18px] pb-3 pt-1">{children}</View>
+        </ScrollView>
+        {footer ? <View className="flex-row gap-3 px-[18px] pb-3 pt-1">{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    ...SHADOWS.floating,
+    flexShrink: 1,
+    backgroundColor: COLORS.surface,
+    borderTopLeftRadius: 26,
+    borderTopRightRadius: 26,
+  },
+  sidePanel: {
+    alignSelf: 'flex-end',
+    width: SIDE_PANEL_WIDTH_PX,
+    borderRadius: 26,
+    paddingBottom: 6,
+  },
+  content: { flexGrow: 0 },
+});

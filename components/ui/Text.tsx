@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { COLORS, type ColorToken } from '@/constants/theme';
+
+const VARIANT_CLASSES = {
+  display: 'font-display text-[36px] leading-[46px]',
+  title: 'font-display text-[20px] leading-[28px]',
+  label: 'font-display text-[15px] leading-[20px]',
+  heading: 'font-body-bold text-[20px] leading-[25px]',
+  body: 'font-body text-[18px] leading-[24px]',
+  bodyBold: 'font-body-bold text-[18px] leading-[24px]',
+  caption: 'font-body text-[16px] leading-[21px]',
+  captionBold: 'font-body-bold text-[15px] leading-[20px]',
+  mono: 'font-mono text-[14px] leading-[21px]',
+  monoBold: 'font-mono-bold text-[15px] leading-[22px]',
+  figure: 'font-mono-bold text-[20px] leading-[28px]',
+  largeFigure: 'font-mono-bold text-[32px] leading-[42px]',
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  color?: ColorToken;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      style={[{ color: COLORS[color] }, style]}
+      maxFontSizeMultiplier={2}
+      {...props}
+    />
+  );
+}

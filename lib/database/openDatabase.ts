@@ -1,0 +1,36 @@
+import type { DatabaseService } from '@/services/database/databaseService';
+
+import { createDatabase, type Database } from './database';
+import { NewerDatabaseError } from './storageErrors';
+
+/**
+ * Opens `fileName` and runs the migrations that it lacks, in one transaction. `migrations[n]`
+ * upgrades version n to n + 1. A newer or unreadable file is left untouched.
+ */
+export async function openDatabase(
+  service: DatabaseService,
+  fileName: string,
+  migrations: string[],
+): Promise<Database> {
+  const connection = await service.openConnection(fileName);
+  const database = createDatabase(connection);
+  try {
+    const [{ user_version: version }] = await database.selectRows<{ user_version: number }>(
+      'PRAGMA user_version',
+    );
+    if (version > migrations.length) {
+      throw new NewerDatabaseError(
+        `${fileName} has schema version ${version}, expected at most ${migrations.length}`,
+      );
+    }
+    if (version < migrations.length) {
+      const script = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
+      await database.runTransaction(() => connection.runScript(script.join(';\n')));
+    }
+    await connection.runScript('PRAGMA foreign_keys = ON');
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

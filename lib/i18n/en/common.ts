@@ -1,0 +1,27 @@
+export const common = {
+  appName: 'Undersight',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  demo: 'Demo',
+  done: 'Done',
+  loading: 'Loading',
+  retry: 'Retry',
+  save: 'Save',
+  tryAgain: 'Try again',
+  tabs: { MapLibrary: 'Maps', Reports: 'Reports', Receivers: 'Receivers', Settings: 'Settings' },
+  age: {
+    now: 'just now',
+    minutes: '{{count}} min ago',
+    hours: '{{count}} h ago',
+    days_one: '{{count}} day ago',
+    days_other: '{{count}} days ago',
+  },
+  lengthField: {
+    notALength: 'Enter a number, such as 1.5. It stays at {{current}}.',
+    outOfRange: 'Enter a value from {{min}} to {{max}}. It stays at {{current}}.',
+    ambiguous: 'That separator could mean decimals or thousands. It stays at {{current}}.',
+  },
+} as const;
