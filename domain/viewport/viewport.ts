@@ -1,0 +1,128 @@
+import type { Extent } from '@/contract/geometry';
+import { normalizeSignedDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
+import { computeDistanceM, computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
+import type { LatLon } from '@/domain/geodesy/localFrame';
+
+/** What a north-up map shows. Pixels are density-independent and metres are true ground metres. */
+export interface Viewport {
+  center: LatLon;
+  metersPerPx: number;
+}
+
+export interface PaneSize {
+  widthPx: number;
+  heightPx: number;
+}
+
+/** Measured from the pane's top left corner. */
+export interface PanePoint {
+  xPx: number;
+  yPx: number;
+}
+
+const MIN_METERS_PER_PX = 0.02;
+const MAX_METERS_PER_PX = 2000;
+/** A phone shows about one street's width on each side of the centre. */
+export const STREET_METERS_PER_PX = 0.12;
+
+/** The limit of the Web Mercator projection. */
+const MAX_LATITUDE_DEG = 85;
+const EQUATOR_LENGTH_M = 40_075_016.686;
+const METERS_PER_DEGREE = EQUATOR_LENGTH_M / 360;
+const WORLD_WIDTH_AT_ZOOM_0_PX = 256;
+
+export function clampViewport({ center, metersPerPx }: Viewport): Viewport {
+  return {
+    center: {
+      lat: Math.min(MAX_LATITUDE_DEG, Math.max(-MAX_LATITUDE_DEG, center.lat)),
+      lon: center.lon,
+    },
+    metersPerPx: Math.min(MAX_METERS_PER_PX, Math.max(MIN_METERS_PER_PX, metersPerPx)),
+  };
+}
+
+export function convertToPosition(viewport: Viewport, size: PaneSize, point: PanePoint): LatLon {
+  const eastM = (point.xPx - size.widthPx / 2) * viewport.metersPerPx;
+  const northM = (size.heightPx / 2 - point.yPx) * viewport.metersPerPx;
+  return translatePosition(viewport.center, eastM, northM);
+}
+
+export function convertToPanePoint(
+  viewport: Viewport,
+  size: PaneSize,
+  position: LatLon,
+): PanePoint {
+  const { eastM, northM } = computeOffset(viewport.center, position);
+  return {
+    xPx: size.widthPx / 2 + eastM / viewport.metersPerPx,
+    yPx: size.heightPx / 2 - northM / viewport.metersPerPx,
+  };
+}
+
+/** Moves the map with a finger that moved right by `deltaXPx` and down by `deltaYPx`. */
+export function panViewport(viewport: Viewport, deltaXPx: number, deltaYPx: number): Viewport {
+  const { center, metersPerPx } = viewport;
+  return {
+    center: translatePosition(center, -deltaXPx * metersPerPx, deltaYPx * metersPerPx),
+    metersPerPx,
+  };
+}
+
+/** Magnifies the map by `factor`. The position under `focus` stays there. */
+export function zoomViewport(
+  viewport: Viewport,
+  size: PaneSize,
+  factor: number,
+  focus: PanePoint,
+): Viewport {
+  const { metersPerPx } = clampViewport({
+    ...viewport,
+    metersPerPx: viewport.metersPerPx / factor,
+  });
+  const shiftPerPx = { ...viewport, metersPerPx: viewport.metersPerPx - metersPerPx };
+  return { center: convertToPosition(shiftPerPx, size, focus), metersPerPx };
+}
+
+function computeMetersPerDegreeLon(lat: number): number {
+  return METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+/** Returns the extent of a rectangle of `size` around the centre, cut off at the antimeridian. */
+export function computeVisibleExtent({ center, metersPerPx }: Viewport, size: PaneSize): Extent {
+  const halfHeightM = (size.heightPx / 2) * metersPerPx;
+  const eastEdge = translatePosition(center, (size.widthPx / 2) * metersPerPx, 0);
+  const halfWidthDeg = normalizeSignedDeg(eastEdge.lon - center.lon);
+  return {
+    xmin: Math.max(-180, center.lon - halfWidthDeg),
+    ymin: translatePosition(center, 0, -halfHeightM).lat,
+    xmax: Math.min(180, center.lon + halfWidthDeg),
+    ymax: translatePosition(center, 0, halfHeightM).lat,
+  };
+}
+
+/** Returns the closest viewport that shows `extent` in a rectangle of `size`. */
+export function fitExtent(extent: Extent, size: PaneSize): Viewport {
+  const center = { lat: (extent.ymin + extent.ymax) / 2, lon: (extent.xmin + extent.xmax) / 2 };
+  const widthM = (extent.xmax - extent.xmin) * computeMetersPerDegreeLon(center.lat);
+  const heightM = (extent.ymax - extent.ymin) * METERS_PER_DEGREE;
+  const metersPerPx = Math.max(widthM / size.widthPx, heightM / size.heightPx);
+  return clampViewport({ center, metersPerPx });
+}
+
+/** Returns the Web Mercator zoom level that has the viewport's scale at its centre. */
+export function convertToZoomLevel({ center, metersPerPx }: Viewport): number {
+  return Math.log2(convertFromZoomLevel(center, 0).metersPerPx / metersPerPx);
+}
+
+export function convertFromZoomLevel(center: LatLon, zoomLevel: number): Viewport {
+  const worldWidthPx = WORLD_WIDTH_AT_ZOOM_0_PX * 2 ** zoomLevel;
+  return { center, metersPerPx: (360 * computeMetersPerDegreeLon(center.lat)) / worldWidthPx };
+}
+
+/** Whether the viewports differ by no more than a native map's rounding: 1 px and 1% of scale. */
+export function areViewportsEqual(first: Viewport, second: Viewport): boolean {
+  return (
+    computeDistanceM(first.center, second.center) <= first.metersPerPx &&
+    Math.abs(second.metersPerPx / first.metersPerPx - 1) <= 0.01
+  );
+}
