@@ -1,0 +1,33 @@
+import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
+
+import type { BrowserSignIn } from './browserSignIn';
+
+/** Two weeks, so that a patrol can still refresh after days without a network. */
+const REFRESH_TOKEN_LIFETIME_MINUTES = 20160;
+
+export function createExpoBrowserSignIn(): BrowserSignIn {
+  return {
+    async requestAuthorizationCode({ clientId, authorizationEndpoint }) {
+      const redirectUri = makeRedirectUri({ native: 'undersight://auth' });
+      const request = new AuthRequest({
+        clientId,
+        redirectUri,
+        usePKCE: true,
+        extraParams: { expiration: String(REFRESH_TOKEN_LIFETIME_MINUTES) },
+      });
+      // On a shared tablet, the portal's cookie would sign the next user in as the previous one.
+      const result = await request.promptAsync(
+        { authorizationEndpoint },
+        { preferEphemeralSession: true },
+      );
+
+      if (result.type !== 'success' && result.type !== 'error') return null;
+      const { code, error } = result.params;
+      // The Cancel button of the ArcGIS login page redirects with this error.
+      if (error === 'access_denied') return null;
+      if (result.error) throw result.error;
+      if (!code || !request.codeVerifier) throw new Error('The redirect has no authorization code');
+      return { code, codeVerifier: request.codeVerifier, redirectUri };
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { FakePortal } from '@/dev/portal/startFakePortal';
+import type { BrowserSignIn } from '@/services/browserSignIn/browserSignIn';
+
+export interface FakeBrowserSignIn extends BrowserSignIn {
+  /** The test account that logs in next. Null closes the browser without logging in. */
+  username: string | null;
+}
+
+export function createFakeBrowserSignIn(portal: FakePortal): FakeBrowserSignIn {
+  const browser: FakeBrowserSignIn = {
+    username: 'crew',
+    requestAuthorizationCode: async () =>
+      browser.username === null ? null : portal.issueAuthorizationCode(browser.username),
+  };
+  return browser;
+}

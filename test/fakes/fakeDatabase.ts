@@ -1,0 +1,58 @@
+import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import type { DatabaseService } from '@/services/database/databaseService';
+
+export interface FakeDatabase extends DatabaseService {
+  /** While true, every statement that adds or changes rows fails as on a full disk. */
+  setDiskFull(isFull: boolean): void;
+  /** Drops every connection at once, as killing the process does. Open transactions are lost. */
+  closeConnections(): void;
+}
+
+const WRITE_STATEMENT = /\b(INSERT|UPDATE|REPLACE|CREATE|VACUUM)\b/i;
+
+/** Real SQLite files in `directoryPath`, through better-sqlite3. */
+export function createFakeDatabase(directoryPath: string): FakeDatabase {
+  const openConnections = new Set<Sqlite.Database>();
+  let isDiskFull = false;
+
+  function closeConnection(connection: Sqlite.Database): void {
+    openConnections.delete(connection);
+    connection.close();
+  }
+
+  function checkDiskSpace(sql: string): void {
+    if (isDiskFull && WRITE_STATEMENT.test(sql)) throw new Error('database or disk is full');
+  }
+
+  return {
+    setDiskFull: (isFull) => void (isDiskFull = isFull),
+    closeConnections: () => openConnections.forEach(closeConnection),
+    async openConnection(fileName) {
+      const connection = new Sqlite(path.join(directoryPath, fileName));
+      openConnections.add(connection);
+      // better-sqlite3 turns foreign keys on by default, and expo-sqlite does not.
+      connection.pragma('foreign_keys = OFF');
+
+      async function runSql<Row>(sql: string, parameters: unknown[] = []): Promise<Row[]> {
+        checkDiskSpace(sql);
+        const statement = connection.prepare<unknown[], Row>(sql);
+        if (statement.reader) return statement.all(parameters);
+        statement.run(parameters);
+        return [];
+      }
+
+      return {
+        selectRows: runSql,
+        runStatement: async (sql, parameters) => void (await runSql(sql, parameters)),
+        async runScript(sql) {
+          checkDiskSpace(sql);
+          connection.exec(sql);
+        },
+        close: async () => closeConnection(connection),
+      };
+    },
+  };
+}
