@@ -1,0 +1,59 @@
+import type { Feature } from '@/contract/features';
+import type { Position } from '@/contract/geometry';
+import { computeBearingDeg } from '@/domain/geodesy/angles';
+import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
+
+import { listParts } from './content/geometryParts';
+import { getGeometryType } from './content/inferLayer';
+import type { Viewpoint } from './content/portalMap';
+
+/** About 220 m of latitude, which is close to the radius that AR loads. */
+const CELL_SIZE_DEG = 0.002;
+/** The user stands this far before a vertex, where a network usually has a junction to look at. */
+const VIEWING_DISTANCE_M = 12;
+
+function getCellKey([lon, lat]: Position): string {
+  return `${Math.floor(lon / CELL_SIZE_DEG)},${Math.floor(lat / CELL_SIZE_DEG)}`;
+}
+
+function countFeaturesByCell(features: Feature[]): Map<string, number> {
+  const featureCounts = new Map<string, number>();
+  for (const { geometry } of features) {
+    for (const cellKey of new Set(listParts(geometry).flat().map(getCellKey))) {
+      featureCounts.set(cellKey, (featureCounts.get(cellKey) ?? 0) + 1);
+    }
+  }
+  return featureCounts;
+}
+
+/** Without lines, each vertex is approached from the south. */
+function listApproaches(features: Feature[]): { start: Position; end: Position }[] {
+  const segments = features
+    .filter(({ geometry }) => getGeometryType(geometry) === 'polyline')
+    .flatMap(({ geometry }) => listParts(geometry))
+    .flatMap((path) => path.slice(1).map((end, index) => ({ start: path[index], end })));
+  if (segments.length > 0) return segments;
+  return features
+    .flatMap(({ geometry }) => listParts(geometry).flat())
+    .map((end) => ({ start: [end[0], end[1] - CELL_SIZE_DEG], end }));
+}
+
+/** Finds a position on a line in the densest part of `features`, facing along that line. */
+export function findStartPosition(features: Feature[]): Viewpoint {
+  const featureCounts = countFeaturesByCell(features);
+  const candidates = listApproaches(features).map(({ start, end }) => {
+    const target = { lat: end[1], lon: end[0] };
+    const { eastM, northM } = computeOffset(target, { lat: start[1], lon: start[0] });
+    const lengthM = Math.hypot(eastM, northM);
+    const score = (featureCounts.get(getCellKey(end)) ?? 0) * Math.min(lengthM, VIEWING_DISTANCE_M);
+    return { target, eastM, northM, lengthM, score };
+  });
+  const { target, eastM, northM, lengthM } = candidates.reduce((best, candidate) =>
+    candidate.score > best.score ? candidate : best,
+  );
+  const fraction = Math.min(VIEWING_DISTANCE_M / lengthM, 1);
+  return {
+    ...translatePosition(target, eastM * fraction, northM * fraction),
+    headingDeg: computeBearingDeg(-eastM, -northM),
+  };
+}

@@ -1,0 +1,96 @@
+import express, { type Express } from 'express';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { z } from 'zod';
+
+import { DISTRICT_CENTER } from './content/district';
+import { createItemId, type PortalMap, type Viewpoint } from './content/portalMap';
+import { SAMPLE_MAPS } from './content/sampleMaps';
+import { findStartPosition } from './findStartPosition';
+import { createPortalControls, type PortalControls } from './portalControls';
+import { CLIENT_ID, PORTAL_PATH, SERVER_PATH, type PortalState } from './portalState';
+import { convertPathToTitle, readGeoJsonDirectory } from './readGeoJsonDirectory';
+import { ArcgisError, getParameters, getToken, sendArcgisError } from './routes/arcgisProtocol';
+import { createOauthRoutes } from './routes/oauthRoutes';
+import { createPortalRoutes } from './routes/portalRoutes';
+import { createServerRoutes } from './routes/serverRoutes';
+import { TokenRegistry } from './tokenRegistry';
+
+export interface FakePortalOptions {
+  /** Defaults to an ephemeral port. */
+  port?: number;
+  /** The address to listen on, which also appears in the portal's URLs. Defaults to 127.0.0.1. */
+  host?: string;
+  /** A directory of GeoJSON files to publish as one more web map for `crew`. */
+  dataDirectory?: string;
+}
+
+export interface FakePortal extends PortalControls {
+  portalUrl: string;
+  clientId: string;
+  /** Where the simulated user should stand to see the data. */
+  startPosition: Viewpoint;
+  close(): Promise<void>;
+}
+
+function loadContent(dataDirectory?: string): { maps: PortalMap[]; startPosition: Viewpoint } {
+  if (!dataDirectory) return { maps: [...SAMPLE_MAPS], startPosition: DISTRICT_CENTER };
+  const layers = readGeoJsonDirectory(dataDirectory);
+  const startPosition = findStartPosition(layers.flatMap(({ features }) => features));
+  const dataMap: PortalMap = {
+    id: createItemId(dataDirectory),
+    title: convertPathToTitle(dataDirectory),
+    sharedWith: 'crew',
+    modifiedAtMs: Date.now(),
+    layers,
+    thumbnailView: { ...startPosition, headingDeg: 0, heightM: 200 },
+  };
+  return { maps: [dataMap, ...SAMPLE_MAPS], startPosition };
+}
+
+function createPortalApp(state: PortalState): Express {
+  const app = express();
+  app.use(express.urlencoded());
+  app.use((request, _response, next) => {
+    const { method, path } = request;
+    const parameters = getParameters(request);
+    state.requests.push({ method, path, parameters, token: getToken(request) });
+    next();
+  });
+  app.use(`${PORTAL_PATH}/sharing/rest/oauth2`, createOauthRoutes(state));
+  app.use(`${PORTAL_PATH}/sharing/rest`, createPortalRoutes(state));
+  app.use(SERVER_PATH, createServerRoutes(state));
+  app.use((_request, _response, next) => next(new ArcgisError(400, 'Invalid URL')));
+  app.use(sendArcgisError);
+  return app;
+}
+
+/** Starts a stand-in for an ArcGIS Enterprise portal and its federated server. */
+export async function startFakePortal(options: FakePortalOptions = {}): Promise<FakePortal> {
+  const { maps, startPosition } = loadContent(options.dataDirectory);
+  const host = options.host ?? '127.0.0.1';
+  const server = createServer().listen(options.port ?? 0, host);
+  await once(server, 'listening');
+  const { port } = z.object({ port: z.number() }).parse(server.address());
+
+  const state: PortalState = {
+    origin: `http://${host}:${port}`,
+    tokens: new TokenRegistry(),
+    maps,
+    faultsByLayerName: new Map(),
+    requests: [],
+  };
+  server.on('request', createPortalApp(state));
+
+  return {
+    ...createPortalControls(state),
+    portalUrl: state.origin + PORTAL_PATH,
+    clientId: CLIENT_ID,
+    startPosition,
+    async close() {
+      const closed = once(server.close(), 'close');
+      server.closeAllConnections();
+      await closed;
+    },
+  };
+}
