@@ -2,8 +2,8 @@ import type { Feature } from '@/contract/features';
 import type { Position } from '@/contract/geometry';
 import { computeBearingDeg } from '@/domain/geodesy/angles';
 import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
+import { listPaths } from '@/domain/measurement/geometryPaths';
 
-import { listParts } from './content/geometryParts';
 import { getGeometryType } from './content/inferLayer';
 import type { Viewpoint } from './content/portalMap';
 
@@ -19,7 +19,7 @@ function getCellKey([lon, lat]: Position): string {
 function countFeaturesByCell(features: Feature[]): Map<string, number> {
   const featureCounts = new Map<string, number>();
   for (const { geometry } of features) {
-    for (const cellKey of new Set(listParts(geometry).flat().map(getCellKey))) {
+    for (const cellKey of new Set(listPaths(geometry).flat().map(getCellKey))) {
       featureCounts.set(cellKey, (featureCounts.get(cellKey) ?? 0) + 1);
     }
   }
@@ -30,11 +30,11 @@ function countFeaturesByCell(features: Feature[]): Map<string, number> {
 function listApproaches(features: Feature[]): { start: Position; end: Position }[] {
   const segments = features
     .filter(({ geometry }) => getGeometryType(geometry) === 'polyline')
-    .flatMap(({ geometry }) => listParts(geometry))
+    .flatMap(({ geometry }) => listPaths(geometry))
     .flatMap((path) => path.slice(1).map((end, index) => ({ start: path[index], end })));
   if (segments.length > 0) return segments;
   return features
-    .flatMap(({ geometry }) => listParts(geometry).flat())
+    .flatMap(({ geometry }) => listPaths(geometry).flat())
     .map((end) => ({ start: [end[0], end[1] - CELL_SIZE_DEG], end }));
 }
 

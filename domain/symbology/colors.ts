@@ -8,7 +8,7 @@ function isColorVisible(color: Color): boolean {
   return color[3] >= MIN_VISIBLE_ALPHA;
 }
 
-function isWhite(color: Color): boolean {
+export function isWhite(color: Color): boolean {
   return Math.min(color[0], color[1], color[2]) >= MIN_WHITE_CHANNEL;
 }
 

@@ -4,8 +4,8 @@ import type { Field, GeometryType } from '@/contract/layers';
 import type { Color, MapSymbol } from '@/contract/renderer';
 import { defineLayer } from '@/domain/demo/sampleLayers';
 import { createSimpleRenderer, createSymbol } from '@/domain/demo/sampleRenderers';
+import { listPaths } from '@/domain/measurement/geometryPaths';
 
-import { listParts } from './geometryParts';
 import type { PortalLayer } from './portalMap';
 
 export type LayerInput = Pick<PortalLayer, 'name' | 'features'> & Partial<PortalLayer>;
@@ -53,7 +53,7 @@ export function inferLayer(input: LayerInput, layerIndex: number): PortalLayer {
   const { name, features } = input;
   const geometryType = features.length > 0 ? getGeometryType(features[0].geometry) : 'polyline';
   const hasZ = features.some(({ geometry }) =>
-    listParts(geometry).some((part) => part.some((position) => position.length > 2)),
+    listPaths(geometry).some((part) => part.some((position) => position.length > 2)),
   );
   const renderer = createSimpleRenderer(createDefaultSymbol(geometryType, layerIndex));
   const fields = inferFields(features);

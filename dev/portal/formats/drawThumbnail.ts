@@ -5,11 +5,11 @@ import type { GeometryType } from '@/contract/layers';
 import type { MapSymbol } from '@/contract/renderer';
 import { computeOffset } from '@/domain/geodesy/groundOffsets';
 import { createLocalFrame, type Enu } from '@/domain/geodesy/localFrame';
+import { listPaths } from '@/domain/measurement/geometryPaths';
 import { formatCssColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
 import { DISTRICT_CENTER } from '../content/district';
-import { listParts } from '../content/geometryParts';
 import type { PortalLayer, PortalMap } from '../content/portalMap';
 import { parseWhereClause } from '../routes/parseWhereClause';
 
@@ -66,7 +66,7 @@ function drawLayer(layer: PortalLayer, view: ThumbnailView): string[] {
   const rangeM = view.heightM + 100;
 
   function drawFeature({ geometry, attributes }: Feature): string {
-    const parts = listParts(geometry).map((part) =>
+    const parts = listPaths(geometry).map((part) =>
       part.map(([lon, lat]) => frame.convertToEnu({ lat, lon })),
     );
     if (parts.flat().every(({ eastM, northM }) => Math.hypot(eastM, northM) > rangeM)) return '';

@@ -1,6 +1,6 @@
 import type { Popup } from '@/contract/layers';
 
-import { computeExtent } from '../content/geometryParts';
+import { computeExtent } from '../content/computeExtent';
 import { createItemId, type PortalLayer, type PortalMap } from '../content/portalMap';
 
 export const ORGANIZATION_ID = '0123456789ABCDEF';

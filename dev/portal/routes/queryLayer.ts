@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Feature } from '@/contract/features';
 import type { Extent, Geometry } from '@/contract/geometry';
 
-import { computeExtent } from '../content/geometryParts';
+import { computeExtent } from '../content/computeExtent';
 import type { PortalLayer } from '../content/portalMap';
 import {
   DEFAULT_MAX_RECORD_COUNT,

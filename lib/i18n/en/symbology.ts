@@ -1,0 +1,11 @@
+export const symbology = {
+  legend: 'Legend for {{layerName}}',
+  other: 'Other',
+  noValue: 'No value',
+  range: '{{minValue}} – {{maxValue}}',
+  upTo: 'Up to {{maxValue}}',
+  stop: '{{fieldLabel}}: {{value}}',
+  showMore: 'Show more ({{hiddenCount}} left)',
+  showFewer: 'Show fewer',
+  simplified: 'Simplified symbol – it looks different in the office map.',
+} as const;
