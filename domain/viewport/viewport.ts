@@ -28,7 +28,7 @@ export const STREET_METERS_PER_PX = 0.12;
 /** The limit of the Web Mercator projection. */
 const MAX_LATITUDE_DEG = 85;
 const EQUATOR_LENGTH_M = 40_075_016.686;
-const METERS_PER_DEGREE = EQUATOR_LENGTH_M / 360;
+export const METERS_PER_DEGREE = EQUATOR_LENGTH_M / 360;
 const WORLD_WIDTH_AT_ZOOM_0_PX = 256;
 
 export function clampViewport({ center, metersPerPx }: Viewport): Viewport {
@@ -83,7 +83,7 @@ export function zoomViewport(
   return { center: convertToPosition(shiftPerPx, size, focus), metersPerPx };
 }
 
-function computeMetersPerDegreeLon(lat: number): number {
+export function computeMetersPerDegreeLon(lat: number): number {
   return METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 

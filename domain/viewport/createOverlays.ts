@@ -1,0 +1,88 @@
+import { bboxClip } from '@turf/bbox-clip';
+import simplify from 'simplify-js';
+
+import type { Extent, Geometry, Position } from '@/contract/geometry';
+import type { MapSymbol } from '@/contract/renderer';
+import { listPaths, listPolygons } from '@/domain/measurement/geometryPaths';
+import { getDisplayColor, getOutlineColor } from '@/domain/symbology/colors';
+
+import type { LoadArea } from './loadArea';
+import type { MapOverlay } from './mapOverlay';
+import { computeMetersPerDegreeLon, METERS_PER_DEGREE, type Viewport } from './viewport';
+
+const SIMPLIFICATION_TOLERANCE_PX = 0.5;
+/** A closed triangle. */
+const MIN_RING_VERTEX_COUNT = 4;
+
+function simplifyPath(path: Position[], { center, metersPerPx }: Viewport): Position[] {
+  const metersPerDegreeLon = computeMetersPerDegreeLon(center.lat);
+  const points = path.map((position) => ({
+    x: position[0] * metersPerDegreeLon,
+    y: position[1] * METERS_PER_DEGREE,
+  }));
+  const keptPoints = new Set(simplify(points, SIMPLIFICATION_TOLERANCE_PX * metersPerPx));
+  return path.filter((_, index) => keptPoints.has(points[index]));
+}
+
+/** A ring smaller than the tolerance stays whole: a native polygon needs at least a triangle. */
+function simplifyRing(ring: Position[], viewport: Viewport): Position[] {
+  const simplifiedRing = simplifyPath(ring, viewport);
+  return simplifiedRing.length >= MIN_RING_VERTEX_COUNT ? simplifiedRing : ring;
+}
+
+function clipPaths(paths: Position[][], { xmin, ymin, xmax, ymax }: Extent): Position[][] {
+  const lines = { type: 'MultiLineString', coordinates: paths } as const;
+  return listPaths(bboxClip(lines, [xmin, ymin, xmax, ymax]).geometry);
+}
+
+function createLines(paths: Position[][], symbol: MapSymbol, area: LoadArea): MapOverlay[] {
+  return clipPaths(paths, area.extent).map((path) => ({
+    kind: 'line',
+    symbol,
+    path: simplifyPath(path, area.viewport),
+  }));
+}
+
+function createFills(polygons: Position[][][], symbol: MapSymbol, area: LoadArea): MapOverlay[] {
+  if (symbol.color[3] === 0) return [];
+  return polygons.map((rings) => ({
+    kind: 'fill',
+    symbol,
+    rings: rings.map((ring) => simplifyRing(ring, area.viewport)),
+  }));
+}
+
+/** Outlines are separate lines, because a native polygon's stroke cannot be dashed. */
+function createOutlines(rings: Position[][], symbol: MapSymbol, area: LoadArea): MapOverlay[] {
+  const color = getOutlineColor(symbol);
+  return color ? createLines(rings, { ...symbol, color, sizePx: symbol.outlineWidthPx }, area) : [];
+}
+
+/** Converts `geometry` to overlays, with lines cut to `area` and simplified for its scale. */
+export function createOverlays(
+  geometry: Geometry,
+  symbol: MapSymbol,
+  area: LoadArea,
+): MapOverlay[] {
+  const paths = listPaths(geometry);
+  switch (geometry.type) {
+    case 'Point':
+    case 'MultiPoint':
+      return paths.map(([position]) => ({ kind: 'marker', symbol, position }));
+    case 'LineString':
+    case 'MultiLineString': {
+      const hasColor = symbol.color[3] > 0;
+      return createLines(
+        paths,
+        hasColor ? symbol : { ...symbol, color: getDisplayColor(symbol) },
+        area,
+      );
+    }
+    case 'Polygon':
+    case 'MultiPolygon':
+      return [
+        ...createFills(listPolygons(geometry), symbol, area),
+        ...createOutlines(paths, symbol, area),
+      ];
+  }
+}

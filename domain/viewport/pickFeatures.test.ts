@@ -1,0 +1,54 @@
+import type { Feature } from '@/contract/features';
+import {
+  buildFeature,
+  buildLayerData,
+  buildPosition,
+  TEST_ORIGIN,
+} from '@/test/builders/layerBuilders';
+
+import { MAX_HIT_COUNT, pickFeatures } from './pickFeatures';
+
+function buildMain(objectId: number, eastM: number): Feature {
+  const coordinates = [buildPosition(eastM, -50), buildPosition(eastM, 50)];
+  return buildFeature({ objectId, geometry: { type: 'LineString', coordinates } });
+}
+
+function pickObjectIds(features: Feature[], metersPerPx = 0.1) {
+  const result = pickFeatures([buildLayerData({ features })], TEST_ORIGIN, metersPerPx);
+  return result.status === 'picked'
+    ? result.hits.map((hit) => hit.feature.objectId)
+    : result.status;
+}
+
+describe('pickFeatures', () => {
+  it('offers every line under the finger, nearest first', () => {
+    expect(pickObjectIds([buildMain(1, 2.3), buildMain(2, -0.5), buildMain(3, 2.5)])).toEqual([
+      2, 1,
+    ]);
+  });
+
+  it('reaches further on the ground when the map is zoomed out', () => {
+    expect(pickObjectIds([buildMain(1, 20)], 1)).toEqual([1]);
+  });
+
+  it('lists a pipe before the easement around it', () => {
+    const ring = [
+      buildPosition(-30, -30),
+      buildPosition(30, -30),
+      buildPosition(0, 30),
+      buildPosition(-30, -30),
+    ];
+    const easement = buildFeature({
+      objectId: 1,
+      geometry: { type: 'Polygon', coordinates: [ring] },
+    });
+
+    expect(pickObjectIds([easement, buildMain(2, 1)])).toEqual([2, 1]);
+  });
+
+  it('refuses instead of listing only some of the features', () => {
+    const features = Array.from({ length: MAX_HIT_COUNT + 1 }, (_, index) => buildMain(index, 0));
+
+    expect(pickObjectIds(features)).toBe('tooMany');
+  });
+});

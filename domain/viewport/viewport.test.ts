@@ -1,0 +1,101 @@
+import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
+import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
+
+import { createLoadArea, updateLoadArea } from './loadArea';
+import { computeScaleBar } from './scaleBar';
+import {
+  computeVisibleExtent,
+  convertToPanePoint,
+  convertToPosition,
+  fitExtent,
+  panViewport,
+  zoomViewport,
+} from './viewport';
+
+const SIZE = { widthPx: 400, heightPx: 800 };
+const VIEWPORT = { center: TEST_ORIGIN, metersPerPx: 0.5 };
+
+describe('viewport', () => {
+  it('draws north up and east to the right', () => {
+    const point = convertToPanePoint(VIEWPORT, SIZE, translatePosition(TEST_ORIGIN, 10, 30));
+
+    expect(point).toEqual({ xPx: expect.closeTo(220), yPx: expect.closeTo(340) });
+  });
+
+  it('moves the centre against the finger', () => {
+    const { center } = panViewport(VIEWPORT, 100, 40);
+
+    expect(computeOffset(TEST_ORIGIN, center)).toMatchObject({
+      eastM: expect.closeTo(-50),
+      northM: expect.closeTo(20),
+    });
+  });
+
+  it.each([0.5, 3, 1000])('keeps the position under a pinch by %d in place', (factor) => {
+    const focus = { xPx: 50, yPx: 700 };
+    const position = convertToPosition(VIEWPORT, SIZE, focus);
+
+    const point = convertToPanePoint(zoomViewport(VIEWPORT, SIZE, factor, focus), SIZE, position);
+
+    expect(point).toEqual({ xPx: expect.closeTo(50, 0), yPx: expect.closeTo(700, 0) });
+  });
+
+  it('covers the true ground size of the pane', () => {
+    const extent = computeVisibleExtent({ center: { lat: 60, lon: 0 }, metersPerPx: 1 }, SIZE);
+
+    // At 60° a degree of longitude is 55,800 m and a degree of latitude 111,412 m.
+    expect(extent.xmax).toBeCloseTo(200 / 55_800, 7);
+    expect(extent.ymin).toBeCloseTo(60 - 400 / 111_412, 7);
+  });
+
+  it('keeps the extent valid beside the antimeridian', () => {
+    const viewport = { center: { lat: -16.8, lon: 179.9999 }, metersPerPx: 1 };
+
+    expect(computeVisibleExtent(viewport, SIZE)).toMatchObject({
+      xmin: expect.closeTo(179.998, 3),
+      xmax: 180,
+    });
+  });
+
+  it('fits an extent by its tighter dimension', () => {
+    const viewport = fitExtent({ xmin: 0, ymin: -0.01, xmax: 0.02, ymax: 0.01 }, SIZE);
+
+    expect(viewport).toEqual({
+      center: { lat: 0, lon: 0.01 },
+      metersPerPx: expect.closeTo(2226.4 / 400),
+    });
+  });
+});
+
+describe('updateLoadArea', () => {
+  const area = createLoadArea(VIEWPORT, SIZE);
+
+  it('keeps the area through a pan within its margin', () => {
+    expect(updateLoadArea(area, panViewport(VIEWPORT, 99, -199), SIZE)).toBe(area);
+  });
+
+  it.each([
+    ['a pan past its side', panViewport(VIEWPORT, 101, 0)],
+    ['a pan past its top', panViewport(VIEWPORT, 0, 201)],
+    ['zooming out', { ...VIEWPORT, metersPerPx: 1 }],
+    ['zooming in', { ...VIEWPORT, metersPerPx: 0.25 }],
+  ])('replaces the area after %s', (_, viewport) => {
+    expect(updateLoadArea(area, viewport, SIZE).viewport).toBe(viewport);
+  });
+});
+
+describe('computeScaleBar', () => {
+  it.each([
+    [0.12, 'metric', 10, 'm', 83.33],
+    [3, 'metric', 200, 'm', 66.67],
+    [60, 'metric', 5, 'km', 83.33],
+    [0.12, 'imperial', 20, 'ft', 50.8],
+    [40, 'imperial', 2, 'mi', 80.47],
+  ] as const)('at %d m/px in %s units is %d %s', (metersPerPx, units, length, unit, widthPx) => {
+    expect(computeScaleBar(metersPerPx, 100, units)).toEqual({
+      length,
+      unit,
+      widthPx: expect.closeTo(widthPx),
+    });
+  });
+});
