@@ -1,0 +1,82 @@
+import type { Layer } from '@/contract/layers';
+
+import { HttpError } from '../../httpError';
+import { rejectAfterTimeout } from '../../rejectAfterTimeout';
+import { parseHttpUrl } from '../../urls';
+import { loadServiceImage } from '../serviceRequest';
+import type { Session } from '../session';
+import { createFallbackRenderer } from '../symbology/fallbackRenderer';
+import { normalizeRenderer } from '../symbology/normalizeRenderer';
+import type { FeatureSource, LayerListing } from '../webMap/layerEntry';
+import { normalizeElevation } from './elevation';
+import { findField, normalizeSubtypes } from './fields';
+import { convertErrorToStatus } from './layerStatus';
+import { normalizePopup } from './popup';
+import type { ResolvedLayer } from './resolveLayer';
+
+/** A symbol's relative `url` names a resource under the layer's `images`. */
+async function loadSymbolImage(
+  session: Session,
+  source: FeatureSource,
+  symbolUrl: string,
+): Promise<Buffer> {
+  const url = parseHttpUrl(
+    symbolUrl,
+    source.kind === 'service' ? `${source.url}/images/` : undefined,
+  );
+  if (url === null)
+    throw new HttpError('upstreamFailed', 'The symbol url is not an http or https URL');
+  return loadServiceImage(session, url.href);
+}
+
+/** A picture that has not arrived by `deadlineMs` simplifies the symbol; the layer stays available. */
+export async function describeLayer(
+  session: Session,
+  layer: ResolvedLayer,
+  deadlineMs: number,
+): Promise<Layer> {
+  const { listing, definition, overrides, geometryType, fields } = layer;
+  const renderer = await normalizeRenderer({
+    drawingInfo: {
+      renderer: overrides.renderer ?? definition.drawingInfo?.renderer,
+      transparency: overrides.transparency ?? definition.drawingInfo?.transparency,
+    },
+    geometryType,
+    fields,
+    loadImage: (url) =>
+      rejectAfterTimeout(loadSymbolImage(session, layer.source, url), deadlineMs - Date.now()),
+  });
+  return {
+    ...listing,
+    name: layer.isTitled ? listing.name : (definition.name ?? listing.name),
+    status: 'available',
+    statusReason: null,
+    geometryType,
+    renderer,
+    fields,
+    displayField: findField(fields, definition.displayField)?.name ?? null,
+    ...normalizeSubtypes(definition, fields),
+    popup: normalizePopup(overrides.popupInfo, fields),
+    ...normalizeElevation(overrides.elevationInfo ?? definition.elevationInfo, definition),
+    lastEditedAt: definition.editingInfo?.lastEditDate ?? null,
+  };
+}
+
+export function describeUnavailableLayer(listing: LayerListing, error: unknown): Layer {
+  return {
+    ...listing,
+    ...convertErrorToStatus(error),
+    geometryType: null,
+    renderer: createFallbackRenderer(),
+    fields: [],
+    displayField: null,
+    subtypeField: null,
+    subtypes: [],
+    popup: null,
+    hasZ: false,
+    zMode: null,
+    zUnit: 'm',
+    depthOffsetM: null,
+    lastEditedAt: null,
+  };
+}

@@ -1,0 +1,35 @@
+import { Router } from 'express';
+import { z } from 'zod';
+
+import type { FeatureCount } from '@/contract/features';
+
+import { featureCursorSchema } from '../arcgis/features/cursor';
+import { countFeatures, fetchFeaturePage } from '../arcgis/features/queryFeatures';
+import type { ServerContext } from '../arcgis/session';
+import { layerIdSchema } from '../arcgis/webMap/layerId';
+import { allowEmpty, bboxSchema, parseParameters } from './parameters';
+import { openSession } from './requestSession';
+
+const pathSchema = z.object({ id: layerIdSchema });
+const countQuerySchema = z.object({ bbox: bboxSchema });
+const featureQuerySchema = countQuerySchema.extend({ cursor: allowEmpty(featureCursorSchema) });
+
+export function createLayerRoutes(context: ServerContext): Router {
+  const router = Router();
+
+  router.get('/:id/features', async (request, response) => {
+    const session = openSession(context, response);
+    const { id } = parseParameters(pathSchema, request.params);
+    const { bbox, cursor } = parseParameters(featureQuerySchema, request.query);
+    response.json(await fetchFeaturePage(session, id, bbox, cursor));
+  });
+
+  router.get('/:id/count', async (request, response) => {
+    const session = openSession(context, response);
+    const { id } = parseParameters(pathSchema, request.params);
+    const { bbox } = parseParameters(countQuerySchema, request.query);
+    response.json({ featureCount: await countFeatures(session, id, bbox) } satisfies FeatureCount);
+  });
+
+  return router;
+}
