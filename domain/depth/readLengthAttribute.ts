@@ -1,0 +1,60 @@
+import type { Attributes, AttributeValue } from '@/contract/features';
+import type { LengthUnit } from '@/contract/layers';
+import type { LengthFieldMapping, MapLayer } from '@/domain/layers/mapLayer';
+import type { NumberRange } from '@/domain/settings/settings';
+import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
+import { parseLength } from '@/domain/units/parseLength';
+
+import { MAX_RELATIVE_Z_M } from './depthRules';
+
+export const DEPTH_RANGE_M: NumberRange = { min: 0.01, max: MAX_RELATIVE_Z_M };
+export const DIAMETER_RANGE_M: NumberRange = { min: 0.005, max: 8 };
+
+/** Placeholders for "unknown" that would be plausible lengths in a small unit. */
+const PLACEHOLDER_VALUES = new Set<AttributeValue>([999, 9999, '999', '9999']);
+
+/** Returns a length in metres, or null when the feature has none. */
+export type LengthReader = (attributes: Attributes) => number | null;
+
+/** Returns null for a missing value: null, `Unknown`, 0, -9999 or anything outside `rangeM`. */
+export function readLengthAttribute(
+  value: AttributeValue | undefined,
+  unit: LengthUnit,
+  rangeM: NumberRange,
+): number | null {
+  if (value === null || value === undefined || PLACEHOLDER_VALUES.has(value)) return null;
+  if (typeof value === 'string') {
+    const parsedLength = parseLength(value, unit, rangeM);
+    return parsedLength.status === 'valid' ? parsedLength.lengthM : null;
+  }
+  const lengthM = value * METERS_PER_UNIT[unit];
+  return lengthM >= rangeM.min && lengthM <= rangeM.max ? lengthM : null;
+}
+
+/** A coded value is read from its label: the code 3 can stand for `12"`. */
+export function createLengthReader(
+  { fields, subtypes, subtypeField }: MapLayer,
+  mapping: LengthFieldMapping | null,
+  rangeM: NumberRange,
+): LengthReader {
+  if (!mapping) return () => null;
+  const { name, unit } = mapping;
+  const fieldLabels = fields.find((field) => field.name === name)?.codedValues;
+  const labelsBySubtype = new Map(
+    subtypes.map((subtype) => [subtype.code, subtype.codedValuesByField[name]]),
+  );
+  // A layer repeats a few sizes, and parsing text costs more than the rest of a feature's build.
+  const lengthsByValue = new Map<AttributeValue, number | null>();
+
+  return (attributes) => {
+    const subtypeLabels =
+      subtypeField === null ? null : labelsBySubtype.get(String(attributes[subtypeField]));
+    const value = (subtypeLabels ?? fieldLabels)?.[String(attributes[name])] ?? attributes[name];
+    let lengthM = lengthsByValue.get(value);
+    if (lengthM === undefined) {
+      lengthM = readLengthAttribute(value, unit, rangeM);
+      lengthsByValue.set(value, lengthM);
+    }
+    return lengthM;
+  };
+}

@@ -1,0 +1,37 @@
+import type { FeatureDepth } from '@/domain/depth/describeDepth';
+
+import type { Formatter } from '../format/formatter';
+import { i18n } from '../i18n/i18n';
+
+type DepthFigure = Pick<FeatureDepth, 'depthM' | 'depthSource' | 'depthReference'>;
+
+/** `Recorded depth`. */
+export function formatDepthTitle({ depthSource }: DepthFigure): string {
+  return i18n.t(`scene.depth.title.${depthSource}`);
+}
+
+/** `1.5 m`, `1.5 m to invert` or `6.0 m above ground`. Show it beside the depth's source. */
+export function formatDepthValue(
+  { depthM, depthReference }: DepthFigure,
+  formatter: Formatter,
+): string {
+  const length = formatter.formatLength(Math.abs(depthM));
+  const value = depthM < 0 ? i18n.t('scene.depth.aboveGround', { length }) : length;
+  if (depthReference === null) return value;
+  const reference = i18n.t(`scene.depth.reference.${depthReference}`);
+  return i18n.t('scene.depth.withReference', { value, reference });
+}
+
+/** `1.5 m to invert (recorded)` or `1.0 m (assumed)`. */
+export function formatDepth(depth: DepthFigure, formatter: Formatter): string {
+  return i18n.t('scene.depth.withSource', {
+    value: formatDepthValue(depth, formatter),
+    source: i18n.t(`scene.depth.source.${depth.depthSource}`),
+  });
+}
+
+/** `1.5 m`, `est. 1.5 m` or `depth assumed`: a label shows no figure that nobody measured. */
+export function formatShortDepth(depth: DepthFigure, formatter: Formatter): string {
+  const value = formatDepthValue(depth, formatter);
+  return i18n.t(`scene.depth.short.${depth.depthSource}`, { value });
+}

@@ -1,0 +1,17 @@
+export const scene = {
+  depth: {
+    title: { recorded: 'Recorded depth', estimated: 'Estimated depth', assumed: 'Assumed depth' },
+    source: { recorded: 'recorded', estimated: 'estimated', assumed: 'assumed' },
+    reference: { top: 'to top', center: 'to centre', invert: 'to invert' },
+    aboveGround: '{{length}} above ground',
+    withReference: '{{value}} {{reference}}',
+    withSource: '{{value}} ({{source}})',
+    short: { recorded: '{{value}}', estimated: 'est. {{value}}', assumed: 'depth assumed' },
+  },
+  nearestAsset: 'Nearest asset',
+  nearestAssetDetail: '{{name}} · {{distance}}',
+  cameraFailed: {
+    title: 'The camera did not start',
+    message: 'Close any other app that is using the camera, then try again.',
+  },
+} as const;

@@ -1,0 +1,28 @@
+import type { Enu, LatLon } from '@/domain/geodesy/localFrame';
+import type { Quaternion } from '@/domain/positioning/pose';
+
+/** In density-independent pixels, like every `Px` value of the scene. */
+export interface ViewSize {
+  widthPx: number;
+  heightPx: number;
+}
+
+/** Measured from the top left corner of the view. */
+export interface ScreenPoint {
+  xPx: number;
+  yPx: number;
+}
+
+export type CameraLens =
+  { type: 'perspective'; focalLengthPx: number } | { type: 'orthographic'; metersPerPixel: number };
+
+/** A camera in map coordinates, so that callers need not know the scene's local origin. */
+export interface SceneCamera {
+  /** The ground position of interest: the user in AR, the centre of a map or an orbit. */
+  anchor: LatLon;
+  /** From `anchor` to the eye. */
+  offset: Enu;
+  /** Camera-to-ENU rotation at `anchor`. The identity looks straight down with north up. */
+  orientation: Quaternion;
+  lens: CameraLens;
+}
