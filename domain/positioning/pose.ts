@@ -14,3 +14,14 @@ export interface Pose extends LatLon {
   /** Camera-to-ENU rotation. The camera looks along its -Z axis, and +Y is up on the screen. */
   orientation: Quaternion;
 }
+
+/** Creates a pose that has neither a position nor an orientation yet. */
+export function createPose(): Pose {
+  return {
+    lat: 0,
+    lon: 0,
+    hasPosition: false,
+    hasOrientation: false,
+    orientation: { x: 0, y: 0, z: 0, w: 1 },
+  };
+}
