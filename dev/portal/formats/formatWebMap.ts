@@ -1,6 +1,7 @@
 import type { Popup } from '@/contract/layers';
+import { computeGeometryExtent } from '@/domain/geodesy/extents';
+import { listPaths } from '@/domain/measurement/geometryPaths';
 
-import { computeExtent } from '../content/computeExtent';
 import { createItemId, type PortalLayer, type PortalMap } from '../content/portalMap';
 
 export const ORGANIZATION_ID = '0123456789ABCDEF';
@@ -26,8 +27,13 @@ export function getOwnership({ sharedWith }: PortalMap): ItemOwnership {
 
 /** Writes the reply of `content/items/ID`, which is also an entry of a search result. */
 export function formatItem(map: PortalMap): object {
-  const geometries = map.layers.flatMap(({ features }) => features.map(({ geometry }) => geometry));
-  const { xmin, ymin, xmax, ymax } = computeExtent(geometries);
+  const coordinates = map.layers
+    .flatMap(({ features }) => features)
+    .flatMap(({ geometry }) => listPaths(geometry));
+  const { xmin, ymin, xmax, ymax } = computeGeometryExtent({
+    type: 'MultiLineString',
+    coordinates,
+  });
   const corners = [
     [xmin, ymin],
     [xmax, ymax],
@@ -41,7 +47,7 @@ export function formatItem(map: PortalMap): object {
     type: 'Web Map',
     modified: map.modifiedAtMs,
     thumbnail: THUMBNAIL_PATH,
-    extent: geometries.length > 0 ? corners : [],
+    extent: coordinates.length > 0 ? corners : [],
     access: map.sharedWith === 'public' ? 'public' : 'shared',
   };
 }

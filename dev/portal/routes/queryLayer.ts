@@ -6,8 +6,8 @@ import { z } from 'zod';
 
 import type { Feature } from '@/contract/features';
 import type { Extent, Geometry } from '@/contract/geometry';
+import { computeGeometryExtent, doExtentsIntersect } from '@/domain/geodesy/extents';
 
-import { computeExtent } from '../content/computeExtent';
 import type { PortalLayer } from '../content/portalMap';
 import {
   DEFAULT_MAX_RECORD_COUNT,
@@ -49,14 +49,14 @@ const spatialFilterSchema = z.object({
   spatialRel: z.literal('esriSpatialRelIntersects').optional(),
 });
 
-function intersectsEnvelope(geometry: Geometry, { xmin, ymin, xmax, ymax }: Extent): boolean {
-  const bounds = computeExtent([geometry]);
-  const isApart =
-    bounds.xmin > xmax || bounds.xmax < xmin || bounds.ymin > ymax || bounds.ymax < ymin;
+/** Bounds decide most features, and the exact test is much slower. */
+function intersectsEnvelope(geometry: Geometry, envelope: Extent): boolean {
+  const bounds = computeGeometryExtent(geometry);
+  if (!doExtentsIntersect(bounds, envelope)) return false;
+  const { xmin, ymin, xmax, ymax } = envelope;
   const isInside =
     bounds.xmin >= xmin && bounds.xmax <= xmax && bounds.ymin >= ymin && bounds.ymax <= ymax;
-  if (isApart || isInside) return isInside;
-  return booleanIntersects(geometry, bboxPolygon([xmin, ymin, xmax, ymax]));
+  return isInside || booleanIntersects(geometry, bboxPolygon([xmin, ymin, xmax, ymax]));
 }
 
 function selectFeatures(request: Request, query: Query, layer: PortalLayer): Feature[] {
