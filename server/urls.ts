@@ -1,9 +1,12 @@
 /** Returns null unless `text` is an http or https URL without a user name or password. */
 export function parseHttpUrl(text: string, baseUrl?: string): URL | null {
-  if (!URL.canParse(text, baseUrl)) return null;
-  const url = new URL(text, baseUrl);
-  const isHttp = url.protocol === 'http:' || url.protocol === 'https:';
-  return isHttp && url.username === '' && url.password === '' ? url : null;
+  try {
+    const url = new URL(text, baseUrl);
+    const isHttp = url.protocol === 'http:' || url.protocol === 'https:';
+    return isHttp && url.username === '' && url.password === '' ? url : null;
+  } catch {
+    return null;
+  }
 }
 
 export function removeTrailingSlashes(path: string): string {

@@ -1,6 +1,7 @@
 import pLimit, { type Limit } from 'p-limit';
 
 import type { ServerConfig } from '../config';
+import { HttpError } from '../httpError';
 import { MAX_CONCURRENT_REQUESTS_PER_SERVICE } from '../limits';
 import type { Portal } from '../portals';
 import type { UpstreamClient } from '../upstream/upstreamClient';
@@ -58,7 +59,13 @@ export function createSession(
       const limiter =
         limitersByService.get(serviceUrl) ?? pLimit(MAX_CONCURRENT_REQUESTS_PER_SERVICE);
       limitersByService.set(serviceUrl, limiter);
-      return limiter(sendRequest);
+      const deadlineMs = Date.now() + config.requestTimeoutMs;
+      return limiter(() => {
+        // Otherwise the queue of a stalled service would keep sending long after the reply.
+        if (Date.now() > deadlineMs)
+          throw new HttpError('upstreamTimeout', 'The service is stalled');
+        return sendRequest();
+      });
     },
   };
 }

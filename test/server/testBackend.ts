@@ -41,8 +41,8 @@ function createClient(backendUrl: string) {
     return { status: response.status, headers: response.headers, body };
   }
 
-  function postJson(path: string, json: unknown) {
-    const headers = { 'Content-Type': 'application/json' };
+  function postJson(path: string, json: unknown, extraHeaders = {}) {
+    const headers = { 'Content-Type': 'application/json', ...extraHeaders };
     return sendRequest(path, { method: 'POST', headers, body: JSON.stringify(json) });
   }
 

@@ -88,8 +88,9 @@ export function parseFeatureSet(json: unknown, layer: ResolvedLayer): FeatureSet
 
   const format = readVertexFormat(featureSet, layer);
   const convertAttributes = createAttributeConverter(layer.fields);
+  const { objectIdFieldName } = featureSet;
   const objectIdField =
-    layer.objectIdField ?? findField(layer.fields, featureSet.objectIdFieldName)?.name;
+    layer.objectIdField ?? findField(layer.fields, objectIdFieldName)?.name ?? objectIdFieldName;
   const records = featureSet.features.map((row) => {
     const feature = isObject(row) ? row : {};
     const attributes = convertAttributes(feature.attributes);

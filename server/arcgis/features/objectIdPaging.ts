@@ -45,10 +45,16 @@ async function assertRecordsDeleted(query: LayerQuery, objectIds: number[]): Pro
   }
 }
 
+/** A truncated reply may end between two records that share an id. */
+function removeLastObjectId(records: FeatureRecord[]): FeatureRecord[] {
+  const earlierRecords = records.filter(({ objectId }) => objectId !== records.at(-1)?.objectId);
+  return earlierRecords.length === 0 ? records : earlierRecords;
+}
+
 /** Asks again for the ids that a reply leaves out, since the real page limit may be unstated. */
 async function fetchRecordsById(query: LayerQuery, objectIds: number[]): Promise<FeatureRecord[]> {
   if (objectIds.length === 0) return [];
-  const { records } = await fetchFeatureSet(query, {
+  const { records, exceededTransferLimit } = await fetchFeatureSet(query, {
     where: query.filter.where,
     objectIds: objectIds.join(','),
   });
@@ -58,9 +64,12 @@ async function fetchRecordsById(query: LayerQuery, objectIds: number[]): Promise
     await assertRecordsDeleted(query, objectIds);
     return [];
   }
-  const receivedIds = new Set(requestedRecords.map((record) => record.objectId));
+  const completeRecords = exceededTransferLimit
+    ? removeLastObjectId(requestedRecords)
+    : requestedRecords;
+  const receivedIds = new Set(completeRecords.map((record) => record.objectId));
   const missingIds = objectIds.filter((objectId) => !receivedIds.has(objectId));
-  return [...requestedRecords, ...(await fetchRecordsById(query, missingIds))];
+  return [...completeRecords, ...(await fetchRecordsById(query, missingIds))];
 }
 
 /** Fetches the records that follow `lastObjectId`, or the first ones when it is null. */

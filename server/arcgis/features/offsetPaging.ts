@@ -1,3 +1,4 @@
+import { HttpError } from '../../httpError';
 import { MAX_PAGE_SIZE } from '../../limits';
 import type { PagePosition, RecordPage } from './cursor';
 import type { FeatureRecord } from './featureSet';
@@ -33,6 +34,18 @@ function isSortedByObjectId(records: FeatureRecord[]): records is IdentifiedReco
   );
 }
 
+/** `seenRecords` prove that the bbox is not empty, whatever the service's id list says. */
+async function restartByObjectIds(
+  query: LayerQuery,
+  seenRecords: FeatureRecord[],
+): Promise<RecordPage> {
+  const page = await fetchPageByObjectIds(query, null, true);
+  if (page.records.length === 0 && seenRecords.length > 0) {
+    throw new HttpError('upstreamFailed', 'The service truncated its reply and lists no objectIds');
+  }
+  return page;
+}
+
 /**
  * Fetches the first page, or the one at `position`.
  *
@@ -60,8 +73,9 @@ export async function fetchPageByOffset(
   const hasMore = exceededTransferLimit ?? records.length >= pageSize;
   const identifiedRecords = assignUniqueIds(records);
   if (position === undefined && !hasMore) return { records: identifiedRecords, nextPosition: null };
-  if (pagingParameters === null || !isSortedByObjectId(records))
-    return fetchPageByObjectIds(query, null, true);
+  if (pagingParameters === null || !isSortedByObjectId(records)) {
+    return restartByObjectIds(query, records);
+  }
 
   const overlapCount = identifiedRecords.findIndex(({ objectId }) => objectId === lastObjectId) + 1;
   const newRecords = identifiedRecords.slice(overlapCount);

@@ -109,16 +109,26 @@ describe('paging', () => {
     expect(await getObjectIds(backend, firstPage.nextCursor)).toEqual([11, 13]);
   });
 
-  it('keeps two features that share an object id across a page boundary', async () => {
-    const rows = buildRows(15);
-    rows.splice(10, 0, buildRow(10, { geometry: buildRow(500).geometry }));
-    const backend = await startWithRows(rows);
+  it.each([
+    ['offset', {}],
+    ['object id', NO_PAGINATION],
+  ])(
+    'keeps two features with one id across the boundary of pages by %s',
+    async (_name, definition) => {
+      const rows = buildRows(15);
+      rows.splice(10, 0, buildRow(10, { geometry: buildRow(500).geometry }));
+      const backend = await startWithRows(rows, {}, definition);
 
-    expect(new Set(await getObjectIds(backend)).size).toBe(16);
-  });
+      expect(new Set(await getObjectIds(backend)).size).toBe(16);
+    },
+  );
 });
 
 describe('a reply that cannot be completed', () => {
+  const truncateWithoutIds: MockHandler = ({ parameters }) =>
+    parameters.returnIdsOnly
+      ? { objectIds: null }
+      : { features: [buildRow(1, { attributes: {} })], exceededTransferLimit: true };
   const withholdRecords: MockHandler = ({ parameters }) =>
     parameters.returnIdsOnly
       ? { objectIds: [1, 2] }
@@ -137,6 +147,7 @@ describe('a reply that cannot be completed', () => {
     ['endless empty pages', () => ({ features: [], exceededTransferLimit: true })],
     ['the same page forever', () => ({ features: buildRows(10), exceededTransferLimit: true })],
     ['ids whose records never arrive', withholdRecords],
+    ['a truncated page of records without ids', truncateWithoutIds],
   ])('fails the layer for %s', async (_name, handler) => {
     const backend = await startTestBackend();
     backend.portal.setReply(QUERY_PATH, handler);

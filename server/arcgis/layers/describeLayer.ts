@@ -29,6 +29,13 @@ async function loadSymbolImage(
   return loadServiceImage(session, url.href);
 }
 
+/** The service's transparency belongs to its own renderer, not to one that replaces it. */
+function selectDrawingInfo({ definition, overrides }: ResolvedLayer): unknown {
+  const { renderer, transparency } = overrides;
+  if (renderer !== undefined) return { renderer, transparency };
+  return { ...definition.drawingInfo, ...(transparency !== undefined && { transparency }) };
+}
+
 /** A picture that has not arrived by `deadlineMs` simplifies the symbol; the layer stays available. */
 export async function describeLayer(
   session: Session,
@@ -37,10 +44,7 @@ export async function describeLayer(
 ): Promise<Layer> {
   const { listing, definition, overrides, geometryType, fields } = layer;
   const renderer = await normalizeRenderer({
-    drawingInfo: {
-      renderer: overrides.renderer ?? definition.drawingInfo?.renderer,
-      transparency: overrides.transparency ?? definition.drawingInfo?.transparency,
-    },
+    drawingInfo: selectDrawingInfo(layer),
     geometryType,
     fields,
     loadImage: (url) =>

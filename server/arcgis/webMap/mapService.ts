@@ -141,7 +141,9 @@ export async function expandMapService(
   const visibleIds = json.visibleLayers ?? itemJson.visibleLayers;
 
   // A service lists its top layer first, and the reply lists the lowest first.
-  const leaves = sublayers.filter((sublayer) => !sublayer.subLayerIds?.length).reverse();
+  const leaves = sublayers
+    .filter((sublayer) => !sublayer.subLayerIds?.some((id) => sublayersById.has(id)))
+    .reverse();
   return leaves.map((sublayer) => {
     const groups = listGroups(sublayer, sublayersById);
     return {

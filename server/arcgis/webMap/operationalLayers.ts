@@ -38,7 +38,7 @@ export async function loadOperationalLayers(
       const name = json.title ?? identifier;
       const visible = group.visible && (json.visibility ?? true);
       const opacity = group.opacity * (json.opacity ?? 1);
-      if (json.layerType === 'GroupLayer' && json.layers !== undefined) {
+      if (json.layerType === 'GroupLayer' && json.layers?.length) {
         visitGroup(json.layers, { groupNames: [...group.groupNames, name], visible, opacity });
       } else {
         const id = generateLayerId(identifier);
