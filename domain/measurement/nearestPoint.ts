@@ -24,6 +24,9 @@ export interface NearestPoint extends LatLon {
 interface Candidate extends Enu {
   squaredDistance: number;
   z: number | null;
+  /** The vector of the segment that holds the point. */
+  deltaEastM: number;
+  deltaNorthM: number;
 }
 
 /** Returns the position, from 0 to 1, of the segment's nearest point to the origin. */
@@ -63,12 +66,16 @@ function scanPath(
     const eastM = start.eastM + deltaEastM * ratio;
     const northM = start.northM + deltaNorthM * ratio;
     const squaredDistance = eastM * eastM + northM * northM;
-    if (squaredDistance < nearest.squaredDistance) {
+    const hasLength = deltaEastM !== 0 || deltaNorthM !== 0;
+    const isTie = squaredDistance === nearest.squaredDistance;
+    if (squaredDistance < nearest.squaredDistance || (isTie && hasLength)) {
       nearest.squaredDistance = squaredDistance;
       nearest.eastM = eastM;
       nearest.northM = northM;
       nearest.upM = start.upM + (end.upM - start.upM) * ratio;
       nearest.z = interpolateZ(previous, vertex, ratio);
+      nearest.deltaEastM = deltaEastM;
+      nearest.deltaNorthM = deltaNorthM;
     }
     if (isRing && crossesEastAxis(start, end)) crossingCount++;
     start.eastM = end.eastM;
@@ -86,6 +93,8 @@ function scanGeometry(geometry: Geometry, frame: LocalFrame): Candidate & { isIn
     upM: 0,
     squaredDistance: Infinity,
     z: null,
+    deltaEastM: 0,
+    deltaNorthM: 0,
     isInside: false,
   };
   const polygons = listPolygons(geometry);
@@ -121,4 +130,11 @@ export function findNearestPoint(geometry: Geometry, from: LatLon): NearestPoint
     bearingDeg: computeBearingDeg(eastM, northM),
     isInside: nearest.isInside,
   };
+}
+
+/** Returns the bearing of the segment of `geometry` that is nearest to `from`. */
+export function findNearestSegmentBearingDeg(geometry: Geometry, from: LatLon): number {
+  const frame = createLocalFrame({ lat: from.lat, lon: from.lon });
+  const { deltaEastM, deltaNorthM } = scanGeometry(geometry, frame);
+  return computeBearingDeg(deltaEastM, deltaNorthM);
 }

@@ -1,0 +1,66 @@
+import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
+import { translatePosition } from '@/domain/geodesy/groundOffsets';
+import type { LatLon } from '@/domain/geodesy/localFrame';
+import type { Nudge } from '@/domain/positioning/nudge';
+import type { PositionFix } from '@/domain/positioning/positionFix';
+import {
+  computeHeadingUncertaintyDeg,
+  computePositionUncertaintyM,
+} from '@/domain/positioning/uncertainty';
+
+/** Common national datums lie up to this far from WGS84. */
+const DATUM_ALLOWANCE_M = 2;
+/** The demo street is built around the fallback position, so this only sets the rounding. */
+const FALLBACK_ACCURACY_M = 0.1;
+
+/** Where the user stands and faces. Accuracies are at 95%. */
+export interface Viewpoint {
+  position: LatLon;
+  accuracyM: number;
+  /** Added to the accuracy of a verdict while the position's datum is unconfirmed. */
+  datumAllowanceM: number;
+  headingDeg: number | null;
+  headingAccuracyDeg: number;
+}
+
+interface ViewpointInput {
+  position: LatLon;
+  /** Null when `position` is the demo's fallback position. */
+  fix: PositionFix | null;
+  headingDeg: number | null;
+  headingAccDeg: number | null;
+}
+
+export function getDatumAllowanceM(fix: PositionFix): number {
+  return fix.datumOffset ? 0 : DATUM_ALLOWANCE_M;
+}
+
+export function createViewpoint({
+  position,
+  fix,
+  headingDeg,
+  headingAccDeg,
+}: ViewpointInput): Viewpoint {
+  return {
+    position: { lat: position.lat, lon: position.lon },
+    accuracyM: fix ? computePositionUncertaintyM(fix.hAccM) : FALLBACK_ACCURACY_M,
+    datumAllowanceM: fix ? getDatumAllowanceM(fix) : 0,
+    headingDeg,
+    headingAccuracyDeg: computeHeadingUncertaintyDeg(headingAccDeg),
+  };
+}
+
+/** Returns the viewpoint from which the map agrees with the nudged overlay. */
+export function nudgeViewpoint(viewpoint: Viewpoint, nudge: Nudge): Viewpoint {
+  const { position, headingDeg } = viewpoint;
+  return {
+    ...viewpoint,
+    position: translatePosition(position, -nudge.dEastM, -nudge.dNorthM),
+    headingDeg: headingDeg === null ? null : normalizeBearingDeg(headingDeg - nudge.rotDeg),
+  };
+}
+
+/** Returns how far the heading error can move a point that is `distanceM` away. */
+export function computeHeadingErrorM({ headingAccuracyDeg }: Viewpoint, distanceM: number): number {
+  return distanceM * headingAccuracyDeg * RADIANS_PER_DEGREE;
+}

@@ -1,0 +1,68 @@
+export const layerSettings = {
+  title: 'Layer settings',
+  units: { m: 'm', cm: 'cm', mm: 'mm', ft: 'ft', usFt: 'US ft', in: 'in' },
+  depthField: {
+    title: 'Depth field',
+    none: 'No field looks like a depth below the ground.',
+    confirm: 'Use as depth',
+    remove: 'Stop using as depth',
+    elevationWarning: 'This field looks like an elevation, not a depth below the ground.',
+  },
+  diameterField: {
+    title: 'Diameter field',
+    none: 'No field looks like a diameter.',
+    confirm: 'Use as diameter',
+    remove: 'Stop using as diameter',
+    elevationWarning: 'This field looks like an elevation, not a diameter.',
+  },
+  field: {
+    suggested: 'Suggested',
+    inUse: 'In use',
+    choose: 'Choose a field',
+    chooseAnother: 'Choose another field',
+    unit: 'Unit of {{fieldLabel}}',
+    unreadable: 'not used',
+    noValues: 'No values in the sample',
+    loadingSamples: 'Loading sample values',
+    noSamples: 'No sample values are available. Check the unit with your GIS team.',
+    nothingReadable: 'No sample value is a plausible length in this unit.',
+  },
+  reference: {
+    title: 'Depth is measured to',
+    unknown: 'Unknown',
+    top: 'Top',
+    center: 'Centre',
+    invert: 'Invert',
+    hint: {
+      unknown: 'Pipes are drawn with their centre at the recorded depth. The top may be shallower.',
+      top: 'The recorded depth is the cover over the pipe.',
+      center: 'The top is half a diameter shallower than the recorded depth.',
+      invert: 'The top is a whole diameter shallower than the recorded depth.',
+    },
+  },
+  z: {
+    title: 'Heights (z values)',
+    unit: 'Unit of z values',
+    automatic: 'Automatic',
+    relative: 'From ground',
+    elevation: 'Elevation',
+    samples: 'Sample values: {{values}}',
+    hint: {
+      automatic: 'Small negative values are estimated depths. Other values are elevations.',
+      relative: 'Values are heights from the ground, negative below it.',
+      elevation:
+        'Values are heights above sea level. They give a depth only with a precise receiver.',
+    },
+  },
+  depthOffset: {
+    title: 'Without a recorded depth',
+    label: 'Assumed depth',
+    hint: 'Always shown as “assumed”.',
+    useDefault: 'Use the default',
+  },
+  recordAccuracy: {
+    title: 'Records',
+    label: 'Record accuracy',
+    hint: 'How far an asset may lie from its mapped position. It widens the band in AR.',
+  },
+} as const;

@@ -1,0 +1,118 @@
+import type { AssetRef } from '@/domain/measurement/assetRef';
+import {
+  computeSpacing,
+  type Crossing,
+  type CrossSection,
+} from '@/domain/measurement/crossSection';
+import { ADJACENT_DISTANCE_M } from '@/domain/measurement/sectionIntersections';
+import type { SectionLine } from '@/domain/measurement/sectionLine';
+
+import { formatDepth } from '../depth/formatDepth';
+import type { Formatter } from '../format/formatter';
+import { i18n } from '../i18n/i18n';
+import {
+  createAccuracyRow,
+  formatAsset,
+  formatDirection,
+  formatWithAccuracy,
+  type MeasurementRow,
+  type ResultDescription,
+} from './formatMeasurement';
+
+const MAX_NAMED_ASSET_COUNT = 8;
+
+/** `7 m ahead, looking north`. */
+export function formatPlacement(line: SectionLine, formatter: Formatter): string {
+  return i18n.t(`tools.crossSection.placement.${line.placement}`, {
+    distance: formatter.formatLength(line.distanceM, 0),
+    direction: formatDirection(line.bearingDeg),
+    facing: formatDirection(line.facingDeg),
+  });
+}
+
+function formatOffset(offsetM: number, accuracyM: number, { formatDistance }: Formatter): string {
+  const distance = formatDistance(Math.abs(offsetM), accuracyM);
+  if (distance === formatDistance(0, accuracyM)) return i18n.t('tools.crossSection.offset.center');
+  return i18n.t(`tools.crossSection.offset.${offsetM < 0 ? 'left' : 'right'}`, { distance });
+}
+
+/** `1.2 m left, depth 1.5 m (recorded), diameter 200 mm`. */
+export function formatCrossing(
+  { offsetM, depth }: Crossing,
+  accuracyM: number,
+  formatter: Formatter,
+): string {
+  return [
+    formatOffset(offsetM, accuracyM, formatter),
+    i18n.t('tools.crossSection.depth', { depth: formatDepth(depth, formatter) }),
+    depth.diameterM === null
+      ? i18n.t('tools.crossSection.unknownDiameter')
+      : i18n.t('tools.crossSection.diameter', {
+          diameter: formatter.formatDiameter(depth.diameterM),
+        }),
+  ].join(', ');
+}
+
+/** Describes the gap between the crossing at `rightIndex` and the one before it. */
+export function createSpacingRow(
+  crossings: Crossing[],
+  rightIndex: number,
+  formatter: Formatter,
+): MeasurementRow {
+  const { type, distanceM, accuracyM } = computeSpacing(
+    crossings[rightIndex - 1],
+    crossings[rightIndex],
+  );
+  const numbers = { leftNumber: rightIndex, rightNumber: rightIndex + 1 };
+  return {
+    label: i18n.t(`tools.crossSection.spacing.${type}`, numbers),
+    value: formatWithAccuracy(distanceM, accuracyM, formatter),
+  };
+}
+
+export function createAdjacentAssetsRow(
+  adjacentAssets: AssetRef[],
+  formatter: Formatter,
+): MeasurementRow {
+  const distance = formatter.formatLength(ADJACENT_DISTANCE_M, 0);
+  const assets = adjacentAssets.slice(0, MAX_NAMED_ASSET_COUNT).map(formatAsset).join(', ');
+  const count = adjacentAssets.length - MAX_NAMED_ASSET_COUNT;
+  return {
+    label: i18n.t('tools.crossSection.adjacent', { distance }),
+    value: count > 0 ? i18n.t('tools.crossSection.moreAssets', { assets, count }) : assets,
+  };
+}
+
+export function summarizeCrossSection(section: CrossSection, formatter: Formatter): string {
+  const width = formatter.formatLength(section.line.widthM, 0);
+  const summary = i18n.t('tools.crossSection.summary', { count: section.crossings.length, width });
+  if (section.missingLayerNames.length === 0) return summary;
+  return i18n.t('tools.crossSection.incompleteSummary', { summary });
+}
+
+export function describeCrossSection(
+  section: CrossSection,
+  formatter: Formatter,
+): ResultDescription {
+  const { line, crossings, adjacentAssets, missingLayerNames, accuracyM } = section;
+  const rows: MeasurementRow[] = [
+    { label: i18n.t('tools.crossSection.section'), value: formatPlacement(line, formatter) },
+  ];
+  if (missingLayerNames.length > 0) {
+    rows.push({
+      label: i18n.t('tools.crossSection.missingLayers'),
+      value: missingLayerNames.join(', '),
+    });
+  }
+  crossings.forEach((crossing, index) => {
+    if (index > 0) rows.push(createSpacingRow(crossings, index, formatter));
+    const asset = formatAsset(crossing.asset);
+    rows.push({
+      label: i18n.t('tools.crossSection.crossing', { number: index + 1, asset }),
+      value: formatCrossing(crossing, accuracyM, formatter),
+    });
+  });
+  if (adjacentAssets.length > 0) rows.push(createAdjacentAssetsRow(adjacentAssets, formatter));
+  rows.push(createAccuracyRow(section, formatter));
+  return { summary: summarizeCrossSection(section, formatter), rows };
+}

@@ -1,0 +1,46 @@
+import {
+  CAMERA_HEIGHT_ERROR_M,
+  type GroundDistance,
+  type MeasuredPoint,
+} from '@/domain/measurement/groundDistance';
+
+import { formatCoordinates, type Formatter } from '../format/formatter';
+import { i18n } from '../i18n/i18n';
+import {
+  createAccuracyRow,
+  formatAsset,
+  formatWithAccuracy,
+  type MeasurementRow,
+  type ResultDescription,
+} from './formatMeasurement';
+
+function createPointRow(point: MeasuredPoint, index: number): MeasurementRow {
+  const label = i18n.t('tools.distance.point', { number: index + 1 });
+  const coordinates = formatCoordinates(point);
+  if (point.type === 'ground') return { label, value: coordinates };
+  const asset = formatAsset(point.asset);
+  return { label, value: i18n.t('tools.distance.snappedPoint', { coordinates, asset }) };
+}
+
+export function describeGroundDistance(
+  distance: GroundDistance & { cameraHeightM: number },
+  formatter: Formatter,
+): ResultDescription {
+  const { points, lengthM, accuracyM, stationaryAccuracyM, cameraHeightM } = distance;
+  const length = formatter.formatDistance(lengthM, stationaryAccuracyM ?? accuracyM);
+  const accuracy = formatter.formatAccuracy(accuracyM);
+  const rows = [
+    { label: i18n.t('tools.distance.length'), value: length },
+    createAccuracyRow(distance, formatter),
+  ];
+  if (stationaryAccuracyM !== null) {
+    const value = formatter.formatAccuracy(stationaryAccuracyM);
+    rows.push({ label: i18n.t('tools.distance.stationaryAccuracy'), value });
+  }
+  const cameraHeight = formatWithAccuracy(cameraHeightM, CAMERA_HEIGHT_ERROR_M, formatter);
+  rows.push({ label: i18n.t('tools.distance.cameraHeight'), value: cameraHeight });
+  return {
+    summary: i18n.t('tools.distance.summary', { length, accuracy, pointCount: points.length }),
+    rows: [...rows, ...points.map(createPointRow)],
+  };
+}

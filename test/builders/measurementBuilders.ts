@@ -1,0 +1,83 @@
+import type { Feature } from '@/contract/features';
+import type { Geometry, Position } from '@/contract/geometry';
+import { translatePosition } from '@/domain/geodesy/groundOffsets';
+import type { LayerData } from '@/domain/layers/layerData';
+import type { MapLayer } from '@/domain/layers/mapLayer';
+import type { MeasurementRecord } from '@/domain/measurement/measurementRecord';
+import type { Viewpoint } from '@/domain/measurement/viewpoint';
+import { ZERO_NUDGE } from '@/domain/positioning/nudge';
+
+import { buildLayerData, buildMapLayer, buildPosition, TEST_ORIGIN } from './layerBuilders';
+import { buildRtkFix } from './positioningBuilders';
+
+type Offset = [eastM: number, northM: number, z?: number];
+type AsBuiltRecord = Extract<MeasurementRecord, { type: 'asBuilt' }>;
+
+export function buildPointGeometry(...offset: Offset): Geometry {
+  return { type: 'Point', coordinates: buildPosition(...offset) };
+}
+
+export function buildLineGeometry(...offsets: Offset[]): Geometry {
+  return { type: 'LineString', coordinates: offsets.map((offset) => buildPosition(...offset)) };
+}
+
+/** Builds a closed square ring whose centre is `eastM` east of `TEST_ORIGIN`. */
+export function buildSquareRing(halfSideM: number, eastM = 0): Position[] {
+  const corners = [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+    [-1, -1],
+  ];
+  return corners.map(([x, y]) => buildPosition(eastM + x * halfSideM, y * halfSideM));
+}
+
+/** Builds a complete layer with one feature per geometry, numbered from 1. */
+export function buildLayerOf(
+  geometries: Geometry[],
+  layerOverrides: Partial<MapLayer> = {},
+  attributes: Feature['attributes'] = {},
+): LayerData {
+  const features = geometries.map((geometry, index) => ({
+    objectId: index + 1,
+    geometry,
+    attributes,
+  }));
+  return buildLayerData({ layer: buildMapLayer(layerOverrides), features });
+}
+
+export function buildViewpoint(overrides: Partial<Viewpoint> = {}): Viewpoint {
+  return {
+    position: TEST_ORIGIN,
+    accuracyM: 0.04,
+    datumAllowanceM: 0,
+    headingDeg: 0,
+    headingAccuracyDeg: 20,
+    ...overrides,
+  };
+}
+
+/** Builds an as-built check that found valve WV-1 0.5 m east of its record. */
+export function buildMeasurementRecord(overrides: Partial<AsBuiltRecord> = {}): MeasurementRecord {
+  return {
+    type: 'asBuilt',
+    asset: { layerId: 'valves', layerName: 'Valves', objectId: 1, title: 'WV-1' },
+    verdict: 'outside',
+    recordedPosition: translatePosition(TEST_ORIGIN, -0.5, 0),
+    offsetM: 0.5,
+    bearingDeg: 90,
+    height: null,
+    toleranceM: 0.3,
+    accuracyM: 0.04,
+    datumAllowanceM: 0,
+    fixCount: 10,
+    spreadM: 0.01,
+    measuredAt: '2027-01-08T10:00:00.000Z',
+    position: TEST_ORIGIN,
+    fix: buildRtkFix({ datumOffset: { eastM: 0, northM: 0, upM: 0 } }),
+    nudge: ZERO_NUDGE,
+    isNudgeApplied: false,
+    ...overrides,
+  };
+}
