@@ -27,3 +27,17 @@ export interface GroundPoint extends LatLon {
   elevationM: number;
   vAccM: number;
 }
+
+export interface TimedFix {
+  fix: PositionFix;
+  /** On the monotonic clock. */
+  receivedAtMs: number;
+}
+
+/**
+ * Identifies the source and datum of a fix. Positions with different keys differ by a systematic
+ * error, so they are never blended, and a nudge made for one does not apply to the other.
+ */
+export function getSourceKey({ source, datumOffset }: PositionFix): string {
+  return `${source}:${datumOffset?.eastM ?? 0},${datumOffset?.northM ?? 0},${datumOffset?.upM ?? 0}`;
+}

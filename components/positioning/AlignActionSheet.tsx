@@ -1,0 +1,125 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { getFeatureTitle } from '@/domain/attributes/describeFeature';
+import type { NearestFeature } from '@/domain/measurement/nearestFeatures';
+import {
+  alignByAiming,
+  alignByStanding,
+  computeMinAimDistanceM,
+  type AlignmentResult,
+} from '@/domain/positioning/alignToAsset';
+import type { Nudge } from '@/domain/positioning/nudge';
+import { useAppScope } from '@/hooks/useAppScope';
+import { useFeedback } from '@/hooks/useFeedback';
+import { usePositionValue } from '@/hooks/usePosition';
+import { useFormatter } from '@/hooks/useSettings';
+import { describeAlignmentRefusal } from '@/lib/positioning/describeAlignmentRefusal';
+
+import { Crosshair } from './Crosshair';
+
+/** Keeps the sheet below the crosshair. */
+const MAX_HEIGHT_RATIO = 0.44;
+
+interface AlignActionSheetProps {
+  target: NearestFeature;
+  nudge: Nudge;
+  onAligned(nudge: Nudge): void;
+  onChangeTarget(): void;
+  onClose(): void;
+}
+
+export function AlignActionSheet({
+  target,
+  nudge,
+  onAligned,
+  onChangeTarget,
+  onClose,
+}: AlignActionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { services, positioning } = useAppScope();
+  const { showToast } = useFeedback();
+  const formatter = useFormatter();
+  // Without a fix, only the demo has a position, and that position is exact.
+  const hAccM = usePositionValue(({ fix }) => fix?.hAccM ?? 0);
+  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+
+  function applyResult(result: AlignmentResult, successMessage: string): void {
+    if (result.status !== 'aligned') {
+      services.system.playHaptic('warning');
+      setRefusalMessage(describeAlignmentRefusal(result, hAccM, formatter));
+      return;
+    }
+    services.system.playHaptic('success');
+    showToast({ message: successMessage, tone: 'success' });
+    onAligned(result.nudge);
+  }
+
+  function setShift(): void {
+    const result = alignByStanding(positioning.readPose(), nudge, target.nearestPoint);
+    applyResult(result, t('positioning.align.shiftSet'));
+  }
+
+  function setRotation(): void {
+    const result = alignByAiming(positioning.readPose(), nudge, target.nearestPoint, hAccM);
+    applyResult(result, t('positioning.align.rotationSet'));
+  }
+
+  return (
+    <>
+      <Crosshair />
+      <Sheet
+        title={
+          <>
+            <Text variant="label" color="heading" numberOfLines={1}>
+              {target.layer.name}
+            </Text>
+            <Text role="heading" variant="heading" numberOfLines={1}>
+              {getFeatureTitle(target.layer, target.feature, formatter.locale)}
+            </Text>
+          </>
+        }
+        onClose={onClose}
+        maxHeightRatio={MAX_HEIGHT_RATIO}
+        headerAction={
+          <Chip
+            label={t('positioning.align.change')}
+            accessibilityLabel={t('positioning.align.changeLabel')}
+            onPress={onChangeTarget}
+          />
+        }
+        footer={
+          <>
+            <Button
+              icon="footsteps-outline"
+              label={t('positioning.align.stand')}
+              onPress={setShift}
+              className="flex-1"
+            />
+            <Button
+              icon="locate-outline"
+              label={t('positioning.align.aim')}
+              onPress={setRotation}
+              className="flex-1"
+            />
+          </>
+        }
+      >
+        {refusalMessage === null ? (
+          <Text variant="caption" color="text-muted">
+            {t('positioning.align.instructions', {
+              distance: formatter.formatLength(computeMinAimDistanceM(hAccM), 0),
+            })}
+          </Text>
+        ) : (
+          <Banner message={refusalMessage} />
+        )}
+      </Sheet>
+    </>
+  );
+}

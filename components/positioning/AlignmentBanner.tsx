@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
+import { MAX_OFFSET_AGE_HOURS, MAX_OFFSET_DISTANCE_M } from '@/domain/positioning/alignmentOffset';
+import { ZERO_NUDGE } from '@/domain/positioning/nudge';
+import { useAlignment, useSaveNudge } from '@/hooks/useAlignment';
+import { useFormatter } from '@/hooks/useSettings';
+import { summarizeNudge } from '@/lib/positioning/describeFix';
+
+/** Says that a saved offset is moving the overlay, or why it is not. */
+export function AlignmentBanner({ webMapId }: { webMapId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const alignment = useAlignment(webMapId);
+  const saveNudge = useSaveNudge(webMapId);
+
+  if (alignment.status === 'active') {
+    const label = `${t('positioning.offset.active')} · ${summarizeNudge(alignment.nudge, formatter)}`;
+    return <Badge tone="overlay" icon="move-outline" label={label} className="self-start" />;
+  }
+  if (alignment.status !== 'suspended') return null;
+
+  const message = t(`positioning.offset.suspended.${alignment.reason}`, {
+    distance: formatter.formatLength(MAX_OFFSET_DISTANCE_M, 0),
+    hours: MAX_OFFSET_AGE_HOURS,
+  });
+  return (
+    <View className="flex-row items-center rounded-control bg-warning">
+      <Banner
+        icon="move-outline"
+        message={message}
+        action={{
+          label: t('positioning.offset.apply'),
+          onPress: () => void saveNudge(alignment.offset.nudge),
+        }}
+        className="-mr-3 flex-1"
+      />
+      <IconButton
+        icon="close"
+        color="on-warning"
+        label={t('positioning.offset.discard')}
+        onPress={() => void saveNudge(ZERO_NUDGE)}
+        className="min-h-14 min-w-14"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import {
+  NUDGE_LIMITS,
+  stepNudge,
+  ZERO_NUDGE,
+  type Nudge,
+  type NudgeAxis,
+} from '@/domain/positioning/nudge';
+import { useServices } from '@/hooks/useAppScope';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormatter } from '@/hooks/useSettings';
+import { describeNudge } from '@/lib/positioning/describeFix';
+
+import { NudgePad } from './NudgePad';
+
+interface NudgePadSheetProps {
+  nudge: Nudge;
+  onChange(nudge: Nudge): void;
+  onAlign(): void;
+  onSave(): void;
+  onClose(): void;
+}
+
+export function NudgePadSheet({
+  nudge,
+  onChange,
+  onAlign,
+  onSave,
+  onClose,
+}: NudgePadSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const { showToast } = useFeedback();
+  const formatter = useFormatter();
+
+  function applyStep(axis: NudgeAxis, amount: number): void {
+    const steppedNudge = stepNudge(nudge, axis, amount);
+    if (steppedNudge[axis] !== nudge[axis]) {
+      system.playHaptic('selection');
+      onChange(steppedNudge);
+      return;
+    }
+    const limit =
+      axis === 'rotDeg' ? `${NUDGE_LIMITS.rotDeg}°` : formatter.formatLength(NUDGE_LIMITS[axis], 0);
+    system.playHaptic('warning');
+    showToast({ message: t('positioning.nudge.atLimit', { limit }), tone: 'warning' });
+  }
+
+  function resetNudge(): void {
+    system.playHaptic('impact');
+    onChange(ZERO_NUDGE);
+  }
+
+  return (
+    <Sheet
+      title={t('positioning.nudge.title')}
+      onClose={onClose}
+      headerAction={
+        <View className="max-w-[56%]">
+          <Chip icon="locate-outline" label={t('positioning.nudge.align')} onPress={onAlign} />
+        </View>
+      }
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            label={t('positioning.nudge.reset')}
+            onPress={resetNudge}
+            className="flex-1"
+          />
+          <Button label={t('common.save')} onPress={onSave} className="flex-1" />
+        </>
+      }
+    >
+      <NudgePad onStep={applyStep} />
+      <View aria-live="polite" className="rounded-control bg-background px-2 py-1.5">
+        <Text variant="mono" className="text-center tracking-tighter">
+          {describeNudge(nudge, formatter)}
+        </Text>
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Services } from '@/services/services';
+import type { Unsubscribe } from '@/services/subscription';
+
+export interface CompassMonitor {
+  watchCompass(): Unsubscribe;
+  getAccuracyDeg(): number | null;
+  isCalibrationNeeded(): boolean;
+}
+
+const MAX_HEADING_ACCURACY_DEG = 15;
+/** Both systems report a poor level for a moment after the compass starts. */
+const POOR_ACCURACY_DURATION_MS = 3000;
+
+export function createCompassMonitor({ location, clock }: Services): CompassMonitor {
+  let accuracyDeg: number | null = null;
+  let poorSinceMs = Infinity;
+
+  return {
+    watchCompass() {
+      const unsubscribe = location.watchHeadingAccuracy((headingAccDeg) => {
+        const isPoor = headingAccDeg === null || headingAccDeg > MAX_HEADING_ACCURACY_DEG;
+        accuracyDeg = headingAccDeg;
+        poorSinceMs = isPoor ? Math.min(poorSinceMs, clock.getMonotonicMs()) : Infinity;
+      });
+      return () => {
+        unsubscribe();
+        accuracyDeg = null;
+        poorSinceMs = Infinity;
+      };
+    },
+    getAccuracyDeg: () => accuracyDeg,
+    isCalibrationNeeded: () => clock.getMonotonicMs() - poorSinceMs >= POOR_ACCURACY_DURATION_MS,
+  };
+}
