@@ -1,5 +1,8 @@
 import type { Geometry } from '@/contract/geometry';
+import type { LatLon } from '@/domain/geodesy/localFrame';
+import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
 
+import { findNearestFeatures } from './nearestFeatures';
 import { findNearestPoint, type NearestPoint } from './nearestPoint';
 import type { Viewpoint } from './viewpoint';
 
@@ -18,4 +21,15 @@ export function checkBoundary(polygon: Geometry, viewpoint: Viewpoint): Boundary
   const side = edge.isInside ? 'inside' : 'outside';
   const verdict = edge.distanceM > accuracyM ? side : 'inconclusive';
   return { verdict, edge, accuracyM, datumAllowanceM };
+}
+
+/** A right-of-way is often a chain of polygons, so outside one of them can be inside the next. */
+export function findContainingArea(
+  layers: readonly LayerData[],
+  layerId: string,
+  position: LatLon,
+): LayerFeature | null {
+  const areaLayers = layers.filter(({ layer }) => layer.id === layerId);
+  const nearest = findNearestFeatures(areaLayers, position, 1).at(0);
+  return nearest?.nearestPoint.isInside ? { layer: nearest.layer, feature: nearest.feature } : null;
 }

@@ -1,4 +1,5 @@
 import type { Geometry, Position } from '@/contract/geometry';
+import type { LatLon } from '@/domain/geodesy/localFrame';
 
 /** Returns the rings of each part of a polygon, and nothing for another geometry. */
 export function listPolygons(geometry: Geometry): Position[][][] {
@@ -28,4 +29,10 @@ export function interpolateZ(start: Position, end: Position, ratio: number): num
   if (ratio === 0) return start[2] || null;
   if (ratio === 1) return end[2] || null;
   return start[2] && end[2] ? start[2] + (end[2] - start[2]) * ratio : null;
+}
+
+/** The backend omits features without vertices, so every geometry has one. */
+export function getFirstVertex(geometry: Geometry): LatLon & { z: number | null } {
+  const [lon, lat, z] = listPaths(geometry)[0][0];
+  return { lat, lon, z: z || null };
 }

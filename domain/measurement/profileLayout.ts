@@ -6,7 +6,7 @@ export const PROFILE_FONT_SIZE_PX = 12;
 export const TAG_RADIUS_PX = 9;
 /** The advance width of Space Mono, as a share of the font size. */
 const CHARACTER_WIDTH_PX = PROFILE_FONT_SIZE_PX * 0.612;
-const LABEL_HEIGHT_PX = 14;
+const LABEL_HEIGHT_PX = 16;
 const LABEL_GAP_PX = 3;
 const TAG_PITCH_PX = 2 * TAG_RADIUS_PX + 3;
 const MIN_MARKER_RADIUS_PX = 6;
@@ -56,7 +56,7 @@ export function getMarkerBounds({ x, y, radiusPx }: ProfileMarker): Rectangle {
 
 /** Lists the positions right of, left of, below and above the marker. */
 function listLabelCandidates({ x, y, radiusPx }: ProfileMarker, text: string): Rectangle[] {
-  const widthPx = text.length * CHARACTER_WIDTH_PX;
+  const widthPx = (text.length + 0.5) * CHARACTER_WIDTH_PX;
   const reachPx = radiusPx + LABEL_GAP_PX;
   return [
     [x + reachPx, y - LABEL_HEIGHT_PX / 2],

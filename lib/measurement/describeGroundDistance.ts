@@ -22,12 +22,18 @@ function createPointRow(point: MeasuredPoint, index: number): MeasurementRow {
   return { label, value: i18n.t('tools.distance.snappedPoint', { coordinates, asset }) };
 }
 
+/** Rounds to the better of the two accuracies that are shown beside the length. */
+export function formatGroundLength(distance: GroundDistance, formatter: Formatter): string {
+  const { lengthM, accuracyM, stationaryAccuracyM } = distance;
+  return formatter.formatDistance(lengthM, stationaryAccuracyM ?? accuracyM);
+}
+
 export function describeGroundDistance(
   distance: GroundDistance & { cameraHeightM: number },
   formatter: Formatter,
 ): ResultDescription {
-  const { points, lengthM, accuracyM, stationaryAccuracyM, cameraHeightM } = distance;
-  const length = formatter.formatDistance(lengthM, stationaryAccuracyM ?? accuracyM);
+  const { points, accuracyM, stationaryAccuracyM, cameraHeightM } = distance;
+  const length = formatGroundLength(distance, formatter);
   const accuracy = formatter.formatAccuracy(accuracyM);
   const rows = [
     { label: i18n.t('tools.distance.length'), value: length },

@@ -1,0 +1,66 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { StatTile } from '@/components/ui/StatTile';
+import { describeDepth } from '@/domain/depth/describeDepth';
+import type { LayerFeature } from '@/domain/layers/layerData';
+import { getFirstVertex } from '@/domain/measurement/geometryPaths';
+import { findNearestPoint } from '@/domain/measurement/nearestPoint';
+import { useObservation } from '@/hooks/useObservation';
+import { useFormatter } from '@/hooks/useSettings';
+import { formatDepthTitle, formatDepthValue } from '@/lib/depth/formatDepth';
+import { describeProximity } from '@/lib/measurement/describeProximity';
+
+const TILE_CLASS = 'min-w-[45%]';
+
+/** The live distance, and the depth at the point of the asset that is nearest to the user. */
+export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const observation = useObservation();
+  const nearestPoint = useMemo(
+    () => observation && findNearestPoint(feature.geometry, observation.viewpoint.position),
+    [feature, observation],
+  );
+
+  const proximity =
+    observation && nearestPoint
+      ? describeProximity(nearestPoint, layer, observation.viewpoint.accuracyM, formatter)
+      : { value: '–', detail: t('feature.noFix') };
+  const depthPoint = nearestPoint ?? getFirstVertex(feature.geometry);
+  const depth = describeDepth(layer, feature, depthPoint, observation?.groundPoint ?? null);
+  const variesAlongLine = layer.geometryType === 'polyline' && depthPoint.z !== null;
+  const locationKey = nearestPoint ? 'nearest' : 'start';
+  const location = variesAlongLine ? t(`feature.depthLocation.${locationKey}`) : undefined;
+  const reference = depth.depthReference && t(`scene.depth.reference.${depth.depthReference}`);
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <StatTile label={t('feature.distance')} {...proximity} className={TILE_CLASS} />
+      {layer.geometryType !== 'polygon' && (
+        <StatTile
+          label={formatDepthTitle(depth)}
+          value={formatDepthValue({ ...depth, depthReference: null }, formatter)}
+          detail={[reference, location].filter(Boolean).join(', ') || undefined}
+          className={TILE_CLASS}
+        />
+      )}
+      {depth.elevationM !== null && (
+        <StatTile
+          label={t('feature.elevation')}
+          value={formatter.formatLength(depth.elevationM, 2)}
+          detail={location}
+          className={TILE_CLASS}
+        />
+      )}
+      {depth.diameterM !== null && (
+        <StatTile
+          label={t('feature.diameter')}
+          value={formatter.formatDiameter(depth.diameterM)}
+          className={TILE_CLASS}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,150 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SheetHeading } from '@/components/feature/SheetHeading';
+import { LayerSwatch } from '@/components/symbology/LayerSwatch';
+import { Button } from '@/components/ui/Button';
+import { LengthField } from '@/components/ui/LengthField';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import type { LayerOverrides, MapLayer } from '@/domain/layers/mapLayer';
+import type { FieldRole } from '@/domain/layerSettings/fieldNames';
+import { DEPTH_OFFSET_RANGE_M, type NumberRange } from '@/domain/settings/settings';
+import { useSampleFeatures } from '@/hooks/useSampleFeatures';
+import { useUpdateLayer } from '@/hooks/useWebMap';
+
+import { FieldMappingEditor } from './FieldMappingEditor';
+import { ZValuesSection } from './ZValuesSection';
+
+const FIELD_ROLES: FieldRole[] = ['depthField', 'diameterField'];
+const DEPTH_REFERENCES = [null, 'top', 'center', 'invert'] as const;
+const RECORD_ACCURACY_RANGE_M: NumberRange = { min: 0.01, max: 30 };
+
+interface SettingsProps {
+  layer: MapLayer;
+  onChange(changes: LayerOverrides): void;
+}
+
+function DepthReferenceSection({ layer, onChange }: SettingsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('layerSettings.reference.title')}>
+      <SegmentedControl
+        label={t('layerSettings.reference.title')}
+        options={DEPTH_REFERENCES.map((value) => ({
+          value,
+          label: t(`layerSettings.reference.${value ?? 'unknown'}`),
+        }))}
+        value={layer.depthReference}
+        onChange={(depthReference) => onChange({ depthReference })}
+      />
+      <Text variant="caption" color="text-muted">
+        {t(`layerSettings.reference.hint.${layer.depthReference ?? 'unknown'}`)}
+      </Text>
+    </Section>
+  );
+}
+
+function DepthOffsetSection({ layer, onChange }: SettingsProps): ReactElement {
+  const { t } = useTranslation();
+  // A new key discards the text that is being typed.
+  const [resetCount, setResetCount] = useState(0);
+
+  function restoreDefault(): void {
+    onChange({ depthOffsetM: undefined });
+    setResetCount(resetCount + 1);
+  }
+
+  return (
+    <Section title={t('layerSettings.depthOffset.title')}>
+      <LengthField
+        key={resetCount}
+        label={t('layerSettings.depthOffset.label')}
+        hint={t('layerSettings.depthOffset.hint')}
+        valueM={layer.depthOffsetM}
+        rangeM={DEPTH_OFFSET_RANGE_M}
+        onChange={(depthOffsetM) => onChange({ depthOffsetM })}
+      />
+      <Button
+        label={t('layerSettings.depthOffset.useDefault')}
+        variant="secondary"
+        isCompact
+        onPress={restoreDefault}
+      />
+    </Section>
+  );
+}
+
+function DepthSections({ layer, onChange }: SettingsProps): ReactElement {
+  const { t } = useTranslation();
+  const { features, isLoading } = useSampleFeatures(layer);
+  const sample = { layer, features };
+  return (
+    <>
+      {layer.hasZ && <ZValuesSection sample={sample} onChange={onChange} />}
+      {FIELD_ROLES.map((role) => (
+        <Section key={role} title={t(`layerSettings.${role}.title`)}>
+          {isLoading ? (
+            <ListRow leading={<Spinner />} title={t('layerSettings.field.loadingSamples')} />
+          ) : (
+            <FieldMappingEditor
+              sample={sample}
+              fieldRole={role}
+              onChange={(mapping) => onChange({ [role]: mapping })}
+            />
+          )}
+        </Section>
+      ))}
+      <DepthReferenceSection layer={layer} onChange={onChange} />
+      <DepthOffsetSection layer={layer} onChange={onChange} />
+    </>
+  );
+}
+
+/** Changes apply at once. Areas lie on the ground, so they have no depth settings. */
+export function LayerSettingsSheet({
+  layer,
+  onClose,
+}: {
+  layer: MapLayer;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const updateLayer = useUpdateLayer(layer.webMapId);
+  const changeSettings = (changes: LayerOverrides): void => updateLayer(layer.id, changes);
+
+  return (
+    <Sheet
+      title={
+        <SheetHeading
+          swatch={<LayerSwatch layer={layer} />}
+          label={t('layerSettings.title')}
+          title={layer.name}
+        />
+      }
+      onClose={onClose}
+      maxHeightRatio={0.86}
+      footer={<Button label={t('common.done')} onPress={onClose} className="flex-1" />}
+    >
+      <View key={layer.id} className="gap-6 pt-1">
+        {layer.geometryType !== 'polygon' && (
+          <DepthSections layer={layer} onChange={changeSettings} />
+        )}
+        <Section title={t('layerSettings.recordAccuracy.title')}>
+          <LengthField
+            label={t('layerSettings.recordAccuracy.label')}
+            hint={t('layerSettings.recordAccuracy.hint')}
+            valueM={layer.recordAccuracyM}
+            rangeM={RECORD_ACCURACY_RANGE_M}
+            onChange={(recordAccuracyM) => changeSettings({ recordAccuracyM })}
+          />
+        </Section>
+      </View>
+    </Sheet>
+  );
+}

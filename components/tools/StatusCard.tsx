@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TONES, type Tone } from '@/components/ui/tones';
+
+export interface StatusAppearance {
+  icon: IconName;
+  tone?: Tone;
+}
+
+interface StatusCardProps extends StatusAppearance {
+  title: string;
+  message: string;
+}
+
+/** A tool's verdict, instruction or empty state, compact enough to leave the scene visible. */
+export function StatusCard({
+  icon,
+  tone = 'neutral',
+  title,
+  message,
+}: StatusCardProps): ReactElement {
+  const { backgroundClass, color } = TONES[tone];
+  return (
+    <View accessible className={`flex-row items-center gap-3 rounded-card p-3 ${backgroundClass}`}>
+      <Icon name={icon} size={32} color={color} />
+      <View className="flex-1">
+        <Text aria-live="polite" variant="heading" color={color}>
+          {title}
+        </Text>
+        <Text variant="caption" color={color}>
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}

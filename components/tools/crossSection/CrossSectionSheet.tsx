@@ -1,0 +1,137 @@
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+
+import { AddToReportButton } from '@/components/feature/AddToReportButton';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { computeCrossSection } from '@/domain/measurement/crossSection';
+import { filterLayersByType, listMissingLayerNames } from '@/domain/measurement/layerFilters';
+import {
+  createSectionLine,
+  getSectionEnds,
+  MAX_LINE_DISTANCE_M,
+} from '@/domain/measurement/sectionLine';
+import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
+import { useAddToReport } from '@/hooks/useAddToReport';
+import { useObservation, type Observation } from '@/hooks/useObservation';
+import { useFormatter } from '@/hooks/useSettings';
+
+import { StatusCard } from '../StatusCard';
+import { TOOL_ICONS } from '../toolIcons';
+import { MissingLayersBanner, NoPositionCard, NudgeFootnote } from '../ToolNotices';
+import type { ToolProps } from '../toolPanel';
+import { useAnnotations } from '../useAnnotations';
+import { CrossingList } from './CrossingList';
+import { SectionProfile } from './SectionProfile';
+
+const WIDTHS_M = {
+  metric: [5, 10, 20, 50],
+  imperial: [15, 30, 60, 150].map((feet) => feet * METERS_PER_UNIT.ft),
+};
+const DEFAULT_WIDTH_INDEX = 1;
+/** Leaves the section line visible above the sheet. */
+const MAX_HEIGHT_RATIO = 0.53;
+
+function NoLineNotice({ layers }: Pick<ToolProps, 'layers'>): ReactElement {
+  const { t } = useTranslation();
+  const distance = useFormatter().formatLength(MAX_LINE_DISTANCE_M, 0);
+  return (
+    <>
+      <MissingLayersBanner
+        layerNames={listMissingLayerNames(filterLayersByType(layers, ['polyline']))}
+      />
+      <StatusCard
+        icon="search-outline"
+        title={t('tools.crossSection.noLineTitle')}
+        message={t('tools.crossSection.noLineMessage', { distance })}
+      />
+    </>
+  );
+}
+
+export function CrossSectionSheet({
+  layers,
+  nudge,
+  isViewNudged,
+  onAnnotate,
+  onClose,
+}: ToolProps): ReactElement {
+  const { t } = useTranslation();
+  const { locale, units, formatLength } = useFormatter();
+  const { addMeasurement } = useAddToReport();
+  const pictureRef = useRef<View>(null);
+  const [widthIndex, setWidthIndex] = useState(DEFAULT_WIDTH_INDEX);
+  const [heldObservation, setHeldObservation] = useState<Observation | null>(null);
+  const liveObservation = useObservation(nudge, isViewNudged);
+  const observation = heldObservation ?? liveObservation;
+  const widthM = WIDTHS_M[units][widthIndex];
+
+  const section = useMemo(() => {
+    if (!observation) return null;
+    const line = createSectionLine(layers, observation.viewpoint, widthM);
+    return line && computeCrossSection(layers, line, observation.groundPoint, locale);
+  }, [layers, observation, widthM, locale]);
+  useAnnotations(
+    section ? [{ style: 'dashed', points: getSectionEnds(section.line) }] : [],
+    onAnnotate,
+  );
+
+  function addToReport(): void {
+    if (!observation || !section) return;
+    // The picture is captured asynchronously and must show the section that is recorded.
+    setHeldObservation(observation);
+    addMeasurement({ type: 'crossSection', ...section, ...observation.context }, pictureRef);
+  }
+
+  return (
+    <Sheet
+      title={t('tools.names.crossSection')}
+      onClose={onClose}
+      maxHeightRatio={MAX_HEIGHT_RATIO}
+      footer={
+        <>
+          <Button
+            label={t(heldObservation ? 'tools.crossSection.resume' : 'tools.crossSection.hold')}
+            icon={heldObservation ? 'play-outline' : 'pause-outline'}
+            variant="secondary"
+            isDisabled={!observation}
+            onPress={() => setHeldObservation(heldObservation ? null : liveObservation)}
+            className="min-w-28 shrink"
+          />
+          <AddToReportButton onPress={addToReport} isDisabled={!section} />
+        </>
+      }
+    >
+      {!observation && <NoPositionCard />}
+      {observation && !section && <NoLineNotice layers={layers} />}
+      {section?.crossings.length === 0 && (
+        <StatusCard
+          icon={TOOL_ICONS.crossSection}
+          title={t('tools.crossSection.emptyTitle')}
+          message={t('tools.crossSection.emptyMessage')}
+        />
+      )}
+      {section && (
+        <>
+          <SectionProfile section={section} pictureRef={pictureRef} />
+          <Section title={t('tools.crossSection.width')}>
+            <SegmentedControl
+              label={t('tools.crossSection.width')}
+              options={WIDTHS_M[units].map((optionM, value) => ({
+                value,
+                label: formatLength(optionM, 0),
+              }))}
+              value={widthIndex}
+              onChange={setWidthIndex}
+            />
+          </Section>
+          <CrossingList section={section} />
+        </>
+      )}
+      <NudgeFootnote nudge={nudge} isApplied={isViewNudged} />
+    </Sheet>
+  );
+}

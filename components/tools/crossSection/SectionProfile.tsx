@@ -1,0 +1,61 @@
+import { useState, type ReactElement, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { Crossing, CrossSection } from '@/domain/measurement/crossSection';
+import { computeProfileLayout, PROFILE_HEIGHT_PX } from '@/domain/measurement/profileLayout';
+import { BASE_UNIT_BY_SYSTEM, METERS_PER_UNIT } from '@/domain/units/lengthUnits';
+import { useFormatter } from '@/hooks/useSettings';
+import { formatShortDepth } from '@/lib/depth/formatDepth';
+import { formatPlacement, summarizeCrossSection } from '@/lib/measurement/describeCrossSection';
+
+import { Footnote, MissingLayersBanner } from '../ToolNotices';
+import { ProfileGrid } from './ProfileGrid';
+import { ProfileMarkers } from './ProfileMarkers';
+
+const MIN_WIDTH_PX = 280;
+
+interface SectionProfileProps {
+  section: CrossSection;
+  /** The view that goes into the report as a picture, with its warnings. */
+  pictureRef: RefObject<View | null>;
+}
+
+export function SectionProfile({ section, pictureRef }: SectionProfileProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [widthPx, setWidthPx] = useState(MIN_WIDTH_PX);
+
+  function formatLabel({ depth }: Crossing): string {
+    return depth.depthSource === 'assumed'
+      ? t('scene.depth.source.assumed')
+      : formatShortDepth(depth, formatter);
+  }
+
+  const unitLengthM = METERS_PER_UNIT[BASE_UNIT_BY_SYSTEM[formatter.units]];
+  const layout = computeProfileLayout(section, widthPx, unitLengthM, formatLabel);
+
+  return (
+    <View
+      ref={pictureRef}
+      collapsable={false}
+      onLayout={({ nativeEvent }) => setWidthPx(Math.max(MIN_WIDTH_PX, nativeEvent.layout.width))}
+      className="gap-1 bg-surface"
+    >
+      <MissingLayersBanner layerNames={section.missingLayerNames} />
+      <View accessible role="img" aria-label={summarizeCrossSection(section, formatter)}>
+        <Svg width={widthPx} height={PROFILE_HEIGHT_PX}>
+          <ProfileGrid layout={layout} />
+          <ProfileMarkers layout={layout} />
+        </Svg>
+      </View>
+      <Footnote>
+        {t('tools.crossSection.caption', {
+          placement: formatPlacement(section.line, formatter),
+          accuracy: formatter.formatAccuracy(section.accuracyM),
+        })}
+      </Footnote>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AddToReportButton } from '@/components/feature/AddToReportButton';
+import { AssetHeading } from '@/components/feature/AssetHeading';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { createAssetRef } from '@/domain/measurement/assetRef';
+import { getTurnDirection } from '@/domain/measurement/directions';
+import { computeGuidance, type Guidance } from '@/domain/measurement/guidance';
+import { useAddToReport } from '@/hooks/useAddToReport';
+import { useArrivalHaptic } from '@/hooks/useArrivalHaptic';
+import { useObservation } from '@/hooks/useObservation';
+import { useFormatter } from '@/hooks/useSettings';
+import { formatDirection } from '@/lib/measurement/formatMeasurement';
+
+import { Footnote, NoPositionCard, NudgeFootnote } from '../ToolNotices';
+import type { AssetToolProps } from '../toolPanel';
+import { createLeaderAnnotations, useAnnotations } from '../useAnnotations';
+import { GuidanceDial } from './GuidanceDial';
+
+function GuidanceReadout({ guidance }: { guidance: Guidance }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatAccuracy } = useFormatter();
+  const { target, turnDeg, accuracyM, hasArrived } = guidance;
+  const accuracy = formatAccuracy(accuracyM);
+  const instruction =
+    turnDeg === null
+      ? t('tools.guidance.head', { direction: formatDirection(target.bearingDeg) })
+      : t(`tools.guidance.turn.${getTurnDirection(turnDeg)}`);
+
+  return (
+    <View className="flex-row items-center gap-4">
+      <GuidanceDial guidance={guidance} />
+      <View accessible className="flex-1">
+        <Text variant="largeFigure">
+          {target.isInside ? t('feature.inside') : formatDistance(target.distanceM, accuracyM)}
+        </Text>
+        <Text aria-live="polite" variant="heading" color={hasArrived ? 'primary-dark' : 'text'}>
+          {hasArrived ? t('tools.guidance.arrived') : instruction}
+        </Text>
+        <Footnote>
+          {hasArrived
+            ? t('tools.guidance.arrivedDetail', { accuracy })
+            : t('tools.guidance.detail', {
+                bearingDeg: Math.round(target.bearingDeg) % 360,
+                accuracy,
+              })}
+        </Footnote>
+      </View>
+    </View>
+  );
+}
+
+export function GuidanceSheet({
+  asset,
+  nudge,
+  isViewNudged,
+  onAnnotate,
+  onClose,
+}: AssetToolProps): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = useFormatter();
+  const { addMeasurement } = useAddToReport();
+  const observation = useObservation(nudge, isViewNudged);
+  const guidance = useMemo(
+    () => observation && computeGuidance(asset.feature.geometry, observation.viewpoint),
+    [asset, observation],
+  );
+  useArrivalHaptic(guidance);
+  useAnnotations(
+    createLeaderAnnotations(observation?.viewpoint.position, guidance?.target),
+    onAnnotate,
+  );
+
+  function addToReport(): void {
+    if (!observation || !guidance) return;
+    addMeasurement({
+      type: 'guidance',
+      asset: createAssetRef(asset, locale),
+      ...guidance,
+      ...observation.context,
+    });
+  }
+
+  return (
+    <Sheet
+      title={<AssetHeading asset={asset} label={t('tools.names.guidance')} />}
+      onClose={onClose}
+      footer={<AddToReportButton onPress={addToReport} isDisabled={!guidance} />}
+    >
+      {guidance ? <GuidanceReadout guidance={guidance} /> : <NoPositionCard />}
+      <NudgeFootnote nudge={nudge} isApplied={isViewNudged} />
+    </Sheet>
+  );
+}

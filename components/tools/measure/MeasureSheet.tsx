@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AddToReportButton } from '@/components/feature/AddToReportButton';
+import { Crosshair } from '@/components/positioning/Crosshair';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import { measureGroundDistance } from '@/domain/measurement/groundDistance';
+import { listMissingLayerNames } from '@/domain/measurement/layerFilters';
+import { useAddToReport } from '@/hooks/useAddToReport';
+import { useServices } from '@/hooks/useAppScope';
+import { useFormatter, useSettings } from '@/hooks/useSettings';
+
+import { Footnote, MissingLayersBanner, NudgeFootnote } from '../ToolNotices';
+import type { ToolProps } from '../toolPanel';
+import { useAnnotations } from '../useAnnotations';
+import { AimStatus } from './AimStatus';
+import { LengthTile } from './LengthTile';
+import { useAim, type ValidAim } from './useAim';
+
+/** Keeps the sheet below the crosshair at the centre of the screen. */
+const MAX_HEIGHT_RATIO = 0.45;
+
+export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const { cameraHeightM } = useSettings();
+  const { formatLength } = useFormatter();
+  const { addMeasurement } = useAddToReport();
+  const [confirmedAims, setConfirmedAims] = useState<ValidAim[]>([]);
+  const [isSnapEnabled, setIsSnapEnabled] = useState(true);
+  const snapLayers = isSnapEnabled ? layers : [];
+  const aim = useAim(snapLayers, nudge);
+
+  const points = confirmedAims.map(({ point }) => point);
+  const aimedPoints = aim.status === 'valid' ? [aim.point] : [];
+  const nextSegment = [...points.slice(-1), ...aimedPoints];
+  useAnnotations(
+    [
+      { style: 'solid', points },
+      { style: 'dashed', points: nextSegment },
+      {
+        style: 'marker',
+        points: [...points, ...aimedPoints.filter(({ type }) => type === 'snapped')],
+      },
+    ],
+    onAnnotate,
+  );
+
+  function addPoint(): void {
+    if (aim.status !== 'valid') return;
+    system.playHaptic('impact');
+    setConfirmedAims([...confirmedAims, aim]);
+  }
+
+  function addToReport(): void {
+    const { context } = confirmedAims[confirmedAims.length - 1];
+    addMeasurement({
+      type: 'distance',
+      cameraHeightM,
+      ...measureGroundDistance(points),
+      ...context,
+    });
+  }
+
+  return (
+    <>
+      <Crosshair />
+      <Sheet
+        title={t('tools.names.distance')}
+        onClose={onClose}
+        maxHeightRatio={MAX_HEIGHT_RATIO}
+        headerAction={
+          <IconButton
+            icon="arrow-undo-outline"
+            label={t('tools.distance.undo')}
+            isDisabled={points.length === 0}
+            onPress={() => setConfirmedAims(confirmedAims.slice(0, -1))}
+          />
+        }
+        footer={
+          <>
+            <AddToReportButton
+              variant="secondary"
+              onPress={addToReport}
+              isDisabled={points.length < 2}
+            />
+            <Button
+              label={t('tools.distance.setPoint')}
+              icon="pin-outline"
+              isDisabled={aim.status !== 'valid'}
+              onPress={addPoint}
+              className="shrink grow"
+            />
+          </>
+        }
+      >
+        <View className="gap-2">
+          <AimStatus aim={aim} />
+          {points.length === 0 ? (
+            <Text>{t('tools.distance.firstPoint')}</Text>
+          ) : (
+            <View className="flex-row gap-2">
+              <LengthTile
+                label={t('tools.distance.total', { count: points.length })}
+                points={points}
+              />
+              <LengthTile label={t('tools.distance.toCrosshair')} points={nextSegment} />
+            </View>
+          )}
+        </View>
+        <MissingLayersBanner layerNames={listMissingLayerNames(snapLayers)} />
+        <SwitchRow
+          label={t('tools.distance.snap')}
+          isOn={isSnapEnabled}
+          onChange={setIsSnapEnabled}
+        />
+        <Footnote>
+          {t('tools.distance.assumptions', { height: formatLength(cameraHeightM) })}
+        </Footnote>
+        <NudgeFootnote nudge={nudge} isApplied />
+      </Sheet>
+    </>
+  );
+}
