@@ -13,7 +13,7 @@ import type { NearestFeature } from '@/domain/measurement/nearestFeatures';
 import { findAlignmentTargets } from '@/domain/positioning/alignmentTargets';
 import { useCoarsePosition, usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
-import { formatCompassPoint } from '@/lib/measurement/formatMeasurement';
+import { formatDirection } from '@/lib/measurement/formatMeasurement';
 
 /** The rows must not change order under the user's finger with every fix. */
 const REORDER_DISTANCE_M = 2;
@@ -48,7 +48,7 @@ export function AlignTargetSheet({
         subtitle={t('positioning.align.targetDetail', {
           layer: layer.name,
           distance: formatLength(nearestPoint.distanceM, 0),
-          direction: formatCompassPoint(nearestPoint.bearingDeg),
+          direction: formatDirection(nearestPoint.bearingDeg),
         })}
         onPress={() => onChoose(target)}
         className="py-1.5"

@@ -20,6 +20,7 @@ export interface GnssDevice {
 /** A standard survey pole. With a lower antenna, assets are shown too shallow, never too deep. */
 export const DEFAULT_ANTENNA_HEIGHT_M = 2;
 export const ANTENNA_HEIGHT_RANGE_M: NumberRange = { min: 0, max: 10 };
+export const ZERO_DATUM_OFFSET: Enu = { eastM: 0, northM: 0, upM: 0 };
 export const HORIZONTAL_DATUM_OFFSET_RANGE_M: NumberRange = { min: -10, max: 10 };
 /** Wide enough for a map with ellipsoidal heights, anywhere on the geoid. */
 export const VERTICAL_DATUM_OFFSET_RANGE_M: NumberRange = { min: -110, max: 110 };

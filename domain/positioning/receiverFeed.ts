@@ -4,7 +4,7 @@ import type { PositionFix, TimedFix } from './positionFix';
 
 export type ReceiverStatus =
   /** Just connected, and no sentence has arrived yet. */
-  | { status: 'waiting' }
+  | { status: 'connected' }
   | { status: 'silent' }
   | { status: 'noFix'; satellites?: number; hdop?: number }
   /** `fix` is as the receiver sent it, without the datum offset. */
@@ -70,7 +70,7 @@ export function createReceiverFeed(openedAtMs: number, wallClockMs: number): Rec
     getStatus(nowMs) {
       const { satellites, hdop, sentenceCount } = parser.getStatus();
       if (nowMs - sentenceAtMs >= RECEIVER_FIX_TIMEOUT_MS) return { status: 'silent' };
-      if (sentenceCount === 0) return { status: 'waiting' };
+      if (sentenceCount === 0) return { status: 'connected' };
       const fix = getCurrentFix(nowMs)?.fix;
       return fix ? { status: 'fix', fix, satellites, hdop } : { status: 'noFix', satellites, hdop };
     },

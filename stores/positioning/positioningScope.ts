@@ -102,7 +102,7 @@ export async function createPositioningScope(app: AppResources): Promise<Positio
     poseStore,
     receiverStatusStore,
     readPose: tracker.readPose,
-    measureFocalLength: createFocalLengthReader(app.settingsStore),
+    measureFocalLength: createFocalLengthReader(app),
     startTracking() {
       trackingCount++;
       updateSubscriptions();

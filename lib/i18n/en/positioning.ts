@@ -105,7 +105,7 @@ export const positioning = {
     forgetTitle: 'Forget {{name}}?',
     forgetMessage:
       'Its antenna height and datum offset are deleted, and it no longer connects by itself.',
-    lastConnected: 'Last used {{age}}',
+    lastConnected: 'Last connected {{age}}',
     antenna: 'Antenna {{height}}',
     accuracy: 'Accuracy',
     estimated: 'estimated',
@@ -117,14 +117,14 @@ export const positioning = {
     states: {
       connecting: 'Connecting',
       reconnecting: 'Reconnecting',
-      waiting: 'Connected',
+      connected: 'Connected',
       silent: 'No data',
       noFix: 'No fix',
     },
     stateHints: {
       connecting: 'Keep the receiver switched on and close by.',
       reconnecting: 'It connects by itself as soon as it is switched on and in range.',
-      waiting: 'Waiting for its first position.',
+      connected: 'Waiting for its first position.',
       silent:
         'Connected, but no positions are arriving. Switch on NMEA output (GGA and GST) over Bluetooth in the receiver’s own app.',
       noFix: 'Connected, but the receiver has no fix. Give the antenna a clear view of the sky.',
@@ -139,16 +139,25 @@ export const positioning = {
         message: 'This device has no Bluetooth Low Energy, so it uses its own location.',
       },
     },
-    nothingFound: 'No receivers found',
-    nothingFoundMessage: 'Switch the receiver on and keep it close by.',
-    scanFailed: 'The scan failed',
-    scanFailedMessage: 'Check that Bluetooth and location are switched on, then try again.',
+    scanResults: {
+      nothing: {
+        title: 'No receivers found',
+        message: 'Switch the receiver on and keep it close by.',
+      },
+      nothingElse: {
+        title: 'No other receivers found',
+        message: 'To add one, switch it on and scan again.',
+      },
+      failed: {
+        title: 'The scan failed',
+        message: 'Check that Bluetooth and location are switched on.',
+      },
+    },
     unlistedTitle: 'Receiver not listed?',
     unlistedMessage:
       'Bluetooth Classic and MFi receivers do not appear here. Connect them in their maker’s app, which passes their position on as the device location.',
   },
   setup: {
-    title: 'Receiver set-up',
     antennaHeight: 'Antenna height',
     antennaHint: 'From the ground to the antenna. Enter 0 if the receiver already subtracts it.',
   },
@@ -164,20 +173,28 @@ export const positioning = {
     saved: 'Datum offset saved',
     measureHint:
       'Enter a control point’s coordinates in the map’s datum, and hold the pole upright on it.',
-    coordinates: { lat: 'Latitude', lon: 'Longitude' },
-    examples: { lat: '49.8880012', lon: '119°29′45.612″W' },
-    elevation: 'Elevation (optional)',
+    controlPoint: 'Control point',
+    fields: { lat: 'Latitude', lon: 'Longitude', elevation: 'Elevation in {{unit}}' },
+    placeholders: {
+      lat: 'Such as 49.8880012',
+      lon: 'Such as 119°29′45.612″W',
+      elevation: 'Optional',
+    },
     invalidElevation: 'Enter a height such as 344.25, or leave it empty.',
     coordinateErrors: {
       notACoordinate: 'Enter decimal degrees, or degrees, minutes and seconds.',
       outOfRange: 'Latitude runs to 90°, longitude to 180°, minutes and seconds to 60.',
-      imprecise: 'Too few decimals for a control point. Enter it to about a centimetre.',
+      imprecise: 'A control point needs 7 decimals of a degree, or 3 of a second.',
     },
     measure: 'Measure',
     measuring: 'Measuring – keep the pole still',
-    measured: 'Measured on the control point. Save to use it.',
+    measured: 'Measured {{offset}}',
+    measureAgain: 'Measure again',
     failures: {
-      notFixed: 'Measuring needs RTK fixed from start to finish. Wait for it and try again.',
+      notFixed: 'Measuring needs the receiver as the position source, with RTK fixed.',
+      noAltitude: 'The receiver’s altitude is not accurate enough. Leave the elevation empty.',
+      wrongElevation:
+        'The elevation is too far from the receiver’s. Check the figure and its unit.',
       moved: 'The antenna moved while measuring. Keep the pole still and try again.',
       tooFar:
         'The control point is {{distance}} from the receiver, too far for a datum difference. Check its coordinates.',
