@@ -24,7 +24,7 @@ export interface WebMapInput {
  * fault at a time, and `skippedQueryCount` queries succeed before it takes effect.
  */
 export interface PortalControls {
-  /** Every request since the start or the last `reset`. */
+  /** The latest requests since the start or the last `reset`, oldest first. */
   requests: readonly LoggedRequest[];
   /** Returns what the app holds after a completed browser login. */
   issueAuthorizationCode(username: TestUsername): CodeExchange;

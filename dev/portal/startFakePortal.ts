@@ -33,6 +33,8 @@ export interface FakePortal extends PortalControls {
   close(): Promise<void>;
 }
 
+const MAX_LOGGED_REQUEST_COUNT = 2000;
+
 function loadContent(dataDirectory?: string): { maps: PortalMap[]; startPosition: Viewpoint } {
   if (!dataDirectory) return { maps: [...SAMPLE_MAPS], startPosition: DISTRICT_CENTER };
   const layers = readGeoJsonDirectory(dataDirectory);
@@ -55,6 +57,7 @@ function createPortalApp(state: PortalState): Express {
     const { method, path } = request;
     const parameters = getParameters(request);
     state.requests.push({ method, path, parameters, token: getToken(request) });
+    if (state.requests.length > MAX_LOGGED_REQUEST_COUNT) state.requests.shift();
     next();
   });
   app.use(`${PORTAL_PATH}/sharing/rest/oauth2`, createOauthRoutes(state));

@@ -134,3 +134,9 @@ it('draws a feature in grey when its symbol is invisible', () => {
 
   expect(createSymbolResolver(renderer)({})).toBe(FALLBACK_SYMBOL);
 });
+
+it('raises a barely visible symbol to 15% opacity', () => {
+  const renderer = buildSimpleRenderer({ color: [255, 0, 0, 10] });
+
+  expect(createSymbolResolver(renderer)({}).color).toEqual([255, 0, 0, 38]);
+});

@@ -8,7 +8,7 @@ import {
 } from '@/contract/renderer';
 
 import { applyVisualVariables } from './applyVisualVariables';
-import { isSymbolVisible } from './colors';
+import { getOutlineColor, isSymbolVisible } from './colors';
 import { readNumericValue } from './readNumericValue';
 
 export type SymbolResolver = (attributes: Attributes) => MapSymbol;
@@ -22,9 +22,15 @@ interface ValueNode {
   symbol?: MapSymbol;
 }
 
-/** Replaces a symbol that would draw nothing: a hidden pipe is unsafe. */
+/** 15% opacity. */
+const MIN_ALPHA = 38;
+
+/** Turns an invisible symbol grey and strengthens a barely visible one: a hidden pipe is unsafe. */
 export function ensureVisible(symbol: MapSymbol): MapSymbol {
-  return isSymbolVisible(symbol) ? symbol : FALLBACK_SYMBOL;
+  if (!isSymbolVisible(symbol)) return FALLBACK_SYMBOL;
+  const { color } = symbol;
+  if (color[3] >= MIN_ALPHA || getOutlineColor(symbol)) return symbol;
+  return { ...symbol, color: [color[0], color[1], color[2], MIN_ALPHA] };
 }
 
 /** Class values are text, so a numeric one is also registered under its number. */

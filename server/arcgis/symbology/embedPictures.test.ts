@@ -110,3 +110,12 @@ it('loads no more pictures than the limit', async () => {
 
   expect(loadImage).toHaveBeenCalledTimes(MAX_PICTURE_COUNT);
 });
+
+it('keeps only the colour of a picture whose copies would exceed 2 MB', async () => {
+  const source = buildPictureRenderer(Array(20_000).fill('valve'));
+
+  const renderer = await embedPictures(source, 'point', () => createImage(8, 8).png().toBuffer());
+
+  expect(renderer.isSimplified).toBe(true);
+  expect(listSymbols(renderer)[0]).toMatchObject({ color: [200, 40, 40, 255], imageUri: null });
+});

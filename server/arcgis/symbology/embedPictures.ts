@@ -7,12 +7,14 @@ import { convertPicture, type Picture } from './convertPicture';
 import { listSymbols, mapSymbols } from './rendererSymbols';
 import { PATTERN_FILL_OPACITY, scaleAlpha } from './symbolProperties';
 
-/** Receives a symbol's `url` as the author wrote it, which may be relative to `LAYER_URL/images/`. */
+/** Receives a symbol's `url` unchanged, which may be relative to `LAYER_URL/images/`. */
 export type ImageLoader = (url: string) => Promise<Buffer>;
 
 export const MAX_PICTURE_COUNT = 256;
 /** Covers all pictures of a renderer, so that a slow image host cannot make its layer fail. */
 export const PICTURES_TIMEOUT_MS = 3000;
+/** Each class carries its own copy of a picture, so many classes could inflate the reply. */
+const MAX_EMBEDDED_BYTE_COUNT = 2_000_000;
 const MAX_CONCURRENT_PICTURE_COUNT = 6;
 
 async function loadPicture(uri: string, loadImage: ImageLoader): Promise<Picture> {
@@ -49,9 +51,11 @@ export async function embedPictures(
   geometryType: GeometryType | null,
   loadImage: ImageLoader,
 ): Promise<Renderer> {
-  const uris = new Set(listSymbols(renderer).flatMap(({ imageUri }) => imageUri ?? []));
-  if (uris.size === 0) return renderer;
-  const pictures = await loadPictures([...uris], loadImage);
+  const uris = listSymbols(renderer).flatMap(({ imageUri }) => imageUri ?? []);
+  if (uris.length === 0) return renderer;
+  const pictures = await loadPictures([...new Set(uris)], loadImage);
+  const byteCount = uris.reduce((sum, uri) => sum + (pictures.get(uri)?.imageUri.length ?? 0), 0);
+  const isTooLarge = byteCount > MAX_EMBEDDED_BYTE_COUNT;
 
   function embedPicture(symbol: MapSymbol): MapSymbol {
     if (symbol.imageUri === null) return symbol;
@@ -60,10 +64,12 @@ export async function embedPictures(
     if (geometryType === 'polygon') {
       return { ...symbol, color: scaleAlpha(color, PATTERN_FILL_OPACITY), imageUri: null };
     }
-    const imageUri = picture && geometryType !== 'polyline' ? picture.imageUri : null;
+    const imageUri =
+      picture && geometryType !== 'polyline' && !isTooLarge ? picture.imageUri : null;
     return { ...symbol, color, imageUri };
   }
 
-  const isSimplified = renderer.isSimplified || pictures.size < uris.size;
+  const isSimplified =
+    renderer.isSimplified || isTooLarge || uris.some((uri) => !pictures.has(uri));
   return { ...mapSymbols(renderer, embedPicture), isSimplified };
 }
