@@ -1,0 +1,94 @@
+import { bboxClip } from '@turf/bbox-clip';
+
+import type { Feature } from '@/contract/features';
+import type { Extent, Position } from '@/contract/geometry';
+import { computeExtentCenter } from '@/domain/geodesy/extents';
+import { listPaths, listPolygons } from '@/domain/measurement/geometryPaths';
+import { findNearestPoint } from '@/domain/measurement/nearestPoint';
+import {
+  computeFeatureRange,
+  convertToExtent,
+  doRangesOverlap,
+  type TileRange,
+} from '@/domain/tiles/tileRange';
+
+/**
+ * About 5 m. The portal tests intersection in the layer's own projection, so it may leave out a
+ * feature that only touches the edge of a query. That must not count as a deletion.
+ */
+const EDGE_TOLERANCE_DEG = 0.00005;
+
+export interface SnapshotFeatures {
+  /** The tiles in which the snapshot has every feature; null for a truncated result. */
+  range: TileRange | null;
+  features: readonly Feature[];
+}
+
+export interface MergedFeatures {
+  features: readonly Feature[];
+  /** An object id names different assets in two snapshots, so the older asset is not drawn. */
+  hasIdConflict: boolean;
+}
+
+function computeInterior(range: TileRange): Extent {
+  const { xmin, ymin, xmax, ymax } = convertToExtent(range);
+  return {
+    xmin: xmin + EDGE_TOLERANCE_DEG,
+    ymin: ymin + EDGE_TOLERANCE_DEG,
+    xmax: xmax - EDGE_TOLERANCE_DEG,
+    ymax: ymax - EDGE_TOLERANCE_DEG,
+  };
+}
+
+function doesPathIntersect(path: Position[], { xmin, ymin, xmax, ymax }: Extent): boolean {
+  if (path.some(([lon, lat]) => lon > xmin && lon < xmax && lat > ymin && lat < ymax)) return true;
+  // Planar clipping would take a segment across the antimeridian the long way round.
+  if (path.some(([lon]) => Math.abs(lon - path[0][0]) > 180)) return false;
+  const clipped = bboxClip({ type: 'LineString', coordinates: path }, [xmin, ymin, xmax, ymax]);
+  return clipped.geometry.coordinates.length > 0;
+}
+
+function doesFeatureIntersect({ geometry }: Feature, range: TileRange): boolean {
+  const interior = computeInterior(range);
+  if (listPaths(geometry).some((path) => doesPathIntersect(path, interior))) return true;
+  const isPolygon = listPolygons(geometry).length > 0;
+  return isPolygon && findNearestPoint(geometry, computeExtentCenter(interior)).isInside;
+}
+
+/** Whether a query of one of `newerRanges` would have returned `feature` as it is. */
+function isSuperseded(feature: Feature, newerRanges: TileRange[]): boolean {
+  if (newerRanges.length === 0) return false;
+  const featureRange = computeFeatureRange(feature);
+  return newerRanges.some(
+    (range) => doRangesOverlap(range, featureRange) && doesFeatureIntersect(feature, range),
+  );
+}
+
+/** An edit keeps the geometry or the attributes. Republishing a layer reassigns its ids. */
+function isSameAsset(first: Feature, second: Feature): boolean {
+  return (
+    JSON.stringify(first.attributes) === JSON.stringify(second.attributes) ||
+    JSON.stringify(first.geometry) === JSON.stringify(second.geometry)
+  );
+}
+
+/**
+ * Combines snapshots, newest first. A feature that runs into a newer snapshot's tiles is taken from
+ * that snapshot or not at all, so one that was deleted or moved does not reappear.
+ */
+export function mergeSnapshots(snapshots: SnapshotFeatures[]): MergedFeatures {
+  if (snapshots.length === 1) return { features: snapshots[0].features, hasIdConflict: false };
+  const featuresById = new Map<number, Feature>();
+  const newerRanges: TileRange[] = [];
+  let hasIdConflict = false;
+  for (const { range, features } of snapshots) {
+    for (const feature of features) {
+      if (isSuperseded(feature, newerRanges)) continue;
+      const newerFeature = featuresById.get(feature.objectId);
+      if (newerFeature) hasIdConflict ||= !isSameAsset(feature, newerFeature);
+      else featuresById.set(feature.objectId, feature);
+    }
+    if (range) newerRanges.push(range);
+  }
+  return { features: [...featuresById.values()], hasIdConflict };
+}

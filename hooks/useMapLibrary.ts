@@ -1,0 +1,77 @@
+import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { createLibraryMaps, filterMapsByTitle, type LibraryMap } from '@/domain/offline/libraryMap';
+import { MAP_QUERY_KEY } from '@/stores/maps/mapQueries';
+
+import { useDebouncedValue } from './useDebouncedValue';
+import { useDevice } from './useDevice';
+import { useFeedback } from './useFeedback';
+import { useAccountScope } from './useSession';
+
+const TYPING_DELAY_MS = 300;
+
+export interface MapLibrary {
+  maps: LibraryMap[];
+  status: 'loading' | 'error' | 'ready';
+  /** Why the portal's list is missing. It can be set while the downloaded maps are `ready`. */
+  error: Error | null;
+  /** Whether only downloaded maps are listed, because the portal cannot be reached. */
+  isOfflineList: boolean;
+  /** Whether a page, or the portal's list that follows the downloaded maps, is on its way. */
+  isLoadingMore: boolean;
+  isRefreshing: boolean;
+  refresh(): void;
+  loadMore(): void;
+}
+
+/** Lists the downloaded maps until the portal answers, because the network may never deliver. */
+export function useMapLibrary(searchText: string): MapLibrary {
+  const { account, maps: mapScope } = useAccountScope();
+  const { packages, downloadedMaps } = useStore(mapScope.packageStore);
+  const { showError } = useFeedback();
+  const isOnline = useDevice().isOnline || account.isDemo;
+  const queryText = useDebouncedValue(searchText.trim(), TYPING_DELAY_MS);
+
+  const query = useInfiniteQuery({
+    queryKey: [MAP_QUERY_KEY, 'library', queryText],
+    queryFn: ({ pageParam, signal }) =>
+      mapScope.fetchLibraryPage(queryText, pageParam || null, signal),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    enabled: isOnline,
+  });
+  const refreshMutation = useMutation({ mutationFn: () => query.refetch({ throwOnError: true }) });
+
+  // A retry clears `query.error` while it runs, which must not end the offline list.
+  const hasFailed = query.data ? query.isRefetchError : query.errorUpdateCount > 0;
+  const pages = isOnline && !hasFailed ? query.data?.pages : undefined;
+  const maps = useMemo(() => {
+    const mapRefs =
+      pages?.flatMap((page) => page.maps) ?? filterMapsByTitle(downloadedMaps, queryText);
+    return createLibraryMaps(mapRefs, packages);
+  }, [pages, downloadedMaps, queryText, packages]);
+  const isOfflineList = !isOnline || (hasFailed && downloadedMaps.length > 0);
+
+  function getStatus(): MapLibrary['status'] {
+    if (pages || isOfflineList || maps.length > 0) return 'ready';
+    return query.isError && !query.isFetching ? 'error' : 'loading';
+  }
+
+  return {
+    maps,
+    status: getStatus(),
+    error: query.error,
+    isOfflineList,
+    isLoadingMore:
+      !isOfflineList && (query.isLoading || query.isPlaceholderData || query.isFetchingNextPage),
+    isRefreshing: refreshMutation.isPending,
+    refresh: () => refreshMutation.mutate(),
+    loadMore() {
+      if (pages && query.hasNextPage && !query.isFetching)
+        query.fetchNextPage({ throwOnError: true }).catch(showError);
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { formatBbox, type Extent } from '@/contract/geometry';
+import { computeAreaKm2 } from '@/domain/geodesy/extents';
+import type { OfflinePackage } from '@/domain/offline/offlinePackage';
+import {
+  checkPackageArea,
+  type PackageRefusal,
+  type PackageSize,
+} from '@/domain/offline/packageLimits';
+import { unwrapLayerError } from '@/stores/maps/layerError';
+import { MAP_QUERY_KEY } from '@/stores/maps/mapQueries';
+import type { PackageActions } from '@/stores/maps/packageStore';
+
+import { useDebouncedValue } from './useDebouncedValue';
+import { useDevice, useIsScreenVisible } from './useDevice';
+import { useAccountScope } from './useSession';
+
+const ESTIMATE_DELAY_MS = 400;
+
+export type PackageEstimateResult = { areaKm2: number; refusal: PackageRefusal | null } &
+  /** `idle`: there is no extent, or it is too large. */
+  (
+    | { status: 'idle' | 'offline' | 'loading' }
+    | { status: 'error'; error: unknown; layerName: string | null; retryEstimate(): void }
+    | ({ status: 'ready' } & PackageSize)
+  );
+
+export interface OfflineStorage {
+  /** The size of all packages and of the browsing cache. */
+  byteCount: number;
+  isDeleting: boolean;
+  /** Resolves to false, after showing the error, when the deletion fails. */
+  deleteAllOfflineData(): Promise<boolean>;
+}
+
+export function useOfflinePackages(webMapId: string): OfflinePackage[] {
+  return useStore(
+    useAccountScope().maps.packageStore,
+    useShallow(({ packages }) => packages.filter((candidate) => candidate.webMapId === webMapId)),
+  );
+}
+
+/** Returns the package actions, whose identities never change. */
+export function usePackageActions(): PackageActions {
+  return useAccountScope().maps.packageStore.getInitialState();
+}
+
+/** The area follows `extent` at once, and the size once `extent` has stopped changing. */
+export function usePackageEstimate(webMapId: string, extent: Extent | null): PackageEstimateResult {
+  const { maps } = useAccountScope();
+  const { isOnline } = useDevice();
+  const bbox = extent && formatBbox(extent);
+  const isMoving = useDebouncedValue(bbox, ESTIMATE_DELAY_MS) !== bbox;
+  const area = {
+    areaKm2: extent ? computeAreaKm2(extent) : 0,
+    refusal: extent && checkPackageArea(extent),
+  };
+
+  const query = useQuery({
+    queryKey: [MAP_QUERY_KEY, 'estimate', webMapId, bbox],
+    queryFn: extent ? ({ signal }) => maps.estimatePackage(webMapId, extent, signal) : skipToken,
+    enabled: isOnline && !isMoving && area.refusal === null,
+    gcTime: 0,
+  });
+
+  if (!extent || area.refusal) return { ...area, status: 'idle' };
+  if (!isOnline) return { ...area, status: 'offline' };
+  if (query.data) return { ...area, ...query.data, status: 'ready' };
+  if (!query.error) return { ...area, status: 'loading' };
+  return {
+    ...area,
+    ...unwrapLayerError(query.error),
+    status: 'error',
+    retryEstimate: () => void query.refetch(),
+  };
+}
+
+export function useOfflineStorage(): OfflineStorage {
+  const { maps } = useAccountScope();
+  const { packages, deleteAllOfflineData } = useStore(maps.packageStore);
+  const query = useQuery({
+    queryKey: ['storedByteCount', packages.map(({ status }) => status)],
+    queryFn: maps.readStoredByteCount,
+    // The browsing cache grows while the screen is covered, so each return reads the size again.
+    enabled: useIsScreenVisible(),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const deletion = useMutation({
+    mutationFn: deleteAllOfflineData,
+    onSettled: () => query.refetch(),
+  });
+
+  return {
+    byteCount: query.data ?? 0,
+    isDeleting: deletion.isPending,
+    async deleteAllOfflineData() {
+      const [outcome] = await Promise.allSettled([deletion.mutateAsync()]);
+      return outcome.status === 'fulfilled';
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import type { Feature } from '@/contract/features';
+import { computeTileKey, listKeyIntervals } from '@/domain/tiles/tileKeys';
+import {
+  computeBoundingRange,
+  computeFeatureRange,
+  type TileRange,
+} from '@/domain/tiles/tileRange';
+import type { SqlExecutor } from '@/services/database/databaseService';
+
+// On a phone every statement is an asynchronous native call, so rows travel as one JSON text.
+
+const BATCH_ROW_COUNT = 2000;
+/** Two index entries and the unused end of a table page, less the numbers in the JSON row. */
+const ROW_OVERHEAD_BYTES = 60;
+
+export interface EncodedFeatures {
+  json: string;
+  /** The approximate size of the rows on disk. */
+  byteCount: number;
+  ranges: TileRange[];
+}
+
+export interface FeatureSelection {
+  snapshotId: number;
+  /** Selects the features that overlap any of these. It must not be empty. */
+  ranges: TileRange[];
+  /** Leaves out the features that overlap any of these. */
+  excludedRanges: TileRange[];
+  maxCount: number;
+}
+
+export function encodeFeatures(features: readonly Feature[]): EncodedFeatures {
+  const ranges = features.map(computeFeatureRange);
+  const rows = features.map((feature, index) => {
+    const range = ranges[index];
+    return [
+      feature.objectId,
+      computeTileKey(range),
+      range.west,
+      range.south,
+      range.east,
+      range.north,
+      feature,
+    ];
+  });
+  const json = JSON.stringify(rows);
+  return { json, byteCount: json.length + features.length * ROW_OVERHEAD_BYTES, ranges };
+}
+
+/** Adds `features` to a snapshot, and updates the snapshot's bounds and size. */
+export async function insertFeatures(
+  transaction: SqlExecutor,
+  snapshotId: number,
+  features: readonly Feature[],
+): Promise<void> {
+  for (let offset = 0; offset < features.length; offset += BATCH_ROW_COUNT) {
+    const { json, byteCount, ranges } = encodeFeatures(
+      features.slice(offset, offset + BATCH_ROW_COUNT),
+    );
+    const { west, south, east, north } = ranges.reduce(computeBoundingRange);
+    await transaction.runStatement(
+      `REPLACE INTO features (snapshot_id, object_id, tile_key, west, south, east, north, feature_json)
+       SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value -> 6
+       FROM json_each(?)`,
+      [snapshotId, json],
+    );
+    await transaction.runStatement(
+      `UPDATE snapshots SET
+         bounds_west = min(bounds_west, ?), bounds_south = min(bounds_south, ?),
+         bounds_east = max(bounds_east, ?), bounds_north = max(bounds_north, ?),
+         feature_count = feature_count + ?, byte_count = byte_count + ?
+       WHERE id = ?`,
+      [west, south, east, north, ranges.length, byteCount, snapshotId],
+    );
+  }
+}
+
+const RANGE_ROWS = `SELECT value ->> 'west' AS west, value ->> 'south' AS south,
+  value ->> 'east' AS east, value ->> 'north' AS north FROM json_each(?)`;
+const OVERLAPS_FEATURE = `tiles.west <= features.east AND tiles.east >= features.west
+  AND tiles.south <= features.north AND tiles.north >= features.south`;
+
+// The inner query reads only the index. CROSS JOIN makes the key intervals the outer loop.
+const SELECT_FEATURES = `
+  WITH included_ranges AS MATERIALIZED (${RANGE_ROWS}), excluded_ranges AS MATERIALIZED (${RANGE_ROWS})
+  SELECT '[' || ifnull(group_concat(feature_json), '') || ']' AS json FROM features WHERE rowid IN (
+    SELECT features.rowid
+    FROM json_each(?) AS key_interval CROSS JOIN features INDEXED BY features_by_tile_key
+    WHERE snapshot_id = ?
+      AND tile_key BETWEEN key_interval.value ->> 0 AND key_interval.value ->> 1
+      AND EXISTS (SELECT 1 FROM included_ranges AS tiles WHERE ${OVERLAPS_FEATURE})
+      AND NOT EXISTS (SELECT 1 FROM excluded_ranges AS tiles WHERE ${OVERLAPS_FEATURE})
+    LIMIT ?)`;
+
+export async function selectFeatures(
+  database: SqlExecutor,
+  { snapshotId, ranges, excludedRanges, maxCount }: FeatureSelection,
+): Promise<Feature[]> {
+  const keyIntervals = listKeyIntervals(ranges.reduce(computeBoundingRange));
+  const lists = [ranges, excludedRanges, keyIntervals].map((list) => JSON.stringify(list));
+  const [{ json }] = await database.selectRows<{ json: string }>(SELECT_FEATURES, [
+    ...lists,
+    snapshotId,
+    maxCount,
+  ]);
+  return JSON.parse(json);
+}
+
+/** Takes one index seek for each snapshot, where SELECT DISTINCT would scan every feature. */
+const SELECT_ORPHANED_SNAPSHOTS = `
+  WITH RECURSIVE referenced (id) AS (
+    SELECT min(snapshot_id) FROM features
+    UNION ALL
+    SELECT (SELECT min(snapshot_id) FROM features WHERE snapshot_id > referenced.id)
+    FROM referenced WHERE id IS NOT NULL)
+  SELECT id, (SELECT count(*) FROM features WHERE snapshot_id = referenced.id) AS rowCount
+  FROM referenced WHERE id IS NOT NULL AND id NOT IN (SELECT id FROM snapshots)`;
+
+/**
+ * Deletes the features of deleted snapshots. A cascading delete would block all reads for seconds,
+ * and need a journal as large as the data, which a full disk has no room for.
+ */
+export async function deleteOrphanedFeatures(database: SqlExecutor): Promise<void> {
+  const orphans = await database.selectRows<{ id: number; rowCount: number }>(
+    SELECT_ORPHANED_SNAPSHOTS,
+  );
+  for (const { id, rowCount } of orphans) {
+    for (let deletedCount = 0; deletedCount < rowCount; deletedCount += BATCH_ROW_COUNT) {
+      await database.runStatement(
+        `DELETE FROM features WHERE rowid IN (
+           SELECT rowid FROM features WHERE snapshot_id = ? ORDER BY object_id DESC LIMIT ?)`,
+        [id, BATCH_ROW_COUNT],
+      );
+    }
+  }
+}

@@ -1,0 +1,169 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Feature } from '@/contract/features';
+import type { Extent } from '@/contract/geometry';
+import { deriveInactiveState } from '@/domain/layers/deriveLayerState';
+import type { LayerData, LayerState } from '@/domain/layers/layerData';
+import type { MapLayer } from '@/domain/layers/mapLayer';
+import { createViewArea, type ViewArea, type ViewPolicy } from '@/domain/layers/viewPolicy';
+import type { Unsubscribe } from '@/services/subscription';
+
+import { createLayerLoader, type LayerLoader, type LoadedLayer } from './layerLoader';
+import type { MapResources } from './mapResources';
+import type { WebMapStore } from './webMapStore';
+
+export interface LayerViewState {
+  /** Every layer of the map, in drawing order. Empty until the map is ready. */
+  layers: LayerData[];
+  isRefreshing: boolean;
+  isOutsideDownloadedArea: boolean;
+  /** Fetches the map and the features in view again. */
+  refresh(): Promise<void>;
+  retryLayer(layerId: string): void;
+  setExtent(extent: Extent): void;
+  /** Loads the layers until the returned function is called. */
+  openView(): Unsubscribe;
+}
+
+export type LayerViewStore = StoreApi<LayerViewState>;
+
+const NO_FEATURES: readonly Feature[] = [];
+
+function createLayerData(layer: MapLayer, loadedLayer: LoadedLayer | undefined): LayerData {
+  const state: LayerState = loadedLayer?.state ??
+    deriveInactiveState(layer) ?? { status: 'loading', fetchedAt: null };
+  if (!loadedLayer || state.status === 'noAccess') return { layer, features: NO_FEATURES, state };
+  // A transparent layer keeps its features, so that the opacity slider causes no rebuild.
+  return {
+    layer,
+    features: loadedLayer.features,
+    state: layer.opacity === 0 ? { status: 'hidden' } : state,
+  };
+}
+
+function reuseLayerData(data: LayerData, previousData: LayerData | undefined): LayerData {
+  if (!previousData || !shallow(data.state, previousData.state)) return data;
+  return data.layer === previousData.layer && data.features === previousData.features
+    ? previousData
+    : data;
+}
+
+/** The features and state of each layer of a map, in the area that one screen shows. */
+export function createLayerViewStore(
+  resources: MapResources,
+  webMapStore: WebMapStore,
+  policy: ViewPolicy,
+): LayerViewStore {
+  const { watchEvent } = resources;
+  const loaders = new Map<string, LayerLoader>();
+  let area: ViewArea | null = null;
+  let isOpen = false;
+
+  const store = createStore<LayerViewState>(() => ({
+    layers: getMapLayers().map((layer) => createLayerData(layer, undefined)),
+    isRefreshing: false,
+    isOutsideDownloadedArea: false,
+    refresh,
+    retryLayer(layerId) {
+      // A layer without a loader has no usable definition, which only the map can supply.
+      void (loaders.get(layerId)?.refreshLayer() ?? webMapStore.getState().refreshMap());
+    },
+    setExtent,
+    openView,
+  }));
+
+  function getMapLayers(): MapLayer[] {
+    const { result } = webMapStore.getState();
+    return result.status === 'ready' ? result.map.layers : [];
+  }
+
+  function publishLayers(): void {
+    const previousState = store.getState();
+    const loadedLayers = new Map(
+      [...loaders].map(([layerId, loader]) => [layerId, loader.getLoadedLayer()]),
+    );
+    const layers = getMapLayers().map((layer, index) =>
+      reuseLayerData(
+        createLayerData(layer, loadedLayers.get(layer.id)),
+        previousState.layers[index],
+      ),
+    );
+    const accessibleLayers = [...loadedLayers.values()].filter(
+      ({ state }) => state.status !== 'noAccess',
+    );
+    const isOutsideDownloadedArea =
+      accessibleLayers.length > 0 &&
+      accessibleLayers.every(({ isOutsideStoredArea }) => isOutsideStoredArea);
+    if (!shallow(layers, previousState.layers)) store.setState({ layers, isOutsideDownloadedArea });
+    else if (isOutsideDownloadedArea !== previousState.isOutsideDownloadedArea)
+      store.setState({ isOutsideDownloadedArea });
+  }
+
+  function closeLoader(layerId: string): void {
+    loaders.get(layerId)?.close();
+    loaders.delete(layerId);
+  }
+
+  /** Gives every visible, available layer a loader, and no other layer. */
+  function syncLoaders(): void {
+    const activeLayers = getMapLayers().filter((layer) => isOpen && !deriveInactiveState(layer));
+    const activeIds = new Set(activeLayers.map(({ id }) => id));
+    [...loaders.keys()].filter((layerId) => !activeIds.has(layerId)).forEach(closeLoader);
+    for (const { id: layerId, webMapId } of activeLayers) {
+      if (area === null || loaders.has(layerId)) continue;
+      const options = { webMapId, layerId, policy, initialArea: area, onChange: publishLayers };
+      loaders.set(layerId, createLayerLoader(resources, options));
+    }
+    publishLayers();
+  }
+
+  function restartLoaders(): void {
+    [...loaders.keys()].forEach(closeLoader);
+    syncLoaders();
+  }
+
+  function reloadLayers(): void {
+    loaders.forEach((loader) => void loader.reloadLayer());
+  }
+
+  function setExtent(extent: Extent): void {
+    const nextArea = replaceEqualDeep(area, createViewArea(extent));
+    if (nextArea === area) return;
+    area = nextArea;
+    loaders.forEach((loader) => loader.setArea(nextArea));
+    syncLoaders();
+  }
+
+  async function refresh(): Promise<void> {
+    if (store.getState().isRefreshing) return;
+    store.setState({ isRefreshing: true });
+    // The map comes first: it decides which layers exist, and renews the backend's filters.
+    await webMapStore.getState().refreshMap();
+    await Promise.all([...loaders.values()].map((loader) => loader.refreshLayer()));
+    store.setState({ isRefreshing: false });
+  }
+
+  function openView(): Unsubscribe {
+    const subscriptions = [
+      webMapStore.subscribe(syncLoaders),
+      watchEvent('accessChanged', publishLayers),
+      watchEvent('connectivityChanged', reloadLayers),
+      watchEvent('packagesChanged', reloadLayers),
+      watchEvent('demoAnchorChanged', restartLoaders),
+      watchEvent('retryDue', () => loaders.forEach((loader) => loader.retryAfterFailure())),
+      watchEvent('snapshotSaved', (layerId) => void loaders.get(layerId)?.readStorage()),
+      webMapStore.getState().retainMap(),
+    ];
+    isOpen = true;
+    syncLoaders();
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      isOpen = false;
+      syncLoaders();
+    };
+  }
+
+  return store;
+}

@@ -1,0 +1,121 @@
+import createLimiter from 'p-limit';
+
+import type { Feature } from '@/contract/features';
+import type { Extent } from '@/contract/geometry';
+import type { Layer } from '@/contract/layers';
+import type { WebMap } from '@/contract/maps';
+import {
+  checkFreeStorage,
+  sumSizes,
+  type PackageRefusal,
+  type PackageSize,
+} from '@/domain/offline/packageLimits';
+import { convertToTileRanges, type TileRange } from '@/domain/tiles/tileRange';
+import { ApiError, hasErrorCode } from '@/lib/api/apiError';
+import { encodeFeatures } from '@/repositories/maps/featureRows';
+import type { FeatureQuery } from '@/repositories/maps/mapSource';
+
+import { fetchWebMap } from './fetchWebMap';
+import { LayerError } from './layerError';
+import type { MapResources } from './mapResources';
+
+const MAX_CONCURRENT_REQUEST_COUNT = 4;
+const MIN_SAMPLE_COUNT = 30;
+const MAX_STORED_SAMPLE_COUNT = 300;
+
+/** One query of a package, with its estimated size. */
+export interface PackagePart extends PackageSize {
+  layer: Layer;
+  range: TileRange;
+}
+
+export interface PackageEstimate extends PackageSize {
+  refusal: PackageRefusal | null;
+}
+
+/** Both methods reject with a `LayerError` when one layer cannot be downloaded. */
+export interface PackageEstimator {
+  /** Includes hidden layers. Leaves out those that are unsupported or not accessible. */
+  estimateParts(map: WebMap, extent: Extent, signal?: AbortSignal): Promise<PackagePart[]>;
+  /** Checks the free storage too. */
+  estimatePackage(webMapId: string, extent: Extent, signal?: AbortSignal): Promise<PackageEstimate>;
+}
+
+function measureSample(features: Feature[]): PackageSize {
+  return { featureCount: features.length, byteCount: encodeFeatures(features).byteCount };
+}
+
+function findFailedLayer({ layers }: WebMap): Layer | undefined {
+  return layers.find(({ status }) => status === 'failed');
+}
+
+/** Multiplies each layer's feature count by the mean stored size of a sample of its features. */
+export function createPackageEstimator(resources: MapResources): PackageEstimator {
+  const { source, features, webMaps } = resources;
+  const samplesByLayerId = new Map<string, PackageSize>();
+
+  async function getSample(
+    query: FeatureQuery,
+    featureCount: number,
+    signal?: AbortSignal,
+  ): Promise<PackageSize> {
+    const { layerId } = query;
+    let sample =
+      samplesByLayerId.get(layerId) ??
+      measureSample(await features.readSampleFeatures(layerId, MAX_STORED_SAMPLE_COUNT));
+    if (sample.featureCount < Math.min(featureCount, MIN_SAMPLE_COUNT)) {
+      sample = measureSample((await source.fetchFeaturePage(query, null, signal)).features);
+    }
+    samplesByLayerId.set(layerId, sample);
+    return sample;
+  }
+
+  async function estimatePart(
+    layer: Layer,
+    range: TileRange,
+    signal?: AbortSignal,
+  ): Promise<PackagePart | null> {
+    try {
+      const query = { layerId: layer.id, range };
+      const featureCount = await source.fetchFeatureCount(query, signal);
+      const sample = await getSample(query, featureCount, signal);
+      const byteCount = Math.round(
+        (featureCount * sample.byteCount) / Math.max(sample.featureCount, 1),
+      );
+      return { layer, range, featureCount, byteCount };
+    } catch (error) {
+      if (hasErrorCode(error, 'noAccess')) return null;
+      throw new LayerError(layer.name, error);
+    }
+  }
+
+  async function estimateParts(
+    map: WebMap,
+    extent: Extent,
+    signal?: AbortSignal,
+  ): Promise<PackagePart[]> {
+    const failedLayer = findFailedLayer(map);
+    if (failedLayer) {
+      const cause = new ApiError('upstreamFailed', `statusReason is ${failedLayer.statusReason}`);
+      throw new LayerError(failedLayer.name, cause);
+    }
+    const enqueue = createLimiter(MAX_CONCURRENT_REQUEST_COUNT);
+    const ranges = convertToTileRanges(extent);
+    const requests = map.layers
+      .filter(({ status }) => status === 'available')
+      .flatMap((layer) => ranges.map((range) => enqueue(() => estimatePart(layer, range, signal))));
+    const parts = await Promise.all(requests).finally(enqueue.clearQueue);
+    return parts.filter((part) => part !== null);
+  }
+
+  return {
+    estimateParts,
+    async estimatePackage(webMapId, extent, signal) {
+      let record = await webMaps.readWebMap(webMapId);
+      if (!record || findFailedLayer(record.map))
+        record = await fetchWebMap(resources, webMapId, signal);
+      const size = sumSizes(await estimateParts(record.map, extent, signal));
+      return { ...size, refusal: checkFreeStorage(size.byteCount, await resources.getFreeBytes()) };
+    },
+  };
+}

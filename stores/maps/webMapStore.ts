@@ -1,0 +1,197 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Layer } from '@/contract/layers';
+import type { WebMapRef } from '@/contract/maps';
+import type { LayerOverrides, MapLayer } from '@/domain/layers/mapLayer';
+import { addRemovedLayers } from '@/domain/layers/mergeLayerDefinitions';
+import { ApiError } from '@/lib/api/apiError';
+import type { WebMapRecord } from '@/repositories/maps/webMapRepository';
+import type { Unsubscribe } from '@/services/subscription';
+
+import type { SettingsStore } from '../settingsStore';
+import { isTransientError } from './connectionMonitor';
+import { fetchWebMap } from './fetchWebMap';
+import { createLayerSettingsCache } from './layerSettingsCache';
+import type { MapResources } from './mapResources';
+import type { PackageStore } from './packageStore';
+
+/** A screen that opens on a map fetched less than this long ago does not fetch it again. */
+const FRESH_DURATION_MS = 60_000;
+
+export interface ConfiguredWebMap extends WebMapRef {
+  layers: MapLayer[];
+}
+
+export type WebMapResult =
+  | { status: 'loading' }
+  | { status: 'error'; error: unknown }
+  | { status: 'unavailableOffline' }
+  | { status: 'ready'; map: ConfiguredWebMap; fetchedAt: string };
+
+export interface WebMapState {
+  result: WebMapResult;
+  isRefreshing: boolean;
+  /** Keeps the map loaded and current until the returned function is called. */
+  retainMap(): Unsubscribe;
+  /** Fetches the map again. A failure is shown, and leaves the stored map in place. */
+  refreshMap(): Promise<void>;
+  updateLayer(layerId: string, changes: LayerOverrides): void;
+}
+
+export type WebMapStore = StoreApi<WebMapState>;
+
+/** What is known about the map from its first `retainMap` to its last release. */
+interface Visit {
+  controller: AbortController;
+  hasReadStorage: boolean;
+  record: WebMapRecord | null;
+  /** Layers that a package holds and the current definition no longer lists. */
+  removedLayers: Layer[];
+  confirmedAtMs: number | null;
+  pendingRequest: Promise<void> | null;
+  error: unknown;
+}
+
+function createVisit(): Visit {
+  return {
+    controller: new AbortController(),
+    hasReadStorage: false,
+    record: null,
+    removedLayers: [],
+    confirmedAtMs: null,
+    pendingRequest: null,
+    error: null,
+  };
+}
+
+export function createWebMapStore(
+  resources: MapResources,
+  { settingsStore, packageStore }: { settingsStore: SettingsStore; packageStore: PackageStore },
+  webMapId: string,
+): WebMapStore {
+  const { access, packages, webMaps, isOnline, watchEvent } = resources;
+  const layerSettings = createLayerSettingsCache(resources, settingsStore, webMapId);
+  let visit = createVisit();
+  let referenceCount = 0;
+
+  const store = createStore<WebMapState>(() => ({
+    result: { status: 'loading' },
+    isRefreshing: false,
+    retainMap,
+    refreshMap,
+    updateLayer(layerId, changes) {
+      layerSettings.updateOverrides(layerId, changes);
+      publishResult();
+    },
+  }));
+
+  function deriveResult(): WebMapResult {
+    const { record, error, confirmedAtMs } = visit;
+    if (!visit.hasReadStorage) return error ? { status: 'error', error } : { status: 'loading' };
+    const isDownloaded = packageStore.getState().downloadedMaps.some(({ id }) => id === webMapId);
+    // A map that is already open keeps working from the browsing cache when the network drops.
+    const canOpen = isOnline() || isDownloaded || confirmedAtMs !== null;
+    if (!record || !canOpen || access.isDenied(webMapId)) {
+      if (!isOnline()) return { status: 'unavailableOffline' };
+      return error ? { status: 'error', error } : { status: 'loading' };
+    }
+    const removedLayers = isOnline() && !error ? [] : visit.removedLayers;
+    const layers = addRemovedLayers(record.map.layers, removedLayers).map(
+      layerSettings.applyOverrides,
+    );
+    return { status: 'ready', map: { ...record.map, layers }, fetchedAt: record.fetchedAt };
+  }
+
+  /** Unchanged layers keep their identity, so the scene does not rebuild them. */
+  function publishResult(): void {
+    store.setState(({ result }) => ({ result: replaceEqualDeep(result, deriveResult()) }));
+  }
+
+  async function readStorage(target: Visit): Promise<void> {
+    const [record] = await Promise.all([
+      webMaps.readWebMap(webMapId),
+      layerSettings.loadOverrides(),
+    ]);
+    target.record ??= record;
+    await readRemovedLayers(target);
+    target.hasReadStorage = true;
+    publishResult();
+  }
+
+  async function readRemovedLayers(target: Visit): Promise<void> {
+    const layerIds = target.record?.map.layers.map(({ id }) => id) ?? [];
+    target.removedLayers = await packages.readRemovedLayers(webMapId, layerIds);
+  }
+
+  async function loadVisit(target: Visit): Promise<void> {
+    try {
+      if (!target.hasReadStorage) await readStorage(target);
+      if (isOnline()) {
+        await fetchWebMap(resources, webMapId, target.controller.signal);
+        await readRemovedLayers(target);
+      }
+      target.error = null;
+    } catch (error) {
+      target.error = error;
+    }
+  }
+
+  /** Concurrent callers share one request. */
+  function loadMap(): Promise<void> {
+    const target = visit;
+    target.pendingRequest ??= loadVisit(target).then(() => {
+      target.pendingRequest = null;
+      publishResult();
+    });
+    return target.pendingRequest;
+  }
+
+  async function refreshMap(): Promise<void> {
+    store.setState({ isRefreshing: true });
+    await loadMap();
+    store.setState({ isRefreshing: false });
+    const error = isOnline() ? visit.error : new ApiError('unreachable', 'The device is offline');
+    if (error) resources.showError(error);
+  }
+
+  function acceptRecord(record: WebMapRecord): void {
+    if (record.map.id !== webMapId) return;
+    Object.assign(visit, { record, error: null, confirmedAtMs: resources.getMonotonicMs() });
+    publishResult();
+  }
+
+  function retryAfterFailure(): void {
+    const hasFailedLayer = visit.record?.map.layers.some(({ status }) => status === 'failed');
+    if (hasFailedLayer || isTransientError(visit.error)) void loadMap();
+  }
+
+  function startVisit(): void {
+    const subscriptions = [
+      settingsStore.subscribe(publishResult),
+      watchEvent('accessChanged', publishResult),
+      watchEvent('packagesChanged', publishResult),
+      watchEvent('connectivityChanged', publishResult),
+      watchEvent('connectivityChanged', loadMap),
+      watchEvent('webMapFetched', acceptRecord),
+      watchEvent('retryDue', retryAfterFailure),
+    ];
+    subscriptions.forEach((unsubscribe) =>
+      visit.controller.signal.addEventListener('abort', unsubscribe),
+    );
+  }
+
+  function retainMap(): Unsubscribe {
+    if (referenceCount++ === 0) startVisit();
+    const ageMs = resources.getMonotonicMs() - (visit.confirmedAtMs ?? -Infinity);
+    if (ageMs > FRESH_DURATION_MS) void loadMap();
+    return () => {
+      if (--referenceCount > 0) return;
+      visit.controller.abort();
+      visit = createVisit();
+      publishResult();
+    };
+  }
+
+  return store;
+}
