@@ -18,19 +18,23 @@ const MIN_SNAP_RADIUS_M = 0.2;
 /** The snap radius grows with range, so that it keeps roughly its size on the screen. */
 const SNAP_RADIUS_PER_METER = 0.06;
 
-export type MeasuredPoint = LatLon &
-  (
-    | { type: 'snapped'; asset: AssetRef; recordAccuracyM: number }
-    | {
-        type: 'ground';
-        /** Where the user stood. */
-        origin: LatLon;
-        /** Caused by the camera's height and pitch. */
-        rangeErrorM: number;
-        /** Caused by the user's position and heading. */
-        poseErrorM: number;
-      }
-  );
+interface SnappedPoint extends LatLon {
+  type: 'snapped';
+  asset: AssetRef;
+  recordAccuracyM: number;
+}
+
+interface ProjectedPoint extends LatLon {
+  type: 'projected';
+  /** Where the user stood. */
+  origin: LatLon;
+  /** Caused by the camera's height and pitch. */
+  rangeErrorM: number;
+  /** Caused by the user's position and heading. */
+  poseErrorM: number;
+}
+
+export type MeasuredPoint = SnappedPoint | ProjectedPoint;
 
 export interface GroundDistance {
   points: MeasuredPoint[];
@@ -40,16 +44,16 @@ export interface GroundDistance {
   stationaryAccuracyM: number | null;
 }
 
-export function createGroundPoint(
+export function createProjectedPoint(
   { lat, lon, distanceM }: CrosshairGroundPoint,
   viewpoint: Viewpoint,
   cameraHeightM: number,
-): MeasuredPoint {
+): ProjectedPoint {
   // The range is cameraHeightM / tan(depression); these are its two partial derivatives.
   const rangePerHeight = distanceM / cameraHeightM;
   const rangePerRadian = cameraHeightM + distanceM ** 2 / cameraHeightM;
   return {
-    type: 'ground',
+    type: 'projected',
     lat,
     lon,
     origin: viewpoint.position,
@@ -66,7 +70,7 @@ export function snapToAsset(
   layers: readonly LayerData[],
   target: CrosshairGroundPoint,
   locale: string,
-): MeasuredPoint | null {
+): SnappedPoint | null {
   const radiusM = Math.max(MIN_SNAP_RADIUS_M, target.distanceM * SNAP_RADIUS_PER_METER);
   const hit =
     findNearestFeatures(filterLayersByType(layers, ['point']), target, 1, radiusM).at(0) ??
@@ -86,7 +90,7 @@ export function snapToAsset(
 
 /** Returns the errors that the other points share, and those that they do not. */
 function getPointErrors(point: MeasuredPoint): { correlatedM: number; independentM: number } {
-  return point.type === 'ground'
+  return point.type === 'projected'
     ? { correlatedM: point.rangeErrorM, independentM: point.poseErrorM }
     : { correlatedM: 0, independentM: point.recordAccuracyM };
 }

@@ -32,7 +32,7 @@ export interface ProfileLayout {
   markers: ProfileMarker[];
 }
 
-export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
+function areOverlapping(first: Rectangle, second: Rectangle): boolean {
   return (
     first.left < second.right &&
     second.left < first.right &&
@@ -50,7 +50,7 @@ function isContained(inner: Rectangle, outer: Rectangle): boolean {
   );
 }
 
-export function getMarkerBounds({ x, y, radiusPx }: ProfileMarker): Rectangle {
+function getMarkerBounds({ x, y, radiusPx }: ProfileMarker): Rectangle {
   return { left: x - radiusPx, top: y - radiusPx, right: x + radiusPx, bottom: y + radiusPx };
 }
 

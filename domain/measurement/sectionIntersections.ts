@@ -41,6 +41,12 @@ function intersectSegment(start: SectionVertex, end: SectionVertex): Intersectio
   };
 }
 
+function isSameIntersection(current: Intersection, previous: Intersection | undefined): boolean {
+  return (
+    previous?.z === current.z && Math.abs(previous.offsetM - current.offsetM) < VERTEX_TOLERANCE_M
+  );
+}
+
 /** Returns the offset at which the segment from `start` first enters the strip along the section. */
 function findEntryOffsetM(start: SectionVertex, end: SectionVertex): number {
   const excessM = Math.abs(start.aheadM) - ADJACENT_DISTANCE_M;
@@ -82,11 +88,10 @@ export function createSectionIntersector(
         if (!isSegmentAdjacent(start, end, halfWidthM)) return;
         isAdjacent = true;
         const intersection = intersectSegment(start, end);
-        // The previous segment, if it arrived from off the section, has reported this vertex.
-        const isDuplicate = start.aheadM === 0 && index > 1 && vertices[index - 2].aheadM !== 0;
-        if (intersection && !isDuplicate && Math.abs(intersection.offsetM) <= halfWidthM) {
+        if (!intersection || Math.abs(intersection.offsetM) > halfWidthM) return;
+        // Both segments that meet at a vertex on the section report it.
+        if (!isSameIntersection(intersection, intersections.at(-1)))
           intersections.push(intersection);
-        }
       });
     }
     return { intersections, isAdjacent };

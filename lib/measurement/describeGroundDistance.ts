@@ -17,7 +17,7 @@ import {
 function createPointRow(point: MeasuredPoint, index: number): MeasurementRow {
   const label = i18n.t('tools.distance.point', { number: index + 1 });
   const coordinates = formatCoordinates(point);
-  if (point.type === 'ground') return { label, value: coordinates };
+  if (point.type === 'projected') return { label, value: coordinates };
   const asset = formatAsset(point.asset);
   return { label, value: i18n.t('tools.distance.snappedPoint', { coordinates, asset }) };
 }

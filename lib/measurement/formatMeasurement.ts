@@ -24,15 +24,14 @@ export function formatDirection(bearingDeg: number): string {
   return i18n.t(`tools.compass.${getCompassPoint(bearingDeg)}`);
 }
 
-/** `4.2 m north-east`, rounded to what `accuracyM` supports. */
+/** `4.2 m north-east`, rounded to what `accuracyM` supports. Within it, no direction is known. */
 export function formatVector(
   { distanceM, bearingDeg }: { distanceM: number; bearingDeg: number },
   accuracyM: number,
   { formatDistance }: Formatter,
 ): string {
   const distance = formatDistance(distanceM, accuracyM);
-  const roundsToZero = distance === formatDistance(0, accuracyM);
-  if (roundsToZero) return distance;
+  if (distanceM <= accuracyM) return distance;
   return i18n.t('tools.vector', { distance, direction: formatDirection(bearingDeg) });
 }
 

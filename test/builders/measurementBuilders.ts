@@ -3,7 +3,9 @@ import type { Geometry, Position } from '@/contract/geometry';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LayerData } from '@/domain/layers/layerData';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import { computeCrossSection, type CrossSection } from '@/domain/measurement/crossSection';
 import type { MeasurementRecord } from '@/domain/measurement/measurementRecord';
+import { createSectionLine } from '@/domain/measurement/sectionLine';
 import type { Viewpoint } from '@/domain/measurement/viewpoint';
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 
@@ -13,12 +15,19 @@ import { buildRtkFix } from './positioningBuilders';
 type Offset = [eastM: number, northM: number, z?: number];
 type AsBuiltRecord = Extract<MeasurementRecord, { type: 'asBuilt' }>;
 
+export const ZERO_DATUM_OFFSET = { eastM: 0, northM: 0, upM: 0 };
+
 export function buildPointGeometry(...offset: Offset): Geometry {
   return { type: 'Point', coordinates: buildPosition(...offset) };
 }
 
 export function buildLineGeometry(...offsets: Offset[]): Geometry {
   return { type: 'LineString', coordinates: offsets.map((offset) => buildPosition(...offset)) };
+}
+
+/** Builds a main that runs from south to north, `eastM` east of `TEST_ORIGIN`. */
+export function buildMainGeometry(eastM: number, z?: number): Geometry {
+  return buildLineGeometry([eastM, -50, z], [eastM, 50, z]);
 }
 
 /** Builds a closed square ring whose centre is `eastM` east of `TEST_ORIGIN`. */
@@ -58,6 +67,15 @@ export function buildViewpoint(overrides: Partial<Viewpoint> = {}): Viewpoint {
   };
 }
 
+/** Takes a 10 m section, by default 7 m north of `TEST_ORIGIN`. */
+export function buildCrossSection(
+  layers: LayerData[],
+  viewpoint: Partial<Viewpoint> = {},
+): CrossSection {
+  const line = createSectionLine(layers, buildViewpoint(viewpoint), 10)!;
+  return computeCrossSection(layers, line, null, 'en-GB');
+}
+
 /** Builds an as-built check that found valve WV-1 0.5 m east of its record. */
 export function buildMeasurementRecord(overrides: Partial<AsBuiltRecord> = {}): MeasurementRecord {
   return {
@@ -75,7 +93,7 @@ export function buildMeasurementRecord(overrides: Partial<AsBuiltRecord> = {}): 
     spreadM: 0.01,
     measuredAt: '2027-01-08T10:00:00.000Z',
     position: TEST_ORIGIN,
-    fix: buildRtkFix({ datumOffset: { eastM: 0, northM: 0, upM: 0 } }),
+    fix: buildRtkFix({ datumOffset: ZERO_DATUM_OFFSET }),
     nudge: ZERO_NUDGE,
     isNudgeApplied: false,
     ...overrides,

@@ -1,6 +1,6 @@
 import type { LayerData } from '@/domain/layers/layerData';
 import {
-  createGroundPoint,
+  createProjectedPoint,
   MAX_CROSSHAIR_RANGE_M,
   snapToAsset,
   type MeasuredPoint,
@@ -36,6 +36,6 @@ export function useAim(snapLayers: readonly LayerData[], nudge: Nudge): Aim {
   const viewpoint = { ...observation.viewpoint, position: origin };
   const point =
     snapToAsset(snapLayers, target, locale) ??
-    createGroundPoint(target, viewpoint, computeNudgedCameraHeightM(cameraHeightM, nudge));
+    createProjectedPoint(target, viewpoint, computeNudgedCameraHeightM(cameraHeightM, nudge));
   return { status: 'valid', point, rangeM: target.distanceM, context: observation.context };
 }

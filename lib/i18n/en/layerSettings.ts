@@ -19,6 +19,7 @@ export const layerSettings = {
     suggested: 'Suggested',
     elevationWarning: 'This field looks like an elevation, not a depth below the ground.',
     inUse: 'In use',
+    unconfirmed: 'Not in use yet',
     chooseAnother: 'Other field',
     remove: 'Stop using',
     unit: 'Unit of {{fieldLabel}}',
