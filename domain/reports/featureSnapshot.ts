@@ -1,0 +1,46 @@
+import type { Geometry } from '@/contract/geometry';
+import { describeFeature } from '@/domain/attributes/describeFeature';
+import { describeDepth } from '@/domain/depth/describeDepth';
+import type { LatLon } from '@/domain/geodesy/localFrame';
+import type { LayerFeature } from '@/domain/layers/layerData';
+import { createAssetRef, getFeatureKey } from '@/domain/measurement/assetRef';
+import { listPaths } from '@/domain/measurement/geometryPaths';
+import { findNearestPoint } from '@/domain/measurement/nearestPoint';
+import type { GroundPoint } from '@/domain/positioning/positionFix';
+import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
+
+import type { FeatureItem } from './report';
+
+export interface UserLocation {
+  /** Without the nudge. */
+  position: LatLon | null;
+  groundPoint: GroundPoint | null;
+}
+
+function getFirstVertex(geometry: Geometry): LatLon {
+  const [lon, lat] = listPaths(geometry)[0][0];
+  return { lat, lon };
+}
+
+/** Copies everything that a report shows of a feature, so that it outlives the map's data. */
+export function createFeatureSnapshot(
+  hit: LayerFeature,
+  { position, groundPoint }: UserLocation,
+  locale: string,
+): FeatureItem {
+  const { layer, feature } = hit;
+  const point = findNearestPoint(feature.geometry, position ?? getFirstVertex(feature.geometry));
+  const isOnGround = layer.geometryType === 'polygon';
+  return {
+    kind: 'feature',
+    id: getFeatureKey(hit),
+    file: null,
+    ...createAssetRef(hit, locale),
+    attributes: describeFeature(layer, feature, locale).rows,
+    geometry: feature.geometry,
+    geometryType: layer.geometryType,
+    symbol: createSymbolResolver(layer.renderer)(feature.attributes),
+    position: { lat: point.lat, lon: point.lon },
+    depth: isOnGround ? null : describeDepth(layer, feature, point, groundPoint),
+  };
+}

@@ -1,0 +1,60 @@
+import { isZeroNudge } from '@/domain/positioning/nudge';
+import type { PhotoMetadata, PhotoOverlay } from '@/domain/reports/report';
+import { formatZonedTime } from '@/domain/reports/zonedTime';
+
+import { formatCoordinates, type Formatter } from '../format/formatter';
+import { i18n } from '../i18n/i18n';
+import { describeFixAccuracy, describeFixSource, describeNudge } from '../positioning/describeFix';
+import { describeHeading } from './describeItems';
+import { truncateText } from './describeReport';
+
+/** The text that is drawn into a photo, because compression drops the EXIF data. */
+export interface PhotoStamp {
+  /** Position and accuracy, then heading and time. */
+  lines: string[];
+  /** What a reader must know before trusting the picture. */
+  warnings: string[];
+}
+
+/** The stamp must not cover the picture. The email names every layer in full. */
+const MAX_LAYER_NAME_COUNT = 3;
+const MAX_LAYER_NAME_LENGTH = 28;
+
+function describeMissingLayers(layerNames: string[]): string {
+  const names = layerNames
+    .slice(0, MAX_LAYER_NAME_COUNT)
+    .map((name) => truncateText(name, MAX_LAYER_NAME_LENGTH));
+  const count = layerNames.length - names.length;
+  if (count > 0) names.push(i18n.t('reports.stamp.moreLayers', { count }));
+  return i18n.t('reports.stamp.missingLayers', { names: names.join(', ') });
+}
+
+function listOverlayWarnings(
+  { missingLayerNames, nudge }: PhotoOverlay,
+  formatter: Formatter,
+): string[] {
+  const warnings: string[] = [i18n.t('ar.disclaimer')];
+  if (missingLayerNames.length > 0) warnings.push(describeMissingLayers(missingLayerNames));
+  if (!isZeroNudge(nudge)) {
+    warnings.push(i18n.t('reports.stamp.nudge', { nudge: describeNudge(nudge, formatter) }));
+  }
+  return warnings;
+}
+
+export function createPhotoStamp(
+  { fix, headingDeg, takenAt, overlay }: PhotoMetadata,
+  isDemo: boolean,
+  formatter: Formatter,
+): PhotoStamp {
+  const positionParts = fix
+    ? [formatCoordinates(fix), describeFixAccuracy(fix, formatter), describeFixSource(fix)]
+    : [i18n.t('reports.stamp.noPosition')];
+  const heading = i18n.t('reports.stamp.heading', { heading: describeHeading(headingDeg) });
+  return {
+    lines: [positionParts.join(' · '), `${heading} · ${formatZonedTime(takenAt)}`],
+    warnings: [
+      ...(isDemo ? [i18n.t('reports.stamp.demo')] : []),
+      ...(overlay ? listOverlayWarnings(overlay, formatter) : []),
+    ],
+  };
+}
