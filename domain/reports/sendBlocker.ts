@@ -3,7 +3,7 @@ import type { ReportFields } from './report';
 import { MAX_BODY_LENGTH, MAX_MESSAGE_BYTES } from './reportLimits';
 
 export type SendBlocker =
-  RecipientProblem | { type: 'missingTitle' | 'missingRecipient' | 'tooLarge' | 'tooMuchText' };
+  RecipientProblem['type'] | 'missingTitle' | 'missingRecipient' | 'tooLarge' | 'tooMuchText';
 
 export interface MessageSize {
   encodedByteCount: number;
@@ -12,10 +12,10 @@ export interface MessageSize {
 
 /** An invalid entry blocks Send even beside a valid one, so that nobody is silently left out. */
 export function findSendBlocker(fields: ReportFields, size: MessageSize): SendBlocker | null {
-  if (fields.title.trim() === '') return { type: 'missingTitle' };
+  if (fields.title.trim() === '') return 'missingTitle';
   const recipientProblem = findRecipientProblem(fields);
-  if (recipientProblem) return recipientProblem;
-  if (resolveRecipients(fields).addresses.length === 0) return { type: 'missingRecipient' };
-  if (size.encodedByteCount > MAX_MESSAGE_BYTES) return { type: 'tooLarge' };
-  return size.bodyLength > MAX_BODY_LENGTH ? { type: 'tooMuchText' } : null;
+  if (recipientProblem) return recipientProblem.type;
+  if (resolveRecipients(fields).addresses.length === 0) return 'missingRecipient';
+  if (size.encodedByteCount > MAX_MESSAGE_BYTES) return 'tooLarge';
+  return size.bodyLength > MAX_BODY_LENGTH ? 'tooMuchText' : null;
 }

@@ -1,3 +1,4 @@
+import type { RecipientProblem } from '@/domain/reports/recipients';
 import type { ReportItemKind, ReportSummary } from '@/domain/reports/report';
 import { MAX_ITEM_COUNTS, MAX_RECIPIENT_COUNT } from '@/domain/reports/reportLimits';
 import type { SendBlocker } from '@/domain/reports/sendBlocker';
@@ -5,6 +6,8 @@ import { countCalendarDays, createZonedTime, type ZonedTime } from '@/domain/rep
 
 import type { Formatter } from '../format/formatter';
 import { i18n } from '../i18n/i18n';
+
+const MAX_QUOTED_ENTRY_LENGTH = 60;
 
 export function getDisplayTitle({ title }: { title: string }): string {
   return title.trim() || i18n.t('reports.untitled');
@@ -37,8 +40,13 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 export function describeSendBlocker(blocker: SendBlocker): string {
-  const entry = blocker.type === 'invalidRecipient' ? truncateText(blocker.entry, 40) : '';
-  return i18n.t(`reports.blockers.${blocker.type}`, { entry, maxCount: MAX_RECIPIENT_COUNT });
+  return i18n.t(`reports.blockers.${blocker}`, { maxCount: MAX_RECIPIENT_COUNT });
+}
+
+export function describeRecipientProblem(problem: RecipientProblem): string {
+  if (problem.type === 'tooManyRecipients') return describeSendBlocker(problem.type);
+  const entry = truncateText(problem.entry, MAX_QUOTED_ENTRY_LENGTH);
+  return i18n.t('reports.recipients.invalid', { entry });
 }
 
 export function describeItemLimit(kind: ReportItemKind): string {

@@ -25,7 +25,6 @@ export const reports = {
   },
   deletion: {
     action: 'Delete report',
-    actionFor: 'Delete {{title}}',
     title: 'Delete this report?',
     message_zero: '“{{title}}” will be deleted from this device. This cannot be undone.',
     message_one:
@@ -60,7 +59,8 @@ export const reports = {
     attachGisDataHint: 'A GeoJSON file of the assets and positions',
     notOpen: 'Assets and photos from the map go to another draft.',
     makeOpen: 'Use this one',
-    sentAt: 'Sent {{time}}. It can no longer be changed.',
+    sentAt: 'Sent on {{time}}',
+    readOnly: 'Read-only',
     saved: 'Draft saved',
     saveFailed: 'Your last changes are not saved. {{cause}}',
   },
@@ -81,13 +81,14 @@ export const reports = {
     label: 'Recipients',
     placeholder: 'name@example.org',
     nextPlaceholder: 'Add another',
+    invalid: '“{{entry}}” is not an email address.',
     recent: 'Recent',
     add: 'Add {{address}}',
   },
   blockers: {
     missingTitle: 'Add a title to send.',
     missingRecipient: 'Add a recipient to send.',
-    invalidRecipient: '“{{entry}}” is not an email address.',
+    invalidRecipient: 'Finish or correct the address to send.',
     tooManyRecipients: 'A report can go to {{maxCount}} recipients at most.',
     tooLarge: 'Too large to email. Remove a photo or the GIS data.',
     tooMuchText: 'Too much text to email. Remove some assets.',

@@ -1,0 +1,46 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import type { ComposedMessage } from '../fakes/fakeMail';
+import { openTab, pressButton } from './appActions';
+import type { RenderedApp } from './renderApp';
+
+/** From any tab to the editor of a new draft. */
+export async function startReport(): Promise<void> {
+  await openTab('Reports');
+  await pressButton('New report');
+  await screen.findByLabelText('Title');
+}
+
+/** From any tab to the editor. A card's name is its title, its badge and its summary. */
+export async function openReport(cardName: RegExp): Promise<void> {
+  await openTab('Reports');
+  await pressButton(cardName);
+  await screen.findByRole('button', { name: 'Delete report' });
+}
+
+/** Replaces the text of a field and leaves the field. */
+export async function enterText(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function fillRequiredFields(): Promise<void> {
+  await enterText('Title', 'Valve check');
+  await enterText('Recipients', 'gis@example.org');
+}
+
+/** From the editor to the camera and back. */
+export async function takePhoto(): Promise<void> {
+  await pressButton('Take photo');
+  await pressButton('Shutter');
+  await screen.findByLabelText('Title');
+}
+
+/** From anywhere, by way of a restart, to the email of the open draft. */
+export async function sendOpenDraft(app: RenderedApp): Promise<ComposedMessage> {
+  await app.restart();
+  await openReport(/, Open, /);
+  await fillRequiredFields();
+  await pressButton('Send');
+  await screen.findByRole('button', { name: 'Send again', disabled: false });
+  return app.device.services.mail.messages.at(-1)!;
+}
