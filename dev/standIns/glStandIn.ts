@@ -1,11 +1,11 @@
-import { createExpoGlAdapter } from '@/services/gl/expoGlAdapter';
+import { createExpoGl } from '@/services/gl/expoGlAdapter';
 import type { GlService } from '@/services/gl/glService';
 
 /** The real GL view. Only the snapshot differs: in a browser, expo-gl writes no file. */
 export function createGlStandIn(): GlService {
-  if (typeof HTMLCanvasElement === 'undefined') return createExpoGlAdapter();
+  if (typeof HTMLCanvasElement === 'undefined') return createExpoGl();
 
-  return createExpoGlAdapter(async ({ canvas }, drawFrame) => {
+  return createExpoGl(async ({ canvas }, drawFrame) => {
     if (!(canvas instanceof HTMLCanvasElement)) {
       throw new TypeError('gl.canvas must be an HTMLCanvasElement');
     }

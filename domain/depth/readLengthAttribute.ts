@@ -33,7 +33,7 @@ export function readLengthAttribute(
 
 /** A coded value is read from its label: the code 3 can stand for `12"`. */
 export function createLengthReader(
-  { fields, subtypes, subtypeField }: MapLayer,
+  { fields, subtypes, subtypeField }: Pick<MapLayer, 'fields' | 'subtypes' | 'subtypeField'>,
   mapping: LengthFieldMapping | null,
   rangeM: NumberRange,
 ): LengthReader {

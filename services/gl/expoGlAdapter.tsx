@@ -4,6 +4,7 @@ import Renderer from 'expo-three/build/Renderer';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Unsubscribe } from '../subscription';
 import type { GlService, GlViewProps } from './glService';
 
 type SnapshotFunction = (gl: ExpoWebGLRenderingContext, drawFrame: () => void) => Promise<string>;
@@ -25,6 +26,14 @@ async function takeNativeSnapshot(
   gl.flushEXP();
   const { localUri } = await GLView.takeSnapshotAsync(gl, { format: 'png' });
   return localUri;
+}
+
+function watchFrames(onFrame: () => void): Unsubscribe {
+  let requestId = requestAnimationFrame(function runFrame() {
+    requestId = requestAnimationFrame(runFrame);
+    onFrame();
+  });
+  return () => cancelAnimationFrame(requestId);
 }
 
 function FixedSizeSurface({
@@ -49,6 +58,7 @@ function FixedSizeSurface({
     const releaseSurface = onSurfaceCreate({
       renderer,
       viewSize: { widthPx, heightPx },
+      watchFrames,
       presentFrame: () => gl.endFrameEXP(),
       takeSnapshot: (drawFrame) => takeSnapshot(gl, drawFrame),
     });
@@ -67,9 +77,7 @@ function FixedSizeSurface({
   );
 }
 
-export function createExpoGlAdapter(
-  takeSnapshot: SnapshotFunction = takeNativeSnapshot,
-): GlService {
+export function createExpoGl(takeSnapshot: SnapshotFunction = takeNativeSnapshot): GlService {
   function ExpoGlView({ onSurfaceCreate }: GlViewProps): ReactElement {
     const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
     return (

@@ -1,11 +1,15 @@
 import type { ComponentType } from 'react';
 import type { WebGLRenderer } from 'three';
 
+import type { Unsubscribe } from '../subscription';
+
 /** One GL context of a fixed size. It holds premultiplied colours and starts transparent. */
 export interface GlSurface {
   renderer: WebGLRenderer;
   /** In density-independent pixels. */
   viewSize: { widthPx: number; heightPx: number };
+  /** Calls `onFrame` at the display's refresh rate. */
+  watchFrames(onFrame: () => void): Unsubscribe;
   presentFrame(): void;
   /** Returns the URI of a temporary PNG, with alpha, of what `drawFrame` renders. */
   takeSnapshot(drawFrame: () => void): Promise<string>;

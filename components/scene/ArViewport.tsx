@@ -1,0 +1,122 @@
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { LayerFeature } from '@/domain/layers/layerData';
+import { useServices } from '@/hooks/useAppScope';
+import { useIsScreenVisible } from '@/hooks/useDevice';
+import { usePositionTracking } from '@/hooks/usePosition';
+import type { ViewInsets } from '@/scene/labels/labelLayout';
+import { createLabelTracker } from '@/scene/labels/labelTracker';
+import type { SceneContent } from '@/scene/MapScene';
+import type { ViewSize } from '@/scene/sceneCamera';
+import type { CameraHandle, StillPhoto } from '@/services/camera/cameraService';
+
+import { AssetLabels } from './AssetLabels';
+import { CameraFailure } from './CameraFailure';
+import { CameraFeed } from './CameraFeed';
+import { NearestAssetArrow } from './NearestAssetArrow';
+import { SceneSurface, type SceneSurfaceHandle } from './SceneSurface';
+import { useArConditions } from './useArConditions';
+import { useArFrame } from './useArFrame';
+import { useMapScene } from './useMapScene';
+
+export interface CapturedFrame {
+  photo: StillPhoto;
+  /** A temporary PNG that covers the view, which is the centre crop of `photo`. */
+  overlayUri: string | null;
+  viewSize: ViewSize;
+}
+
+export interface ArViewportHandle {
+  captureFrame(options: { withOverlay: boolean }): Promise<CapturedFrame>;
+}
+
+interface ArViewportProps extends SceneContent {
+  /** Selects the nudge. */
+  webMapId?: string;
+  /** The edges that the screen's controls cover, which labels and the arrow keep clear of. */
+  labelInsets?: Partial<ViewInsets>;
+  /** Called for every tap, with no hits when it misses. */
+  onPick?(hits: LayerFeature[]): void;
+  ref?: Ref<ArViewportHandle>;
+}
+
+const DEFAULT_INSETS: ViewInsets = { left: 6, top: 6, right: 6, bottom: 6 };
+/** A gloved finger slides further than a bare one during a tap. */
+const MAX_TAP_TRAVEL_PX = 24;
+
+/** Fills its parent with the camera and the overlay. Both run only while the screen is visible. */
+export function ArViewport({
+  webMapId,
+  labelInsets,
+  onPick,
+  ref,
+  ...content
+}: ArViewportProps): ReactElement {
+  const { system } = useServices();
+  const cameraRef = useRef<CameraHandle>(null);
+  const surfaceRef = useRef<SceneSurfaceHandle>(null);
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const [tracker] = useState(createLabelTracker);
+  const isScreenVisible = useIsScreenVisible();
+  const insets = { ...DEFAULT_INSETS, ...labelInsets };
+  const scene = useMapScene('ar', content);
+  const updateFrame = useArFrame({ scene, tracker, webMapId, layers: content.layers, insets });
+  useArConditions(scene);
+  usePositionTracking(isScreenVisible);
+
+  useEffect(() => {
+    if (isScreenVisible) return system.keepScreenAwake();
+  }, [isScreenVisible, system]);
+
+  useImperativeHandle(ref, () => ({
+    async captureFrame({ withOverlay }) {
+      const camera = cameraRef.current;
+      const surface = surfaceRef.current;
+      if (!camera || !surface) throw new Error('captureFrame requires a running camera');
+      const viewSize = surface.getViewSize();
+      // Both start in the same frame, so the overlay matches the pose of the photo.
+      const [photo, overlayUri] = await Promise.all([
+        camera.takePhoto(),
+        withOverlay ? surface.takeSnapshot() : null,
+      ]);
+      return { photo, overlayUri, viewSize };
+    },
+  }));
+
+  const tapGesture = Gesture.Tap()
+    .withTestId('ar-tap')
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_TRAVEL_PX)
+    .onStart(({ x, y }) => onPick?.(scene.pickFeatures({ xPx: x, yPx: y })));
+
+  return (
+    <View className="absolute inset-0 overflow-hidden bg-viewfinder">
+      {hasCameraFailed && (
+        <CameraFailure insets={insets} onRetry={() => setHasCameraFailed(false)} />
+      )}
+      {isScreenVisible && !hasCameraFailed && (
+        <GestureDetector gesture={tapGesture}>
+          <View collapsable={false} className="absolute inset-0">
+            <CameraFeed cameraRef={cameraRef} onError={() => setHasCameraFailed(true)} />
+            <View className="absolute inset-0" style={styles.overlay}>
+              <SceneSurface ref={surfaceRef} scene={scene} onFrame={updateFrame} />
+              <AssetLabels tracker={tracker} />
+              <NearestAssetArrow tracker={tracker} insets={insets} />
+            </View>
+          </View>
+        </GestureDetector>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });

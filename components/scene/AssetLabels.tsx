@@ -1,0 +1,87 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { formatCssColor } from '@/domain/symbology/colors';
+import type { LabelTracker } from '@/scene/labels/labelTracker';
+import { LABEL_LINE_HEIGHT_PX, type AssetLabel } from '@/scene/labels/selectLabels';
+
+import { Text } from '../ui/Text';
+
+interface AssetLabelViewProps {
+  label: AssetLabel;
+  tracker: LabelTracker;
+}
+
+function AssetLabelView({ label, tracker }: AssetLabelViewProps): ReactElement {
+  const { box } = label;
+  const color = formatCssColor(label.color);
+  const leftPx = useSharedValue(box.bounds.left);
+  const topPx = useSharedValue(box.bounds.top);
+  const stemLeftPx = useSharedValue(0);
+  const opacity = useSharedValue(0);
+
+  useEffect(
+    () =>
+      tracker.watchMoves(() => {
+        leftPx.set(box.bounds.left);
+        topPx.set(box.bounds.top);
+        stemLeftPx.set(box.anchorPoint.xPx - box.bounds.left);
+        opacity.set(box.isVisible ? 1 : 0);
+      }),
+    [tracker, box, leftPx, topPx, stemLeftPx, opacity],
+  );
+
+  const boxStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ translateX: leftPx.get() }, { translateY: topPx.get() }],
+  }));
+  const stemStyle = useAnimatedStyle(() => ({ transform: [{ translateX: stemLeftPx.get() }] }));
+
+  return (
+    <Animated.View style={[styles.label, boxStyle]}>
+      <View
+        testID="asset-label"
+        className="justify-center rounded-xl border-2 bg-overlay px-1"
+        style={{ width: box.widthPx, height: box.heightPx, borderColor: color }}
+      >
+        <Text variant="captionBold" color="on-overlay" numberOfLines={1} style={styles.line}>
+          {label.title}
+        </Text>
+        {label.depthText !== null && (
+          <Text variant="caption" color="on-overlay" numberOfLines={1} style={styles.line}>
+            {label.depthText}
+          </Text>
+        )}
+      </View>
+      {label.hasStem && (
+        <Animated.View style={[styles.stem, stemStyle]}>
+          <View className="w-0.5" style={{ height: box.liftPx, backgroundColor: color }} />
+          <View
+            className="-mt-[5px] h-2.5 w-2.5 rounded-full border-2 border-on-overlay"
+            style={{ backgroundColor: color }}
+          />
+        </Animated.View>
+      )}
+    </Animated.View>
+  );
+}
+
+/** Screen readers skip the labels, which move constantly: the Nearby list has the same facts. */
+export function AssetLabels({ tracker }: { tracker: LabelTracker }): ReactElement {
+  const labels = useStore(tracker.store, (state) => state.labels);
+  return (
+    <View aria-hidden className="absolute inset-0">
+      {labels.map((label) => (
+        <AssetLabelView key={label.key} label={label} tracker={tracker} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', left: 0, top: 0 },
+  line: { lineHeight: LABEL_LINE_HEIGHT_PX, textAlign: 'center' },
+  stem: { width: 10, marginLeft: -5, alignItems: 'center' },
+});

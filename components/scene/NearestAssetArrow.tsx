@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { LayerFeature } from '@/domain/layers/layerData';
+import { findNearestPoint } from '@/domain/measurement/nearestPoint';
+import { computePositionUncertaintyM } from '@/domain/positioning/uncertainty';
+import { usePositionStatus } from '@/hooks/usePosition';
+import { useFormatter } from '@/hooks/useSettings';
+import type { ViewInsets } from '@/scene/labels/labelLayout';
+import type { LabelTracker } from '@/scene/labels/labelTracker';
+
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface ArrowCardProps {
+  asset: LayerFeature;
+  angleDeg: number;
+}
+
+function ArrowCard({ asset: { layer, feature }, angleDeg }: ArrowCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const { position, fix } = usePositionStatus();
+  if (!position) return null;
+
+  const { distanceM } = findNearestPoint(feature.geometry, position);
+  const distance = formatDistance(
+    distanceM,
+    Math.hypot(computePositionUncertaintyM(fix?.hAccM ?? 0), layer.recordAccuracyM),
+  );
+  return (
+    <View
+      accessible
+      className="max-w-full flex-row items-center gap-3 rounded-[32px] bg-overlay p-2 pr-6"
+    >
+      <View
+        className="h-12 w-12 items-center justify-center rounded-full bg-background"
+        style={{ transform: [{ rotate: `${angleDeg}deg` }] }}
+      >
+        <Icon name="arrow-up" size={30} color="primary-dark" />
+      </View>
+      <View className="shrink">
+        <Text variant="caption" color="on-overlay">
+          {t('scene.nearestAsset')}
+        </Text>
+        <Text variant="bodyBold" color="on-overlay">
+          {t('scene.nearestAssetDetail', { name: layer.name, distance })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface NearestAssetArrowProps {
+  tracker: LabelTracker;
+  insets: ViewInsets;
+}
+
+/** Keeps an empty view from being read as an empty street. */
+export function NearestAssetArrow({
+  tracker,
+  insets,
+}: NearestAssetArrowProps): ReactElement | null {
+  const asset = useStore(tracker.store, (state) => state.offscreenAsset);
+  const angleDeg = useStore(tracker.store, (state) => state.arrowAngleDeg);
+  if (!asset) return null;
+  return (
+    <View className="absolute items-center justify-end pb-3" style={insets}>
+      <ArrowCard asset={asset} angleDeg={angleDeg} />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { useImperativeHandle, type ReactElement, type Ref } from 'react';
+
+import type { LayerFeature } from '@/domain/layers/layerData';
+import { useIsScreenVisible } from '@/hooks/useDevice';
+import type { SceneContent } from '@/scene/MapScene';
+import type { SceneCamera, ScreenPoint, ViewSize } from '@/scene/sceneCamera';
+
+import { SceneSurface } from './SceneSurface';
+import { useMapScene } from './useMapScene';
+
+export interface SceneViewHandle {
+  /** Returns every feature under a finger at `point`, the best match first. */
+  pickFeatures(point: ScreenPoint): LayerFeature[];
+}
+
+interface SceneViewProps extends SceneContent {
+  sceneStyle: 'plan' | 'belowGround';
+  /** Runs before each frame, so a gesture can move the camera without a React render. */
+  readCamera(viewSize: ViewSize): SceneCamera | null;
+  ref?: Ref<SceneViewHandle>;
+}
+
+/** Fills its parent with the layers, on a transparent background, under the caller's camera. */
+export function SceneView({
+  sceneStyle,
+  readCamera,
+  ref,
+  ...content
+}: SceneViewProps): ReactElement | null {
+  const scene = useMapScene(sceneStyle, content);
+  const isScreenVisible = useIsScreenVisible();
+  useImperativeHandle(ref, () => ({ pickFeatures: (point) => scene.pickFeatures(point) }), [scene]);
+
+  if (!isScreenVisible) return null;
+  return (
+    <SceneSurface
+      scene={scene}
+      onFrame={(viewSize) => scene.setCamera(readCamera(viewSize), viewSize)}
+    />
+  );
+}

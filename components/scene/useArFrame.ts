@@ -1,0 +1,46 @@
+import { useWindowDimensions } from 'react-native';
+
+import type { LayerData } from '@/domain/layers/layerData';
+import { useActiveNudge } from '@/hooks/useAlignment';
+import { useAppScope } from '@/hooks/useAppScope';
+import { useFormatter, useSettings } from '@/hooks/useSettings';
+import { formatLabelDepth } from '@/lib/depth/formatLabelDepth';
+import { createArCameraReader } from '@/scene/arCamera';
+import type { ViewInsets } from '@/scene/labels/labelLayout';
+import type { LabelInputs, LabelTracker } from '@/scene/labels/labelTracker';
+import type { MapScene } from '@/scene/MapScene';
+import type { ViewSize } from '@/scene/sceneCamera';
+
+/** The limit of `components/ui/Text`. */
+const MAX_FONT_SCALE = 2;
+
+interface ArFrameOptions {
+  scene: MapScene;
+  tracker: LabelTracker;
+  webMapId: string | undefined;
+  layers: readonly LayerData[];
+  insets: ViewInsets;
+}
+
+/** Returns the per-frame step that moves the camera and the labels to the phone's pose. */
+export function useArFrame(options: ArFrameOptions): (viewSize: ViewSize) => void {
+  const { scene, tracker, webMapId, layers, insets } = options;
+  const { positioning, services } = useAppScope();
+  const settings = useSettings();
+  const formatter = useFormatter();
+  const readCamera = createArCameraReader(useActiveNudge(webMapId), settings);
+  const labelInputs: LabelInputs = {
+    layers,
+    insets,
+    fontScale: Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE),
+    areLabelsVisible: settings.areLabelsVisible,
+    formatDepthAt: (asset, point) =>
+      formatLabelDepth(asset, point, positioning.poseStore.getState().groundPoint, formatter),
+  };
+
+  return (viewSize) => {
+    const camera = readCamera(positioning.readPose(), viewSize);
+    scene.setCamera(camera, viewSize);
+    tracker.updateLabels(camera && scene.camera, labelInputs, services.clock.getMonotonicMs());
+  };
+}

@@ -1,0 +1,19 @@
+import { describeDepth } from '@/domain/depth/describeDepth';
+import type { LatLon } from '@/domain/geodesy/localFrame';
+import type { LayerFeature } from '@/domain/layers/layerData';
+import { listPolygons } from '@/domain/measurement/geometryPaths';
+import type { GroundPoint } from '@/domain/positioning/positionFix';
+
+import type { Formatter } from '../format/formatter';
+import { formatShortDepth } from './formatDepth';
+
+/** Returns the depth line of a label that stands at `point`, or null for a polygon. */
+export function formatLabelDepth(
+  { layer, feature }: LayerFeature,
+  point: LatLon & { z: number | null },
+  groundPoint: GroundPoint | null,
+  formatter: Formatter,
+): string | null {
+  if (listPolygons(feature.geometry).length > 0) return null;
+  return formatShortDepth(describeDepth(layer, feature, point, groundPoint), formatter);
+}

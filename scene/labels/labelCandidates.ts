@@ -1,0 +1,97 @@
+import { Line3, Vector3 } from 'three';
+
+import type { Position } from '@/contract/geometry';
+import type { Color } from '@/contract/renderer';
+import { describeDepth } from '@/domain/depth/describeDepth';
+import type { LocalFrame } from '@/domain/geodesy/localFrame';
+import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
+import { getFeatureKey } from '@/domain/measurement/assetRef';
+import { interpolateZ, listPaths, listPolygons } from '@/domain/measurement/geometryPaths';
+import { findNearestFeatures } from '@/domain/measurement/nearestFeatures';
+import { getDisplayColor } from '@/domain/symbology/colors';
+import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
+
+/** A ground position on a feature at which its label can stand. */
+export interface LabelAnchor {
+  position: Vector3;
+  /** The feature's raw z there. */
+  z: number | null;
+  distanceM: number;
+}
+
+export interface LabelCandidate extends LayerFeature {
+  key: string;
+  color: Color;
+  /** At the nearest point; 0 for a polygon. */
+  centerDepthM: number;
+  /** The best first. */
+  anchors: LabelAnchor[];
+}
+
+export const LABEL_RANGE_M = 30;
+const CANDIDATE_COUNT = 16;
+/** Near enough to be the ground that the user works on, far enough to stay in view for a few steps. */
+const PREFERRED_DISTANCE_M = 5;
+const MIN_ANCHOR_SPACING_M = 0.3;
+/** Anchors thin out with distance, as the ground does on the screen. */
+const ANCHOR_SPACING_RATIO = 0.15;
+
+function projectPosition(position: Position, frame: LocalFrame): Vector3 {
+  const { eastM, northM } = frame.convertToEnu({ lat: position[1], lon: position[0] });
+  return new Vector3(eastM, northM, 0);
+}
+
+function samplePath(path: Position[], frame: LocalFrame, user: Vector3): LabelAnchor[] {
+  const anchors: LabelAnchor[] = [];
+  const segment = new Line3(new Vector3(), projectPosition(path[0], frame));
+  let alongM = 0;
+  for (let index = 1; index < path.length; index++) {
+    segment.set(segment.end, projectPosition(path[index], frame));
+    const lengthM = segment.distance();
+    if (lengthM === 0) continue;
+    const nearestM = segment.closestPointToPointParameter(user, true) * lengthM;
+    alongM = Math.max(alongM, nearestM - LABEL_RANGE_M, 0);
+    while (alongM <= Math.min(lengthM, nearestM + LABEL_RANGE_M)) {
+      const position = segment.at(alongM / lengthM, new Vector3());
+      const distanceM = position.distanceTo(user);
+      const z = interpolateZ(path[index - 1], path[index], alongM / lengthM);
+      if (distanceM <= LABEL_RANGE_M) anchors.push({ position, z, distanceM });
+      alongM += Math.max(MIN_ANCHOR_SPACING_M, distanceM * ANCHOR_SPACING_RATIO);
+    }
+    alongM -= lengthM;
+  }
+  return anchors;
+}
+
+function rankAnchor({ distanceM }: LabelAnchor): number {
+  return Math.abs(distanceM - PREFERRED_DISTANCE_M);
+}
+
+/** Returns the drawn features nearest to `user`, a ground position in `frame`, nearest first. */
+export function findLabelCandidates(
+  layers: readonly LayerData[],
+  frame: LocalFrame,
+  user: Vector3,
+): LabelCandidate[] {
+  const drawnLayers = layers.filter(({ layer }) => layer.visible && layer.opacity > 0);
+  const userPosition = frame.convertToGeodetic({ eastM: user.x, northM: user.y, upM: 0 });
+
+  return findNearestFeatures(drawnLayers, userPosition, CANDIDATE_COUNT).map((nearestFeature) => {
+    const { layer, feature, nearestPoint } = nearestFeature;
+    const { lat, lon, z, distanceM } = nearestPoint;
+    const isPolygon = listPolygons(feature.geometry).length > 0;
+    const anchors = listPaths(feature.geometry)
+      .filter((path) => path.length > 1)
+      .flatMap((path) => samplePath(path, frame, user))
+      .concat({ position: projectPosition([lon, lat], frame), z, distanceM })
+      .sort((first, second) => rankAnchor(first) - rankAnchor(second));
+    return {
+      layer,
+      feature,
+      key: getFeatureKey(nearestFeature),
+      color: getDisplayColor(createSymbolResolver(layer.renderer)(feature.attributes)),
+      centerDepthM: isPolygon ? 0 : describeDepth(layer, feature, nearestPoint, null).centerDepthM,
+      anchors,
+    };
+  });
+}

@@ -1,0 +1,80 @@
+import type { Vector3 } from 'three';
+
+import type { Rectangle } from '@/domain/measurement/profileAxes';
+import { areOverlapping } from '@/domain/measurement/profileLayout';
+
+import type { ScreenPoint } from '../sceneCamera';
+import type { ViewCamera } from '../ViewCamera';
+
+/** The width of the strip that controls cover along each edge of the view. */
+export type ViewInsets = Rectangle;
+
+/** Where a label is on the screen. It is overwritten in each frame. */
+export interface LabelBox {
+  widthPx: number;
+  heightPx: number;
+  /** From the anchor up to the box. */
+  liftPx: number;
+  anchorPoint: ScreenPoint;
+  bounds: Rectangle;
+  isVisible: boolean;
+}
+
+/** The stem meets the box at least this far from its rounded corners. */
+const CORNER_MARGIN_PX = 14;
+
+const paddedBounds: Rectangle = { left: 0, top: 0, right: 0, bottom: 0 };
+
+export function createLabelBox(widthPx: number, heightPx: number, liftPx: number): LabelBox {
+  const bounds = { left: 0, top: 0, right: 0, bottom: 0 };
+  return { widthPx, heightPx, liftPx, anchorPoint: { xPx: 0, yPx: 0 }, bounds, isVisible: false };
+}
+
+export function isInsideInsets(
+  { xPx, yPx }: ScreenPoint,
+  { viewSizePx }: ViewCamera,
+  insets: ViewInsets,
+): boolean {
+  const isInsideX = xPx >= insets.left && xPx <= viewSizePx.x - insets.right;
+  return isInsideX && yPx >= insets.top && yPx <= viewSizePx.y - insets.bottom;
+}
+
+/**
+ * Moves `box` above `anchor`, leaning away from the middle of the view, where the pipes converge.
+ * Returns whether it is clear of the insets.
+ */
+export function moveLabelBox(
+  box: LabelBox,
+  anchor: Vector3,
+  camera: ViewCamera,
+  insets: ViewInsets,
+): boolean {
+  const { anchorPoint, bounds, widthPx } = box;
+  if (!camera.projectToScreen(anchor, anchorPoint)) return false;
+  if (!isInsideInsets(anchorPoint, camera, insets)) return false;
+
+  const { xPx, yPx } = anchorPoint;
+  const viewWidthPx = camera.viewSizePx.x;
+  const leanRatio = Math.min(1, Math.max(0, 1.5 - (2 * xPx) / viewWidthPx));
+  const preferredLeft = xPx - CORNER_MARGIN_PX - (widthPx - 2 * CORNER_MARGIN_PX) * leanRatio;
+  bounds.left = Math.min(
+    viewWidthPx - insets.right - widthPx,
+    Math.max(insets.left, preferredLeft),
+  );
+  bounds.right = bounds.left + widthPx;
+  bounds.bottom = yPx - box.liftPx;
+  bounds.top = bounds.bottom - box.heightPx;
+  const stemMarginPx = Math.min(xPx - bounds.left, bounds.right - xPx);
+  return (
+    bounds.top >= insets.top && bounds.left >= insets.left && stemMarginPx > CORNER_MARGIN_PX / 2
+  );
+}
+
+export function areBoxesColliding(box: LabelBox, otherBox: LabelBox, gapPx: number): boolean {
+  paddedBounds.left = box.bounds.left - gapPx;
+  paddedBounds.right = box.bounds.right + gapPx;
+  // Neither box may cover the other's stem.
+  paddedBounds.top = box.bounds.top - otherBox.liftPx - gapPx;
+  paddedBounds.bottom = box.bounds.bottom + box.liftPx + gapPx;
+  return otherBox.isVisible && areOverlapping(paddedBounds, otherBox.bounds);
+}

@@ -1,0 +1,44 @@
+import { createShaderSource } from './commonShader';
+import { NEARBY_SEGMENT_SOURCE } from './nearbySegmentShader';
+
+/** Dotted verticals from a trace to its tube, painted on one vertical quad per segment. */
+export const DROP_LINE_SHADER = createShaderSource({
+  varyings: /* glsl */ `
+    varying vec2 groundOffset;
+    varying float alongM;
+    varying float heightM;
+    flat varying vec3 lineColor;
+  `,
+  vertex: /* glsl */ `
+    ${NEARBY_SEGMENT_SOURCE}
+
+    void main() {
+      NearbySegment segment = findNearbySegment();
+      float ratio = position.x < 0.0 ? segment.ratios.x : segment.ratios.y;
+      float axisHeightM = mix(getHeightM(startVertex), getHeightM(endVertex), ratio);
+      float wallHeightM = axisHeightM - clamp(axisHeightM, -feature.z, feature.z);
+      groundOffset = position.x < 0.0 ? segment.start : segment.end;
+      alongM = mix(startAlongM, endAlongM, ratio);
+      heightM = position.y < 0.0 ? wallHeightM : 0.0;
+      lineColor = unpackBytes(feature.x) / 255.0;
+      gl_Position = segment.isInRange
+        ? convertToClip(vec3(anchorPosition + groundOffset, heightM))
+        : CULLED_POSITION;
+    }
+  `,
+  fragment: /* glsl */ `
+    const float HALF_WIDTH_PX = 0.9;
+    const float DOT_SPACING_M = 0.1;
+
+    void main() {
+      float alongPerPixelM = getChangePerPixel(alongM);
+      float line = getCoverage(getMarkDistance(alongM, DROP_LINE_SPACING_M) / alongPerPixelM - HALF_WIDTH_PX);
+      float dotDistanceM = getMarkDistance(heightM, DOT_SPACING_M) - 0.3 * DOT_SPACING_M;
+      float dots = getCoverage(dotDistanceM / getChangePerPixel(heightM));
+      // Lines that crowd together on the screen would read as a wall.
+      float separation = smoothstep(5.0, 16.0, DROP_LINE_SPACING_M / alongPerPixelM);
+      float alpha = line * dots * separation * opacity * getDetailFade(2.0 * groundOffset);
+      fragmentColor = premultiply(lineColor, alpha);
+    }
+  `,
+});

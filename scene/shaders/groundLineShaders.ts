@@ -1,0 +1,76 @@
+import { DASH_STYLES } from '../buffers/packSymbol';
+import { createSegmentShader } from './segmentShader';
+
+const GROUND_AXIS_SOURCE = /* glsl */ `
+  vec3 getAxisPosition(vec4 vertex) {
+    return vec3(vertex.xy, 0.0);
+  }
+`;
+
+/** The dashes on the ground directly above a pipe, like a locator's paint. */
+export const TRACE_SHADER = createSegmentShader({
+  vertex: /* glsl */ `
+    ${GROUND_AXIS_SOURCE}
+
+    void setStrokeSize(float widthPx) {
+      radiusM = 0.014;
+      minRadiusPx = 1.1;
+      haloWidthPx *= 0.5;
+    }
+  `,
+  fragment: /* glsl */ `
+    const float DASH_UNIT_M = 0.14;
+
+    vec4 shadeStroke(Approach approach, vec3 ray) {
+      float dash = getDashCoverage(getAlongM(approach) / DASH_UNIT_M, ${DASH_STYLES.indexOf('dash')});
+      float outsideDistancePx = getOutsideDistancePx(approach);
+      vec4 paint = applyEdge(vec4(strokeColor.rgb, 1.0), outsideDistancePx, haloWidthPx);
+      // A dark edge separates the trace from its own tube and from pale concrete.
+      paint.a = max(paint.a, 0.45 * getCoverage(outsideDistancePx - 0.75));
+      return paint * dash * opacity * getDetailFade(getGroundOffset(approach));
+    }
+  `,
+});
+
+/** A polygon's boundary or an annotation, seen in perspective. */
+export const GROUND_LINE_SHADER = createSegmentShader({
+  vertex: /* glsl */ `
+    ${GROUND_AXIS_SOURCE}
+
+    void setStrokeSize(float widthPx) {
+      radiusM = 0.012;
+      minRadiusPx = clamp(0.5 * widthPx, 1.25, 3.0);
+      haloWidthPx *= 0.5;
+    }
+  `,
+  fragment: /* glsl */ `
+    const float DASH_UNIT_M = 0.12;
+    const float DASH_GAP_ALPHA = 0.3;
+
+    vec4 shadeStroke(Approach approach, vec3 ray) {
+      float dash = getDashCoverage(getAlongM(approach) / DASH_UNIT_M, int(dashStyleIndex));
+      vec4 line = applyEdge(vec4(strokeColor.rgb, 1.0), getOutsideDistancePx(approach), haloWidthPx);
+      return line * mix(DASH_GAP_ALPHA, 1.0, dash) * opacity * getAssetFade(getGroundOffset(approach));
+    }
+  `,
+});
+
+/** A line of constant screen width, as a 2D map draws it. */
+export const PLAN_LINE_SHADER = createSegmentShader({
+  vertex: /* glsl */ `
+    ${GROUND_AXIS_SOURCE}
+
+    void setStrokeSize(float widthPx) {
+      radiusM = 0.0;
+      minRadiusPx = max(0.5 * widthPx, 0.6);
+    }
+  `,
+  fragment: /* glsl */ `
+    vec4 shadeStroke(Approach approach, vec3 ray) {
+      float dashUnitM = max(2.0 * minRadiusPx, 2.0) * approach.metersPerPixel;
+      float dash = getDashCoverage(getAlongM(approach) / dashUnitM, int(dashStyleIndex));
+      vec4 body = premultiply(strokeColor.rgb, strokeColor.a * dash);
+      return applyEdge(body, getOutsideDistancePx(approach), haloWidthPx) * opacity;
+    }
+  `,
+});

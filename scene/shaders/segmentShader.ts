@@ -1,0 +1,145 @@
+import { createShaderSource, type ShaderSource } from './commonShader';
+import { DASH_SOURCE } from './dashShader';
+
+const VARYINGS = /* glsl */ `
+  flat varying vec3 previousInView;
+  flat varying vec3 startInView;
+  flat varying vec3 endInView;
+  flat varying vec3 nextInView;
+  flat varying vec4 groundOffsets;
+  flat varying vec3 alongsM;
+  flat varying vec4 strokeColor;
+  flat varying float radiusM;
+  flat varying float minRadiusPx;
+  flat varying float haloWidthPx;
+  flat varying float dashStyleIndex;
+  flat varying float assumedRatio;
+`;
+
+const VERTEX_INPUTS = /* glsl */ `
+  in vec3 position;
+  in vec4 previousVertex;
+  in vec4 startVertex;
+  in vec4 endVertex;
+  in vec4 nextVertex;
+  in float startAlongM;
+  in float endAlongM;
+  in float nextAlongM;
+  in vec4 feature;
+`;
+
+const VERTEX_MAIN = /* glsl */ `
+  // Moves an end that is behind the eye along the segment, to the last point that can be seen.
+  vec3 clipEnd(vec3 end, vec3 otherEnd, float maxZ) {
+    return end.z > maxZ ? mix(end, otherEnd, (end.z - maxZ) / (end.z - otherEnd.z)) : end;
+  }
+
+  mat3 createSegmentBasis(vec3 segment) {
+    vec3 axis = length(segment) > 1e-5 ? normalize(segment) : vec3(1.0, 0.0, 0.0);
+    vec3 reference = abs(axis.z) < 0.999 ? vec3(0.0, 0.0, 1.0) : vec3(1.0, 0.0, 0.0);
+    vec3 side = normalize(cross(axis, reference));
+    return mat3(axis, side, cross(axis, side));
+  }
+
+  void main() {
+    gl_Position = CULLED_POSITION;
+    bool isBetweenPaths = endAlongM == 0.0;
+    if (isBetweenPaths) return;
+
+    vec3 style = unpackBytes(feature.y);
+    previousInView = convertToView(getAxisPosition(previousVertex));
+    startInView = convertToView(getAxisPosition(startVertex));
+    endInView = convertToView(getAxisPosition(endVertex));
+    nextInView = convertToView(getAxisPosition(nextVertex));
+    groundOffsets = vec4(startVertex.xy, endVertex.xy) - anchorPosition.xyxy;
+    alongsM = vec3(startAlongM, endAlongM, nextAlongM);
+    strokeColor = vec4(unpackBytes(feature.x), style.x) / 255.0;
+    haloWidthPx = getHaloWidthPx(feature.w);
+    dashStyleIndex = style.z;
+    assumedRatio = float(isHeightAssumed(startVertex) || isHeightAssumed(endVertex));
+    setStrokeSize(style.y / WIDTH_STEPS_PER_PX);
+
+    float maxZ = pixelScale.y > 0.0 ? radiusM : 1e9;
+    if (min(startInView.z, endInView.z) > maxZ) return;
+    vec3 end = position.x < 0.0
+      ? clipEnd(startInView, endInView, maxZ)
+      : clipEnd(endInView, startInView, maxZ);
+    float extentM = radiusM + (minRadiusPx + haloWidthPx + 1.0) * abs(getMetersPerPixel(end.z));
+    vec3 corner = end + createSegmentBasis(endInView - startInView) * position * extentM;
+    gl_Position = projectionMatrix * vec4(corner, 1.0);
+  }
+`;
+
+const FRAGMENT_FUNCTIONS = /* glsl */ `
+  // The point of a segment's axis that is nearest to a fragment's ray.
+  struct Approach {
+    float ratio;
+    float viewZ;
+    float metersPerPixel;
+    float radiusM;
+    // From the axis to the ray, in radii.
+    vec3 offset;
+  };
+
+  Approach findApproach(vec3 start, vec3 end, vec3 rayOrigin, vec3 ray) {
+    vec3 startAcross = start - rayOrigin - ray * dot(start - rayOrigin, ray);
+    vec3 axisAcross = end - start - ray * dot(end - start, ray);
+    float ratio = -dot(startAcross, axisAcross) / max(dot(axisAcross, axisAcross), 1e-12);
+    ratio = clamp(ratio, 0.0, 1.0);
+    float viewZ = mix(start.z, end.z, ratio);
+    float metersPerPixel = getMetersPerPixel(viewZ);
+    if (metersPerPixel <= 0.0) return Approach(ratio, viewZ, 1.0, 1.0, vec3(1e3));
+    float drawnRadiusM = max(radiusM, minRadiusPx * metersPerPixel);
+    vec3 offset = -(startAcross + axisAcross * ratio) / drawnRadiusM;
+    return Approach(ratio, viewZ, metersPerPixel, drawnRadiusM, offset);
+  }
+
+  float getOutsideDistancePx(Approach approach) {
+    return (length(approach.offset) - 1.0) * approach.radiusM / approach.metersPerPixel;
+  }
+
+  vec2 getGroundOffset(Approach approach) {
+    return mix(groundOffsets.xy, groundOffsets.zw, approach.ratio);
+  }
+
+  float getAlongM(Approach approach) {
+    return mix(alongsM.x, alongsM.y, approach.ratio);
+  }
+`;
+
+const FRAGMENT_MAIN = /* glsl */ `
+  // Gives a tie, as on the outside of a bend, to the earlier segment.
+  const float JOIN_BIAS = 0.005;
+
+  void main() {
+    vec2 pixel = gl_FragCoord.xy / pixelRatio - 0.5 * viewSizePx;
+    vec3 rayOrigin = vec3(pixel * pixelScale.x, 0.0);
+    vec3 ray = normalize(vec3(pixel * pixelScale.y, -1.0));
+    Approach approach = findApproach(startInView, endInView, rayOrigin, ray);
+    // Shading takes derivatives, which are undefined after a discard.
+    fragmentColor = shadeStroke(approach, ray);
+    if (fragmentColor.a == 0.0) discard;
+
+    // Only the nearer of two segments draws a pixel of their join, so opacity is applied once.
+    float axisDistance = length(approach.offset);
+    float previousDistance = length(findApproach(previousInView, startInView, rayOrigin, ray).offset);
+    float nextDistance = length(findApproach(endInView, nextInView, rayOrigin, ray).offset);
+    if (alongsM.x > 0.0 && previousDistance <= axisDistance + JOIN_BIAS) discard;
+    if (alongsM.z > 0.0 && nextDistance + JOIN_BIAS < axisDistance) discard;
+  }
+`;
+
+/**
+ * Draws each segment as a capsule that is ray-cast inside a box of eight vertices, which gives
+ * exact silhouettes and round joins from any direction.
+ *
+ * `vertex` defines `vec3 getAxisPosition(vec4 vertex)` and `void setStrokeSize(float widthPx)`,
+ * which sets `radiusM` and `minRadiusPx`. `fragment` defines `vec4 shadeStroke(Approach, vec3 ray)`.
+ */
+export function createSegmentShader(parts: { vertex: string; fragment: string }): ShaderSource {
+  return createShaderSource({
+    varyings: VARYINGS,
+    vertex: VERTEX_INPUTS + parts.vertex + VERTEX_MAIN,
+    fragment: DASH_SOURCE + FRAGMENT_FUNCTIONS + parts.fragment + FRAGMENT_MAIN,
+  });
+}

@@ -1,0 +1,65 @@
+import { createSegmentShader } from './segmentShader';
+
+/** A pipe at its depth. It is solid when the depth is known, and a hollow cage when it is assumed. */
+export const TUBE_SHADER = createSegmentShader({
+  vertex: /* glsl */ `
+    vec3 getAxisPosition(vec4 vertex) {
+      return vec3(vertex.xy, getHeightM(vertex));
+    }
+
+    void setStrokeSize(float widthPx) {
+      radiusM = feature.z;
+      minRadiusPx = 1.25;
+    }
+  `,
+  fragment: /* glsl */ `
+    const vec3 LIGHT_DIRECTION = vec3(-0.5, 0.866, 0.0);
+    const float DASH_UNIT_M = 0.25;
+    const float HOOP_SPACING_M = 0.4;
+    const float HOLLOW_ALPHA = 0.34;
+    const float DASH_GAP_ALPHA = 0.22;
+
+    // Full light is exactly the symbol's colour.
+    vec3 applyLight(vec3 color, vec3 normal, vec3 ray) {
+      float light = dot(normal, normalize(0.55 * LIGHT_DIRECTION - ray));
+      float glint = dot(normal, LIGHT_DIRECTION - ray * dot(LIGHT_DIRECTION, ray));
+      float highlight = smoothstep(0.0, 0.12, glint) * smoothstep(0.84, 0.97, light);
+      return mix(color * mix(0.38, 1.0, smoothstep(0.0, 0.85, light)), vec3(1.0), 0.42 * highlight);
+    }
+
+    float getRingCoverage(float alongM, float spacingM, float halfWidthM) {
+      float metersPerPixel = getChangePerPixel(alongM);
+      float coverage = getCoverage((getMarkDistance(alongM, spacingM) - halfWidthM) / metersPerPixel);
+      float meanCoverage = 2.0 * halfWidthM / spacingM;
+      return mix(coverage, meanCoverage, smoothstep(halfWidthM, 3.0 * halfWidthM, metersPerPixel));
+    }
+
+    vec4 shadeStroke(Approach approach, vec3 ray) {
+      float facing = sqrt(max(1.0 - dot(approach.offset, approach.offset), 0.0));
+      vec3 segment = endInView - startInView;
+      float axisCosine = dot(segment, ray) / max(length(segment), 1e-5);
+      float wallDistanceM = approach.radiusM * facing / sqrt(max(1.0 - axisCosine * axisCosine, 0.01));
+      float wallAlongM = getAlongM(approach) - wallDistanceM * axisCosine;
+      float outsideDistancePx = getOutsideDistancePx(approach);
+      float radiusPx = approach.radiusM / approach.metersPerPixel;
+
+      vec3 litColor = applyLight(strokeColor.rgb, approach.offset - ray * facing, ray);
+      float collar = getRingCoverage(wallAlongM, DROP_LINE_SPACING_M, 0.025);
+      float shading = smoothstep(1.0, 4.0, radiusPx) * (1.0 - 0.65 * assumedRatio);
+      vec3 color = mix(strokeColor.rgb, litColor * (1.0 - 0.3 * collar), shading);
+
+      float hoop = getRingCoverage(wallAlongM, HOOP_SPACING_M, 0.05);
+      float rail = getCoverage(-outsideDistancePx - 1.5);
+      float wallAlpha = mix(1.0, HOLLOW_ALPHA, assumedRatio * (1.0 - max(hoop, rail)));
+      float dash = getDashCoverage(wallAlongM / DASH_UNIT_M, int(dashStyleIndex));
+      vec4 body = premultiply(color, strokeColor.a * wallAlpha * mix(DASH_GAP_ALPHA, 1.0, dash));
+      vec4 result = applyEdge(body, outsideDistancePx, haloWidthPx) * opacity;
+
+      // Logarithmic depth resolves millimetres in Android's 16 bits. A fragment that is mostly
+      // transparent takes the far value, so that it hides no other pipe.
+      float viewDepthM = max(wallDistanceM * ray.z - approach.viewZ, 0.0);
+      gl_FragDepth = result.a > 0.5 ? min(log2(1.0 + viewDepthM) / 14.0, 0.99) : 0.995;
+      return result * getAssetFade(getGroundOffset(approach));
+    }
+  `,
+});
