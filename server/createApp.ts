@@ -19,11 +19,17 @@ import { createPlaceRoutes } from './routes/placeRoutes';
 import { createUpstreamClient, type UpstreamClient } from './upstream/upstreamClient';
 
 const CORS_PREFLIGHT_MAX_AGE_S = 600;
+/** Holds a whole batch of features, since zlib waits for the main thread after each chunk. */
+const COMPRESSION_CHUNK_BYTES = 128 * 1024;
 
 /** Every reply is compressed anew, so the fastest levels give the lowest latency. */
 const COMPRESSION_OPTIONS = {
   level: zlibConstants.Z_BEST_SPEED,
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+  chunkSize: COMPRESSION_CHUNK_BYTES,
+  brotli: {
+    chunkSize: COMPRESSION_CHUNK_BYTES,
+    params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 },
+  },
 };
 
 export interface AppDependencies {

@@ -1,23 +1,8 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
+import { spawnServer, startServerProcess } from '@/test/server/serverProcess';
 import { REST_PATH, startLayerHost } from '@/test/server/testBackend';
-
-/** The blank variables take precedence over a developer's `.env`. */
-function spawnServer(environment: Record<string, string>) {
-  const defaults = {
-    PORT: '0',
-    LOG_LEVEL: '',
-    ARCGIS_CLIENT_ID: '',
-    ARCGIS_ENTERPRISE_PORTALS: '',
-  };
-  return spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-    env: { ...process.env, ...defaults, ...environment },
-    timeout: 60_000,
-  });
-}
 
 describe('the server process', () => {
   it('exits with status 1 and names the variable when no portal is configured', async () => {
@@ -34,17 +19,15 @@ describe('the server process', () => {
 
   it('finishes an open request before it exits on SIGTERM', async () => {
     const portal = await startLayerHost();
-    const server = spawnServer({ ARCGIS_ENTERPRISE_PORTALS: `${portal.origin}/portal=client` });
-    const exited = once(server, 'exit');
-    const logLines = createInterface(server.stdout);
-    const { address } = JSON.parse((await once(logLines, 'line'))[0]);
+    const { childProcess, logLines, origin } = await startServerProcess(`${portal.origin}/portal`);
+    const exited = once(childProcess, 'exit');
     portal.setReply(`${REST_PATH}/oauth2/revokeToken`, async () => {
-      server.kill('SIGTERM');
+      childProcess.kill('SIGTERM');
       await once(logLines, 'line');
       return { success: true };
     });
 
-    const response = await fetch(`http://127.0.0.1:${address.port}/auth/revoke`, {
+    const response = await fetch(`${origin}/auth/revoke`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify({ refreshToken: 'refresh-1' }),

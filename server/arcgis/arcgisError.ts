@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ErrorCode } from '@/contract/errors';
 
-import { HttpError } from '../httpError';
+import { hasErrorCode, HttpError } from '../httpError';
 import type { UpstreamReply, UpstreamRequest } from '../upstream/upstreamClient';
 import { keepValidEntries, optionalNumber, optionalText } from './replySchemas';
 
@@ -33,7 +33,7 @@ function selectErrorCode(
   if (TOKEN_ERROR_CODES.has(arcgisCode)) return wasTokenSent ? 'tokenInvalid' : 'noAccess';
   if (arcgisCode === 429 || /too many requests/i.test(description)) return 'rateLimited';
   if (arcgisCode === 403) return 'noAccess';
-  if (arcgisCode === 404 || description.includes('CONT_0001')) return 'notFound';
+  if (arcgisCode === 404 || /CONT_0001|item does not exist/i.test(description)) return 'notFound';
   return 'upstreamFailed';
 }
 
@@ -66,6 +66,15 @@ export class ArcgisError extends HttpError {
     );
     this.report = report;
   }
+}
+
+/** Whether the server gave a definite answer, which neither a retry nor a new token would change. */
+export function isRefusal(error: unknown): boolean {
+  return (
+    error instanceof ArcgisError &&
+    error.report.arcgisCode < 500 &&
+    !hasErrorCode(error, 'tokenInvalid', 'rateLimited')
+  );
 }
 
 function readErrorReport(json: unknown, httpStatus: number): ErrorReport | null {

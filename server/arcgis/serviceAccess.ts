@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { hasErrorCode } from '../httpError';
 import type { Portal } from '../portals';
 import { isWithinPath, parseHttpUrl, removeTrailingSlashes } from '../urls';
-import { ArcgisError } from './arcgisError';
+import { isRefusal } from './arcgisError';
 import { requestJson, type JsonDocument } from './arcgisRequest';
 import { parseReply } from './replySchemas';
 import type { Session } from './session';
@@ -37,14 +37,6 @@ export function isEntitledToUserToken(portal: Portal, url: URL): boolean {
 function getPortalIdentity(portalUrl: string): string | null {
   const url = parseHttpUrl(portalUrl);
   return url && url.host + removeTrailingSlashes(url.pathname).toLowerCase();
-}
-
-function isRefusal(error: unknown): boolean {
-  return (
-    error instanceof ArcgisError &&
-    error.report.arcgisCode < 500 &&
-    !hasErrorCode(error, 'tokenInvalid', 'rateLimited')
-  );
 }
 
 async function generateServerToken(

@@ -53,8 +53,7 @@ function sendToService<T>(
   sendRequest: RequestSender<T>,
 ): Promise<T> {
   const url = upgradeToHttps(session.config, new URL(urlText));
-  const [serviceUrl] = url.href.split(/\/(?:Feature|Map)Server/i);
-  return session.limitConcurrency(serviceUrl, () => sendWithAccess(session, url, sendRequest));
+  return session.limitConcurrency(url, () => sendWithAccess(session, url, sendRequest));
 }
 
 /** Sends a request whose reply is never cached, and cancels it when the client disconnects. */

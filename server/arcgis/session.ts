@@ -1,10 +1,7 @@
-import pLimit, { type Limit } from 'p-limit';
-
 import type { ServerConfig } from '../config';
-import { HttpError } from '../httpError';
-import { MAX_CONCURRENT_REQUESTS_PER_SERVICE } from '../limits';
 import type { Portal } from '../portals';
 import type { UpstreamClient } from '../upstream/upstreamClient';
+import { createConcurrencyLimiter, type ConcurrencyLimiter } from './concurrencyLimiter';
 import type { DocumentCache, DocumentLoader } from './documentCache';
 
 /** What all requests of one process share. */
@@ -32,15 +29,17 @@ export interface Session extends Omit<SessionOptions, 'cacheMode'>, Omit<ServerC
     loadDocument: DocumentLoader,
     forceRefresh?: boolean,
   ): Promise<unknown>;
-  limitConcurrency<T>(serviceUrl: string, sendRequest: () => Promise<T>): Promise<T>;
+  limitConcurrency: ConcurrencyLimiter;
+  /** When the request times out, in epoch milliseconds. */
+  deadlineMs: number;
 }
 
 export function createSession(
   { config, upstream, cache }: ServerContext,
   { cacheMode, ...options }: SessionOptions,
 ): Session {
+  const deadlineMs = Date.now() + config.requestTimeoutMs;
   const loadedKeys = new Set<string>();
-  const limitersByService = new Map<string, Limit>();
 
   return {
     ...options,
@@ -55,17 +54,7 @@ export function createSession(
         loadDocument,
       );
     },
-    limitConcurrency(serviceUrl, sendRequest) {
-      const limiter =
-        limitersByService.get(serviceUrl) ?? pLimit(MAX_CONCURRENT_REQUESTS_PER_SERVICE);
-      limitersByService.set(serviceUrl, limiter);
-      const deadlineMs = Date.now() + config.requestTimeoutMs;
-      return limiter(() => {
-        // Otherwise the queue of a stalled service would keep sending long after the reply.
-        if (Date.now() > deadlineMs)
-          throw new HttpError('upstreamTimeout', 'The service is stalled');
-        return sendRequest();
-      });
-    },
+    limitConcurrency: createConcurrencyLimiter(deadlineMs),
+    deadlineMs,
   };
 }

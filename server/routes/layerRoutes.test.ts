@@ -67,6 +67,22 @@ describe('GET /layers/:id/features', () => {
     expect(secondRecord.features[0].objectId).toBe(bothRecords.features[1].objectId);
   });
 
+  it.each([250, 251, 500, 2000])(
+    'sends a page of %i features as one JSON document',
+    async (count) => {
+      const { body } = await requestPageOf({
+        features: buildRows(count),
+        exceededTransferLimit: false,
+      });
+
+      expect({ ...body, features: body.features.length }).toEqual({
+        features: count,
+        nextCursor: null,
+        omittedFeatureCount: 0,
+      });
+    },
+  );
+
   it('delivers an exact copy of a record once', async () => {
     const { body } = await requestPageOf({ features: [buildRow(1), buildRow(1)] });
 

@@ -9,6 +9,7 @@ import type { ServerContext } from '../arcgis/session';
 import { layerIdSchema } from '../arcgis/webMap/layerId';
 import { allowEmpty, bboxSchema, parseParameters } from './parameters';
 import { openSession } from './requestSession';
+import { sendFeaturePage } from './sendFeaturePage';
 
 const pathSchema = z.object({ id: layerIdSchema });
 const countQuerySchema = z.object({ bbox: bboxSchema });
@@ -21,7 +22,7 @@ export function createLayerRoutes(context: ServerContext): Router {
     const session = openSession(context, response);
     const { id } = parseParameters(pathSchema, request.params);
     const { bbox, cursor } = parseParameters(featureQuerySchema, request.query);
-    response.json(await fetchFeaturePage(session, id, bbox, cursor));
+    await sendFeaturePage(response, await fetchFeaturePage(session, id, bbox, cursor));
   });
 
   router.get('/:id/count', async (request, response) => {

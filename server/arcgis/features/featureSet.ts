@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import type { Attributes, AttributeValue } from '@/contract/features';
 import type { Geometry } from '@/contract/geometry';
-import type { Field } from '@/contract/layers';
 
 import { hasEllipsoidalHeights } from '../layers/elevation';
-import { findField } from '../layers/fields';
+import type { FieldFinder } from '../layers/fields';
 import type { ResolvedLayer } from '../layers/resolveLayer';
 import { optionalBoolean, optionalText, parseReply } from '../replySchemas';
 import { convertGeometry, isObject, type VertexFormat } from './geometry';
@@ -35,26 +34,30 @@ export interface FeatureSet {
   exceededTransferLimit: boolean | null;
 }
 
-function convertValue(value: unknown): AttributeValue {
-  const isPlain = typeof value === 'string' || typeof value === 'number' || value === null;
-  return isPlain ? value : JSON.stringify(value);
+function isAttributeValue(value: unknown): value is AttributeValue {
+  return typeof value === 'string' || typeof value === 'number' || value === null;
 }
 
-/** Returns a function that keys attributes by the exact names of `fields`. */
-function createAttributeConverter(fields: Field[]): (json: unknown) => Attributes {
-  const fieldNames = new Map(fields.map(({ name }) => [name.toLowerCase(), name]));
-  for (const { name } of fields) fieldNames.set(name, name);
+function areAttributesValid(
+  json: Record<string, unknown>,
+  findField: FieldFinder,
+): json is Attributes {
+  for (const key in json) {
+    if (findField(key)?.name !== key || !isAttributeValue(json[key])) return false;
+  }
+  return true;
+}
 
-  return (json) => {
-    const attributes: Attributes = {};
-    if (!isObject(json)) return attributes;
-    for (const key in json) {
-      attributes[fieldNames.get(key) ?? fieldNames.get(key.toLowerCase()) ?? key] = convertValue(
-        json[key],
-      );
-    }
-    return attributes;
-  };
+/** Keys attributes by the exact field names. Most replies already do, and then nothing is copied. */
+function convertAttributes(json: unknown, findField: FieldFinder): Attributes {
+  if (!isObject(json)) return {};
+  if (areAttributesValid(json, findField)) return json;
+  return Object.fromEntries(
+    Object.entries(json).map(([key, value]) => [
+      findField(key)?.name ?? key,
+      isAttributeValue(value) ? value : JSON.stringify(value),
+    ]),
+  );
 }
 
 function readObjectId(value: unknown): number | null {
@@ -87,13 +90,12 @@ export function parseFeatureSet(json: unknown, layer: ResolvedLayer): FeatureSet
   if (featureSet.features.length === 0) return { records: [], exceededTransferLimit };
 
   const format = readVertexFormat(featureSet, layer);
-  const convertAttributes = createAttributeConverter(layer.fields);
   const { objectIdFieldName } = featureSet;
   const objectIdField =
-    layer.objectIdField ?? findField(layer.fields, objectIdFieldName)?.name ?? objectIdFieldName;
+    layer.objectIdField ?? layer.findField(objectIdFieldName)?.name ?? objectIdFieldName;
   const records = featureSet.features.map((row) => {
     const feature = isObject(row) ? row : {};
-    const attributes = convertAttributes(feature.attributes);
+    const attributes = convertAttributes(feature.attributes, layer.findField);
     return {
       objectId: objectIdField === undefined ? null : readObjectId(attributes[objectIdField]),
       geometry: convertGeometry(feature.geometry, format),

@@ -124,6 +124,15 @@ describe('rings', () => {
     ]);
   });
 
+  it('omits a feature with thousands of both parts and holes', () => {
+    const rings = Array.from({ length: 5000 }, () => [
+      buildClockwiseSquare(0, 9),
+      buildCounterclockwiseSquare(1, 8),
+    ]);
+
+    expect(convertRings(...rings.flat())).toBeNull();
+  });
+
   it('closes an open ring', () => {
     expect(convertRings(buildClockwiseSquare(0, 1).slice(0, 4))?.coordinates).toEqual([
       buildCounterclockwiseSquare(0, 1),

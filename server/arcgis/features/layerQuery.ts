@@ -1,7 +1,6 @@
 import { formatBbox, type Extent } from '@/contract/geometry';
 
 import { HttpError } from '../../httpError';
-import { findField } from '../layers/fields';
 import type { ResolvedLayer } from '../layers/resolveLayer';
 import { queryService } from '../serviceRequest';
 import type { Session } from '../session';
@@ -16,9 +15,8 @@ export interface LayerQuery {
   filter: { where: string } & Record<string, string>;
 }
 
-function buildSubtypeClause({ definition, fields }: ResolvedLayer, subtypeCode: number): string {
+function buildSubtypeClause({ definition, findField }: ResolvedLayer, subtypeCode: number): string {
   const field = findField(
-    fields,
     definition.subtypeField ?? definition.subtypeFieldName ?? definition.typeIdField,
   );
   if (field === undefined)

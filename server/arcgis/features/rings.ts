@@ -1,5 +1,7 @@
 import type { Position } from '@/contract/geometry';
 
+import { MAX_HOLE_EDGE_TEST_COUNT } from '../../limits';
+
 type Ring = Position[];
 
 interface MeasuredRing {
@@ -44,13 +46,15 @@ function containsHole(outer: MeasuredRing, hole: MeasuredRing): boolean {
 export function closeRing(ring: Ring): Ring {
   const first = ring[0];
   const last = ring[ring.length - 1];
-  return first[0] === last[0] && first[1] === last[1] ? ring : [...ring, first];
+  return first[0] === last[0] && first[1] === last[1] && first[2] === last[2]
+    ? ring
+    : [...ring, first];
 }
 
 /**
  * Groups ArcGIS's flat list of closed rings into GeoJSON polygons, whose winding is the reverse.
  * A hole belongs to the smallest outer ring around it. One without any is an outer ring that was
- * digitised in the wrong direction, and is drawn.
+ * digitised in the wrong direction, and is drawn. Returns no polygon beyond the complexity limit.
  */
 export function groupRings(rings: Ring[]): Ring[][] {
   const measuredRings = rings.map(measureRing);
@@ -61,8 +65,12 @@ export function groupRings(rings: Ring[]): Ring[][] {
     (left, right) => right.outer.signedArea - left.outer.signedArea,
   );
 
+  const holes = measuredRings.filter(({ signedArea }) => signedArea > 0);
+  const outerVertexCount = polygons.reduce((count, { outer }) => count + outer.ring.length, 0);
+  if (holes.length * outerVertexCount > MAX_HOLE_EDGE_TEST_COUNT) return [];
+
   const unenclosedPolygons: Ring[][] = [];
-  for (const hole of measuredRings.filter(({ signedArea }) => signedArea > 0)) {
+  for (const hole of holes) {
     const polygon = smallestFirst.find(({ outer }) => containsHole(outer, hole));
     if (polygon === undefined) unenclosedPolygons.push([hole.ring]);
     else polygon.rings.push(hole.ring.toReversed());

@@ -1,15 +1,15 @@
 import type { Layer } from '@/contract/layers';
 
 import { HttpError } from '../../httpError';
-import { rejectAfterTimeout } from '../../rejectAfterTimeout';
 import { parseHttpUrl } from '../../urls';
 import { loadServiceImage } from '../serviceRequest';
 import type { Session } from '../session';
 import { createFallbackRenderer } from '../symbology/fallbackRenderer';
 import { normalizeRenderer } from '../symbology/normalizeRenderer';
+import type { LayerDeadline } from '../webMap/layerDeadline';
 import type { FeatureSource, LayerListing } from '../webMap/layerEntry';
 import { normalizeElevation } from './elevation';
-import { findField, normalizeSubtypes } from './fields';
+import { normalizeSubtypes } from './fields';
 import { convertErrorToStatus } from './layerStatus';
 import { normalizePopup } from './popup';
 import type { ResolvedLayer } from './resolveLayer';
@@ -36,19 +36,18 @@ function selectDrawingInfo({ definition, overrides }: ResolvedLayer): unknown {
   return { ...definition.drawingInfo, ...(transparency !== undefined && { transparency }) };
 }
 
-/** A picture that has not arrived by `deadlineMs` simplifies the symbol; the layer stays available. */
+/** A picture that has not arrived by `deadline` simplifies the symbol; the layer stays available. */
 export async function describeLayer(
   session: Session,
   layer: ResolvedLayer,
-  deadlineMs: number,
+  deadline: LayerDeadline,
 ): Promise<Layer> {
-  const { listing, definition, overrides, geometryType, fields } = layer;
+  const { listing, definition, overrides, geometryType, fields, findField } = layer;
   const renderer = await normalizeRenderer({
     drawingInfo: selectDrawingInfo(layer),
     geometryType,
     fields,
-    loadImage: (url) =>
-      rejectAfterTimeout(loadSymbolImage(session, layer.source, url), deadlineMs - Date.now()),
+    loadImage: (url) => deadline.waitFor(loadSymbolImage(session, layer.source, url)),
   });
   return {
     ...listing,
@@ -58,9 +57,9 @@ export async function describeLayer(
     geometryType,
     renderer,
     fields,
-    displayField: findField(fields, definition.displayField)?.name ?? null,
-    ...normalizeSubtypes(definition, fields),
-    popup: normalizePopup(overrides.popupInfo, fields),
+    displayField: findField(definition.displayField)?.name ?? null,
+    ...normalizeSubtypes(definition, findField),
+    popup: normalizePopup(overrides.popupInfo, findField),
     ...normalizeElevation(overrides.elevationInfo ?? definition.elevationInfo, definition),
     lastEditedAt: definition.editingInfo?.lastEditDate ?? null,
   };

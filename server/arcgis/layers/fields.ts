@@ -53,13 +53,16 @@ export const attributeDefinitionSchema = z.object({
 });
 type AttributeDefinition = z.infer<typeof attributeDefinitionSchema>;
 
-/** ArcGIS refers to one field with different capitals in different places. */
-export function findField(fields: Field[], name: string | undefined): Field | undefined {
-  const lowerCaseName = name?.toLowerCase();
-  return (
-    fields.find((field) => field.name === name) ??
-    fields.find((field) => field.name.toLowerCase() === lowerCaseName)
-  );
+export type FieldFinder = (name: string | undefined) => Field | undefined;
+
+/** ArcGIS refers to one field with different capitals in different places. An exact match wins. */
+export function createFieldFinder(fields: Field[]): FieldFinder {
+  const fieldsByName = new Map(fields.map((field) => [field.name.toLowerCase(), field]));
+  for (const field of fields) fieldsByName.set(field.name, field);
+  return (name) =>
+    name === undefined
+      ? undefined
+      : (fieldsByName.get(name) ?? fieldsByName.get(name.toLowerCase()));
 }
 
 function convertCodedValues(domain: Domain): Record<string, string> {
@@ -77,19 +80,22 @@ export function normalizeFields(definition: AttributeDefinition): Field[] {
     }));
 }
 
-export function findObjectIdField(definition: AttributeDefinition, fields: Field[]): string | null {
+export function findObjectIdField(
+  definition: AttributeDefinition,
+  findField: FieldFinder,
+): string | null {
   const name =
     definition.objectIdField ??
     definition.fields.find(({ type }) => type === 'esriFieldTypeOID')?.name;
-  return findField(fields, name)?.name ?? name ?? null;
+  return findField(name)?.name ?? name ?? null;
 }
 
 function normalizeSubtype(
   { code, name, domains }: AttributeDefinition['subtypes'][number],
-  fields: Field[],
+  findField: FieldFinder,
 ): Subtype {
   const entries = Object.entries(domains ?? {}).flatMap(([fieldName, domain]) => {
-    const field = findField(fields, fieldName);
+    const field = findField(fieldName);
     const isInherited = domain === undefined || domain.type === 'inherited';
     return field === undefined || isInherited ? [] : [[field.name, convertCodedValues(domain)]];
   });
@@ -99,18 +105,18 @@ function normalizeSubtype(
 /** Geodatabase subtypes take precedence over `types`, which may only list editing templates. */
 export function normalizeSubtypes(
   definition: AttributeDefinition,
-  fields: Field[],
+  findField: FieldFinder,
 ): Pick<Layer, 'subtypeField' | 'subtypes'> {
-  const subtypeField = findField(fields, definition.subtypeField ?? definition.subtypeFieldName);
-  const typeIdField = findField(fields, definition.typeIdField);
+  const subtypeField = findField(definition.subtypeField ?? definition.subtypeFieldName);
+  const typeIdField = findField(definition.typeIdField);
   const hasSubtypes = subtypeField !== undefined && definition.subtypes.length > 0;
   if (!hasSubtypes && typeIdField !== undefined) {
     const subtypes = definition.types.map((type) =>
-      normalizeSubtype({ ...type, code: type.id }, fields),
+      normalizeSubtype({ ...type, code: type.id }, findField),
     );
     return { subtypeField: typeIdField.name, subtypes };
   }
   if (subtypeField === undefined) return { subtypeField: null, subtypes: [] };
-  const subtypes = definition.subtypes.map((subtype) => normalizeSubtype(subtype, fields));
+  const subtypes = definition.subtypes.map((subtype) => normalizeSubtype(subtype, findField));
   return { subtypeField: subtypeField.name, subtypes };
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { Field, Popup } from '@/contract/layers';
+import type { Popup } from '@/contract/layers';
 
 import { ignoreInvalid, keepValidEntries, optionalBoolean, optionalText } from '../replySchemas';
-import { findField } from './fields';
+import type { FieldFinder } from './fields';
 
 const PLACEHOLDER = /\{([^{}]+)\}/g;
 /** The largest precision that `Intl.NumberFormat` accepts on every engine. */
@@ -33,20 +33,21 @@ const popupInfoSchema = z.object({
 type PopupInfo = z.infer<typeof popupInfoSchema>;
 
 /** Returns null when a placeholder is not a field, such as an Arcade expression or a relationship. */
-function normalizeTitle(title: string, fields: Field[]): string | null {
+function normalizeTitle(title: string, findField: FieldFinder): string | null {
   const names = Array.from(title.matchAll(PLACEHOLDER), ([, name]) => name);
-  if (names.some((name) => findField(fields, name) === undefined)) return null;
-  return title.replace(PLACEHOLDER, (_placeholder, name) => `{${findField(fields, name)?.name}}`);
+  if (names.some((name) => findField(name) === undefined)) return null;
+  return title.replace(PLACEHOLDER, (_placeholder, name) => `{${findField(name)?.name}}`);
 }
 
 /** Map Viewer keeps the author's field order in `popupElements`; older tools in `fieldInfos`. */
 function listVisibleFieldInfos({ fieldInfos, popupElements }: PopupInfo): FieldInfo[] {
   const elementInfos = popupElements.flatMap((element) => element.fieldInfos);
   if (elementInfos.length === 0) return fieldInfos.filter((info) => info.visible);
+  const layerInfosByName = new Map(fieldInfos.map((info) => [info.fieldName, info]));
   return elementInfos
     .filter((info) => info.visible !== false)
     .map((info) => {
-      const layerInfo = fieldInfos.find(({ fieldName }) => fieldName === info.fieldName);
+      const layerInfo = layerInfosByName.get(info.fieldName);
       return {
         ...info,
         label: info.label ?? layerInfo?.label,
@@ -55,13 +56,13 @@ function listVisibleFieldInfos({ fieldInfos, popupElements }: PopupInfo): FieldI
     });
 }
 
-export function normalizePopup(json: unknown, fields: Field[]): Popup | null {
+export function normalizePopup(json: unknown, findField: FieldFinder): Popup | null {
   const popupInfo = popupInfoSchema.safeParse(json).data;
   if (popupInfo === undefined) return null;
 
   const popupFields = new Map<string, Popup['fields'][number]>();
   for (const { fieldName, label, format } of listVisibleFieldInfos(popupInfo)) {
-    const field = findField(fields, fieldName);
+    const field = findField(fieldName);
     if (field === undefined) continue;
     popupFields.set(field.name, {
       name: field.name,
@@ -72,7 +73,8 @@ export function normalizePopup(json: unknown, fields: Field[]): Popup | null {
     });
   }
   return {
-    titleTemplate: popupInfo.title === undefined ? null : normalizeTitle(popupInfo.title, fields),
+    titleTemplate:
+      popupInfo.title === undefined ? null : normalizeTitle(popupInfo.title, findField),
     fields: [...popupFields.values()],
   };
 }

@@ -4,7 +4,7 @@ import { parseReply } from '../replySchemas';
 import { loadServiceDocument, normalizeServiceUrl } from '../serviceRequest';
 import type { Session } from '../session';
 import type { FeatureSource, LayerEntry } from '../webMap/layerEntry';
-import { findObjectIdField, normalizeFields } from './fields';
+import { createFieldFinder, findObjectIdField, normalizeFields, type FieldFinder } from './fields';
 import { layerDefinitionSchema, readGeometryType, type LayerDefinition } from './layerDefinition';
 import { UnsupportedLayerError } from './layerStatus';
 
@@ -14,19 +14,22 @@ export interface ResolvedLayer extends LayerEntry {
   definition: LayerDefinition;
   geometryType: GeometryType;
   fields: Field[];
+  findField: FieldFinder;
   objectIdField: string | null;
 }
 
 function attachDefinition(entry: LayerEntry, source: FeatureSource, json: unknown): ResolvedLayer {
   const definition = parseReply(layerDefinitionSchema, json, 'layer definition');
   const fields = normalizeFields(definition);
+  const findField = createFieldFinder(fields);
   return {
     ...entry,
     source,
     definition,
     geometryType: readGeometryType(definition),
     fields,
-    objectIdField: findObjectIdField(definition, fields),
+    findField,
+    objectIdField: findObjectIdField(definition, findField),
   };
 }
 

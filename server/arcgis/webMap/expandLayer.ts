@@ -1,11 +1,12 @@
-import { hasErrorCode, HttpError } from '../../httpError';
+import { HttpError } from '../../httpError';
+import { isRefusal } from '../arcgisError';
 import { UnsupportedLayerError } from '../layers/layerStatus';
 import { loadItem, loadItemData } from '../portal/items';
 import { normalizeServiceUrl } from '../serviceRequest';
 import type { Session } from '../session';
 import { expandFeatureCollection } from './featureCollection';
 import { createSublayerListing, type LayerEntry } from './layerEntry';
-import { findLayerById, parseLayerJson, parseLayerList, type LayerJson } from './layerJson';
+import { indexLayersById, parseLayerJson, parseLayerList, type LayerJson } from './layerJson';
 import { mergeOverrides } from './layerOverrides';
 import { expandMapService } from './mapService';
 import type { OperationalLayer } from './operationalLayers';
@@ -40,7 +41,7 @@ async function loadItemOverrides(session: Session, itemId: string | undefined): 
   try {
     return parseLayerJson(await loadItemData(session, itemId));
   } catch (error) {
-    if (hasErrorCode(error, 'notFound', 'noAccess')) return {};
+    if (isRefusal(error)) return {};
     throw error;
   }
 }
@@ -92,11 +93,8 @@ async function listEntries(session: Session, layer: OperationalLayer): Promise<L
   const itemJson = await loadItemOverrides(session, layer.json.itemId);
   const serviceLayerId = /\/(\d+)$/.exec(url)?.[1];
   if (serviceLayerId === undefined) return expandMapService(session, layer, url, itemJson);
-  return expandFeatureLayer(
-    layer,
-    url,
-    findLayerById(parseLayerList(itemJson.layers), Number(serviceLayerId)),
-  );
+  const itemLayersById = indexLayersById(parseLayerList(itemJson.layers));
+  return expandFeatureLayer(layer, url, itemLayersById.get(Number(serviceLayerId)));
 }
 
 /** Returns at least one entry, each with its own id, or throws. A layer never just disappears. */

@@ -2,7 +2,7 @@ import { loadItemData } from '../portal/items';
 import { optionalText } from '../replySchemas';
 import type { Session } from '../session';
 import { createSublayerListing, type LayerEntry } from './layerEntry';
-import { findLayerById, parseLayerJson, parseLayerList } from './layerJson';
+import { indexLayersById, parseLayerJson, parseLayerList } from './layerJson';
 import { mergeOverrides } from './layerOverrides';
 import type { OperationalLayer } from './operationalLayers';
 
@@ -18,6 +18,7 @@ export async function expandFeatureCollection(
       ? mapLayers
       : parseLayerList(parseLayerJson(await loadItemData(session, json.itemId)).layers);
 
+  const mapLayersById = indexLayersById(isInline ? [] : mapLayers);
   return layers.map((layer, index) => {
     const sublayerListing = createSublayerListing(listing, {
       key: index,
@@ -30,7 +31,7 @@ export async function expandFeatureCollection(
           ? { ...sublayerListing, name: listing.name, groupNames: listing.groupNames }
           : sublayerListing,
       isTitled: layers.length > 1 || json.title !== undefined,
-      overrides: mergeOverrides(findLayerById(mapLayers, index) ?? mapLayers[index], layer),
+      overrides: mergeOverrides(mapLayersById.get(index), layer),
       source: {
         kind: 'inline',
         // `capabilities` of a collection concerns editing; its features can always be read.

@@ -65,6 +65,6 @@ export function parseLayerList(layers: unknown[] = []): LayerJson[] {
   return layers.map(parseLayerJson);
 }
 
-export function findLayerById(layers: LayerJson[], id: number): LayerJson | undefined {
-  return layers.find((layer) => layer.id === String(id));
+export function indexLayersById(layers: LayerJson[]): Map<number, LayerJson> {
+  return new Map(layers.map((layer) => [Number(layer.id), layer]));
 }

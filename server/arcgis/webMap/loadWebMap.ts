@@ -2,13 +2,13 @@ import type { Layer } from '@/contract/layers';
 import type { WebMap } from '@/contract/maps';
 
 import { hasErrorCode } from '../../httpError';
-import { rejectAfterTimeout } from '../../rejectAfterTimeout';
 import { describeLayer, describeUnavailableLayer } from '../layers/describeLayer';
 import { resolveLayer } from '../layers/resolveLayer';
 import { convertToWebMapRef, loadWebMapItem } from '../portal/items';
 import { fetchUser } from '../portal/user';
 import type { Session } from '../session';
 import { expandLayer } from './expandLayer';
+import { startLayerDeadline } from './layerDeadline';
 import type { LayerEntry, LayerListing } from './layerEntry';
 import { assertLayerCount } from './layerJson';
 import { loadOperationalLayers, type OperationalLayer } from './operationalLayers';
@@ -18,7 +18,7 @@ async function loadLayers(
   session: Session,
   operationalLayers: OperationalLayer[],
 ): Promise<Layer[]> {
-  const deadlineMs = Date.now() + session.config.layerTimeoutMs;
+  const deadline = startLayerDeadline(session.config.layerTimeoutMs, session.deadlineMs);
   let layerCount = operationalLayers.length;
   let wasTokenRefused = false;
 
@@ -29,16 +29,20 @@ async function loadLayers(
     return layer;
   }
 
-  function loadEntry(entry: LayerEntry): Promise<Layer> {
-    return rejectAfterTimeout(resolveLayer(session, entry), deadlineMs - Date.now())
-      .then((layer) => describeLayer(session, layer, deadlineMs))
-      .catch((error: unknown) => describeFailure(entry.listing, error));
+  async function loadEntry(entry: LayerEntry): Promise<Layer> {
+    try {
+      const layer = await deadline.waitFor(resolveLayer(session, entry));
+      deadline.recordArrival();
+      return await describeLayer(session, layer, deadline);
+    } catch (error) {
+      return describeFailure(entry.listing, error);
+    }
   }
 
   async function loadOperationalLayer(layer: OperationalLayer): Promise<Layer[]> {
     let entries: LayerEntry[];
     try {
-      entries = await rejectAfterTimeout(expandLayer(session, layer), deadlineMs - Date.now());
+      entries = await deadline.waitFor(expandLayer(session, layer));
     } catch (error) {
       return [describeFailure(layer.listing, error)];
     }
@@ -47,7 +51,9 @@ async function loadLayers(
     return Promise.all(entries.map(loadEntry));
   }
 
-  const layers = await Promise.all(operationalLayers.map(loadOperationalLayer));
+  const layers = await Promise.all(operationalLayers.map(loadOperationalLayer)).finally(
+    deadline.cancel,
+  );
   // Throws if the token has just expired. Otherwise the refusal concerns that one service.
   if (wasTokenRefused) await fetchUser(session);
   return layers.flat();

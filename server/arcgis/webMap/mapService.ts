@@ -14,7 +14,7 @@ import { createSublayerListing, type LayerEntry } from './layerEntry';
 import {
   assertGroupDepth,
   assertLayerCount,
-  findLayerById,
+  indexLayersById,
   parseLayerList,
   type LayerJson,
 } from './layerJson';
@@ -77,8 +77,12 @@ function isSwitchedOn(sublayer: Sublayer): boolean {
 }
 
 /** A group in `visibleLayers` stands for all of its members, unless some of them are listed too. */
-function isListedAsVisible(sublayer: Sublayer, groups: Sublayer[], visibleIds: number[]): boolean {
-  const isListed = (id: number): boolean => visibleIds.includes(id);
+function isListedAsVisible(
+  sublayer: Sublayer,
+  groups: Sublayer[],
+  visibleIds: Set<number>,
+): boolean {
+  const isListed = (id: number): boolean => visibleIds.has(id);
   return (
     isListed(sublayer.id) ||
     groups.some((group) => isListed(group.id) && !group.subLayerIds?.some(isListed))
@@ -128,17 +132,16 @@ export async function expandMapService(
   assertLayerCount(service.layers.length);
 
   const mapLayers = parseLayerList(json.layers);
-  const itemLayers = parseLayerList(itemJson.layers);
+  const overrideIndexes = [mapLayers, parseLayerList(itemJson.layers)].map(indexLayersById);
   const sublayers = [...listAddedSublayers(mapLayers, service.layers), ...service.layers].map(
     (sublayer) => ({
       ...sublayer,
-      overridingLayers: [mapLayers, itemLayers].flatMap(
-        (layers) => findLayerById(layers, sublayer.id) ?? [],
-      ),
+      overridingLayers: overrideIndexes.flatMap((layersById) => layersById.get(sublayer.id) ?? []),
     }),
   );
   const sublayersById = new Map(sublayers.map((sublayer) => [sublayer.id, sublayer]));
-  const visibleIds = json.visibleLayers ?? itemJson.visibleLayers;
+  const visibleLayers = json.visibleLayers ?? itemJson.visibleLayers;
+  const visibleIds = visibleLayers && new Set(visibleLayers);
 
   // A service lists its top layer first, and the reply lists the lowest first.
   const leaves = sublayers
