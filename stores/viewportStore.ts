@@ -1,26 +1,29 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Extent } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
-import {
-  clampViewport,
-  STREET_METERS_PER_PX,
-  type PaneSize,
-  type Viewport,
-} from '@/domain/viewport/viewport';
+import { computeFrameSize, fitExtentInFrame } from '@/domain/viewport/framing';
+import { clampViewport, type PaneSize, type Viewport } from '@/domain/viewport/viewport';
 
-/** `opening` lasts until the first position arrives or the user moves the map. */
-export type ViewportMode = 'opening' | 'following' | 'manual';
+/**
+ * Who moves the map: the screen while `opening`, the first position while `locating`, every
+ * position while `following`, and otherwise only the user.
+ */
+export type ViewportMode = 'opening' | 'locating' | 'following' | 'manual';
 
 export interface ViewportState {
   viewport: Viewport;
   /** The size of the north-up pane. */
   size: PaneSize;
+  /** False while `size` is only an estimate. */
+  isMeasured: boolean;
   mode: ViewportMode;
+  setSize(size: PaneSize): void;
   /** Applies a move made by the user, after which the map stays where they put it. */
   setViewport(viewport: Viewport): void;
   /** Magnifies about the centre, so that a map that follows the user goes on following. */
   applyZoom(factor: number): void;
-  /** Centres on `position`, at street scale or closer. */
+  /** Centres on `position`, and zooms in if the view is wider than `focusRadiusM`. */
   showPosition(position: LatLon, mode: ViewportMode): void;
 }
 
@@ -28,10 +31,16 @@ export type ViewportStore = StoreApi<ViewportState>;
 
 /** The camera that a screen's panes share. It changes on every frame of a drag, outside React. */
 export function createViewportStore(
-  initialState: Pick<ViewportState, 'viewport' | 'size' | 'mode'>,
+  openingExtent: Extent | null,
+  focusRadiusM: number,
+  estimatedSize: PaneSize,
 ): ViewportStore {
   return createStore<ViewportState>((set, get) => ({
-    ...initialState,
+    viewport: fitExtentInFrame(openingExtent, estimatedSize),
+    size: estimatedSize,
+    isMeasured: false,
+    mode: 'opening',
+    setSize: (size) => set({ size, isMeasured: true }),
     setViewport: (viewport) => set({ viewport: clampViewport(viewport), mode: 'manual' }),
     applyZoom(factor) {
       const { viewport, mode } = get();
@@ -41,7 +50,11 @@ export function createViewportStore(
       });
     },
     showPosition({ lat, lon }, mode) {
-      const metersPerPx = Math.min(get().viewport.metersPerPx, STREET_METERS_PER_PX);
+      const { viewport, size } = get();
+      const metersPerPx = Math.min(
+        viewport.metersPerPx,
+        (2 * focusRadiusM) / computeFrameSize(size).widthPx,
+      );
       set({ viewport: clampViewport({ center: { lat, lon }, metersPerPx }), mode });
     },
   }));

@@ -3,6 +3,7 @@ import simplify from 'simplify-js';
 
 import type { Extent, Geometry, Position } from '@/contract/geometry';
 import type { MapSymbol } from '@/contract/renderer';
+import { splitAtAntimeridian } from '@/domain/geodesy/extents';
 import { listPaths, listPolygons } from '@/domain/measurement/geometryPaths';
 import { getDisplayColor, getOutlineColor } from '@/domain/symbology/colors';
 
@@ -30,9 +31,11 @@ function simplifyRing(ring: Position[], viewport: Viewport): Position[] {
   return simplifiedRing.length >= MIN_RING_VERTEX_COUNT ? simplifiedRing : ring;
 }
 
-function clipPaths(paths: Position[][], { xmin, ymin, xmax, ymax }: Extent): Position[][] {
+function clipPaths(paths: Position[][], extent: Extent): Position[][] {
   const lines = { type: 'MultiLineString', coordinates: paths } as const;
-  return listPaths(bboxClip(lines, [xmin, ymin, xmax, ymax]).geometry);
+  return splitAtAntimeridian(extent).flatMap(({ xmin, ymin, xmax, ymax }) =>
+    listPaths(bboxClip(lines, [xmin, ymin, xmax, ymax]).geometry),
+  );
 }
 
 function createLines(paths: Position[][], symbol: MapSymbol, area: LoadArea): MapOverlay[] {

@@ -37,3 +37,8 @@ export function updateLoadArea(area: LoadArea, viewport: Viewport, size: PaneSiz
     area.viewport.metersPerPx / metersPerPx <= MAX_MAGNIFICATION;
   return isReusable ? area : createLoadArea(viewport, size);
 }
+
+/** A perspective pane looks past the edges of the north-up one, so it loads this far all round. */
+export function computePerspectiveRadiusPx(size: PaneSize): number {
+  return Math.max(size.widthPx, size.heightPx);
+}

@@ -48,12 +48,12 @@ describe('viewport', () => {
     expect(extent.ymin).toBeCloseTo(60 - 400 / 111_412, 7);
   });
 
-  it('keeps the extent valid beside the antimeridian', () => {
+  it('covers both sides of the antimeridian', () => {
     const viewport = { center: { lat: -16.8, lon: 179.9999 }, metersPerPx: 1 };
 
     expect(computeVisibleExtent(viewport, SIZE)).toMatchObject({
       xmin: expect.closeTo(179.998, 3),
-      xmax: 180,
+      xmax: expect.closeTo(180.002, 3),
     });
   });
 

@@ -1,5 +1,10 @@
 import type { Extent } from '@/contract/geometry';
-import { normalizeSignedDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
+import {
+  normalizeBearingDeg,
+  normalizeSignedDeg,
+  RADIANS_PER_DEGREE,
+} from '@/domain/geodesy/angles';
+import { computeExtentCenter } from '@/domain/geodesy/extents';
 import { computeDistanceM, computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 
@@ -22,8 +27,6 @@ export interface PanePoint {
 
 const MIN_METERS_PER_PX = 0.02;
 const MAX_METERS_PER_PX = 2000;
-/** A phone shows about one street's width on each side of the centre. */
-export const STREET_METERS_PER_PX = 0.12;
 
 /** The limit of the Web Mercator projection. */
 const MAX_LATITUDE_DEG = 85;
@@ -87,23 +90,24 @@ export function computeMetersPerDegreeLon(lat: number): number {
   return METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
-/** Returns the extent of a rectangle of `size` around the centre, cut off at the antimeridian. */
+/** Returns the extent of a rectangle of `size` around the centre. It may pass ±180°. */
 export function computeVisibleExtent({ center, metersPerPx }: Viewport, size: PaneSize): Extent {
   const halfHeightM = (size.heightPx / 2) * metersPerPx;
   const eastEdge = translatePosition(center, (size.widthPx / 2) * metersPerPx, 0);
   const halfWidthDeg = normalizeSignedDeg(eastEdge.lon - center.lon);
   return {
-    xmin: Math.max(-180, center.lon - halfWidthDeg),
+    xmin: center.lon - halfWidthDeg,
     ymin: translatePosition(center, 0, -halfHeightM).lat,
-    xmax: Math.min(180, center.lon + halfWidthDeg),
+    xmax: center.lon + halfWidthDeg,
     ymax: translatePosition(center, 0, halfHeightM).lat,
   };
 }
 
 /** Returns the closest viewport that shows `extent` in a rectangle of `size`. */
 export function fitExtent(extent: Extent, size: PaneSize): Viewport {
-  const center = { lat: (extent.ymin + extent.ymax) / 2, lon: (extent.xmin + extent.xmax) / 2 };
-  const widthM = (extent.xmax - extent.xmin) * computeMetersPerDegreeLon(center.lat);
+  const center = computeExtentCenter(extent);
+  const widthDeg = 2 * normalizeBearingDeg(center.lon - extent.xmin);
+  const widthM = widthDeg * computeMetersPerDegreeLon(center.lat);
   const heightM = (extent.ymax - extent.ymin) * METERS_PER_DEGREE;
   const metersPerPx = Math.max(widthM / size.widthPx, heightM / size.heightPx);
   return clampViewport({ center, metersPerPx });

@@ -6,7 +6,7 @@ import {
   TEST_ORIGIN,
 } from '@/test/builders/layerBuilders';
 
-import { MAX_HIT_COUNT, pickFeatures } from './pickFeatures';
+import { MAX_HIT_COUNT, pickAtPosition } from './pickAtPosition';
 
 function buildMain(objectId: number, eastM: number): Feature {
   const coordinates = [buildPosition(eastM, -50), buildPosition(eastM, 50)];
@@ -14,13 +14,13 @@ function buildMain(objectId: number, eastM: number): Feature {
 }
 
 function pickObjectIds(features: Feature[], metersPerPx = 0.1) {
-  const result = pickFeatures([buildLayerData({ features })], TEST_ORIGIN, metersPerPx);
+  const result = pickAtPosition([buildLayerData({ features })], TEST_ORIGIN, metersPerPx);
   return result.status === 'picked'
     ? result.hits.map((hit) => hit.feature.objectId)
     : result.status;
 }
 
-describe('pickFeatures', () => {
+describe('pickAtPosition', () => {
   it('offers every line under the finger, nearest first', () => {
     expect(pickObjectIds([buildMain(1, 2.3), buildMain(2, -0.5), buildMain(3, 2.5)])).toEqual([
       2, 1,

@@ -10,7 +10,7 @@ export const MAX_HIT_COUNT = 50;
 export type PickResult = { status: 'picked'; hits: LayerFeature[] } | { status: 'tooMany' };
 
 /** Returns every feature under a finger at `position`, ordered by the distance to its drawn edge. */
-export function pickFeatures(
+export function pickAtPosition(
   layers: readonly LayerData[],
   position: LatLon,
   metersPerPx: number,

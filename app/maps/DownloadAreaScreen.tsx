@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WebMapScreen } from '@/components/map2d/WebMapScreen';
+import { AreaPicker } from '@/components/offline/AreaPicker';
+
+import type { StackScreenProps } from '../navigation/routes';
+
+export function DownloadAreaScreen({
+  navigation,
+  route,
+}: StackScreenProps<'DownloadArea'>): ReactElement {
+  const { t } = useTranslation();
+  const { webMapId, extent } = route.params;
+  return (
+    <WebMapScreen
+      webMapId={webMapId}
+      title={t('offline.area.title')}
+      onBack={navigation.goBack}
+      renderMap={(map) => (
+        <AreaPicker
+          map={map}
+          requestedExtent={extent}
+          onStarted={() => navigation.popTo('MapDetail', { webMapId, title: map.title })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { createStore } from 'zustand/vanilla';
+
+import { SceneView, type SceneViewHandle } from '@/components/scene/SceneView';
+import { createOrbitCamera, dragOrbit, INITIAL_ORBIT } from '@/scene/cameras/orbitCamera';
+
+import { createMapGesture } from './createMapGesture';
+import { CompassButton, Sky } from './orbitIndicators';
+import type { PaneProps } from './paneProps';
+
+/** The assets at their depths, seen from a camera that a drag turns about the map's centre. */
+export function BelowGroundView({
+  content,
+  selection,
+  annotations,
+  onPick,
+}: PaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { store, layers } = content;
+  const [orbitStore] = useState(() => createStore(() => INITIAL_ORBIT));
+  const [scene, setScene] = useState<SceneViewHandle | null>(null);
+
+  const gesture = createMapGesture({
+    onDrag: (deltaXPx, deltaYPx) =>
+      orbitStore.setState((orbit) => dragOrbit(orbit, deltaXPx, deltaYPx)),
+    onPinch: (factor) => store.getState().applyZoom(factor),
+    onTap: (point) => scene && onPick?.(scene.pickFeatures(point)),
+  });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('map2d.belowGroundLabel')}
+          collapsable={false}
+          className="absolute inset-0 bg-ground"
+        >
+          <Sky orbitStore={orbitStore} />
+          <SceneView
+            ref={setScene}
+            sceneStyle="belowGround"
+            layers={layers}
+            selection={selection}
+            annotations={annotations}
+            readCamera={(size) =>
+              createOrbitCamera(store.getState().viewport, orbitStore.getState(), size)
+            }
+          />
+        </View>
+      </GestureDetector>
+      <CompassButton orbitStore={orbitStore} />
+    </>
+  );
+}

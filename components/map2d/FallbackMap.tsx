@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { SceneView } from '@/components/scene/SceneView';
+import { convertToPosition, panViewport, zoomViewport } from '@/domain/viewport/viewport';
+import { createPlanCamera } from '@/scene/cameras/planCamera';
+
+import { createMapGesture } from './createMapGesture';
+import { LocationDot } from './LocationDot';
+import type { PaneProps } from './paneProps';
+import { usePicker } from './usePicker';
+
+/** The layers on grey, drawn by the AR scene from above. It needs no network. */
+export function FallbackMap(pane: PaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { store, layers } = pane.content;
+  const pickPosition = usePicker(pane);
+
+  const gesture = createMapGesture({
+    onDrag(deltaXPx, deltaYPx) {
+      const { viewport, setViewport } = store.getState();
+      setViewport(panViewport(viewport, deltaXPx, deltaYPx));
+    },
+    onPinch(factor, focus) {
+      const { viewport, size, setViewport } = store.getState();
+      setViewport(zoomViewport(viewport, size, factor, focus));
+    },
+    onTap(point) {
+      const { viewport, size } = store.getState();
+      pickPosition(convertToPosition(viewport, size, point));
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('map2d.planLabel')}
+        collapsable={false}
+        className="absolute inset-0 bg-basemap"
+      >
+        <SceneView
+          sceneStyle="plan"
+          layers={layers}
+          selection={pane.selection}
+          annotations={pane.annotations}
+          readCamera={() => createPlanCamera(store.getState().viewport)}
+        />
+        <LocationDot store={store} />
+      </View>
+    </GestureDetector>
+  );
+}

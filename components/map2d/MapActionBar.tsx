@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { PassThroughView } from '@/components/ui/PassThroughView';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SHADOWS } from '@/constants/theme';
+import { useDevice } from '@/hooks/useDevice';
+
+/** The bar's buttons and the margin under them, without the home bar. */
+export const ACTION_BAR_HEIGHT_PX = 68;
+
+interface MapActionBarProps {
+  isSplit: boolean;
+  onSplitChange(isSplit: boolean): void;
+  onOpenTools(): void;
+  onOpenAr(): void;
+}
+
+export function MapActionBar({
+  isSplit,
+  onSplitChange,
+  onOpenTools,
+  onOpenAr,
+}: MapActionBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { isArSupported } = useDevice();
+  return (
+    <PassThroughView className="absolute inset-x-3 flex-row gap-2 pb-3" style={{ bottom }}>
+      <View className="mr-auto max-w-xs flex-1 rounded-control" style={SHADOWS.floating}>
+        <SegmentedControl
+          label={t('map2d.layout.label')}
+          options={[
+            { value: false, label: t('map2d.layout.plan') },
+            { value: true, label: t('map2d.layout.split') },
+          ]}
+          value={isSplit}
+          onChange={onSplitChange}
+          className="grow"
+        />
+      </View>
+      <IconButton
+        variant="floating"
+        icon="construct-outline"
+        label={t('map2d.tools')}
+        onPress={onOpenTools}
+      />
+      {isArSupported && (
+        <Button
+          icon="scan-outline"
+          label={t('map2d.ar')}
+          accessibilityLabel={t('map2d.switchToAr')}
+          onPress={onOpenAr}
+        />
+      )}
+    </PassThroughView>
+  );
+}

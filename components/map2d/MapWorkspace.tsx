@@ -1,0 +1,134 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CompletenessBadge } from '@/components/layers/CompletenessBadge';
+import { LayersSheet } from '@/components/layers/LayersSheet';
+import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
+import { useFieldTools } from '@/components/tools/useFieldTools';
+import { IconButton } from '@/components/ui/IconButton';
+import type { Extent } from '@/contract/geometry';
+import type { WebMapRef } from '@/contract/maps';
+import type { Place } from '@/contract/places';
+import { computeVisibleExtent } from '@/domain/viewport/viewport';
+import { useIsTablet } from '@/hooks/useDevice';
+import { useMapContent } from '@/hooks/useMapContent';
+import type { SceneAnnotation } from '@/scene/annotations';
+
+import { createExtentOutline } from './highlights';
+import { ACTION_BAR_HEIGHT_PX, MapActionBar } from './MapActionBar';
+import { MapBanners } from './MapBanners';
+import { MapOptionsSheet } from './MapOptionsSheet';
+import { PerspectivePane } from './PerspectivePane';
+import { PlaceSearch } from './PlaceSearch';
+import { PlanPane } from './PlanPane';
+
+/** About a street's width on each side of the centre. */
+const FOCUS_RADIUS_M = 16;
+
+interface MapWorkspaceProps {
+  map: WebMapRef;
+  requestedExtent?: Extent;
+  onOpenAr(): void;
+  onDownload(visibleExtent: Extent): void;
+}
+
+/** The body of the 2D Map screen: its panes, controls and sheets. */
+export function MapWorkspace({
+  map,
+  requestedExtent,
+  onOpenAr,
+  onDownload,
+}: MapWorkspaceProps): ReactElement {
+  const { t } = useTranslation();
+  const isTablet = useIsTablet();
+  const barInsetPx = useSafeAreaInsets().bottom + ACTION_BAR_HEIGHT_PX;
+  const [isSplit, setIsSplit] = useState(false);
+  const [sheet, setSheet] = useState<'layers' | 'options' | null>(null);
+  const [place, setPlace] = useState<Place | null>(null);
+  const content = useMapContent({
+    map,
+    requestedExtent,
+    focusRadiusM: FOCUS_RADIUS_M,
+    hasPerspective: isSplit,
+  });
+  const { store, layers, downloadedExtents } = content;
+  const tools = useFieldTools({ webMapId: map.id, layers, view: 'map' });
+  if (tools.isOpen && sheet !== null) setSheet(null);
+
+  const annotations = useMemo((): SceneAnnotation[] => {
+    const placeMarker: SceneAnnotation[] = place ? [{ style: 'marker', points: [place] }] : [];
+    return [...downloadedExtents.map(createExtentOutline), ...placeMarker, ...tools.annotations];
+  }, [downloadedExtents, place, tools.annotations]);
+  const pane = { content, annotations, selection: tools.selection, onPick: tools.showFeatures };
+
+  function openSheet(name: typeof sheet): void {
+    tools.close();
+    setSheet(name);
+  }
+
+  function downloadVisibleExtent(): void {
+    const { viewport, size } = store.getState();
+    setSheet(null);
+    onDownload(computeVisibleExtent(viewport, size));
+  }
+
+  return (
+    <View className="flex-1">
+      <View className={`flex-1 gap-1 bg-header ${isTablet ? 'flex-row' : 'flex-col'}`}>
+        <PlanPane
+          {...pane}
+          bottomInsetPx={isSplit && !isTablet ? 0 : barInsetPx}
+          extraControl={
+            <IconButton
+              variant="floating"
+              icon="layers-outline"
+              label={t('map2d.layers')}
+              onPress={() => openSheet('layers')}
+            />
+          }
+        />
+        {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}
+      </View>
+      <MapActionBar
+        isSplit={isSplit}
+        onSplitChange={setIsSplit}
+        onOpenTools={tools.showToolMenu}
+        onOpenAr={onOpenAr}
+      />
+      <PlaceSearch
+        store={store}
+        onPlaceChange={setPlace}
+        action={
+          <IconButton
+            variant="floating"
+            icon="list-outline"
+            label={t('map2d.options.open')}
+            onPress={() => openSheet('options')}
+          />
+        }
+      >
+        <MapBanners webMapId={map.id} content={content} />
+        <View className="-my-4 self-start">
+          <CompletenessBadge layers={layers} onPress={() => openSheet('layers')} />
+        </View>
+      </PlaceSearch>
+      {sheet === 'layers' && (
+        <LayersSheet
+          layers={layers}
+          onRetryLayer={content.retryLayer}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'options' && (
+        <MapOptionsSheet
+          content={content}
+          onDownload={downloadVisibleExtent}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      <FieldToolsHost tools={tools} />
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { PassThroughView } from '@/components/ui/PassThroughView';
+import { SearchField } from '@/components/ui/SearchField';
+import { SHADOWS } from '@/constants/theme';
+import type { Place } from '@/contract/places';
+import type { ViewportStore } from '@/stores/viewportStore';
+
+import { PlaceResults } from './PlaceResults';
+
+interface PlaceSearchProps {
+  store: ViewportStore;
+  /** Receives the chosen place, and null once the text changes again. */
+  onPlaceChange?(place: Place | null): void;
+  /** Shown beside the field. */
+  action?: ReactNode;
+  /** Shown under the field, except while it lists results. */
+  children?: ReactNode;
+}
+
+/** The search field that floats over the top of a map. Choosing a result centres the map on it. */
+export function PlaceSearch({
+  store,
+  onPlaceChange,
+  action,
+  children,
+}: PlaceSearchProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [isSearching, setIsSearching] = useState(false);
+
+  function searchText(newText: string): void {
+    setText(newText);
+    setIsSearching(newText.trim() !== '');
+    onPlaceChange?.(null);
+  }
+
+  function showPlace(place: Place): void {
+    Keyboard.dismiss();
+    setIsSearching(false);
+    store.getState().showPosition(place, 'manual');
+    onPlaceChange?.(place);
+  }
+
+  return (
+    <PassThroughView className="absolute inset-y-0 left-0 w-full max-w-md gap-2 p-3">
+      <PassThroughView className="flex-row items-center gap-2">
+        <SearchField
+          label={t('map2d.search.label')}
+          accessibilityHint={t('map2d.search.hint')}
+          value={text}
+          onChangeText={searchText}
+          onSubmitEditing={() => searchText(text)}
+          className="flex-1"
+        />
+        {action}
+      </PassThroughView>
+      {isSearching ? (
+        <View className="shrink rounded-card bg-surface" style={SHADOWS.floating}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View aria-live="polite" className="gap-2 px-3.5 py-2">
+              <PlaceResults text={text} store={store} onSelect={showPlace} />
+            </View>
+          </ScrollView>
+        </View>
+      ) : (
+        children
+      )}
+    </PassThroughView>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { WebMapUnavailable } from '@/components/maps/WebMapUnavailable';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
+import type { WebMapRef } from '@/contract/maps';
+import { useWebMap } from '@/hooks/useWebMap';
+
+interface WebMapScreenProps {
+  webMapId: string;
+  /** Defaults to the map's title. */
+  title?: string;
+  onBack(): void;
+  renderMap(map: WebMapRef): ReactElement;
+}
+
+/** A screen that is filled by a map, with the states before that map's definition is known. */
+export function WebMapScreen({
+  webMapId,
+  title,
+  onBack,
+  renderMap,
+}: WebMapScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const webMap = useWebMap(webMapId);
+  const mapTitle = webMap.status === 'ready' ? webMap.map.title : t('map2d.title');
+  return (
+    <Screen title={title ?? mapTitle} onBack={onBack}>
+      {webMap.status === 'ready' && renderMap(webMap.map)}
+      {webMap.status === 'loading' && (
+        <View className="flex-1 justify-center bg-basemap">
+          <Spinner />
+        </View>
+      )}
+      {(webMap.status === 'error' || webMap.status === 'unavailableOffline') && (
+        <ScreenBody>
+          <WebMapUnavailable webMap={webMap} />
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import type { PackageEstimateResult } from '@/hooks/useOfflinePackages';
+import type { MapContent } from '@/hooks/useMapContent';
+import { useFormatter } from '@/hooks/useSettings';
+
+import { describeFailure } from './describePackage';
+
+/** Leaves the shrunken area clear of the limit despite the basemap's rounding of its zoom. */
+const SHRINK_TARGET_RATIO = 0.98;
+
+interface AreaNoticeProps {
+  estimate: PackageEstimateResult;
+  content: MapContent;
+}
+
+/** The most important thing to know about the framed area, if there is anything. */
+export function AreaNotice({ estimate, content }: AreaNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { refusal } = estimate;
+
+  if (refusal?.cause === 'areaTooLarge') {
+    const zoomFactor = Math.sqrt(refusal.areaKm2 / (refusal.maxAreaKm2 * SHRINK_TARGET_RATIO));
+    const action = {
+      label: t('offline.area.shrink'),
+      onPress: () => content.store.getState().applyZoom(zoomFactor),
+    };
+    return <Banner tone="danger" message={describeFailure(refusal, formatter)} action={action} />;
+  }
+  if (refusal) return <Banner tone="danger" message={describeFailure(refusal, formatter)} />;
+  if (estimate.status === 'offline') {
+    return <Banner icon="cloud-offline-outline" message={t('offline.needsConnection')} />;
+  }
+  if (estimate.status === 'error') {
+    const cause = describeFailure({ ...estimate, cause: 'error' }, formatter);
+    const action = { label: t('common.retry'), onPress: estimate.retryEstimate };
+    return (
+      <Banner tone="danger" message={t('offline.area.estimateFailed', { cause })} action={action} />
+    );
+  }
+  if (estimate.status === 'ready' && estimate.featureCount === 0) {
+    return <Banner message={t('offline.area.empty')} />;
+  }
+  if (!content.needsZoom) return null;
+  return <Banner tone="neutral" icon="search-outline" message={t('offline.area.partialPreview')} />;
+}

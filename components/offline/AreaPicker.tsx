@@ -1,0 +1,75 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createExtentOutline } from '@/components/map2d/highlights';
+import { PlaceSearch } from '@/components/map2d/PlaceSearch';
+import { PlanPane } from '@/components/map2d/PlanPane';
+import { Button } from '@/components/ui/Button';
+import { ScreenFooter } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import type { Extent } from '@/contract/geometry';
+import type { WebMapRef } from '@/contract/maps';
+import type { PackageRefusal } from '@/domain/offline/packageLimits';
+import { useAreaDownload } from '@/hooks/useAreaDownload';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useMapContent } from '@/hooks/useMapContent';
+import { useFormatter } from '@/hooks/useSettings';
+
+import { AreaNotice } from './AreaNotice';
+import { AreaSummary } from './AreaSummary';
+import { describeFailure } from './describePackage';
+import { SelectionFrame } from './SelectionFrame';
+
+/** A day's work on foot. */
+const FOCUS_RADIUS_M = 600;
+
+interface AreaPickerProps {
+  map: WebMapRef;
+  requestedExtent?: Extent;
+  onStarted(): void;
+}
+
+/** The body of the Download area screen: a map under a fixed frame, and what the frame holds. */
+export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { showToast } = useFeedback();
+  const content = useMapContent({ map, requestedExtent, focusRadiusM: FOCUS_RADIUS_M });
+  const { store, downloadedExtents } = content;
+  const { estimate, isStarting, startDownload } = useAreaDownload(map.id, store, reportResult);
+  const outlines = useMemo(() => downloadedExtents.map(createExtentOutline), [downloadedExtents]);
+  const isRefused = estimate.refusal !== null;
+
+  function reportResult(refusal: PackageRefusal | null): void {
+    if (refusal) return showToast({ message: describeFailure(refusal, formatter), tone: 'error' });
+    showToast({ message: t('offline.area.started'), tone: 'success' });
+    onStarted();
+  }
+
+  return (
+    <View className="flex-1">
+      <PlanPane content={content} selection={null} annotations={outlines} bottomInsetPx={0}>
+        <SelectionFrame store={store} isRefused={isRefused} />
+      </PlanPane>
+      <ScreenFooter>
+        <View className="flex-1 gap-2">
+          <Text variant="caption" color="text-muted" className="text-center">
+            {t(outlines.length > 0 ? 'offline.area.existingHint' : 'offline.area.hint')}
+          </Text>
+          <AreaSummary estimate={estimate} />
+          <Button
+            icon="cloud-download-outline"
+            label={t('offline.area.start')}
+            isBusy={isStarting}
+            isDisabled={isRefused || estimate.status !== 'ready'}
+            onPress={startDownload}
+          />
+        </View>
+      </ScreenFooter>
+      <PlaceSearch store={store}>
+        <AreaNotice estimate={estimate} content={content} />
+      </PlaceSearch>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { StatTile } from '@/components/ui/StatTile';
+import { MAX_PACKAGE_AREA_KM2 } from '@/domain/offline/packageLimits';
+import type { PackageEstimateResult } from '@/hooks/useOfflinePackages';
+import { useFormatter } from '@/hooks/useSettings';
+
+/** Its height is the same in every state: a change would resize the map, and so the area. */
+export function AreaSummary({ estimate }: { estimate: PackageEstimateResult }): ReactElement {
+  const { t } = useTranslation();
+  const { formatArea, formatBytes, formatNumber } = useFormatter();
+  const size =
+    estimate.status === 'ready'
+      ? {
+          value: formatBytes(estimate.byteCount),
+          detail: t('offline.area.featureCount', {
+            count: estimate.featureCount,
+            formattedCount: formatNumber(estimate.featureCount),
+          }),
+        }
+      : { value: t('offline.area.unknown'), detail: t(`offline.area.estimate.${estimate.status}`) };
+  return (
+    <View className="flex-row gap-2">
+      <StatTile
+        label={t('offline.area.area')}
+        value={formatArea(estimate.areaKm2)}
+        detail={t('offline.area.areaLimit', { area: formatArea(MAX_PACKAGE_AREA_KM2) })}
+      />
+      <StatTile label={t('offline.area.size')} {...size} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import type { Extent } from '@/contract/geometry';
+import { useDevice } from '@/hooks/useDevice';
+import { useOfflinePackages } from '@/hooks/useOfflinePackages';
+import { useIsDemo } from '@/hooks/useSession';
+
+import { PackageCard } from './PackageCard';
+
+interface OfflineSectionProps {
+  webMapId: string;
+  onDownload(): void;
+  onShowArea(extent: Extent): void;
+}
+
+/** A map's downloaded areas, and the way to add one. */
+export function OfflineSection({
+  webMapId,
+  onDownload,
+  onShowArea,
+}: OfflineSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { isOnline } = useDevice();
+  const isDemo = useIsDemo();
+  const packages = useOfflinePackages(webMapId);
+
+  if (isDemo) {
+    return (
+      <Card>
+        <ListRow
+          leading={<IconTile icon="cloud-done-outline" />}
+          title={t('offline.demo.title')}
+          subtitle={t('offline.demo.detail')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View className="gap-3">
+      {packages.map((offlinePackage) => (
+        <PackageCard
+          key={offlinePackage.id}
+          offlinePackage={offlinePackage}
+          onShow={() => onShowArea(offlinePackage.extent)}
+        />
+      ))}
+      <Button
+        variant="secondary"
+        icon="cloud-download-outline"
+        label={t(packages.length === 0 ? 'offline.download' : 'offline.downloadAnother')}
+        isDisabled={!isOnline}
+        onPress={onDownload}
+      />
+      {!isOnline && (
+        <Text variant="caption" color="text-muted" className="text-center">
+          {t('offline.needsConnection')}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+
+import {
+  computePerspectiveRadiusPx,
+  createLoadArea,
+  updateLoadArea,
+  type LoadArea,
+} from '@/domain/viewport/loadArea';
+import type { PaneSize } from '@/domain/viewport/viewport';
+import type { ViewportStore } from '@/stores/viewportStore';
+
+const SETTLE_DELAY_MS = 250;
+
+function computeViewedSize(size: PaneSize, hasPerspective: boolean): PaneSize {
+  if (!hasPerspective) return size;
+  const sidePx = 2 * computePerspectiveRadiusPx(size);
+  return { widthPx: sidePx, heightPx: sidePx };
+}
+
+/** Returns the area to load. It changes only once the map has come to rest outside the last one. */
+export function useLoadArea(store: ViewportStore, hasPerspective: boolean): LoadArea {
+  const [area, setArea] = useState(() =>
+    createLoadArea(store.getState().viewport, store.getState().size),
+  );
+
+  useEffect(() => {
+    function updateArea(): void {
+      const { viewport, size } = store.getState();
+      const nextArea = updateLoadArea(area, viewport, computeViewedSize(size, hasPerspective));
+      if (nextArea !== area) setArea(nextArea);
+    }
+
+    let timer = setTimeout(updateArea, SETTLE_DELAY_MS);
+    const unsubscribe = store.subscribe(({ mode }) => {
+      clearTimeout(timer);
+      // A map that follows a moving user never comes to rest.
+      timer = setTimeout(updateArea, mode === 'following' ? 0 : SETTLE_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store, area, hasPerspective]);
+
+  return area;
+}

@@ -1,0 +1,16 @@
+import { computePositionUncertaintyM } from '@/domain/positioning/uncertainty';
+import type { UserLocation } from '@/domain/viewport/mapOverlay';
+
+import { usePositionStatus } from './usePosition';
+
+/** Returns the location dot, with the 95% radius that AR also draws. Null without a current fix. */
+export function useUserLocation(): UserLocation | null {
+  const { fix, headingDeg } = usePositionStatus();
+  if (!fix) return null;
+  return {
+    lat: fix.lat,
+    lon: fix.lon,
+    accuracyM: computePositionUncertaintyM(fix.hAccM),
+    headingDeg,
+  };
+}
