@@ -13,7 +13,8 @@ function separateWords(name: string): string {
     .trim();
 }
 
-function matchesName({ name, alias }: Field, pattern: RegExp): boolean {
+/** Tests `pattern` against the lower-case words of the field's name and of its alias. */
+export function matchesName({ name, alias }: Field, pattern: RegExp): boolean {
   return pattern.test(separateWords(name)) || pattern.test(separateWords(alias));
 }
 
