@@ -4,12 +4,12 @@ import type { PositionFix, TimedFix } from './positionFix';
 export interface DeviceFeed {
   /** Null means that location has become unavailable. */
   addFix(fix: PositionFix | null, nowMs: number, wallClockMs: number): void;
-  /** `restingSinceMs` is when the user last came to rest, or Infinity while they move. */
-  getCurrentFix(nowMs: number, restingSinceMs: number): TimedFix | null;
+  /** Counts the time since the previous call as rest or movement, and returns the fix if current. */
+  pollFix(nowMs: number, isResting: boolean): TimedFix | null;
 }
 
 /** Phones report once a second while they move. A walker covers 7 m in this time. */
-const DEVICE_FIX_TIMEOUT_MS = 5000;
+const MOVING_FIX_TIMEOUT_MS = 5000;
 /** A phone at rest may stop reporting. Its last fix stays true for as long as it does not move. */
 const RESTING_FIX_TIMEOUT_MS = 300_000;
 
@@ -18,6 +18,9 @@ export function createDeviceFeed(): DeviceFeed {
   let previousReport: { fixTimeMs: number; receivedAtMs: number } | null = null;
   /** How far the phone's clock is ahead of the fixes' clock, which can be satellite time. */
   let clockOffsetMs = 0;
+  /** How long the user has been moving since the latest fix. */
+  let movingMs = 0;
+  let polledAtMs = 0;
 
   /** Tells a cached fix, which is old, from a live one on a phone whose clock is wrong. */
   function measureAgeMs(fixTimeMs: number, nowMs: number, wallClockMs: number): number {
@@ -38,13 +41,16 @@ export function createDeviceFeed(): DeviceFeed {
         return;
       }
       const ageMs = measureAgeMs(Date.parse(fix.time), nowMs, wallClockMs);
-      if (ageMs < DEVICE_FIX_TIMEOUT_MS) latestFix = { fix, receivedAtMs: nowMs - ageMs };
+      if (ageMs >= MOVING_FIX_TIMEOUT_MS) return;
+      latestFix = { fix, receivedAtMs: nowMs - ageMs };
+      movingMs = ageMs;
+      polledAtMs = nowMs;
     },
-    getCurrentFix(nowMs, restingSinceMs) {
-      if (!latestFix) return null;
-      const hasRestedSinceFix = restingSinceMs - latestFix.receivedAtMs < DEVICE_FIX_TIMEOUT_MS / 2;
-      const timeoutMs = hasRestedSinceFix ? RESTING_FIX_TIMEOUT_MS : DEVICE_FIX_TIMEOUT_MS;
-      return nowMs - latestFix.receivedAtMs < timeoutMs ? latestFix : null;
+    pollFix(nowMs, isResting) {
+      if (!isResting) movingMs += nowMs - polledAtMs;
+      polledAtMs = nowMs;
+      if (!latestFix || movingMs >= MOVING_FIX_TIMEOUT_MS) return null;
+      return nowMs - latestFix.receivedAtMs < RESTING_FIX_TIMEOUT_MS ? latestFix : null;
     },
   };
 }

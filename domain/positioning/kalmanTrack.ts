@@ -15,7 +15,7 @@ export interface Track extends LatLon {
 }
 
 /** Acceleration noise density in m²/s³, for a person who starts, stops and turns. */
-const PROCESS_NOISE = 0.3;
+const PROCESS_NOISE = 0.15;
 const WALKING_VELOCITY_VARIANCE = 1;
 const DRIVING_VELOCITY_VARIANCE = 30 ** 2;
 const GATE_STANDARD_DEVIATIONS = 6;

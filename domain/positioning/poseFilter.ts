@@ -17,8 +17,8 @@ export interface PoseFilter {
   addFix(timedFix: TimedFix, nowMs: number): void;
   clearPosition(): void;
   addMotionSample(sample: MotionSample, nowMs: number): void;
-  /** Returns since when both the sensors and the fixes show no movement, or Infinity. */
-  getRestingSinceMs(nowMs: number): number;
+  /** Whether neither the motion sensors nor the fixes show any movement. */
+  isResting(nowMs: number): boolean;
   /** Writes the pose without allocating. This is the only place where declination is applied. */
   writePose(nowMs: number, declinationDeg: number, target: Pose): void;
 }
@@ -40,8 +40,7 @@ export function createPoseFilter(): PoseFilter {
   return {
     addFix(timedFix, nowMs) {
       if (estimate && isSameMeasurement(estimate.fix, timedFix.fix)) return;
-      const isStill = stillness.getStillSinceMs(nowMs) <= nowMs;
-      estimate = updateEstimate(estimate, timedFix, isStill, nowMs);
+      estimate = updateEstimate(estimate, timedFix, stillness.isStill(nowMs), nowMs);
     },
     clearPosition() {
       estimate = null;
@@ -54,8 +53,8 @@ export function createPoseFilter(): PoseFilter {
       stillness.addSample(sample.accelerationMps2, nowMs);
       sampledAtMs = nowMs;
     },
-    getRestingSinceMs: (nowMs) =>
-      estimate && isTrackAtRest(estimate.track) ? stillness.getStillSinceMs(nowMs) : Infinity,
+    isResting: (nowMs) =>
+      estimate !== null && isTrackAtRest(estimate.track) && stillness.isStill(nowMs),
     writePose(nowMs, declinationDeg, target) {
       target.hasPosition = estimate !== null;
       if (estimate) writePosition(estimate, nowMs, target);

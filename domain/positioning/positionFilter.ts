@@ -7,8 +7,7 @@ import { shiftPosition } from './shiftPosition';
 import { computePositionUncertaintyM } from './uncertainty';
 
 /** Everything that is needed to place the user between one fix and the next. */
-export interface PositionEstimate {
-  fix: PositionFix;
+export interface PositionEstimate extends TimedFix {
   track: Track;
   /** When `fix` was measured, on the monotonic clock. */
   measuredAtMs: number;
@@ -27,7 +26,6 @@ const MAX_RESTING_SPEED_MPS = 0.5;
 /** Gliding over a longer distance would draw the overlay in places that no fix supports. */
 const MAX_BLENDED_CORRECTION_M = 20;
 const MAX_BLEND_TIME_CONSTANT_MS = 600;
-const BLEND_TIME_BY_SOURCE_IN_INTERVALS = { device: 0.7, receiver: 0.3 };
 
 export function isTrackAtRest({ eastMps, northMps }: Track): boolean {
   return Math.hypot(eastMps, northMps) < MAX_RESTING_SPEED_MPS;
@@ -77,16 +75,19 @@ function computeCorrection(
   intervalMs: number,
   nowMs: number,
 ): PositionEstimate['correction'] {
+  // Fixes that arrive in a burst have almost no time between them, and so are not blended.
+  const gapMs = Math.min(intervalMs, next.receivedAtMs - previous.receivedAtMs);
+  if (gapMs <= 0) return null;
+
   const shownPosition = { lat: 0, lon: 0 };
   const nextPosition = { lat: 0, lon: 0 };
   writePosition(previous, nowMs, shownPosition);
   writePosition(next, nowMs, nextPosition);
   if (computeDistanceM(nextPosition, shownPosition) > MAX_BLENDED_CORRECTION_M) return null;
-  const blendTimeMs = intervalMs * BLEND_TIME_BY_SOURCE_IN_INTERVALS[next.fix.source];
   return {
     offset: computeOffset(nextPosition, shownPosition),
     startedAtMs: nowMs,
-    timeConstantMs: Math.min(blendTimeMs, MAX_BLEND_TIME_CONSTANT_MS),
+    timeConstantMs: Math.min(gapMs / 2, MAX_BLEND_TIME_CONSTANT_MS),
   };
 }
 
@@ -101,6 +102,7 @@ export function updateEstimate(
   if (!previous || intervalMs <= 0 || getSourceKey(fix) !== getSourceKey(previous.fix)) {
     return {
       fix,
+      receivedAtMs,
       track: startTrack(fix),
       measuredAtMs: receivedAtMs,
       heldFix: null,
@@ -116,6 +118,7 @@ export function updateEstimate(
   const expectedAtMs = previous.measuredAtMs + intervalMs * CLOCK_RATE_TOLERANCE;
   const next: PositionEstimate = {
     fix,
+    receivedAtMs,
     track,
     measuredAtMs: Math.max(Math.min(receivedAtMs, expectedAtMs), receivedAtMs - MAX_PREDICTION_MS),
     heldFix: isStill ? selectHeldFix(previous.heldFix, fix, track) : null,

@@ -35,9 +35,11 @@ export interface TimedFix {
 }
 
 /**
- * Identifies the source and datum of a fix. Positions with different keys differ by a systematic
- * error, so they are never blended, and a nudge made for one does not apply to the other.
+ * Identifies the source, corrections and datum of a fix. Positions with different keys have
+ * different systematic errors: they are never blended, and a nudge for one does not suit the other.
  */
-export function getSourceKey({ source, datumOffset }: PositionFix): string {
-  return `${source}:${datumOffset?.eastM ?? 0},${datumOffset?.northM ?? 0},${datumOffset?.upM ?? 0}`;
+export function getSourceKey({ source, fixQuality, datumOffset }: PositionFix): string {
+  const solution = fixQuality === 'rtkFixed' || fixQuality === 'rtkFloat' ? 'rtk' : 'standalone';
+  const { eastM = 0, northM = 0, upM = 0 } = datumOffset ?? {};
+  return [source, solution, eastM, northM, upM].join();
 }

@@ -1,7 +1,7 @@
 export interface StillnessDetector {
   addSample(accelerationMps2: number, nowMs: number): void;
-  /** Returns when the phone last stopped being shaken by steps, or Infinity while it is. */
-  getStillSinceMs(nowMs: number): number;
+  /** Whether no steps shake the phone. False without recent samples. */
+  isStill(nowMs: number): boolean;
 }
 
 /** Between a standing person's hand tremor, about 0.2 m/s², and walking, over 1 m/s². */
@@ -27,11 +27,7 @@ export function createStillnessDetector(): StillnessDetector {
         movedAtMs = nowMs;
       }
     },
-    getStillSinceMs(nowMs) {
-      const isSensorLive = nowMs - sampledAtMs < SAMPLE_TIMEOUT_MS;
-      return isSensorLive && sampledAtMs - movedAtMs >= MIN_STILL_DURATION_MS
-        ? movedAtMs
-        : Infinity;
-    },
+    isStill: (nowMs) =>
+      nowMs - sampledAtMs < SAMPLE_TIMEOUT_MS && sampledAtMs - movedAtMs >= MIN_STILL_DURATION_MS,
   };
 }

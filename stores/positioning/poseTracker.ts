@@ -45,8 +45,8 @@ export function createPoseTracker(
     const { preferredPositionSource } = settingsStore.getState().settings;
     const receiverFix =
       preferredPositionSource === 'receiver' ? receiverSource.getCurrentFix(nowMs) : null;
-    const timedFix =
-      receiverFix ?? deviceFeed.getCurrentFix(nowMs, filter.getRestingSinceMs(nowMs));
+    const deviceFix = deviceFeed.pollFix(nowMs, filter.isResting(nowMs));
+    const timedFix = receiverFix ?? deviceFix;
     if (!timedFix) filter.clearPosition();
     else if (timedFix !== selectedFix) filter.addFix(timedFix, nowMs);
     selectedFix = timedFix;

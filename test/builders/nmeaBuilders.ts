@@ -1,6 +1,7 @@
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { computeChecksum } from '@/domain/nmea/checksum';
-import type { FixQuality } from '@/domain/positioning/positionFix';
+import { createNmeaParser } from '@/domain/nmea/nmeaParser';
+import type { FixQuality, PositionFix } from '@/domain/positioning/positionFix';
 
 import { TEST_ORIGIN } from './layerBuilders';
 
@@ -16,7 +17,7 @@ export interface EpochValues extends LatLon {
   vAccM: number;
 }
 
-const DEFAULT_EPOCH: EpochValues = {
+export const DEFAULT_EPOCH: EpochValues = {
   ...TEST_ORIGIN,
   timeMs: Date.parse('2027-01-08T10:00:00.000Z'),
   fixQuality: 'rtkFixed',
@@ -31,6 +32,19 @@ const GGA_QUALITY_CODES = { none: 0, autonomous: 1, dgps: 2, rtkFixed: 4, rtkFlo
 
 export function encodeAscii(text: string): Uint8Array {
   return Uint8Array.from(text, (character) => character.charCodeAt(0));
+}
+
+export function splitIntoChunks(bytes: Uint8Array, chunkSize: number): Uint8Array[] {
+  const chunks = [];
+  for (let start = 0; start < bytes.length; start += chunkSize) {
+    chunks.push(bytes.subarray(start, start + chunkSize));
+  }
+  return chunks;
+}
+
+export function parseInChunks(bytes: Uint8Array, chunkSize: number): PositionFix[] {
+  const parser = createNmeaParser(DEFAULT_EPOCH.timeMs);
+  return splitIntoChunks(bytes, chunkSize).flatMap((chunk) => parser.parseChunk(chunk));
 }
 
 export function buildSentence(body: string): string {

@@ -1,5 +1,6 @@
 import { Euler, MathUtils, Quaternion, Vector3 } from 'three';
 
+import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import type { MotionSample } from '@/domain/positioning/motionSample';
 import type { Pose } from '@/domain/positioning/pose';
@@ -28,6 +29,11 @@ function buildCameraRotation(angles: Partial<ViewAngles>): Quaternion {
   const { headingDeg = 0, pitchDeg = -20, rollDeg = 0 } = angles;
   const tilt = new Quaternion().setFromEuler(new Euler(MathUtils.degToRad(90 + pitchDeg), 0, 0));
   return buildZRotation(-headingDeg).multiply(tilt).multiply(buildZRotation(-rollDeg));
+}
+
+/** Builds the position at an offset from `TEST_ORIGIN`. */
+export function buildLatLon(eastM: number, northM = 0): LatLon {
+  return translatePosition(TEST_ORIGIN, eastM, northM);
 }
 
 export function buildFix(overrides: Partial<PositionFix> = {}): PositionFix {

@@ -8,7 +8,12 @@ import type {
 } from '@/services/receiver/receiverTransport';
 import type { Unsubscribe } from '@/services/subscription';
 
-import { buildEpoch, encodeAscii, type EpochValues } from '../builders/nmeaBuilders';
+import {
+  buildEpoch,
+  encodeAscii,
+  splitIntoChunks,
+  type EpochValues,
+} from '../builders/nmeaBuilders';
 import { createPeriodicSource } from './periodicSource';
 
 export const FAKE_RECEIVER: DiscoveredReceiver = { id: 'rover', name: 'Rover 4F21', rssiDbm: -54 };
@@ -39,10 +44,9 @@ const CONNECTION_DELAY_MS = 20;
 const FRAGMENT_BYTE_COUNT = 20;
 
 function sendFragments(text: string, listener: ConnectionListener): void {
-  const bytes = encodeAscii(text);
-  for (let start = 0; start < bytes.length; start += FRAGMENT_BYTE_COUNT) {
-    listener.onData(bytes.subarray(start, start + FRAGMENT_BYTE_COUNT));
-  }
+  splitIntoChunks(encodeAscii(text), FRAGMENT_BYTE_COUNT).forEach((bytes) =>
+    listener.onData(bytes),
+  );
 }
 
 /** A receiver that sends an RTK fix at `TEST_ORIGIN`, good to 0.02 m, ten times a second. */
