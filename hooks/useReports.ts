@@ -24,6 +24,12 @@ export function useReport(reportId: string): UseQueryResult<Report | null> {
   });
 }
 
+/** The number of photos in the draft `reportId`, or else in the open draft. */
+export function usePhotoCount(reportId: string | undefined): number {
+  const report = useReports().data?.find(({ id, isOpen }) => (reportId ? id === reportId : isOpen));
+  return report?.photoCount ?? 0;
+}
+
 export function useRecentRecipients(): string[] {
   const { reports } = useAccountScope();
   const queryKey = reportQueryKeys.recentRecipients;

@@ -1,10 +1,9 @@
-import type { Geometry } from '@/contract/geometry';
 import { describeFeature } from '@/domain/attributes/describeFeature';
 import { describeDepth } from '@/domain/depth/describeDepth';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { createAssetRef, getFeatureKey } from '@/domain/measurement/assetRef';
-import { listPaths } from '@/domain/measurement/geometryPaths';
+import { getFirstVertex } from '@/domain/measurement/geometryPaths';
 import { findNearestPoint } from '@/domain/measurement/nearestPoint';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
@@ -17,11 +16,6 @@ export interface UserLocation {
   groundPoint: GroundPoint | null;
 }
 
-function getFirstVertex(geometry: Geometry): LatLon {
-  const [lon, lat] = listPaths(geometry)[0][0];
-  return { lat, lon };
-}
-
 /** Copies everything that a report shows of a feature, so that it outlives the map's data. */
 export function createFeatureSnapshot(
   hit: LayerFeature,
@@ -29,7 +23,9 @@ export function createFeatureSnapshot(
   locale: string,
 ): FeatureItem {
   const { layer, feature } = hit;
-  const point = findNearestPoint(feature.geometry, position ?? getFirstVertex(feature.geometry));
+  const point = position
+    ? findNearestPoint(feature.geometry, position)
+    : getFirstVertex(feature.geometry);
   const isOnGround = layer.geometryType === 'polygon';
   return {
     kind: 'feature',

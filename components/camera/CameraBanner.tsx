@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { MAX_ITEM_COUNTS } from '@/domain/reports/reportLimits';
+import { useServices } from '@/hooks/useAppScope';
+import { useDevice } from '@/hooks/useDevice';
+import { useFeedback } from '@/hooks/useFeedback';
+import { usePositionValue } from '@/hooks/usePosition';
+import { describeItemLimit } from '@/lib/reports/describeReport';
+
+function NoPositionBanner(): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { permissions, requestPermission } = useDevice();
+  const { showError } = useFeedback();
+  if (permissions.location === 'granted') {
+    return <Banner icon="locate-outline" message={t('reports.camera.noPosition')} />;
+  }
+  const action =
+    permissions.location === 'undetermined'
+      ? { label: t('permissions.continue'), run: () => requestPermission('location') }
+      : { label: t('permissions.openSettings'), run: () => services.permissions.openSettings() };
+  return (
+    <Banner
+      icon="locate-outline"
+      message={t('reports.camera.noLocationAccess')}
+      action={{ label: action.label, onPress: () => void action.run().catch(showError) }}
+    />
+  );
+}
+
+interface CameraBannerProps {
+  isCapturing: boolean;
+  photoCount: number;
+}
+
+/** Shows the progress of a capture, or else what limits the next photo. */
+export function CameraBanner({ isCapturing, photoCount }: CameraBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const hasFix = usePositionValue(({ fix }) => fix !== null);
+  if (isCapturing) {
+    return <Banner tone="overlay" icon="camera-outline" message={t('reports.camera.holdStill')} />;
+  }
+  if (photoCount >= MAX_ITEM_COUNTS.photo) return <Banner message={describeItemLimit('photo')} />;
+  return hasFix ? null : <NoPositionBanner />;
+}

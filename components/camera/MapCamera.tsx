@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { isLayerComplete } from '@/domain/layers/layerData';
+import { useActiveNudge } from '@/hooks/useAlignment';
+import { useNearbyLayerData } from '@/hooks/useLayerData';
+import { usePositionValue } from '@/hooks/usePosition';
+
+import { ReportCamera, type ReportCameraProps } from './ReportCamera';
+
+/** The camera with the overlay of a web map on offer. */
+export function MapCamera({
+  webMapId,
+  ...cameraProps
+}: { webMapId: string } & ReportCameraProps): ReactElement {
+  const { layers } = useNearbyLayerData(webMapId);
+  const nudge = useActiveNudge(webMapId);
+  const hasPosition = usePositionValue(({ position }) => position !== null);
+  const missingLayerNames = layers
+    .filter(({ state }) => !isLayerComplete(state))
+    .map(({ layer }) => layer.name);
+  // An overlay that can draw nothing would pass for a clear street.
+  const canDraw = hasPosition && layers.length > 0;
+  const map = { webMapId, layers, overlay: { nudge, missingLayerNames } };
+  return <ReportCamera {...cameraProps} map={canDraw ? map : undefined} />;
+}

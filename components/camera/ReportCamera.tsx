@@ -1,0 +1,76 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { IncompleteLayersBanner } from '@/components/layers/IncompleteLayersBanner';
+import { PositionSummary } from '@/components/positioning/PositionSummary';
+import { ArViewport, type ArViewportHandle } from '@/components/scene/ArViewport';
+import { Badge } from '@/components/ui/Badge';
+import { PassThroughView } from '@/components/ui/PassThroughView';
+import type { LayerData } from '@/domain/layers/layerData';
+import type { PhotoOverlay } from '@/domain/reports/report';
+import { usePhotoCapture } from '@/hooks/usePhotoCapture';
+import { usePhotoCount } from '@/hooks/useReports';
+import { useSettings } from '@/hooks/useSettings';
+
+import { CameraBanner } from './CameraBanner';
+import { CameraControls } from './CameraControls';
+import { DarkScreen } from './DarkScreen';
+import { PhotoCompositionView } from './PhotoCompositionView';
+import { ViewfinderFrame } from './ViewfinderFrame';
+
+const NO_LAYERS: LayerData[] = [];
+
+export interface ReportCameraProps {
+  /** Without it the photo goes to the open draft. */
+  reportId?: string;
+  map?: { webMapId: string; layers: LayerData[]; overlay: PhotoOverlay };
+  onClose(): void;
+}
+
+export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const viewportRef = useRef<ArViewportHandle>(null);
+  const [isOverlayOn, setIsOverlayOn] = useState(useSettings().isPhotoOverlayEnabled);
+  const photoCount = usePhotoCount(reportId);
+  const { takePhoto, isCapturing, composition } = usePhotoCapture(reportId, onClose);
+  const drawnMap = isOverlayOn ? map : undefined;
+  const isLandscape = width > height;
+
+  function pressShutter(): void {
+    const source = viewportRef.current;
+    if (source) takePhoto({ source, overlay: drawnMap?.overlay ?? null });
+  }
+
+  return (
+    <View className="flex-1 overflow-hidden">
+      {composition && <PhotoCompositionView {...composition} />}
+      <DarkScreen header={<PositionSummary />} isBackDisabled={isCapturing} onBack={onClose}>
+        <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
+          <ViewfinderFrame isLandscape={isLandscape}>
+            <ArViewport
+              ref={viewportRef}
+              webMapId={map?.webMapId}
+              layers={drawnMap?.layers ?? NO_LAYERS}
+            />
+            <PassThroughView className="absolute inset-2 gap-2">
+              <CameraBanner isCapturing={isCapturing} photoCount={photoCount} />
+              {drawnMap && <IncompleteLayersBanner layers={drawnMap.layers} />}
+              {drawnMap && (
+                <Badge label={t('ar.disclaimer')} tone="overlay" className="mt-auto self-center" />
+              )}
+            </PassThroughView>
+          </ViewfinderFrame>
+          <CameraControls
+            isLandscape={isLandscape}
+            photoCount={photoCount}
+            isCapturing={isCapturing}
+            overlayToggle={map ? { isOn: isOverlayOn, onChange: setIsOverlayOn } : null}
+            onShutterPress={pressShutter}
+          />
+        </View>
+      </DarkScreen>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PhotoMetadata, PhotoOverlay } from '@/domain/reports/report';
+import { MIN_FREE_BYTES_FOR_PHOTO } from '@/domain/reports/reportLimits';
+import { createZonedTime } from '@/domain/reports/zonedTime';
+import { createPhotoStamp } from '@/lib/reports/photoStamp';
+
+import { useShowAddResult } from './useAddToReport';
+import { useAppScope } from './useAppScope';
+import { useExclusiveMutation } from './useExclusiveMutation';
+import { useFeedback } from './useFeedback';
+import { usePhotoComposer, type PhotoComposition } from './usePhotoComposer';
+import { useAccountScope } from './useSession';
+import { useFormatter } from './useSettings';
+
+interface FrameSource {
+  captureFrame(options: { withOverlay: boolean }): Promise<{
+    photo: { uri: string };
+    overlayUri: string | null;
+    viewSize: { widthPx: number; heightPx: number };
+  }>;
+}
+
+interface PhotoRequest {
+  source: FrameSource;
+  overlay: PhotoOverlay | null;
+}
+
+export interface PhotoCapture {
+  takePhoto(request: PhotoRequest): void;
+  isCapturing: boolean;
+  composition: PhotoComposition | null;
+}
+
+/** Takes, stamps and stores a photo in the draft `reportId`, or else in the open draft. */
+export function usePhotoCapture(reportId: string | undefined, onSaved: () => void): PhotoCapture {
+  const { t } = useTranslation();
+  const { services, positioning } = useAppScope();
+  const { clock, files, system } = services;
+  const { account, reports } = useAccountScope();
+  const formatter = useFormatter();
+  const { showToast } = useFeedback();
+  const showAddResult = useShowAddResult(reportId === undefined);
+  const { composition, composePhoto } = usePhotoComposer();
+
+  async function createJpeg(source: FrameSource, metadata: PhotoMetadata): Promise<string | null> {
+    const withOverlay = metadata.overlay !== null;
+    const { photo, overlayUri, viewSize } = await source.captureFrame({ withOverlay });
+    const imageUris = overlayUri ? [photo.uri, overlayUri] : [photo.uri];
+    try {
+      const stamp = createPhotoStamp(metadata, account.isDemo, formatter);
+      const aspectRatio = viewSize.widthPx / viewSize.heightPx;
+      return await composePhoto({ imageUris, aspectRatio, stamp });
+    } finally {
+      await Promise.allSettled(imageUris.map((uri) => files.deleteTemporaryFile(uri)));
+    }
+  }
+
+  async function savePhoto({ source, overlay }: PhotoRequest): Promise<boolean> {
+    // Android's image encoder does not report a full disk and leaves a truncated file instead.
+    if (((await files.getFreeBytes()) ?? Infinity) < MIN_FREE_BYTES_FOR_PHOTO) {
+      showToast({ message: t('reports.camera.lowStorage'), tone: 'error' });
+      return false;
+    }
+    system.playHaptic('impact');
+    const { fix, headingDeg } = positioning.poseStore.getState();
+    const metadata = { takenAt: createZonedTime(clock.getTimeMs()), fix, headingDeg, overlay };
+    const jpegUri = await createJpeg(source, metadata);
+    if (jpegUri === null) return false;
+    const result = await reports.addPhoto(jpegUri, metadata, reportId);
+    showAddResult(result);
+    return result.status === 'added';
+  }
+
+  const { run, isPending } = useExclusiveMutation(savePhoto, (isSaved) => {
+    if (isSaved) onSaved();
+  });
+  return { takePhoto: run, isCapturing: isPending, composition };
+}
