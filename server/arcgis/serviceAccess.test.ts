@@ -149,14 +149,18 @@ describe('a federated server', () => {
     expect((await requestPage({ layerId })).status).toBe(200);
   });
 
-  it("causes a 401 when the user's token has expired too", async () => {
-    const { host, portal, getLayers, requestPage } = await startWithFederatedHost();
-    const [{ id: layerId }] = await getLayers();
-    portal.setReply(GENERATE_TOKEN_PATH, buildArcgisError(498));
-    host.setReply(QUERY_PATH, buildArcgisError(498));
+  it.each([498, 400])(
+    "causes a 401 when the user's expired token yields error %i",
+    async (code) => {
+      const { host, portal, getLayers, requestPage } = await startWithFederatedHost();
+      const [{ id: layerId }] = await getLayers();
+      portal.setReply(GENERATE_TOKEN_PATH, buildArcgisError(code));
+      portal.setReply(`${REST_PATH}/community/self`, buildArcgisError(498));
+      host.setReply(QUERY_PATH, buildArcgisError(498));
 
-    expect((await requestPage({ layerId })).status).toBe(401);
-  });
+      expect((await requestPage({ layerId })).status).toBe(401);
+    },
+  );
 
   it('causes no 401 by refusing every token', async () => {
     const { host, requestPage } = await startWithFederatedHost();

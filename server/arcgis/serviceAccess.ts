@@ -5,6 +5,7 @@ import type { Portal } from '../portals';
 import { isWithinPath, parseHttpUrl, removeTrailingSlashes } from '../urls';
 import { isRefusal } from './arcgisError';
 import { requestJson, type JsonDocument } from './arcgisRequest';
+import { fetchUser } from './portal/user';
 import { parseReply } from './replySchemas';
 import type { Session } from './session';
 
@@ -52,6 +53,10 @@ async function generateServerToken(
     url: `${portal.restUrl}/generateToken`,
     parameters: { serverUrl, expiration: String(SERVER_TOKEN_LIFETIME_MINUTES) },
     credentials: { token },
+  }).catch(async (error: unknown) => {
+    // A refusal may not say that the user's token has expired. This request throws if it has.
+    if (isRefusal(error)) await fetchUser({ upstream, portal, token });
+    throw error;
   });
   const serverToken = parseReply(serverTokenSchema, reply.json, 'server token').token;
   return serverToken === token ? null : serverToken;

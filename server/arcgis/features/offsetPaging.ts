@@ -63,8 +63,9 @@ export async function fetchPageByOffset(
   const pagingParameters = buildPagingParameters(query, offset, pageSize);
   // Servers that state no limit also truncate without setting `exceededTransferLimit`.
   const canTruncateSilently = pagingParameters === null && definition.maxRecordCount === undefined;
-  if (canTruncateSilently && objectIdField !== null)
+  if (canTruncateSilently && objectIdField !== null) {
     return fetchPageByObjectIds(query, lastObjectId, true);
+  }
 
   const { records, exceededTransferLimit } = await fetchFeatureSet(query, {
     ...query.filter,
@@ -81,6 +82,7 @@ export async function fetchPageByOffset(
   const newRecords = identifiedRecords.slice(overlapCount);
   const isContiguous = position === undefined || overlapCount > 0;
   const isStalled = hasMore && (newRecords.length === 0 || records.length === 1);
+  if (isStalled && position === undefined) return restartByObjectIds(query, records);
   if (!isContiguous || isStalled) return fetchPageByObjectIds(query, lastObjectId, true);
 
   const lastIndex = records.length - 1;
