@@ -28,6 +28,11 @@ export const COLORS = {
   scrim: '#22251E8C',
   viewfinder: '#14160F',
   basemap: '#E4E3DF',
+  'location-accuracy': '#4A5D232E',
+  selection: '#00D5FF',
+  sky: '#8FB1D6',
+  horizon: '#E3E8EC',
+  ground: '#4B4D52',
 } as const;
 
 export type ColorToken = keyof typeof COLORS;
@@ -49,3 +54,13 @@ export const SHADOWS = {
 /** Android's `sw600dp` qualifier, which also separates iPads from iPhones. */
 export const TABLET_MIN_WIDTH_PX = 600;
 export const SIDE_PANEL_WIDTH_PX = 372;
+
+/** Colours of the drawn guide pictures. Real features always take theirs from the map. */
+export const ILLUSTRATION_COLORS = {
+  sky: '#CFE0EC',
+  grass: '#7A8B5C',
+  road: '#55565A',
+  water: '#1E88FF',
+  gas: '#E8B400',
+  sewer: '#22B14C',
+} as const;

@@ -8,7 +8,7 @@ import { App } from '@/app/App';
 import { SimulatorControls } from './simulator/SimulatorControls';
 import { createSimulatorStore } from './simulator/simulatorStore';
 import { createPreviewServices } from './standIns/createPreviewServices';
-import { MailPreview } from './standIns/reportStandIns';
+import { MailPreview } from './standIns/MailPreview';
 
 function startPreview(): void {
   // startDevEnvironment.ts sets the variable. Browser tests pass the same values as overrides.

@@ -16,7 +16,7 @@ export type StackRoutes = {
   MapDetail: { webMapId: string; title: string };
   ArView: { webMapId: string };
   ArGuide: undefined;
-  Map2d: { webMapId: string };
+  Map2d: { webMapId: string; extent?: Extent };
   DownloadArea: { webMapId: string; extent?: Extent };
   /** Without `reportId` the photo goes to the open draft. `webMapId` selects the overlay. */
   Camera: { webMapId?: string; reportId?: string };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { NumberRange } from '@/domain/settings/settings';
+import type { NumberRange, UnitSystem } from '@/domain/settings/settings';
 import { BASE_UNIT_BY_SYSTEM, METERS_PER_UNIT } from '@/domain/units/lengthUnits';
 import { parseLength } from '@/domain/units/parseLength';
 import { useFormatter } from '@/hooks/useSettings';
@@ -20,6 +20,7 @@ interface LengthFieldProps {
 
 interface Edit {
   text: string;
+  units: UnitSystem;
   /** The value before this edit began. */
   initialM: number;
   isErrorVisible: boolean;
@@ -37,7 +38,9 @@ export function LengthField({
 }: LengthFieldProps): ReactElement {
   const { t } = useTranslation();
   const { units, formatLength, formatNumber } = useFormatter();
-  const [edit, setEdit] = useState<Edit | null>(null);
+  const [latestEdit, setEdit] = useState<Edit | null>(null);
+  // Text typed in metres must not be read as feet after the units change.
+  const edit = latestEdit?.units === units ? latestEdit : null;
   const unit = BASE_UNIT_BY_SYSTEM[units];
   const status = edit ? parseLength(edit.text, unit, rangeM).status : 'valid';
 
@@ -45,7 +48,7 @@ export function LengthField({
     const initialM = edit?.initialM ?? valueM;
     const parsed = parseLength(text, unit, rangeM);
     const isIncomplete = /^[\s.,+-]*$/.test(text);
-    setEdit({ text, initialM, isErrorVisible: !isIncomplete });
+    setEdit({ text, units, initialM, isErrorVisible: !isIncomplete });
     onChange(parsed.status === 'valid' ? parsed.lengthM : initialM);
   }
 

@@ -3,6 +3,8 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
+
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** Returns the height of the home bar, or 0 where the tab bar already covers it. */
@@ -35,12 +37,18 @@ interface ScreenBodyProps {
 /** The scrolling content of a screen, centred on a tablet. */
 export function ScreenBody({ children, isWide = false }: ScreenBodyProps): ReactElement {
   const paddingBottom = useBottomInsetPx();
+  const { scrollViewProps, contentRef } = useFocusedInputScroll();
   return (
     <ScrollView
+      {...scrollViewProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
     >
-      <View className={`w-full grow gap-4 self-center p-4 ${isWide ? 'max-w-6xl' : 'max-w-2xl'}`}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        className={`w-full grow gap-4 self-center p-4 ${isWide ? 'max-w-6xl' : 'max-w-2xl'}`}
+      >
         {children}
       </View>
     </ScrollView>

@@ -11,6 +11,8 @@ export interface TextFieldProps extends TextInputProps {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   icon?: IconName;
+  /** Shown inside the border, above the text. */
+  header?: ReactNode;
   trailing?: ReactNode;
   hint?: string;
   /** Replaces `hint`. */
@@ -26,6 +28,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   icon,
+  header,
   trailing,
   hint,
   error,
@@ -44,29 +47,32 @@ export function TextField({
         </Text>
       )}
       <View
-        className={`flex-row items-center gap-2 rounded-control border bg-input pl-3 ${getBorderClass(Boolean(error), isFocused)}`}
+        className={`rounded-control border bg-input ${getBorderClass(Boolean(error), isFocused)}`}
       >
-        {icon && <Icon name={icon} size={20} color="heading" />}
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={COLORS['text-muted']}
-          cursorColor={COLORS['primary-dark']}
-          maxFontSizeMultiplier={2}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          className={`min-w-0 flex-1 py-2.5 pr-3 font-body text-[18px] text-text ${inputProps.multiline ? 'min-h-28' : 'min-h-12'}`}
-          // The container's border shows the focus.
-          style={{ outlineStyle: 'solid', outlineWidth: 0 }}
-          {...inputProps}
-        />
-        {trailing}
+        {header}
+        <View className="flex-row items-center gap-2 pl-3">
+          {icon && <Icon name={icon} size={20} color="heading" />}
+          <TextInput
+            aria-label={label}
+            placeholderTextColor={COLORS['text-muted']}
+            cursorColor={COLORS['primary-dark']}
+            maxFontSizeMultiplier={2}
+            textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            className={`min-w-0 flex-1 py-2.5 pr-3 font-body text-[18px] text-text ${inputProps.multiline ? 'min-h-28' : 'min-h-12'}`}
+            // The container's border shows the focus.
+            style={{ outlineStyle: 'solid', outlineWidth: 0 }}
+            {...inputProps}
+          />
+          {trailing}
+        </View>
       </View>
       {note !== undefined && (
         <Text variant="caption" color={error ? 'danger-dark' : 'text-muted'} aria-live="polite">

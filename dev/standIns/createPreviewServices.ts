@@ -1,12 +1,12 @@
 import { createExpoBrowserSignIn } from '@/services/browserSignIn/expoBrowserSignInAdapter';
 import { createSystemClock } from '@/services/clock/systemClockAdapter';
 import { createExpoDatabase } from '@/services/database/expoDatabaseAdapter';
-import { createExpoGl } from '@/services/gl/expoGlAdapter';
 import type { Services } from '@/services/services';
 
 import type { SimulatorStore } from '../simulator/simulatorStore';
 import { createBasemapStandIn } from './basemapStandIn';
 import { createCameraStandIn } from './cameraStandIn';
+import { createGlStandIn } from './glStandIn';
 import {
   createNetworkStandIn,
   createPermissionStandIn,
@@ -23,7 +23,7 @@ export function createPreviewServices(simulator: SimulatorStore): Services {
     browserSignIn: createExpoBrowserSignIn(),
     clock: createSystemClock(),
     database: createExpoDatabase(),
-    gl: createExpoGl(),
+    gl: createGlStandIn(),
     basemap: createBasemapStandIn(),
     camera: createCameraStandIn(simulator),
     network: createNetworkStandIn(simulator),

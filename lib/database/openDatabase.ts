@@ -23,6 +23,8 @@ export async function openDatabase(
         `${fileName} has schema version ${version}, expected at most ${migrations.length}`,
       );
     }
+    // Makes deletions shrink the file. It can be set only before the first table exists.
+    if (version === 0) await connection.runScript('PRAGMA auto_vacuum = FULL');
     if (version < migrations.length) {
       const script = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
       await database.runTransaction(() => connection.runScript(script.join(';\n')));

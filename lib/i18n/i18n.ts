@@ -6,9 +6,9 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { errors } from './en/errors';
 import { feature } from './en/feature';
+import { layerSettings } from './en/layerSettings';
 import { layers } from './en/layers';
 import { map2d } from './en/map2d';
-import { mapData } from './en/mapData';
 import { maps } from './en/maps';
 import { offline } from './en/offline';
 import { permissions } from './en/permissions';
@@ -25,9 +25,9 @@ const translation = {
   common,
   errors,
   feature,
+  layerSettings,
   layers,
   map2d,
-  mapData,
   maps,
   offline,
   permissions,

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+
+import { LayerList } from '@/components/layers/LayerList';
+import { LayerSettingsSheet } from '@/components/layerSettings/LayerSettingsSheet';
+import { OpenMapButtons } from '@/components/maps/OpenMapButtons';
+import { WebMapUnavailable } from '@/components/maps/WebMapUnavailable';
+import { OfflineSection } from '@/components/offline/OfflineSection';
+import { Columns } from '@/components/ui/Columns';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { useWebMap } from '@/hooks/useWebMap';
+
+import type { StackScreenProps } from '../navigation/routes';
+
+export function MapDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'MapDetail'>): ReactElement {
+  const { webMapId, title } = route.params;
+  const webMap = useWebMap(webMapId);
+  const [editedLayerId, setEditedLayerId] = useState<string | null>(null);
+
+  if (webMap.status !== 'ready') {
+    return (
+      <Screen title={title} onBack={navigation.goBack}>
+        <ScreenBody>
+          {webMap.status === 'loading' ? (
+            <SkeletonCards cardCount={5} />
+          ) : (
+            <WebMapUnavailable webMap={webMap} />
+          )}
+        </ScreenBody>
+      </Screen>
+    );
+  }
+
+  const { layers } = webMap.map;
+  const editedLayer = layers.find(({ id }) => id === editedLayerId);
+  const actions = (
+    <>
+      <OpenMapButtons
+        onOpenAr={() => navigation.navigate('ArView', { webMapId })}
+        onOpen2d={() => navigation.navigate('Map2d', { webMapId })}
+      />
+      <OfflineSection
+        webMapId={webMapId}
+        onDownload={() => navigation.navigate('DownloadArea', { webMapId })}
+        onShowArea={(extent) => navigation.navigate('Map2d', { webMapId, extent })}
+      />
+    </>
+  );
+  return (
+    <>
+      <Screen title={webMap.map.title} onBack={navigation.goBack}>
+        <ScreenBody isWide>
+          <Columns
+            first={actions}
+            second={
+              <LayerList
+                layers={layers}
+                onOpenSettings={setEditedLayerId}
+                onRetry={webMap.refresh}
+              />
+            }
+          />
+        </ScreenBody>
+      </Screen>
+      {editedLayer && (
+        <LayerSettingsSheet
+          key={editedLayer.id}
+          layer={editedLayer}
+          onClose={() => setEditedLayerId(null)}
+        />
+      )}
+    </>
+  );
+}

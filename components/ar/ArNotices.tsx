@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanners } from '@/components/offline/OfflineBanners';
+import { AlignmentBanner } from '@/components/positioning/AlignmentBanner';
+import { CalibrationPrompt } from '@/components/positioning/CalibrationPrompt';
+import { Badge } from '@/components/ui/Badge';
+import { DemoBadge } from '@/components/ui/DemoBadge';
+import { PassThroughView } from '@/components/ui/PassThroughView';
+import type { LayerDataResult } from '@/hooks/useLayerData';
+
+import { PositionBanner } from './PositionBanner';
+
+interface ArNoticesProps {
+  webMapId: string;
+  layerData: LayerDataResult;
+  /** A sheet leaves little of the overlay visible, so only the safety warnings stay. */
+  isSheetOpen: boolean;
+}
+
+export function Disclaimer({ className }: { className?: string }): ReactElement {
+  const { t } = useTranslation();
+  return <Badge label={t('ar.disclaimer')} tone="overlay" className={className} />;
+}
+
+export function ArNotices({ webMapId, layerData, isSheetOpen }: ArNoticesProps): ReactElement {
+  const { layers, isOutsideDownloadedArea } = layerData;
+  return (
+    <PassThroughView className="max-w-lg flex-1 gap-1.5">
+      <DemoBadge className="self-start" />
+      {isSheetOpen && <Disclaimer className="self-start" />}
+      <PositionBanner />
+      <OfflineBanners
+        webMapId={webMapId}
+        layers={layers}
+        isOutsideDownloadedArea={isOutsideDownloadedArea}
+      />
+      {!isSheetOpen && <AlignmentBanner webMapId={webMapId} />}
+      {!isSheetOpen && <CalibrationPrompt />}
+    </PassThroughView>
+  );
+}

@@ -1,0 +1,135 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LayersSheet } from '@/components/layers/LayersSheet';
+import { NudgeSheet } from '@/components/positioning/NudgeSheet';
+import { ArViewport } from '@/components/scene/ArViewport';
+import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
+import { useFieldTools } from '@/components/tools/useFieldTools';
+import { OverlayButton } from '@/components/ui/OverlayButton';
+import { PassThroughView } from '@/components/ui/PassThroughView';
+import type { LayerFeature } from '@/domain/layers/layerData';
+import { useIsScreenVisible } from '@/hooks/useDevice';
+import { useNearbyLayerData } from '@/hooks/useLayerData';
+
+import { ArControlBar } from './ArControlBar';
+import { ArNotices, Disclaimer } from './ArNotices';
+import { ArStatusBar } from './ArStatusBar';
+import { OverlayOptions } from './OverlayOptions';
+
+interface ArWorkspaceProps {
+  webMapId: string;
+  onBack(): void;
+  onOpenCamera(): void;
+  onOpen2d(): void;
+}
+
+/** The camera view with the overlay, and the controls and sheets on top of it. */
+export function ArWorkspace({
+  webMapId,
+  onBack,
+  ...navigationProps
+}: ArWorkspaceProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isVisible = useIsScreenVisible();
+  const layerData = useNearbyLayerData(webMapId);
+  const { layers } = layerData;
+  const tools = useFieldTools({ webMapId, layers, view: 'ar' });
+  const [sheet, setSheet] = useState<'layers' | 'nudge' | null>(null);
+  const [alignmentTarget, setAlignmentTarget] = useState<LayerFeature | null>(null);
+  const [topHeightPx, setTopHeightPx] = useState(0);
+  const [bottomHeightPx, setBottomHeightPx] = useState(0);
+  const labelInsets = useMemo(
+    () => ({ top: topHeightPx, bottom: bottomHeightPx }),
+    [topHeightPx, bottomHeightPx],
+  );
+  const isSheetOpen = sheet !== null || tools.isOpen;
+
+  function openSheet(name: 'layers' | 'nudge'): void {
+    tools.close();
+    setSheet(name);
+  }
+
+  function handlePick(hits: LayerFeature[]): void {
+    // A stray tap must not discard an unsaved nudge.
+    if (sheet === 'nudge') return;
+    setSheet(null);
+    tools.showFeatures(hits);
+  }
+
+  return (
+    <View className="flex-1 overflow-hidden bg-viewfinder">
+      {isVisible && <StatusBar style="light" />}
+      <ArViewport
+        webMapId={webMapId}
+        layers={layers}
+        selection={sheet === 'nudge' ? alignmentTarget : tools.selection}
+        annotations={tools.annotations}
+        labelInsets={labelInsets}
+        onPick={handlePick}
+      />
+      <PassThroughView
+        className="absolute inset-x-0 top-0 gap-1.5 px-2.5"
+        style={{ paddingTop: insets.top + 10 }}
+        onLayout={({ nativeEvent }) => setTopHeightPx(nativeEvent.layout.height)}
+      >
+        <ArStatusBar layers={layers} onBack={onBack} onOpenLayers={() => openSheet('layers')} />
+        <PassThroughView className="flex-row items-start justify-between gap-1.5">
+          <ArNotices webMapId={webMapId} layerData={layerData} isSheetOpen={isSheetOpen} />
+          {!isSheetOpen && (
+            <View className="rounded-tile bg-overlay p-1">
+              <OverlayButton
+                icon="construct-outline"
+                label={t('ar.tools')}
+                onPress={tools.showToolMenu}
+              />
+              <OverlayButton
+                icon="list-outline"
+                label={t('ar.nearby')}
+                onPress={tools.showNearby}
+              />
+            </View>
+          )}
+        </PassThroughView>
+      </PassThroughView>
+      {!isSheetOpen && (
+        <PassThroughView
+          className="absolute inset-x-0 bottom-0 items-center gap-2 px-2.5"
+          style={{ paddingBottom: insets.bottom + 10 }}
+          onLayout={({ nativeEvent }) => setBottomHeightPx(nativeEvent.layout.height)}
+        >
+          <Disclaimer />
+          <ArControlBar
+            isRefreshing={layerData.isRefreshing}
+            onRefresh={layerData.refresh}
+            onOpenLayers={() => openSheet('layers')}
+            onOpenNudge={() => openSheet('nudge')}
+            {...navigationProps}
+          />
+        </PassThroughView>
+      )}
+      {sheet === 'layers' && (
+        <LayersSheet
+          layers={layers}
+          onRetryLayer={layerData.retryLayer}
+          onClose={() => setSheet(null)}
+        >
+          <OverlayOptions />
+        </LayersSheet>
+      )}
+      {sheet === 'nudge' && (
+        <NudgeSheet
+          webMapId={webMapId}
+          layers={layers}
+          onTargetChange={setAlignmentTarget}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      <FieldToolsHost tools={tools} />
+    </View>
+  );
+}

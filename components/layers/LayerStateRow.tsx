@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import type { LayerState } from '@/domain/layers/layerData';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useFormatter } from '@/hooks/useSettings';
+
+import { describeStateCause, getStatusBadge } from './describeLayer';
+
+interface LayerStateRowProps {
+  layerName: string;
+  state: LayerState;
+  onRetry(): void;
+}
+
+/** A layer's state, the age of its data and, where it can help, Retry. */
+export function LayerStateRow({ layerName, state, onRetry }: LayerStateRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatter();
+  const nowMs = useCurrentTimeMs();
+  const fetchedAt = 'fetchedAt' in state ? state.fetchedAt : null;
+  const cause = describeStateCause(state);
+  const details = [cause, fetchedAt && t('layers.age', { age: formatAge(fetchedAt, nowMs) })];
+
+  return (
+    <View className="mt-1 flex-row items-center gap-2">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Badge {...getStatusBadge(state.status)} />
+        <Text variant="caption" color="text-muted" className="max-w-full">
+          {details.filter(Boolean).join(' ')}
+        </Text>
+      </View>
+      {(state.status === 'failed' || cause !== null) && (
+        <Chip
+          label={t('common.retry')}
+          accessibilityLabel={t('layers.retry', { name: layerName })}
+          icon="refresh-outline"
+          onPress={onRetry}
+        />
+      )}
+    </View>
+  );
+}

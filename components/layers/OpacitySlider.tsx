@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Slider } from '@/components/ui/Slider';
+import { Text } from '@/components/ui/Text';
+import type { MapLayer } from '@/domain/layers/mapLayer';
+
+const PERCENT_RANGE = { min: 0, max: 100 };
+const PERCENT_STEP = 5;
+
+interface OpacitySliderProps {
+  layer: MapLayer;
+  onChange(opacity: number): void;
+}
+
+export function OpacitySlider({ layer, onChange }: OpacitySliderProps): ReactElement {
+  const { t } = useTranslation();
+  const percent = Math.round(layer.opacity * 100);
+  const valueText = t('layers.percent', { percent });
+  return (
+    <View className="flex-row items-center gap-1">
+      <Text variant="caption" color="text-muted">
+        {t('layers.opacity')}
+      </Text>
+      <Slider
+        label={t('layers.opacityOf', { name: layer.name })}
+        value={percent}
+        valueText={valueText}
+        range={PERCENT_RANGE}
+        step={PERCENT_STEP}
+        onChange={(nextPercent) => onChange(nextPercent / 100)}
+      />
+      <Text variant="mono" className="min-w-10 text-right">
+        {valueText}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { BadgeProps } from '@/components/ui/Badge';
+import type { LayerState } from '@/domain/layers/layerData';
+import type { MapLayer } from '@/domain/layers/mapLayer';
+import type { Formatter } from '@/lib/format/formatter';
+import { i18n } from '@/lib/i18n/i18n';
+
+type LayerStatus = LayerState['status'];
+
+const BADGE_STYLES: Record<LayerStatus, Pick<BadgeProps, 'tone' | 'icon'>> = {
+  loading: { tone: 'warning', icon: 'hourglass-outline' },
+  complete: { tone: 'positive', icon: 'checkmark' },
+  cached: { tone: 'neutral', icon: 'time-outline' },
+  partial: { tone: 'warning', icon: 'warning-outline' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+  notDownloaded: { tone: 'warning', icon: 'cloud-offline-outline' },
+  hidden: { tone: 'warning', icon: 'eye-off-outline' },
+  noAccess: { tone: 'warning', icon: 'lock-closed-outline' },
+  unsupported: { tone: 'warning', icon: 'ban-outline' },
+};
+
+export function getStatusBadge(status: LayerStatus): BadgeProps {
+  return { label: i18n.t(`layers.status.${status}`), ...BADGE_STYLES[status] };
+}
+
+function describeLayerDepth(layer: MapLayer, formatter: Formatter): string {
+  if (layer.depthField || (layer.hasZ && layer.zMode === 'relative')) {
+    return i18n.t('layers.depth.recorded');
+  }
+  if (layer.hasZ) return i18n.t('layers.depth.fromZ');
+  return i18n.t('layers.depth.assumed', { depth: formatter.formatLength(layer.depthOffsetM) });
+}
+
+/** Says what a layer holds, or why it cannot be drawn. */
+export function describeLayer(layer: MapLayer, formatter: Formatter): string {
+  if (layer.status === 'noAccess') return i18n.t('layers.cause.noAccess');
+  if (layer.statusReason) return i18n.t(`layers.cause.${layer.statusReason}`);
+  return [
+    layer.geometryType && i18n.t(`layers.geometry.${layer.geometryType}`),
+    layer.geometryType === 'polyline' && describeLayerDepth(layer, formatter),
+    layer.renderer.isSimplified && i18n.t('layers.simplified'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function describeStateCause(state: LayerState): string | null {
+  if (state.status === 'partial') return i18n.t(`layers.cause.${state.cause}`);
+  const hasRefreshFailed = state.status === 'cached' && state.hasRefreshFailed;
+  return hasRefreshFailed ? i18n.t('layers.cause.refreshFailed') : null;
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { Text } from '@/components/ui/Text';
+import type { MapLibrary } from '@/hooks/useMapLibrary';
+
+interface LibraryPlaceholderProps {
+  library: MapLibrary;
+  searchText: string;
+  onClearSearch(): void;
+}
+
+/** What the Map Library shows while it lists no map. */
+export function LibraryPlaceholder({
+  library,
+  searchText,
+  onClearSearch,
+}: LibraryPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
+  const refreshAction = {
+    icon: 'refresh-outline',
+    isBusy: library.isRefreshing,
+    onPress: library.refresh,
+  } as const;
+
+  if (library.status === 'loading' || library.isLoadingMore) {
+    return <SkeletonCards cardCount={4} leadingClass="h-[88px] w-[88px]" />;
+  }
+  if (library.status === 'error') {
+    return (
+      <ErrorState title={t('maps.loadFailed')} error={library.error} onRetry={library.refresh} />
+    );
+  }
+  if (searchText !== '') {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('maps.noMatches.title')}
+        message={t('maps.noMatches.message', { searchText })}
+        action={{ label: t('maps.noMatches.action'), onPress: onClearSearch }}
+      />
+    );
+  }
+  if (library.isOfflineList) {
+    return (
+      <EmptyState
+        icon="map-outline"
+        title={t('maps.noDownloads.title')}
+        message={t('maps.noDownloads.message')}
+        action={{ label: t('common.tryAgain'), ...refreshAction }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="map-outline"
+      title={t('maps.empty.title')}
+      message={t('maps.empty.message')}
+      action={{ label: t('maps.refresh'), ...refreshAction }}
+    >
+      <Text variant="caption" color="text-muted" className="text-center">
+        {t('maps.empty.hint')}
+      </Text>
+    </EmptyState>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useDevice } from '@/hooks/useDevice';
+
+interface OpenMapButtonsProps {
+  onOpenAr(): void;
+  onOpen2d(): void;
+}
+
+export function OpenMapButtons({ onOpenAr, onOpen2d }: OpenMapButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { isArSupported } = useDevice();
+  return (
+    <View className="gap-2">
+      <View className="flex-row gap-3">
+        {isArSupported && (
+          <Button
+            label={t('maps.openAr')}
+            icon="scan-outline"
+            onPress={onOpenAr}
+            className="flex-1"
+          />
+        )}
+        <Button
+          label={t('maps.open2d')}
+          icon="map-outline"
+          variant={isArSupported ? 'secondary' : 'primary'}
+          onPress={onOpen2d}
+          className="flex-1"
+        />
+      </View>
+      {!isArSupported && (
+        <Text variant="caption" color="text-muted">
+          {t('maps.arUnsupported')}
+        </Text>
+      )}
+    </View>
+  );
+}

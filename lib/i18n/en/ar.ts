@@ -1,0 +1,48 @@
+export const ar = {
+  title: 'AR view',
+  disclaimer: 'Records only – not a locate',
+  lowAccuracy: 'Low accuracy – overlay may be misplaced',
+  noPosition: 'Assets are hidden until your position is known. Move to open sky.',
+  continueWithoutLocation: 'Continue without location',
+  refresh: 'Refresh',
+  camera: 'Camera',
+  nudge: 'Nudge',
+  map2d: '2D',
+  tools: 'Tools',
+  nearby: 'Nearby',
+  display: {
+    title: 'Overlay',
+    trace: 'Ground trace',
+    band: 'Uncertainty band',
+    labels: 'Labels',
+  },
+  guide: {
+    title: 'Reading the overlay',
+    skip: 'Skip',
+    next: 'Next',
+    previous: 'Previous',
+    progress: '{{pageNumber}} of {{pageCount}}',
+    trace: {
+      title: 'Follow the dashed trace',
+      message:
+        'A buried tube lines up with the wrong patch of road. The dashed trace lies on the ground directly above it, and drop lines join the two.',
+    },
+    band: {
+      title: 'It can be anywhere in the band',
+      message:
+        'The band adds up the error of your position, your compass and the record. A GNSS receiver narrows it. Always get a locate before digging.',
+    },
+    depth: {
+      title: 'Know where a depth came from',
+      message:
+        'Recorded depths come from the asset record. Estimated ones are worked out from its height. Assumed means that nobody recorded one.',
+      recordedLabel: 'Water · {{depth}}',
+      assumedLabel: 'Gas · assumed',
+    },
+    align: {
+      title: 'Align to something you can see',
+      message:
+        'Open Nudge and choose Align to an asset. Stand on a manhole to correct the shift, then aim at a distant one to correct the rotation.',
+    },
+  },
+} as const;

@@ -1,0 +1,51 @@
+export const settings = {
+  account: {
+    title: 'Account',
+    demoTitle: 'Demo mode',
+    demoSubtitle: 'Sample data, kept apart from real records',
+    leaveDemo: 'Leave demo',
+    signOutTitle: 'Sign out?',
+    signOutMessage:
+      'Your maps and drafts stay on this device, but you need to sign in again, with a connection, to open them.',
+  },
+  measurements: {
+    title: 'Measurements',
+    units: 'Units',
+    metric: 'Metric',
+    imperial: 'Imperial',
+    depth: 'Default pipe depth',
+    depthHint: 'Used where no depth is recorded, and labelled assumed.',
+    tolerance: 'As-built tolerance',
+    toleranceHint: 'How far an asset may lie from its record and still pass.',
+  },
+  camera: {
+    title: 'AR and camera',
+    height: 'Phone height',
+    heightHint: 'How high above the ground you hold the phone.',
+    fieldOfView: 'Field of view',
+    fieldOfViewHint: 'Adjust it if the overlay fits at the centre but drifts at the edges.',
+    photoOverlay: 'Overlay on photos',
+    photoOverlayHint: 'You can also change it for each photo.',
+    guide: 'How to read the overlay',
+  },
+  storage: {
+    title: 'Storage',
+    maps: 'Offline maps and cache',
+    reports: 'Report photos',
+    deleteAll: 'Delete all offline data',
+    deleteTitle: 'Delete all offline data?',
+    deleteMessage:
+      'Downloaded and cached maps are removed, and need a connection to open again. Reports and photos are kept.',
+    deleted: 'Offline data deleted',
+  },
+  privacy: {
+    title: 'What leaves this device',
+    mapRequests: 'Map requests',
+    mapRequestsDetail: 'The areas you view and your searches, sent to your organisation’s ArcGIS.',
+    basemap: 'Basemap requests',
+    basemapDetail: 'The area shown on the 2D map, sent to Google while you are online.',
+    email: 'Emails that you send',
+    emailDetail: 'Reports and photos leave only through your mail app. There are no analytics.',
+  },
+  version: 'Undersight {{version}}',
+} as const;

@@ -1,0 +1,104 @@
+import { CameraView } from 'expo-camera';
+import { hasPlatformFeatureAsync, isDevice } from 'expo-device';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import type { MotionService } from '../motion/motionService';
+import type { CameraPreviewProps, CameraService, StillPhoto } from './cameraService';
+import { createStillRotationTracker, type StillRotationTracker } from './stillRotation';
+
+const SENSOR_ASPECT_RATIO = 4 / 3;
+const JPEG_QUALITY = 0.92;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns the smallest 4:3 frame that covers a view. */
+function computeFrameSize({ width, height }: Size): Size {
+  const longSide = Math.max(width, height, Math.min(width, height) * SENSOR_ASPECT_RATIO);
+  const shortSide = longSide / SENSOR_ASPECT_RATIO;
+  return width > height
+    ? { width: longSide, height: shortSide }
+    : { width: shortSide, height: longSide };
+}
+
+async function takePhoto(
+  camera: CameraView | null,
+  tracker: StillRotationTracker,
+): Promise<StillPhoto> {
+  if (!camera) throw new Error('takePhoto requires a mounted camera preview');
+  const { uri, exif } = await camera.takePictureAsync({
+    exif: true,
+    shutterSound: false,
+    quality: JPEG_QUALITY,
+  });
+  // The manipulator also applies the EXIF orientation, which Android leaves out of the size.
+  const context = ImageManipulator.manipulate(uri).rotate(
+    tracker.getRotationDeg(exif?.Orientation),
+  );
+  try {
+    const image = await context.renderAsync();
+    const still = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => image.release());
+    const focalLength35Mm = exif?.FocalLenIn35mmFilm || exif?.FocalLengthIn35mmFilm || null;
+    return { uri: still.uri, widthPx: still.width, heightPx: still.height, focalLength35Mm };
+  } finally {
+    context.release();
+    new File(uri).delete();
+  }
+}
+
+/** `CameraView.isAvailableAsync` exists only on the web. Every iOS device has a rear camera. */
+async function hasRearCamera(): Promise<boolean> {
+  return Platform.OS === 'android' ? hasPlatformFeatureAsync('android.hardware.camera') : isDevice;
+}
+
+export function createExpoCamera(motion: MotionService): CameraService {
+  // The native view has the sensor's shape and overflows its parent. Android then streams 4:3
+  // without letterboxing, and iOS, which crops a still to the view, returns the whole frame.
+  function CameraPreview({ ref, onReady, onError }: CameraPreviewProps): ReactElement {
+    const cameraRef = useRef<CameraView>(null);
+    const [frameSize, setFrameSize] = useState<Size | null>(null);
+    const [tracker] = useState(createStillRotationTracker);
+    useEffect(() => motion.watchMotion(tracker.addSample), [tracker]);
+    useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(cameraRef.current, tracker) }), [
+      tracker,
+    ]);
+
+    return (
+      <View
+        testID="camera-preview"
+        style={styles.container}
+        onLayout={({ nativeEvent }) => setFrameSize(computeFrameSize(nativeEvent.layout))}
+      >
+        {frameSize && (
+          <CameraView
+            ref={cameraRef}
+            style={frameSize}
+            ratio="4:3"
+            animateShutter={false}
+            onCameraReady={onReady}
+            onMountError={({ message }) => onError(new Error(message))}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return { isAvailable: hasRearCamera, Preview: CameraPreview };
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

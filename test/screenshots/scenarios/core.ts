@@ -1,0 +1,136 @@
+import {
+  openAr,
+  openDemoMap,
+  openMap,
+  openTab,
+  pressButton,
+  signIn,
+  waitForLayers,
+  waitForText,
+} from '../../support/previewActions';
+import type { Scenario } from '../scenario';
+
+const signInScenario: Scenario = {
+  name: 'sign-in',
+  async run({ page, captureState }) {
+    await captureState('sign-in');
+    await page.getByLabel('Organisation URL (optional)').fill('http://yourcity.maps.arcgis.com');
+    await pressButton(page, 'Sign in with organisation account');
+    await waitForText(page, 'Sign-in failed');
+    await captureState('sign-in-failed');
+    await page.getByLabel('Organisation URL (optional)').clear();
+    await signIn(page, 'newstarter');
+    await waitForText(page, 'No web maps shared with you.');
+    await captureState('library-empty');
+  },
+};
+
+const libraryScenario: Scenario = {
+  name: 'library',
+  async run({ page, backendUrl, captureState, updateSimulator }) {
+    const heldRoutes: { abort(): Promise<void> }[] = [];
+    await page.route(`${backendUrl}/maps*`, (route) => void heldRoutes.push(route));
+    await signIn(page);
+    await captureState('library-loading');
+    await Promise.allSettled(heldRoutes.map((route) => route.abort()));
+    await waitForText(page, 'Cannot load your maps');
+    await captureState('library-error');
+    await page.unrouteAll();
+    await page.getByLabel('Search maps').fill('harbour');
+    await waitForText(page, 'No matches');
+    await captureState('library-no-matches');
+    await pressButton(page, 'Show all maps');
+    await waitForText(page, 'Downtown utilities');
+    await captureState('library');
+    await updateSimulator({ isOnline: false });
+    await captureState('library-offline');
+    await updateSimulator({ isOnline: true });
+    await openMap(page);
+    await captureState('map-detail');
+    await pressButton(page, /legend$/);
+    await captureState('map-detail-legend');
+    await page.getByText('No access').scrollIntoViewIfNeeded();
+    await captureState('map-detail-no-access');
+  },
+};
+
+const settingsScenario: Scenario = {
+  name: 'settings',
+  options: { simulator: { hasMotionSensors: false } },
+  async run({ page, captureState }) {
+    await signIn(page);
+    await openMap(page);
+    await captureState('map-detail-without-ar');
+    await pressButton(page, 'Back');
+    await openTab(page, 'Settings');
+    await captureState('settings');
+    await page.getByLabel('Default pipe depth').fill('12');
+    await captureState('settings-invalid-depth');
+    await page.getByText(/^Undersight \d/).scrollIntoViewIfNeeded();
+    await captureState('settings-privacy');
+    await pressButton(page, 'Sign out');
+    await captureState('settings-sign-out');
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'How to read the overlay');
+    for (const topic of ['trace', 'band', 'depth', 'align']) {
+      await captureState(`guide-${topic}`);
+      await pressButton(page, /^(Next|Done)$/);
+    }
+  },
+};
+
+const arScenario: Scenario = {
+  name: 'ar',
+  async run({ page, portal, captureState, updateSimulator }) {
+    await signIn(page);
+    await openMap(page);
+    portal.failLayer('Valves');
+    await openAr(page);
+    await waitForLayers(page);
+    await pressButton(page, 'Layers');
+    await captureState('ar-layers-failed');
+    portal.restoreLayer('Valves');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Refresh');
+    await waitForLayers(page);
+    await captureState('ar');
+    await updateSimulator({ deviceAccuracyM: 9 });
+    await waitForText(page, 'Low accuracy');
+    await captureState('ar-low-accuracy');
+    await updateSimulator({ hasDeviceFix: false });
+    await waitForText(page, 'Assets are hidden');
+    await captureState('ar-no-position');
+  },
+};
+
+const demoScenario: Scenario = {
+  name: 'demo',
+  options: {
+    simulator: {
+      permissions: { camera: 'undetermined', location: 'denied', bluetooth: 'granted' },
+    },
+  },
+  async run({ page, captureState }) {
+    await openDemoMap(page);
+    await captureState('demo-map-detail');
+    await pressButton(page, 'Open AR');
+    await pressButton(page, 'Skip');
+    await captureState('ar-camera-permission');
+    await pressButton(page, 'Continue');
+    await captureState('ar-location-denied');
+    await pressButton(page, 'Continue without location');
+    await waitForLayers(page);
+    await captureState('demo-ar');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+    await captureState('demo-library');
+  },
+};
+
+export const scenarios = [
+  signInScenario,
+  libraryScenario,
+  settingsScenario,
+  arScenario,
+  demoScenario,
+];
