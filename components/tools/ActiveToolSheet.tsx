@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useActiveNudge } from '@/hooks/useAlignment';
 
 import { AsBuiltSheet } from './asBuilt/AsBuiltSheet';
-import { AssetPickerSheet } from './AssetPickerSheet';
 import { BoundarySheet } from './boundary/BoundarySheet';
 import { CrossSectionSheet } from './crossSection/CrossSectionSheet';
 import { GuidanceSheet } from './guidance/GuidanceSheet';
 import { MeasureSheet } from './measure/MeasureSheet';
+import { NearbyAssetsSheet } from './nearby/NearbyAssetsSheet';
 import type { ActiveToolPanel, ToolProps } from './toolPanel';
 import type { FieldTools } from './useFieldTools';
 
@@ -27,11 +27,20 @@ export function ActiveToolSheet({ tools, panel }: ActiveToolSheetProps): ReactEl
   };
 
   switch (panel.type) {
+    case 'nearby':
+      return (
+        <NearbyAssetsSheet
+          {...props}
+          purpose="nearby"
+          onSelect={(asset) => tools.showFeatures([asset])}
+        />
+      );
     case 'picker':
       return (
-        <AssetPickerSheet
+        <NearbyAssetsSheet
           {...props}
-          tool={panel.tool}
+          key={panel.tool}
+          purpose={panel.tool}
           onSelect={(asset) => showPanel({ type: panel.tool, asset })}
         />
       );

@@ -7,7 +7,7 @@ import type { SceneAnnotation } from '@/scene/annotations';
 export type ActiveToolPanel =
   | { type: 'picker'; tool: AssetTool }
   | { type: AssetTool; asset: LayerFeature }
-  | { type: 'crossSection' | 'distance' };
+  | { type: 'nearby' | 'crossSection' | 'distance' };
 
 /** Which sheet is open. */
 export type ToolPanel =
@@ -45,6 +45,7 @@ export function applyTap(panel: ToolPanel, hits: LayerFeature[]): ToolPanel {
   switch (panel.type) {
     case 'closed':
     case 'menu':
+    case 'nearby':
     case 'feature':
       return createFeaturePanel(hits, 0);
     case 'picker': {

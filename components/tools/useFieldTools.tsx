@@ -21,6 +21,7 @@ export interface FieldTools extends FieldToolsOptions {
   /** Handles a tap on the scene. No hits close the Feature sheet. */
   showFeatures(hits: LayerFeature[]): void;
   showToolMenu(): void;
+  showNearby(): void;
   showPanel(panel: ToolPanel): void;
   setAnnotations(annotations: SceneAnnotation[]): void;
   close(): void;
@@ -42,6 +43,7 @@ export function useFieldTools(options: FieldToolsOptions): FieldTools {
     () => ({
       showFeatures: (hits: LayerFeature[]) => setPanel((current) => applyTap(current, hits)),
       showToolMenu: () => setPanel({ type: 'menu' }),
+      showNearby: () => setPanel({ type: 'nearby' }),
       close: () => setPanel({ type: 'closed' }),
     }),
     [],

@@ -1,7 +1,8 @@
 import type { Geometry } from '@/contract/geometry';
+import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import type { PositionFix } from '@/domain/positioning/positionFix';
 import { buildFeature, buildMapLayer, TEST_ORIGIN } from '@/test/builders/layerBuilders';
-import { buildPointGeometry, ZERO_DATUM_OFFSET } from '@/test/builders/measurementBuilders';
+import { buildPointGeometry } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
 import { checkAsBuilt } from './asBuiltCheck';

@@ -1,7 +1,7 @@
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
+import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import type { PositionFix } from '@/domain/positioning/positionFix';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
-import { ZERO_DATUM_OFFSET } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
 import { addFixSample, averageFixes, EMPTY_FIX_SERIES, REQUIRED_FIX_COUNT } from './fixAveraging';

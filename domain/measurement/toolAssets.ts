@@ -4,14 +4,20 @@ import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
 /** The tools that work on one chosen asset. */
 export type AssetTool = 'guidance' | 'asBuilt' | 'boundary';
 
-export const GEOMETRY_TYPES_BY_TOOL: Record<AssetTool, GeometryType[]> = {
+/** Why assets are listed: to choose one for a tool, or to read one from the Nearby list. */
+export type AssetListPurpose = AssetTool | 'nearby';
+
+export const GEOMETRY_TYPES_BY_PURPOSE: Record<AssetListPurpose, GeometryType[]> = {
+  nearby: ['point', 'polyline', 'polygon'],
   guidance: ['point', 'polyline', 'polygon'],
   asBuilt: ['point', 'polyline'],
   boundary: ['polygon'],
 };
 
 export function isAssetSuitable(tool: AssetTool, { layer }: LayerFeature): boolean {
-  return GEOMETRY_TYPES_BY_TOOL[tool].some((geometryType) => geometryType === layer.geometryType);
+  return GEOMETRY_TYPES_BY_PURPOSE[tool].some(
+    (geometryType) => geometryType === layer.geometryType,
+  );
 }
 
 /**

@@ -7,6 +7,7 @@ import { computeCrossSection, type CrossSection } from '@/domain/measurement/cro
 import type { MeasurementRecord } from '@/domain/measurement/measurementRecord';
 import { createSectionLine } from '@/domain/measurement/sectionLine';
 import type { Viewpoint } from '@/domain/measurement/viewpoint';
+import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 
 import { buildLayerData, buildMapLayer, buildPosition, TEST_ORIGIN } from './layerBuilders';
@@ -14,8 +15,6 @@ import { buildRtkFix } from './positioningBuilders';
 
 type Offset = [eastM: number, northM: number, z?: number];
 type AsBuiltRecord = Extract<MeasurementRecord, { type: 'asBuilt' }>;
-
-export const ZERO_DATUM_OFFSET = { eastM: 0, northM: 0, upM: 0 };
 
 export function buildPointGeometry(...offset: Offset): Geometry {
   return { type: 'Point', coordinates: buildPosition(...offset) };

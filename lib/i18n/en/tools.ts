@@ -1,6 +1,7 @@
 export const tools = {
   title: 'Tools',
   names: {
+    nearby: 'Nearby',
     guidance: 'Guide me',
     asBuilt: 'As-built check',
     boundary: 'Boundary check',
@@ -35,6 +36,7 @@ export const tools = {
   ignoresNudge: 'Measured without the nudge.',
   picker: {
     prompt: {
+      nearby: 'Recorded assets, nearest first.',
       guidance: 'Which asset are you looking for?',
       asBuilt: 'Which asset are you checking?',
       boundary: 'Which area are you checking?',
@@ -42,8 +44,8 @@ export const tools = {
     allLayers: 'All',
     layerFilter: 'Layer',
     hint: 'For any other, tap it in the view.',
-    noAssets: 'No assets nearby',
-    noAreas: 'No areas nearby',
+    noAssets: 'No assets to list',
+    noAreas: 'No areas to list',
     emptyMessage: 'Nothing of this kind is loaded around you. Check Layers, or move closer.',
   },
   guidance: {

@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
+import { getFeatureKey } from '@/domain/measurement/assetRef';
+import { findNearestFeatures } from '@/domain/measurement/nearestFeatures';
+import type { AssetListPurpose } from '@/domain/measurement/toolAssets';
+import { useObservation } from '@/hooks/useObservation';
+import { useCoarsePosition } from '@/hooks/usePosition';
+
+import { StatusCard } from '../StatusCard';
+import { Footnote, NoPositionCard } from '../ToolNotices';
+import { NearbyAssetRow } from './NearbyAssetRow';
+
+const MAX_ASSET_COUNT = 20;
+/** The order changes only after this much movement, so that rows stay still under a finger. */
+const REORDER_STEP_M = 2;
+
+export interface NearbyAssetListProps {
+  purpose: AssetListPurpose;
+  layers: readonly LayerData[];
+  onSelect(asset: LayerFeature): void;
+}
+
+export function NearbyAssetList({ purpose, layers, onSelect }: NearbyAssetListProps): ReactElement {
+  const { t } = useTranslation();
+  const viewpoint = useObservation()?.viewpoint;
+  const coarsePosition = useCoarsePosition(REORDER_STEP_M);
+  const assets = useMemo(
+    () => (coarsePosition ? findNearestFeatures(layers, coarsePosition, MAX_ASSET_COUNT) : []),
+    [layers, coarsePosition],
+  );
+
+  if (!viewpoint) return <NoPositionCard />;
+  if (assets.length === 0) {
+    const title = t(purpose === 'boundary' ? 'tools.picker.noAreas' : 'tools.picker.noAssets');
+    return (
+      <StatusCard icon="search-outline" title={title} message={t('tools.picker.emptyMessage')} />
+    );
+  }
+  return (
+    <>
+      <View>
+        {assets.map((asset) => (
+          <NearbyAssetRow
+            key={getFeatureKey(asset)}
+            asset={asset}
+            viewpoint={viewpoint}
+            onPress={() => onSelect(asset)}
+          />
+        ))}
+      </View>
+      {assets.length === MAX_ASSET_COUNT && (
+        <Footnote>{t('tools.picker.hint', { assetCount: MAX_ASSET_COUNT })}</Footnote>
+      )}
+    </>
+  );
+}
