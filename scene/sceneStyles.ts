@@ -41,7 +41,7 @@ const AR_STYLE: SceneStyle = {
   isFlat: false,
   hasGrid: false,
   detailRangeM: 45,
-  maxFillAlpha: 0.3,
+  maxFillAlpha: 0.24,
   foregroundColor: readThemeColor('on-overlay'),
   backgroundColor: readThemeColor('viewfinder'),
 };

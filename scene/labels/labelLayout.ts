@@ -1,10 +1,14 @@
 import type { Vector3 } from 'three';
 
-import type { Rectangle } from '@/domain/measurement/profileAxes';
-import { areOverlapping } from '@/domain/measurement/profileLayout';
-
 import type { ScreenPoint } from '../sceneCamera';
 import type { ViewCamera } from '../ViewCamera';
+
+interface Rectangle {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
 
 /** The width of the strip that controls cover along each edge of the view. */
 export type ViewInsets = Rectangle;
@@ -22,8 +26,6 @@ export interface LabelBox {
 
 /** The stem meets the box at least this far from its rounded corners. */
 const CORNER_MARGIN_PX = 14;
-
-const paddedBounds: Rectangle = { left: 0, top: 0, right: 0, bottom: 0 };
 
 export function createLabelBox(widthPx: number, heightPx: number, liftPx: number): LabelBox {
   const bounds = { left: 0, top: 0, right: 0, bottom: 0 };
@@ -70,11 +72,13 @@ export function moveLabelBox(
   );
 }
 
+/** A box's stem counts as part of it. */
 export function areBoxesColliding(box: LabelBox, otherBox: LabelBox, gapPx: number): boolean {
-  paddedBounds.left = box.bounds.left - gapPx;
-  paddedBounds.right = box.bounds.right + gapPx;
-  // Neither box may cover the other's stem.
-  paddedBounds.top = box.bounds.top - otherBox.liftPx - gapPx;
-  paddedBounds.bottom = box.bounds.bottom + box.liftPx + gapPx;
-  return otherBox.isVisible && areOverlapping(paddedBounds, otherBox.bounds);
+  return (
+    otherBox.isVisible &&
+    box.bounds.left < otherBox.bounds.right + gapPx &&
+    otherBox.bounds.left < box.bounds.right + gapPx &&
+    box.bounds.top < otherBox.anchorPoint.yPx + gapPx &&
+    otherBox.bounds.top < box.anchorPoint.yPx + gapPx
+  );
 }

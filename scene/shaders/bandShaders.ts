@@ -50,15 +50,15 @@ export const BAND_SHADER = createShaderSource({
       float coverage = clamp(0.5 - outsideM / max(fwidth(outsideM), 1e-6), 0.0, 1.0);
 
       // A wide band is fainter, and every band is strongest on its trace.
-      float edgeAlpha = mix(0.17, 0.09, smoothstep(0.6, 6.0, halfWidthM));
-      float core = 1.0 - smoothstep(0.0, min(halfWidthM, 1.2), distanceM);
-      float alpha = (edgeAlpha + 0.13 * core) * coverage * opacity * getDetailFade(groundOffset);
+      float edgeAlpha = mix(0.1, 0.05, smoothstep(0.6, 3.0, halfWidthM));
+      float core = 1.0 - smoothstep(0.0, min(halfWidthM, 0.55), distanceM);
+      float alpha = (edgeAlpha + 0.2 * core) * coverage * opacity * getDetailFade(groundOffset);
       fragmentColor = premultiply(bandColor, alpha);
     }
   `,
 });
 
-/** Copies the bands, which are drawn at a lower resolution, to the screen. */
+/** Copies the bands to the screen and outlines their union, since the tint is faint in sunlight. */
 export const BAND_COMPOSITE_SHADER = createShaderSource({
   varyings: 'varying vec2 texturePosition;',
   vertex: /* glsl */ `
@@ -72,8 +72,22 @@ export const BAND_COMPOSITE_SHADER = createShaderSource({
   fragment: /* glsl */ `
     uniform sampler2D bandTexture;
 
+    const float OUTLINE_WIDTH_PX = 2.0;
+    const float OUTLINE_GAIN = 4.0;
+
+    float getNeighborAlpha(float rightPx, float upPx) {
+      vec2 offset = vec2(rightPx, upPx) * OUTLINE_WIDTH_PX / viewSizePx;
+      return texture(bandTexture, texturePosition + offset).a;
+    }
+
     void main() {
-      fragmentColor = texture(bandTexture, texturePosition);
+      vec4 band = texture(bandTexture, texturePosition);
+      float minAlpha = min(
+        min(getNeighborAlpha(-1.0, 0.0), getNeighborAlpha(1.0, 0.0)),
+        min(getNeighborAlpha(0.0, -1.0), getNeighborAlpha(0.0, 1.0))
+      );
+      float outline = smoothstep(0.02, 0.045, band.a) * (1.0 - smoothstep(0.0, 0.045, minAlpha));
+      fragmentColor = band * mix(1.0, min(OUTLINE_GAIN, 0.4 / max(band.a, 0.01)), outline);
     }
   `,
 });

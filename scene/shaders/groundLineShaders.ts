@@ -13,13 +13,13 @@ export const TRACE_SHADER = createSegmentShader({
     ${GROUND_AXIS_SOURCE}
 
     void setStrokeSize(float widthPx) {
-      radiusM = 0.014;
+      radiusM = 0.012;
       minRadiusPx = 1.1;
       haloWidthPx *= 0.5;
     }
   `,
   fragment: /* glsl */ `
-    const float DASH_UNIT_M = 0.14;
+    const float DASH_UNIT_M = 0.1;
 
     vec4 shadeStroke(Approach approach, vec3 ray) {
       float dash = getDashCoverage(getAlongM(approach) / DASH_UNIT_M, ${DASH_STYLES.indexOf('dash')});

@@ -14,9 +14,9 @@ export const TUBE_SHADER = createSegmentShader({
   `,
   fragment: /* glsl */ `
     const vec3 LIGHT_DIRECTION = vec3(-0.5, 0.866, 0.0);
-    const float DASH_UNIT_M = 0.25;
-    const float HOOP_SPACING_M = 0.4;
-    const float HOLLOW_ALPHA = 0.34;
+    const float DASH_UNIT_M = 0.35;
+    const float HOOP_SPACING_M = 0.25;
+    const float HOLLOW_ALPHA = 0.42;
     const float DASH_GAP_ALPHA = 0.22;
 
     // Full light is exactly the symbol's colour.
@@ -44,11 +44,11 @@ export const TUBE_SHADER = createSegmentShader({
       float radiusPx = approach.radiusM / approach.metersPerPixel;
 
       vec3 litColor = applyLight(strokeColor.rgb, approach.offset - ray * facing, ray);
-      float collar = getRingCoverage(wallAlongM, DROP_LINE_SPACING_M, 0.025);
+      float collar = getRingCoverage(wallAlongM, DROP_LINE_SPACING_M, 0.018);
       float shading = smoothstep(1.0, 4.0, radiusPx) * (1.0 - 0.65 * assumedRatio);
       vec3 color = mix(strokeColor.rgb, litColor * (1.0 - 0.3 * collar), shading);
 
-      float hoop = getRingCoverage(wallAlongM, HOOP_SPACING_M, 0.05);
+      float hoop = getRingCoverage(wallAlongM, HOOP_SPACING_M, 0.018);
       float rail = getCoverage(-outsideDistancePx - 1.5);
       float wallAlpha = mix(1.0, HOLLOW_ALPHA, assumedRatio * (1.0 - max(hoop, rail)));
       float dash = getDashCoverage(wallAlongM / DASH_UNIT_M, int(dashStyleIndex));

@@ -33,7 +33,7 @@ export interface DrawnFrame {
   projectToScreen(position: LatLon, heightM?: number): ScreenPoint;
 }
 
-function listRecords(records: Float32Array, stride: number): Float32Array[] {
+export function listRecords(records: Float32Array, stride: number): Float32Array[] {
   return Array.from({ length: records.length / stride }, (_, index) =>
     records.subarray(index * stride, (index + 1) * stride),
   );

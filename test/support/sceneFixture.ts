@@ -1,0 +1,123 @@
+import type { WebGLRenderer } from 'three';
+
+import type { Feature } from '@/contract/features';
+import type { Position } from '@/contract/geometry';
+import { ZERO_NUDGE, type Nudge } from '@/domain/positioning/nudge';
+import type { Pose } from '@/domain/positioning/pose';
+import { settingsSchema } from '@/domain/settings/settings';
+import { formatLabelDepth } from '@/lib/depth/formatLabelDepth';
+import { createFormatter } from '@/lib/format/formatter';
+import { createArCameraReader } from '@/scene/arCamera';
+import type { LabelInputs } from '@/scene/labels/labelTracker';
+import { MapScene, type SceneConditions, type SceneContent } from '@/scene/MapScene';
+import type { ScreenPoint } from '@/scene/sceneCamera';
+import type { SceneStyleName } from '@/scene/sceneStyles';
+
+import { buildFeature, buildPosition } from '../builders/layerBuilders';
+import { buildPose } from '../builders/positioningBuilders';
+import {
+  createFakeGlContext,
+  createFakeRenderer,
+  type FakeGlContext,
+} from '../fakes/fakeGlContext';
+
+export const VIEW_SIZE = { widthPx: 390, heightPx: 844 };
+export const DEFAULT_SETTINGS = settingsSchema.parse({});
+export const DEFAULT_CONDITIONS: SceneConditions = {
+  isTraceVisible: true,
+  isBandVisible: true,
+  positionUncertaintyM: 5,
+  headingUncertaintyRatio: 0.3,
+  groundElevationM: null,
+};
+
+export interface SceneFixture {
+  scene: MapScene;
+  context: FakeGlContext;
+  renderer: WebGLRenderer;
+  moveCamera(pose?: Pose, nudge?: Nudge): void;
+  /** Returns what the frame sent to the GL context. */
+  drawFrame(pose?: Pose, nudge?: Nudge): FakeGlContext['counters'];
+}
+
+/** A scene with three's renderer on a fake context. The default pose faces north, 20° down. */
+export function createSceneFixture(
+  content: SceneContent,
+  styleName: SceneStyleName = 'ar',
+): SceneFixture {
+  const scene = new MapScene(styleName);
+  const context = createFakeGlContext(VIEW_SIZE.widthPx, VIEW_SIZE.heightPx);
+  const renderer = createFakeRenderer(context);
+  scene.setContent(content);
+  if (styleName === 'ar') scene.setConditions(DEFAULT_CONDITIONS);
+
+  function moveCamera(pose = buildPose(), nudge = ZERO_NUDGE) {
+    scene.setCamera(createArCameraReader(nudge, DEFAULT_SETTINGS)(pose, VIEW_SIZE), VIEW_SIZE);
+  }
+
+  function drawFrame(pose?: Pose, nudge?: Nudge) {
+    Object.assign(context.counters, { drawCallCount: 0, uploadedByteCount: 0 });
+    moveCamera(pose, nudge);
+    scene.draw(renderer);
+    return { ...context.counters };
+  }
+
+  return { scene, context, renderer, moveCamera, drawFrame };
+}
+
+export function buildLabelInputs(overrides: Partial<LabelInputs> = {}): LabelInputs {
+  const formatter = createFormatter('metric', 'en-GB');
+  return {
+    layers: [],
+    areLabelsVisible: true,
+    insets: { left: 6, top: 120, right: 6, bottom: 140 },
+    fontScale: 1,
+    formatDepthAt: (asset, point) => formatLabelDepth(asset, point, null, formatter),
+    ...overrides,
+  };
+}
+
+export function buildLineFeature(objectId: number, ...coordinates: Position[]): Feature {
+  return buildFeature({ objectId, geometry: { type: 'LineString', coordinates } });
+}
+
+export function buildSquareRing(
+  centerEastM: number,
+  centerNorthM: number,
+  sideM: number,
+): Position[] {
+  const eastSigns = [-1, 1, 1, -1, -1];
+  const northSigns = [-1, -1, 1, 1, -1];
+  return eastSigns.map((eastSign, index) =>
+    buildPosition(
+      centerEastM + (eastSign * sideM) / 2,
+      centerNorthM + (northSigns[index] * sideM) / 2,
+    ),
+  );
+}
+
+export interface PinholeView {
+  widthPx: number;
+  heightPx: number;
+  headingDeg: number;
+  pitchDeg: number;
+}
+
+/** A 26 mm pinhole camera 1.5 m above the origin. It shares no code with the app. */
+export function projectThroughPinhole(
+  [eastM, northM, upM]: [number, number, number],
+  view: Partial<PinholeView> = {},
+): ScreenPoint {
+  const { widthPx, heightPx, headingDeg = 0, pitchDeg = -20 } = { ...VIEW_SIZE, ...view };
+  const headingRad = (headingDeg * Math.PI) / 180;
+  const pitchRad = (pitchDeg * Math.PI) / 180;
+  const focalLengthPx = (Math.max(widthPx, heightPx) * 26) / 34.62;
+  const rightM = eastM * Math.cos(headingRad) - northM * Math.sin(headingRad);
+  const aheadM = eastM * Math.sin(headingRad) + northM * Math.cos(headingRad);
+  const depthM = aheadM * Math.cos(pitchRad) + (upM - 1.5) * Math.sin(pitchRad);
+  const aboveAxisM = (upM - 1.5) * Math.cos(pitchRad) - aheadM * Math.sin(pitchRad);
+  return {
+    xPx: widthPx / 2 + (focalLengthPx * rightM) / depthM,
+    yPx: heightPx / 2 - (focalLengthPx * aboveAxisM) / depthM,
+  };
+}
