@@ -7,8 +7,9 @@ import type { LatLon } from './localFrame';
 
 // An extent crosses the antimeridian when xmin > xmax, or when either lies beyond ±180.
 
-/** The radius of the sphere that has the area of the WGS84 ellipsoid. */
-const AUTHALIC_RADIUS_KM = 6371.0072;
+/** The WGS84 ellipsoid's mean radius of curvature at the equator, and its growth to the poles. */
+const EQUATORIAL_RADIUS_KM = 6356.752;
+const POLAR_RADIUS_GAIN_KM = 42.842;
 
 function computeWidthDeg({ xmin, xmax }: Extent): number {
   return Math.min(360, xmax >= xmin ? xmax - xmin : xmax - xmin + 360);
@@ -47,12 +48,12 @@ export function computeExtentCenter(extent: Extent): LatLon {
   };
 }
 
-/** Returns the area on the sphere, which is within 1% of the area on the ellipsoid. */
 export function computeAreaKm2(extent: Extent): number {
   const widthRad = computeWidthDeg(extent) * RADIANS_PER_DEGREE;
   const sinNorth = Math.sin(extent.ymax * RADIANS_PER_DEGREE);
   const sinSouth = Math.sin(extent.ymin * RADIANS_PER_DEGREE);
-  return AUTHALIC_RADIUS_KM ** 2 * widthRad * (sinNorth - sinSouth);
+  const radiusKm = EQUATORIAL_RADIUS_KM + POLAR_RADIUS_GAIN_KM * ((sinNorth + sinSouth) / 2) ** 2;
+  return radiusKm ** 2 * widthRad * (sinNorth - sinSouth);
 }
 
 export function doExtentsIntersect(first: Extent, second: Extent): boolean {

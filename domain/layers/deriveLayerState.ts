@@ -10,7 +10,7 @@ export interface LayerProgress {
   isConfirmed: boolean;
   isDenied: boolean;
   exceedsLimit: boolean;
-  hasIdConflict: boolean;
+  hasConflict: boolean;
 }
 
 /** Returns the state of a layer whose features are not loaded, and null for any other layer. */
@@ -29,7 +29,7 @@ export function deriveLayerState(progress: LayerProgress): LayerState {
   if (fetchedAt === null) {
     return request === 'offline' ? { status: 'notDownloaded' } : { status: 'failed', fetchedAt };
   }
-  if (coverage.uncoveredRanges.length > 0 || progress.hasIdConflict) {
+  if (coverage.uncoveredRanges.length > 0 || progress.hasConflict) {
     return { status: 'partial', fetchedAt, cause: 'incompleteCoverage' };
   }
   if (coverage.hasOmittedFeatures)

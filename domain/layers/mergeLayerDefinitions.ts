@@ -16,9 +16,11 @@ export function mergeLayerDefinitions(fetchedLayers: Layer[], storedLayers: Laye
 
 /** Adds the downloaded layers that the map no longer lists, unless access to them was revoked. */
 export function addRemovedLayers(layers: Layer[], removedLayers: Layer[]): Layer[] {
+  const layerIds = new Set(layers.map(({ id }) => id));
   const deniedLayers = layers.filter(({ status }) => status === 'noAccess');
   const accessibleLayers = removedLayers.filter(
-    (layer) => !deniedLayers.some((deniedLayer) => isPartOf(layer, deniedLayer)),
+    (layer) =>
+      !layerIds.has(layer.id) && !deniedLayers.some((deniedLayer) => isPartOf(layer, deniedLayer)),
   );
   return [...accessibleLayers, ...layers];
 }

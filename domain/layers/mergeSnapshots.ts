@@ -26,8 +26,11 @@ export interface SnapshotFeatures {
 
 export interface MergedFeatures {
   features: readonly Feature[];
-  /** An object id names different assets in two snapshots, so the older asset is not drawn. */
-  hasIdConflict: boolean;
+  /**
+   * A newer snapshot contradicts an older one. The older tiles may then lack an asset, such as the
+   * second half of a main that was split.
+   */
+  hasConflict: boolean;
 }
 
 function computeInterior(range: TileRange): Extent {
@@ -64,11 +67,15 @@ function isSuperseded(feature: Feature, newerRanges: TileRange[]): boolean {
   );
 }
 
-/** An edit keeps the geometry or the attributes. Republishing a layer reassigns its ids. */
-function isSameAsset(first: Feature, second: Feature): boolean {
+function haveSameVertices(first: Feature, second: Feature): boolean {
+  const firstVertices = listPaths(first.geometry).flat();
+  const secondVertices = listPaths(second.geometry).flat();
   return (
-    JSON.stringify(first.attributes) === JSON.stringify(second.attributes) ||
-    JSON.stringify(first.geometry) === JSON.stringify(second.geometry)
+    firstVertices.length === secondVertices.length &&
+    firstVertices.every(
+      (vertex, index) =>
+        vertex[0] === secondVertices[index][0] && vertex[1] === secondVertices[index][1],
+    )
   );
 }
 
@@ -77,18 +84,18 @@ function isSameAsset(first: Feature, second: Feature): boolean {
  * that snapshot or not at all, so one that was deleted or moved does not reappear.
  */
 export function mergeSnapshots(snapshots: SnapshotFeatures[]): MergedFeatures {
-  if (snapshots.length === 1) return { features: snapshots[0].features, hasIdConflict: false };
+  if (snapshots.length === 1) return { features: snapshots[0].features, hasConflict: false };
   const featuresById = new Map<number, Feature>();
   const newerRanges: TileRange[] = [];
-  let hasIdConflict = false;
+  let hasConflict = false;
   for (const { range, features } of snapshots) {
     for (const feature of features) {
-      if (isSuperseded(feature, newerRanges)) continue;
       const newerFeature = featuresById.get(feature.objectId);
-      if (newerFeature) hasIdConflict ||= !isSameAsset(feature, newerFeature);
+      if (newerFeature) hasConflict ||= !haveSameVertices(feature, newerFeature);
+      else if (isSuperseded(feature, newerRanges)) hasConflict = true;
       else featuresById.set(feature.objectId, feature);
     }
     if (range) newerRanges.push(range);
   }
-  return { features: [...featuresById.values()], hasIdConflict };
+  return { features: [...featuresById.values()], hasConflict };
 }

@@ -29,6 +29,9 @@ export interface FeatureSelection {
   maxCount: number;
 }
 
+/** A snapshot was replaced or evicted after it was listed. That must not read as an empty area. */
+export class DeletedSnapshotError extends Error {}
+
 export function encodeFeatures(features: readonly Feature[]): EncodedFeatures {
   const ranges = features.map(computeFeatureRange);
   const rows = features.map((feature, index) => {
@@ -90,7 +93,8 @@ const SELECT_FEATURES = `
       AND tile_key BETWEEN key_interval.value ->> 0 AND key_interval.value ->> 1
       AND EXISTS (SELECT 1 FROM included_ranges AS tiles WHERE ${OVERLAPS_FEATURE})
       AND NOT EXISTS (SELECT 1 FROM excluded_ranges AS tiles WHERE ${OVERLAPS_FEATURE})
-    LIMIT ?)`;
+    LIMIT ?)
+  HAVING EXISTS (SELECT 1 FROM snapshots WHERE id = ?)`;
 
 export async function selectFeatures(
   database: SqlExecutor,
@@ -98,12 +102,14 @@ export async function selectFeatures(
 ): Promise<Feature[]> {
   const keyIntervals = listKeyIntervals(ranges.reduce(computeBoundingRange));
   const lists = [ranges, excludedRanges, keyIntervals].map((list) => JSON.stringify(list));
-  const [{ json }] = await database.selectRows<{ json: string }>(SELECT_FEATURES, [
+  const [row] = await database.selectRows<{ json: string } | undefined>(SELECT_FEATURES, [
     ...lists,
     snapshotId,
     maxCount,
+    snapshotId,
   ]);
-  return JSON.parse(json);
+  if (!row) throw new DeletedSnapshotError(`Snapshot ${snapshotId} no longer exists`);
+  return JSON.parse(row.json);
 }
 
 /** Takes one index seek for each snapshot, where SELECT DISTINCT would scan every feature. */

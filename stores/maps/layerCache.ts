@@ -16,6 +16,7 @@ import {
   type TileRange,
 } from '@/domain/tiles/tileRange';
 import type { StoredSnapshot } from '@/repositories/maps/featureRepository';
+import { DeletedSnapshotError } from '@/repositories/maps/featureRows';
 import type { SnapshotHeader } from '@/repositories/maps/snapshotRows';
 
 import type { MapResources } from './mapResources';
@@ -108,10 +109,19 @@ export function createLayerCache(
     const { parts, isTruncated } = await executeReads(reads);
     const extraFeatures = selectFeaturesInRanges(truncatedResult, coverage.uncoveredRanges);
     if (extraFeatures.length > 0) parts.push({ range: null, features: extraFeatures });
-    const { features, hasIdConflict } = mergeSnapshots(parts);
+    const { features, hasConflict } = mergeSnapshots(parts);
     const drawnFeatures = features.slice(0, maxFeatureCount);
     if (!haveSameItems(drawnFeatures, lastFeatures)) lastFeatures = drawnFeatures;
-    return { features: lastFeatures, hasIdConflict, coverage, unconfirmedRanges, isTruncated };
+    return { features: lastFeatures, hasConflict, coverage, unconfirmedRanges, isTruncated };
+  }
+
+  async function readLatestContent(viewRanges: TileRange[]): Promise<LayerContent> {
+    try {
+      return await readContent(viewRanges);
+    } catch (error) {
+      if (error instanceof DeletedSnapshotError) return readLatestContent(viewRanges);
+      throw error;
+    }
   }
 
   async function saveResult(header: SnapshotHeader, result: FeaturePage): Promise<boolean> {
@@ -143,7 +153,7 @@ export function createLayerCache(
   }
 
   return {
-    readContent: (viewRanges) => enqueue(() => readContent(viewRanges)),
+    readContent: (viewRanges) => enqueue(() => readLatestContent(viewRanges)),
     addResult: (header, result) => enqueue(() => addResult(header, result)),
     expireContent: () => enqueue(expireContent),
   };

@@ -3,7 +3,7 @@ import { planQueries } from '@/domain/layers/coverage';
 import { deriveLayerState, type LayerProgress } from '@/domain/layers/deriveLayerState';
 import type { LayerState } from '@/domain/layers/layerData';
 import type { ViewArea, ViewPolicy } from '@/domain/layers/viewPolicy';
-import { overlapsAnyRange, WORLD_RANGE } from '@/domain/tiles/tileRange';
+import { overlapsAnyRange, WORLD_RANGE, type TileRange } from '@/domain/tiles/tileRange';
 
 import { isConnectionError } from './connectionMonitor';
 import { fetchFeatures } from './fetchFeatures';
@@ -42,7 +42,7 @@ export interface LayerLoaderOptions {
 
 const NO_CONTENT: LayerContent = {
   features: [],
-  hasIdConflict: false,
+  hasConflict: false,
   coverage: { uncoveredRanges: [WORLD_RANGE], fetchedAt: null, hasOmittedFeatures: false },
   unconfirmedRanges: [WORLD_RANGE],
   isTruncated: false,
@@ -73,7 +73,7 @@ export function createLayerLoader(
   }
 
   function getLoadedLayer(): LoadedLayer {
-    const { features, coverage, unconfirmedRanges, hasIdConflict, isTruncated } = lastRead.content;
+    const { features, coverage, unconfirmedRanges, hasConflict, isTruncated } = lastRead.content;
     const isDenied = access.isDenied(layerId);
     const state = deriveLayerState({
       request: getRequestStatus(),
@@ -81,7 +81,7 @@ export function createLayerLoader(
       isConfirmed: unconfirmedRanges.length === 0,
       isDenied,
       exceedsLimit: isTruncated || isResultTruncated || area.isTooLarge,
-      hasIdConflict,
+      hasConflict,
     });
     const isUnreachable = !isOnline() || isConnectionError(loadError);
     const isCenterMissing =
@@ -101,15 +101,16 @@ export function createLayerLoader(
     onChange();
   }
 
+  function planLoad({ ranges, isTooLarge }: ViewArea, content: LayerContent): TileRange[] {
+    if (!isOnline() || isTooLarge || content.isTruncated) return [];
+    // Only a query of the whole area settles a conflict, or shows that access was granted.
+    if (content.hasConflict || access.isDenied(layerId)) return ranges;
+    return planQueries(ranges, content.unconfirmedRanges);
+  }
+
   /** Returns whether a query stopped at the feature limit. */
-  async function fetchMissingTiles(
-    { ranges, isTooLarge }: ViewArea,
-    signal: AbortSignal,
-  ): Promise<boolean> {
-    const { unconfirmedRanges, isTruncated } = lastRead.content;
-    if (!isOnline() || isTooLarge || isTruncated) return false;
-    const missingRanges = access.isDenied(layerId) ? ranges : unconfirmedRanges;
-    for (const range of planQueries(ranges, missingRanges)) {
+  async function fetchRanges(ranges: TileRange[], signal: AbortSignal): Promise<boolean> {
+    for (const range of ranges) {
       const header = { webMapId, layerId, range, fetchedAt: resources.getIsoTime() };
       const result = await fetchFeatures(source, header, policy.maxFeatureCount, signal);
       await cache.addResult(header, result);
@@ -130,18 +131,19 @@ export function createLayerLoader(
     activeLoad = load;
     await readStorage();
     if (activeLoad !== load) return;
-    const [outcome] = await Promise.allSettled([
-      fetchMissingTiles(load.area, load.controller.signal),
-    ]);
-    if (activeLoad === load) await readStorage();
+    const { content } = lastRead;
+    const ranges = planLoad(load.area, content);
+    const [outcome] = await Promise.allSettled([fetchRanges(ranges, load.controller.signal)]);
+    if (activeLoad === load && ranges.length > 0) await readStorage();
     if (activeLoad !== load) return;
 
     activeLoad = null;
     isResultTruncated = outcome.status === 'fulfilled' && outcome.value;
     if (outcome.status === 'rejected') recordFailure(outcome.reason);
     else loadError = null;
-    if (area === load.area) onChange();
-    else await loadArea();
+    const hasNewConflict = lastRead.content.hasConflict && !content.hasConflict;
+    if (area !== load.area || hasNewConflict) await loadArea();
+    else onChange();
   }
 
   async function reloadLayer(): Promise<void> {

@@ -1,6 +1,5 @@
 import createLimiter from 'p-limit';
 
-import type { Feature } from '@/contract/features';
 import type { Extent } from '@/contract/geometry';
 import type { Layer } from '@/contract/layers';
 import type { WebMap } from '@/contract/maps';
@@ -41,10 +40,6 @@ export interface PackageEstimator {
   estimatePackage(webMapId: string, extent: Extent, signal?: AbortSignal): Promise<PackageEstimate>;
 }
 
-function measureSample(features: Feature[]): PackageSize {
-  return { featureCount: features.length, byteCount: encodeFeatures(features).byteCount };
-}
-
 function findFailedLayer({ layers }: WebMap): Layer | undefined {
   return layers.find(({ status }) => status === 'failed');
 }
@@ -52,22 +47,25 @@ function findFailedLayer({ layers }: WebMap): Layer | undefined {
 /** Multiplies each layer's feature count by the mean stored size of a sample of its features. */
 export function createPackageEstimator(resources: MapResources): PackageEstimator {
   const { source, features, webMaps } = resources;
-  const samplesByLayerId = new Map<string, PackageSize>();
+  const samplesByLayerId = new Map<string, { requiredCount: number; size: PackageSize }>();
 
-  async function getSample(
+  async function measureSample(
     query: FeatureQuery,
     featureCount: number,
     signal?: AbortSignal,
   ): Promise<PackageSize> {
     const { layerId } = query;
-    let sample =
-      samplesByLayerId.get(layerId) ??
-      measureSample(await features.readSampleFeatures(layerId, MAX_STORED_SAMPLE_COUNT));
-    if (sample.featureCount < Math.min(featureCount, MIN_SAMPLE_COUNT)) {
-      sample = measureSample((await source.fetchFeaturePage(query, null, signal)).features);
+    const requiredCount = Math.min(featureCount, MIN_SAMPLE_COUNT);
+    const knownSample = samplesByLayerId.get(layerId);
+    if (knownSample && knownSample.requiredCount >= requiredCount) return knownSample.size;
+
+    let sample = await features.readSampleFeatures(layerId, MAX_STORED_SAMPLE_COUNT);
+    if (sample.length < requiredCount) {
+      sample = (await source.fetchFeaturePage(query, null, signal)).features;
     }
-    samplesByLayerId.set(layerId, sample);
-    return sample;
+    const size = { featureCount: sample.length, byteCount: encodeFeatures(sample).byteCount };
+    samplesByLayerId.set(layerId, { requiredCount, size });
+    return size;
   }
 
   async function estimatePart(
@@ -78,7 +76,7 @@ export function createPackageEstimator(resources: MapResources): PackageEstimato
     try {
       const query = { layerId: layer.id, range };
       const featureCount = await source.fetchFeatureCount(query, signal);
-      const sample = await getSample(query, featureCount, signal);
+      const sample = await measureSample(query, featureCount, signal);
       const byteCount = Math.round(
         (featureCount * sample.byteCount) / Math.max(sample.featureCount, 1),
       );

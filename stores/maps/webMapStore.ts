@@ -43,24 +43,24 @@ export type WebMapStore = StoreApi<WebMapState>;
 
 /** What is known about the map from its first `retainMap` to its last release. */
 interface Visit {
-  controller: AbortController;
+  subscriptions: Unsubscribe[];
   hasReadStorage: boolean;
   record: WebMapRecord | null;
   /** Layers that a package holds and the current definition no longer lists. */
   removedLayers: Layer[];
   confirmedAtMs: number | null;
-  pendingRequest: Promise<void> | null;
+  activeLoad: AbortController | null;
   error: unknown;
 }
 
 function createVisit(): Visit {
   return {
-    controller: new AbortController(),
+    subscriptions: [],
     hasReadStorage: false,
     record: null,
     removedLayers: [],
     confirmedAtMs: null,
-    pendingRequest: null,
+    activeLoad: null,
     error: null,
   };
 }
@@ -124,27 +124,23 @@ export function createWebMapStore(
     target.removedLayers = await packages.readRemovedLayers(webMapId, layerIds);
   }
 
-  async function loadVisit(target: Visit): Promise<void> {
-    try {
-      if (!target.hasReadStorage) await readStorage(target);
-      if (isOnline()) {
-        await fetchWebMap(resources, webMapId, target.controller.signal);
-        await readRemovedLayers(target);
-      }
-      target.error = null;
-    } catch (error) {
-      target.error = error;
-    }
+  async function loadVisit(target: Visit, signal: AbortSignal): Promise<void> {
+    if (!target.hasReadStorage) await readStorage(target);
+    if (isOnline()) await fetchWebMap(resources, webMapId, signal);
+    await readRemovedLayers(target);
   }
 
-  /** Concurrent callers share one request. */
-  function loadMap(): Promise<void> {
+  /** Cancels an earlier load, which may be waiting on a network that has since changed. */
+  async function loadMap(): Promise<void> {
     const target = visit;
-    target.pendingRequest ??= loadVisit(target).then(() => {
-      target.pendingRequest = null;
-      publishResult();
-    });
-    return target.pendingRequest;
+    target.activeLoad?.abort();
+    target.activeLoad = new AbortController();
+    const { signal } = target.activeLoad;
+    const [outcome] = await Promise.allSettled([loadVisit(target, signal)]);
+    if (signal.aborted) return;
+    target.activeLoad = null;
+    target.error = outcome.status === 'rejected' ? outcome.reason : null;
+    publishResult();
   }
 
   async function refreshMap(): Promise<void> {
@@ -163,11 +159,11 @@ export function createWebMapStore(
 
   function retryAfterFailure(): void {
     const hasFailedLayer = visit.record?.map.layers.some(({ status }) => status === 'failed');
-    if (hasFailedLayer || isTransientError(visit.error)) void loadMap();
+    if (!visit.activeLoad && (hasFailedLayer || isTransientError(visit.error))) void loadMap();
   }
 
   function startVisit(): void {
-    const subscriptions = [
+    visit.subscriptions = [
       settingsStore.subscribe(publishResult),
       watchEvent('accessChanged', publishResult),
       watchEvent('packagesChanged', publishResult),
@@ -176,18 +172,16 @@ export function createWebMapStore(
       watchEvent('webMapFetched', acceptRecord),
       watchEvent('retryDue', retryAfterFailure),
     ];
-    subscriptions.forEach((unsubscribe) =>
-      visit.controller.signal.addEventListener('abort', unsubscribe),
-    );
   }
 
   function retainMap(): Unsubscribe {
     if (referenceCount++ === 0) startVisit();
     const ageMs = resources.getMonotonicMs() - (visit.confirmedAtMs ?? -Infinity);
-    if (ageMs > FRESH_DURATION_MS) void loadMap();
+    if (!visit.activeLoad && ageMs > FRESH_DURATION_MS) void loadMap();
     return () => {
       if (--referenceCount > 0) return;
-      visit.controller.abort();
+      visit.subscriptions.forEach((unsubscribe) => unsubscribe());
+      visit.activeLoad?.abort();
       visit = createVisit();
       publishResult();
     };
