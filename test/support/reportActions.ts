@@ -2,7 +2,23 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import type { ComposedMessage } from '../fakes/fakeMail';
 import { openTab, pressButton } from './appActions';
-import type { RenderedApp } from './renderApp';
+import { renderApp, type RenderedApp } from './renderApp';
+import { createStoredDraft } from './reportScopeActions';
+
+/** Starts the App, signed in, on a device that holds the draft "Valve check". */
+export async function renderAppWithDraft(photoCount = 0): Promise<RenderedApp> {
+  const { device, app } = await createStoredDraft(photoCount);
+  await app.close();
+  return renderApp(device);
+}
+
+/** From AR View to the asset's Feature sheet, with the toast showing. */
+export async function addNearbyAsset(title: string): Promise<void> {
+  await pressButton('Nearby');
+  await pressButton(new RegExp(title));
+  await pressButton('Add to report');
+  await screen.findByText(/^Added to/);
+}
 
 /** From any tab to the editor of a new draft. */
 export async function startReport(): Promise<void> {
@@ -35,12 +51,17 @@ export async function takePhoto(): Promise<void> {
   await screen.findByLabelText('Title');
 }
 
+/** From the editor, through the composer, to the sent report. */
+export async function sendReport({ device }: RenderedApp): Promise<ComposedMessage> {
+  await pressButton('Send');
+  await screen.findByRole('button', { name: 'Send again', disabled: false });
+  return device.services.mail.messages.at(-1)!;
+}
+
 /** From anywhere, by way of a restart, to the email of the open draft. */
 export async function sendOpenDraft(app: RenderedApp): Promise<ComposedMessage> {
   await app.restart();
   await openReport(/, Open, /);
   await fillRequiredFields();
-  await pressButton('Send');
-  await screen.findByRole('button', { name: 'Send again', disabled: false });
-  return app.device.services.mail.messages.at(-1)!;
+  return sendReport(app);
 }

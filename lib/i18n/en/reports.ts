@@ -80,7 +80,7 @@ export const reports = {
   },
   recipients: {
     label: 'Recipients',
-    placeholder: 'name@example.org',
+    placeholder: 'Type or paste email addresses',
     nextPlaceholder: 'Add another',
     invalid: '“{{entry}}” is not an email address.',
     recent: 'Recent',

@@ -1,0 +1,158 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FAKE_SNAPSHOT_URI } from '../fakes/fakeGl';
+import { openAr, openMap, pressButton, renderSignedInApp } from '../support/appActions';
+import { createTestDevice } from '../support/createTestDevice';
+import { listFileNames } from '../support/listFileNames';
+import {
+  openReport,
+  renderAppWithDraft,
+  sendOpenDraft,
+  startReport,
+  takePhoto,
+} from '../support/reportActions';
+
+async function renderArView() {
+  const app = await renderSignedInApp();
+  await openMap('Main Street as-builts');
+  await openAr();
+  return app;
+}
+
+async function openCameraWithOverlay() {
+  await pressButton('Camera');
+  return screen.findByRole('switch', { name: 'Overlay', checked: true });
+}
+
+async function pressShutter() {
+  await pressButton('Shutter');
+  await screen.findByText(/^Photo added to/);
+}
+
+async function renderCameraOfDraft(photoCount = 0) {
+  const { device } = await renderAppWithDraft(photoCount);
+  await openReport(/^Valve check/);
+  await pressButton('Take photo');
+  return device;
+}
+
+describe('from AR View', () => {
+  it('stacks the overlay on the still photo and returns', async () => {
+    const { camera, photos } = (await renderArView()).device.services;
+    await openCameraWithOverlay();
+
+    await pressShutter();
+
+    expect(photos.loadedUris).toEqual([camera.stillPhoto.uri, FAKE_SNAPSHOT_URI]);
+    expect(await screen.findByRole('button', { name: 'Nudge' })).toBeOnTheScreen();
+  });
+
+  it('leaves the overlay out when it is switched off', async () => {
+    const { device, user } = await renderArView();
+    await user.press(await openCameraWithOverlay());
+
+    await pressShutter();
+
+    expect(device.services.photos.loadedUris).toEqual([device.services.camera.stillPhoto.uri]);
+  });
+
+  it('deletes the temporary images', async () => {
+    const { camera, files } = (await renderArView()).device.services;
+    const deleteTemporaryFile = jest.spyOn(files, 'deleteTemporaryFile');
+    await openCameraWithOverlay();
+
+    await pressShutter();
+
+    expect(deleteTemporaryFile.mock.calls.flat()).toEqual(
+      expect.arrayContaining([camera.stillPhoto.uri, FAKE_SNAPSHOT_URI]),
+    );
+  });
+
+  it('reports the nudge beside coordinates that do not include it', async () => {
+    const app = await renderArView();
+    await pressButton('Nudge');
+    await pressButton(/east/i);
+    await pressButton('Save');
+    await openCameraWithOverlay();
+    await pressShutter();
+
+    const { body } = await sendOpenDraft(app);
+
+    expect(body).toContain('Coordinates: 49.8880000, -119.4960000');
+    expect(body).toContain('Overlay moved by hand (nudge): E +0.1 m');
+  });
+
+  it('refuses the 21st photo and says why', async () => {
+    await renderAppWithDraft(20);
+    await openMap('Main Street as-builts');
+    await openAr();
+
+    await pressButton('Camera');
+
+    expect(await screen.findByText(/^A report holds 20 photos at most/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Shutter' })).toBeDisabled();
+  });
+});
+
+describe('from the editor', () => {
+  it('offers the overlay of the map viewed last', async () => {
+    await renderArView();
+    await pressButton('Back');
+    await pressButton('Back');
+    await startReport();
+
+    await pressButton('Take photo');
+
+    expect(await screen.findByRole('switch', { name: 'Overlay' })).toBeOnTheScreen();
+  });
+
+  it('takes one photo for a double tap', async () => {
+    const device = await renderCameraOfDraft();
+    const shutter = await screen.findByRole('button', { name: 'Shutter' });
+
+    fireEvent.press(shutter);
+    fireEvent.press(shutter);
+
+    await screen.findByRole('button', { name: 'View photo 1' });
+    expect(listFileNames(device.directories.documents)).toHaveLength(1);
+  });
+
+  it('takes a photo without location permission', async () => {
+    const device = await createTestDevice();
+    device.services.permissions.statuses.location = 'denied';
+    const app = await renderSignedInApp(device);
+    await startReport();
+
+    await takePhoto();
+
+    expect((await sendOpenDraft(app)).body).toContain('Coordinates: no position was available');
+  });
+
+  it('refuses a photo when storage is low', async () => {
+    const device = await renderCameraOfDraft();
+    device.services.files.freeBytes = 1_000_000;
+
+    await pressButton('Shutter');
+
+    expect(await screen.findByText(/too little storage for a photo/)).toBeOnTheScreen();
+  });
+
+  it('says so when the disk fills during the capture', async () => {
+    const device = await renderCameraOfDraft();
+    device.services.files.setDiskFull(true);
+
+    await pressButton('Shutter');
+
+    expect(await screen.findByText(/^This device is out of storage/)).toBeOnTheScreen();
+  });
+
+  it('stores no photo when the still image does not load', async () => {
+    const device = await renderCameraOfDraft();
+    device.services.photos.loadError = new Error('Cannot decode the image');
+
+    await pressButton('Shutter');
+
+    await screen.findByText(/^That did not work/);
+    expect(listFileNames(device.directories.documents)).toEqual([]);
+  });
+});
