@@ -19,6 +19,9 @@ import { AddToReportButton } from './AddToReportButton';
 import { AssetHeading } from './AssetHeading';
 import { FeatureFigures } from './FeatureFigures';
 
+/** Leaves the highlighted asset visible above the sheet. */
+const MAX_HEIGHT_RATIO = 0.56;
+
 interface FeatureSheetProps {
   asset: LayerFeature;
   /** The index of `asset` among the `hitCount` assets under the tap. */
@@ -49,6 +52,7 @@ export function FeatureSheet({
     <Sheet
       title={<AssetHeading asset={asset} label={layer.name} />}
       onClose={onClose}
+      maxHeightRatio={MAX_HEIGHT_RATIO}
       headerAction={
         hitCount > 1 && (
           <Chip

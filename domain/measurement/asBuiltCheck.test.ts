@@ -1,8 +1,8 @@
 import type { Geometry } from '@/contract/geometry';
 import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import type { PositionFix } from '@/domain/positioning/positionFix';
-import { buildFeature, buildMapLayer, TEST_ORIGIN } from '@/test/builders/layerBuilders';
-import { buildPointGeometry } from '@/test/builders/measurementBuilders';
+import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
+import { buildAsset, buildPointGeometry } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
 import { checkAsBuilt } from './asBuiltCheck';
@@ -14,8 +14,7 @@ const TOLERANCE_M = 0.3;
 function checkRecord(geometry: Geometry, fixOverrides: Partial<PositionFix> = {}) {
   const fix = buildRtkFix({ hAccM: 0.02, datumOffset: ZERO_DATUM_OFFSET, ...fixOverrides });
   const groundPoint = { ...TEST_ORIGIN, elevationM: 344, vAccM: 0.03 };
-  const asset = { layer: buildMapLayer(), feature: buildFeature({ geometry }) };
-  return checkAsBuilt(asset, averageFixes([{ fix, groundPoint }]), TOLERANCE_M);
+  return checkAsBuilt(buildAsset(geometry), averageFixes([{ fix, groundPoint }]), TOLERANCE_M);
 }
 
 it.each([

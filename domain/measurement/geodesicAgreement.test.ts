@@ -3,8 +3,7 @@ import { Geodesic } from 'geographiclib-geodesic';
 
 import type { Geometry } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
-import { buildFeature, buildMapLayer } from '@/test/builders/layerBuilders';
-import { buildLayerOf, buildViewpoint } from '@/test/builders/measurementBuilders';
+import { buildAsset, buildLayerOf, buildViewpoint } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
 import { checkAsBuilt } from './asBuiltCheck';
@@ -69,7 +68,10 @@ describe.each(Object.entries(REGIONS))('agreement with GeographicLib %s', (_regi
       fc.property(origins, bearings, distances, (position, bearingDeg, distanceM) => {
         const valve = solveDirect(position, bearingDeg, distanceM);
 
-        const { target } = computeGuidance(buildPoint(valve), buildViewpoint({ position }));
+        const { target } = computeGuidance(
+          buildAsset(buildPoint(valve)),
+          buildViewpoint({ position }),
+        );
 
         const destination = solveDirect(position, target.bearingDeg, target.distanceM);
         expectAgreement(solveDistanceM(destination, valve), 0);
@@ -127,15 +129,13 @@ describe.each(Object.entries(REGIONS))('agreement with GeographicLib %s', (_regi
   it('measures the as-built offset from the mean of the fixes', () => {
     fc.assert(
       fc.property(origins, bearings, distances, (origin, bearingDeg, distanceM) => {
-        const feature = buildFeature({
-          geometry: buildPoint(solveDirect(origin, bearingDeg, distanceM)),
-        });
+        const asset = buildAsset(buildPoint(solveDirect(origin, bearingDeg, distanceM)));
         const samples = [0, 90, 180, 270].map((directionDeg) => {
           const { lat, lon } = solveDirect(origin, directionDeg, 5);
           return { fix: buildRtkFix({ lat, lon }), groundPoint: null };
         });
 
-        const check = checkAsBuilt({ layer: buildMapLayer(), feature }, averageFixes(samples), 0.3);
+        const check = checkAsBuilt(asset, averageFixes(samples), 0.3);
 
         expectAgreement(check.offsetM, distanceM);
       }),

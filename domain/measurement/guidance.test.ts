@@ -1,11 +1,18 @@
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
-import { buildPointGeometry, buildViewpoint } from '@/test/builders/measurementBuilders';
+import {
+  buildAsset,
+  buildPointGeometry,
+  buildViewpoint,
+} from '@/test/builders/measurementBuilders';
 
 import { computeGuidance } from './guidance';
 import { nudgeViewpoint } from './viewpoint';
 
 it('turns the shorter way across north', () => {
-  const guidance = computeGuidance(buildPointGeometry(10, 10), buildViewpoint({ headingDeg: 350 }));
+  const guidance = computeGuidance(
+    buildAsset(buildPointGeometry(10, 10)),
+    buildViewpoint({ headingDeg: 350 }),
+  );
 
   expect(guidance.turnDeg).toBeCloseTo(55);
 });
@@ -19,7 +26,7 @@ it.each([
   'has hasArrived $hasArrived at $distanceM m with an accuracy of $accuracyM m',
   ({ distanceM, accuracyM, hasArrived }) => {
     const guidance = computeGuidance(
-      buildPointGeometry(0, distanceM),
+      buildAsset(buildPointGeometry(0, distanceM)),
       buildViewpoint({ accuracyM }),
     );
 
@@ -30,5 +37,5 @@ it.each([
 it('leads to where the nudged overlay draws the asset', () => {
   const viewpoint = nudgeViewpoint(buildViewpoint(), { ...ZERO_NUDGE, dEastM: 4, rotDeg: 10 });
 
-  expect(computeGuidance(buildPointGeometry(0, 4), viewpoint).turnDeg).toBeCloseTo(55);
+  expect(computeGuidance(buildAsset(buildPointGeometry(0, 4)), viewpoint).turnDeg).toBeCloseTo(55);
 });

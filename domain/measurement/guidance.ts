@@ -1,5 +1,5 @@
-import type { Geometry } from '@/contract/geometry';
 import { normalizeSignedDeg } from '@/domain/geodesy/angles';
+import type { LayerFeature } from '@/domain/layers/layerData';
 
 import { findNearestPoint, type NearestPoint } from './nearestPoint';
 import type { Viewpoint } from './viewpoint';
@@ -10,14 +10,16 @@ export interface Guidance {
   target: NearestPoint;
   /** The turn to the target, positive to the right. Null without a heading. */
   turnDeg: number | null;
+  /** Of the position and the record together, since the user is looking for the real asset. */
   accuracyM: number;
   arrivalRadiusM: number;
   hasArrived: boolean;
 }
 
-export function computeGuidance(geometry: Geometry, viewpoint: Viewpoint): Guidance {
-  const { position, headingDeg, accuracyM } = viewpoint;
-  const target = findNearestPoint(geometry, position);
+export function computeGuidance({ layer, feature }: LayerFeature, viewpoint: Viewpoint): Guidance {
+  const { position, headingDeg } = viewpoint;
+  const target = findNearestPoint(feature.geometry, position);
+  const accuracyM = Math.hypot(viewpoint.accuracyM, layer.recordAccuracyM);
   const arrivalRadiusM = Math.max(MIN_ARRIVAL_RADIUS_M, accuracyM);
   return {
     target,

@@ -42,15 +42,15 @@ export function formatCrossing(
   accuracyM: number,
   formatter: Formatter,
 ): string {
-  return [
+  const parts = [
     formatOffset(offsetM, accuracyM, formatter),
     i18n.t('tools.crossSection.depth', { depth: formatDepth(depth, formatter) }),
-    depth.diameterM === null
-      ? i18n.t('tools.crossSection.unknownDiameter')
-      : i18n.t('tools.crossSection.diameter', {
-          diameter: formatter.formatDiameter(depth.diameterM),
-        }),
-  ].join(', ');
+  ];
+  if (depth.diameterM !== null) {
+    const diameter = formatter.formatDiameter(depth.diameterM);
+    parts.push(i18n.t('tools.crossSection.diameter', { diameter }));
+  }
+  return parts.join(', ');
 }
 
 /** Describes the gap between the crossing at `rightIndex` and the one before it. */

@@ -1,7 +1,7 @@
 import type { Feature } from '@/contract/features';
 import type { Geometry, Position } from '@/contract/geometry';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
-import type { LayerData } from '@/domain/layers/layerData';
+import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 import { computeCrossSection, type CrossSection } from '@/domain/measurement/crossSection';
 import type { MeasurementRecord } from '@/domain/measurement/measurementRecord';
@@ -10,7 +10,13 @@ import type { Viewpoint } from '@/domain/measurement/viewpoint';
 import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 
-import { buildLayerData, buildMapLayer, buildPosition, TEST_ORIGIN } from './layerBuilders';
+import {
+  buildFeature,
+  buildLayerData,
+  buildMapLayer,
+  buildPosition,
+  TEST_ORIGIN,
+} from './layerBuilders';
 import { buildRtkFix } from './positioningBuilders';
 
 type Offset = [eastM: number, northM: number, z?: number];
@@ -53,6 +59,10 @@ export function buildLayerOf(
     attributes,
   }));
   return buildLayerData({ layer: buildMapLayer(layerOverrides), features });
+}
+
+export function buildAsset(geometry: Geometry): LayerFeature {
+  return { layer: buildMapLayer(), feature: buildFeature({ geometry }) };
 }
 
 export function buildViewpoint(overrides: Partial<Viewpoint> = {}): Viewpoint {

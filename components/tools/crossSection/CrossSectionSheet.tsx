@@ -4,8 +4,7 @@ import type { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
 import { Button } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { computeCrossSection } from '@/domain/measurement/crossSection';
 import { filterLayersByType, listMissingLayerNames } from '@/domain/measurement/layerFilters';
@@ -91,6 +90,14 @@ export function CrossSectionSheet({
       title={t('tools.names.crossSection')}
       onClose={onClose}
       maxHeightRatio={MAX_HEIGHT_RATIO}
+      headerAction={
+        <Chip
+          icon="swap-horizontal-outline"
+          label={formatLength(widthM, 0)}
+          accessibilityLabel={t('tools.crossSection.width', { width: formatLength(widthM, 0) })}
+          onPress={() => setWidthIndex((widthIndex + 1) % WIDTHS_M[units].length)}
+        />
+      }
       footer={
         <>
           <Button
@@ -117,17 +124,6 @@ export function CrossSectionSheet({
       {section && (
         <>
           <SectionProfile section={section} pictureRef={pictureRef} />
-          <Section title={t('tools.crossSection.width')}>
-            <SegmentedControl
-              label={t('tools.crossSection.width')}
-              options={WIDTHS_M[units].map((optionM, value) => ({
-                value,
-                label: formatLength(optionM, 0),
-              }))}
-              value={widthIndex}
-              onChange={setWidthIndex}
-            />
-          </Section>
           <CrossingList section={section} />
         </>
       )}

@@ -69,6 +69,9 @@ export function CrossingList({ section }: { section: CrossSection }): ReactEleme
       {adjacentAssets.length > 0 && (
         <PropertyRow {...createAdjacentAssetsRow(adjacentAssets, formatter)} />
       )}
+      {crossings.some(({ depth }) => depth.diameterM === null) && (
+        <Footnote>{t('tools.crossSection.unknownDiameter')}</Footnote>
+      )}
     </View>
   );
 }

@@ -61,13 +61,15 @@ export function GuidanceSheet({
   onClose,
 }: AssetToolProps): ReactElement {
   const { t } = useTranslation();
-  const { locale } = useFormatter();
+  const { locale, formatLength } = useFormatter();
   const { addMeasurement } = useAddToReport();
   const observation = useObservation(nudge, isViewNudged);
   const guidance = useMemo(
-    () => observation && computeGuidance(asset.feature.geometry, observation.viewpoint),
+    () => observation && computeGuidance(asset, observation.viewpoint),
     [asset, observation],
   );
+  const isReceiverFix = observation?.context.fix?.source === 'receiver';
+  const datumAllowanceM = isReceiverFix ? observation.viewpoint.datumAllowanceM : 0;
   useArrivalHaptic(guidance);
   useAnnotations(
     createLeaderAnnotations(observation?.viewpoint.position, guidance?.target),
@@ -91,6 +93,11 @@ export function GuidanceSheet({
       footer={<AddToReportButton onPress={addToReport} isDisabled={!guidance} />}
     >
       {guidance ? <GuidanceReadout guidance={guidance} /> : <NoPositionCard />}
+      {datumAllowanceM > 0 && (
+        <Footnote>
+          {t('tools.guidance.datumNote', { allowance: formatLength(datumAllowanceM) })}
+        </Footnote>
+      )}
       <NudgeFootnote nudge={nudge} isApplied={isViewNudged} />
     </Sheet>
   );

@@ -31,7 +31,7 @@ export const tools = {
     title: 'Waiting for position',
     message: 'Move into the open, check that location is allowed, or connect a receiver.',
   },
-  missingLayers: 'Missing or incomplete: {{layerNames}}. Their assets may be here too.',
+  missingLayers: 'Missing or incomplete: {{layerNames}}',
   followsNudge: 'Follows the nudged overlay.',
   ignoresNudge: 'Measured without the nudge.',
   picker: {
@@ -63,7 +63,8 @@ export const tools = {
     northMark: 'N',
     detail: 'Bearing {{bearingDeg}}° · {{accuracy}}',
     arrived: 'You have arrived',
-    arrivedDetail: 'Search around you. Your position is {{accuracy}}.',
+    arrivedDetail: 'Search around the dot, {{accuracy}}',
+    datumNote: 'The receiver’s datum offset is not checked, which can add {{allowance}}.',
     summary: '{{asset}} is {{vector}}',
     arrivedSummary: 'Arrived at {{asset}}',
   },
@@ -120,12 +121,13 @@ export const tools = {
       ahead: '{{distance}} ahead, looking {{facing}}',
       nearestLine: 'Across the nearest line, {{distance}} {{direction}}, looking {{facing}}',
     },
-    caption: '{{placement}}. Offsets {{accuracy}}. Records only – not a locate.',
+    caption: '{{placement}}. Offsets {{accuracy}}.\nRecords only – not a locate.',
     crossing: '{{number}}. {{asset}}',
     offset: { left: '{{distance}} left', right: '{{distance}} right', center: 'at the centre' },
     depth: 'depth {{depth}}',
     diameter: 'diameter {{diameter}}',
-    unknownDiameter: 'diameter unknown',
+    unknownDiameter:
+      'A clearance needs both diameters. Choose each layer’s diameter field in its settings.',
     spacing: {
       clearance: 'Clearance, {{leftNumber}} to {{rightNumber}}',
       centers: 'Between centres, {{leftNumber}} to {{rightNumber}}',
@@ -135,7 +137,7 @@ export const tools = {
     moreCrossings:
       '{{count}} more lines are in the profile and the report. Choose a narrower section to list them here.',
     missingLayers: 'Missing layers',
-    width: 'Section width',
+    width: 'Section width {{width}}, change',
     hold: 'Hold',
     resume: 'Resume',
     emptyTitle: 'No recorded line crosses here',
