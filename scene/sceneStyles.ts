@@ -40,7 +40,7 @@ const AR_STYLE: SceneStyle = {
   annotationPasses: ['groundLine', 'flatMarker'],
   isFlat: false,
   hasGrid: false,
-  detailRangeM: 45,
+  detailRangeM: 30,
   maxFillAlpha: 0.24,
   foregroundColor: readThemeColor('on-overlay'),
   backgroundColor: readThemeColor('viewfinder'),
@@ -48,7 +48,7 @@ const AR_STYLE: SceneStyle = {
 
 export const SCENE_STYLES = {
   ar: AR_STYLE,
-  belowGround: { ...AR_STYLE, layerPasses: PERSPECTIVE_PASSES, hasGrid: true, detailRangeM: 120 },
+  belowGround: { ...AR_STYLE, layerPasses: PERSPECTIVE_PASSES, hasGrid: true, detailRangeM: 150 },
   plan: {
     layerPasses: ['fill', 'planBoundary', 'planLine', 'flatMarker'],
     annotationPasses: ['planLine', 'flatMarker'],

@@ -14,6 +14,8 @@ interface AssetLabelViewProps {
   tracker: LabelTracker;
 }
 
+const LINE_STYLE = { fontSize: 15, lineHeight: LABEL_LINE_HEIGHT_PX, textAlign: 'center' } as const;
+
 function AssetLabelView({ label, tracker }: AssetLabelViewProps): ReactElement {
   const { box } = label;
   const color = formatCssColor(label.color);
@@ -46,11 +48,11 @@ function AssetLabelView({ label, tracker }: AssetLabelViewProps): ReactElement {
         className="justify-center rounded-xl border-2 bg-overlay px-1"
         style={{ width: box.widthPx, height: box.heightPx, borderColor: color }}
       >
-        <Text variant="captionBold" color="on-overlay" numberOfLines={1} style={styles.line}>
+        <Text variant="captionBold" color="on-overlay" numberOfLines={1} style={LINE_STYLE}>
           {label.title}
         </Text>
         {label.depthText !== null && (
-          <Text variant="caption" color="on-overlay" numberOfLines={1} style={styles.line}>
+          <Text variant="caption" color="on-overlay" numberOfLines={1} style={LINE_STYLE}>
             {label.depthText}
           </Text>
         )}
@@ -82,6 +84,5 @@ export function AssetLabels({ tracker }: { tracker: LabelTracker }): ReactElemen
 
 const styles = StyleSheet.create({
   label: { position: 'absolute', left: 0, top: 0 },
-  line: { lineHeight: LABEL_LINE_HEIGHT_PX, textAlign: 'center' },
   stem: { width: 10, marginLeft: -5, alignItems: 'center' },
 });

@@ -28,10 +28,10 @@ export interface LabelCandidate extends LayerFeature {
   anchors: LabelAnchor[];
 }
 
-export const LABEL_RANGE_M = 30;
+export const LABEL_RANGE_M = 20;
 const CANDIDATE_COUNT = 16;
-/** Near enough to be the ground that the user works on, far enough to stay in view for a few steps. */
-const PREFERRED_DISTANCE_M = 5;
+/** The ground that the user works on, where the pipes are furthest apart on the screen. */
+const PREFERRED_DISTANCE_M = 3;
 const MIN_ANCHOR_SPACING_M = 0.3;
 /** Anchors thin out with distance, as the ground does on the screen. */
 const ANCHOR_SPACING_RATIO = 0.15;

@@ -34,7 +34,7 @@ export interface LabelOptions {
 }
 
 export const LABEL_LINE_HEIGHT_PX = 18;
-const MAX_LABEL_COUNT = 4;
+const MAX_LABEL_COUNT = 3;
 const STEM_LENGTH_PX = 14;
 const PIN_HEIGHT_PX = PIN_STEM_LENGTH_PX + (PIN_SIZE_RANGE_PX.min + PIN_SIZE_RANGE_PX.max) / 2;
 /** A label needs this much room to appear, so a small movement does not hide it again. */

@@ -25,7 +25,7 @@ export const BAND_SHADER = createShaderSource({
     ${HALF_WIDTH_SOURCE}
 
     void main() {
-      NearbySegment segment = findNearbySegment();
+      NearbySegment segment = findNearbySegment(detailRangeM + getBandHalfWidthM(vec2(0.0)));
       float extentM = 1.1 * max(getBandHalfWidthM(segment.start), getBandHalfWidthM(segment.end));
       vec2 side = vec2(-segment.direction.y, segment.direction.x);
       vec2 end = position.x < 0.0 ? segment.start : segment.end;
@@ -49,45 +49,60 @@ export const BAND_SHADER = createShaderSource({
       float outsideM = distanceM - halfWidthM;
       float coverage = clamp(0.5 - outsideM / max(fwidth(outsideM), 1e-6), 0.0, 1.0);
 
-      // A wide band is fainter, and every band is strongest on its trace.
-      float edgeAlpha = mix(0.1, 0.05, smoothstep(0.6, 3.0, halfWidthM));
-      float core = 1.0 - smoothstep(0.0, min(halfWidthM, 0.55), distanceM);
-      float alpha = (edgeAlpha + 0.2 * core) * coverage * opacity * getDetailFade(groundOffset);
+      // Like a probability density, a wide band is faint and has no peak on its trace.
+      float edgeAlpha = mix(0.09, 0.05, smoothstep(0.6, 3.0, halfWidthM));
+      float peakAlpha = 0.2 / max(halfWidthM, 1.0) * (1.0 - smoothstep(0.0, 0.5 * halfWidthM, distanceM));
+      float alpha = (edgeAlpha + peakAlpha) * coverage * opacity;
       fragmentColor = premultiply(bandColor, alpha);
     }
   `,
 });
 
-/** Copies the bands to the screen and outlines their union, since the tint is faint in sunlight. */
+/** Copies the bands to the screen. A stipple and an outline keep the faint tint visible in sunlight. */
 export const BAND_COMPOSITE_SHADER = createShaderSource({
-  varyings: 'varying vec2 texturePosition;',
+  varyings: 'varying vec2 groundPosition;',
   vertex: /* glsl */ `
     in vec3 position;
 
     void main() {
-      texturePosition = 0.5 * position.xy + 0.5;
-      gl_Position = vec4(position.xy, 0.0, 1.0);
+      groundPosition = anchorPosition + position.xy * detailRangeM;
+      gl_Position = convertToClip(vec3(groundPosition, 0.0));
     }
   `,
   fragment: /* glsl */ `
     uniform sampler2D bandTexture;
 
-    const float OUTLINE_WIDTH_PX = 2.0;
-    const float OUTLINE_GAIN = 4.0;
+    const float MIN_BAND_ALPHA = 0.045;
+    const float MARK_ALPHA = 0.5;
+    const float OUTLINE_WIDTH_PX = 1.5;
+    const float DOT_SPACING_M = 0.2;
+    const float DOT_RADIUS_M = 0.009;
 
-    float getNeighborAlpha(float rightPx, float upPx) {
-      vec2 offset = vec2(rightPx, upPx) * OUTLINE_WIDTH_PX / viewSizePx;
-      return texture(bandTexture, texturePosition + offset).a;
+    vec4 readBand(float rightPx, float upPx) {
+      return texture(bandTexture, (gl_FragCoord.xy / pixelRatio + vec2(rightPx, upPx)) / viewSizePx);
+    }
+
+    float getOutlineCoverage(float alpha) {
+      float minAlpha = min(
+        min(readBand(-OUTLINE_WIDTH_PX, 0.0).a, readBand(OUTLINE_WIDTH_PX, 0.0).a),
+        min(readBand(0.0, -OUTLINE_WIDTH_PX).a, readBand(0.0, OUTLINE_WIDTH_PX).a)
+      );
+      return 1.0 - smoothstep(0.0, 0.5, minAlpha / max(alpha, 1e-3));
+    }
+
+    float getStippleCoverage() {
+      vec2 dotOffset = mod(groundPosition, DOT_SPACING_M) - 0.5 * DOT_SPACING_M;
+      float metersPerPixel = length(vec2(getChangePerPixel(groundPosition.x), getChangePerPixel(groundPosition.y)));
+      float resolution = 1.0 - smoothstep(DOT_RADIUS_M, 5.0 * DOT_RADIUS_M, metersPerPixel);
+      return getCoverage((length(dotOffset) - DOT_RADIUS_M) / metersPerPixel) * resolution;
     }
 
     void main() {
-      vec4 band = texture(bandTexture, texturePosition);
-      float minAlpha = min(
-        min(getNeighborAlpha(-1.0, 0.0), getNeighborAlpha(1.0, 0.0)),
-        min(getNeighborAlpha(0.0, -1.0), getNeighborAlpha(0.0, 1.0))
-      );
-      float outline = smoothstep(0.02, 0.045, band.a) * (1.0 - smoothstep(0.0, 0.045, minAlpha));
-      fragmentColor = band * mix(1.0, min(OUTLINE_GAIN, 0.4 / max(band.a, 0.01)), outline);
+      vec4 band = readBand(0.0, 0.0);
+      float mark = max(getOutlineCoverage(band.a), getStippleCoverage());
+      mark *= smoothstep(0.5 * MIN_BAND_ALPHA, MIN_BAND_ALPHA, band.a);
+      float fade = getDetailFade(groundPosition - anchorPosition);
+      fragmentColor = band * mix(1.0, MARK_ALPHA / max(band.a, 0.01), mark) * fade;
     }
   `,
 });

@@ -22,7 +22,7 @@ const COMMON_SOURCE = /* glsl */ `
   const float WIDTH_STEPS_PER_PX = float(${WIDTH_STEPS_PER_PX});
   const float HALO_WIDTH_PX = 3.0;
   const float DROP_LINE_SPACING_M = 3.0;
-  const float MIN_DISTANCE_FADE = 0.4;
+  const float MIN_DISTANCE_FADE = 0.45;
 
   float getMetersPerPixel(float viewZ) {
     return pixelScale.x - pixelScale.y * viewZ;
@@ -30,13 +30,13 @@ const COMMON_SOURCE = /* glsl */ `
 
   // Dims an asset with distance, but never hides it. groundOffset is measured from the anchor.
   float getAssetFade(vec2 groundOffset) {
-    float ratio = smoothstep(0.4 * detailRangeM, 2.0 * detailRangeM, length(groundOffset));
+    float ratio = smoothstep(0.25 * detailRangeM, 1.25 * detailRangeM, length(groundOffset));
     return mix(1.0, MIN_DISTANCE_FADE, ratio);
   }
 
   // Removes a reading aid, such as a band or a drop line, at the end of the detail range.
   float getDetailFade(vec2 groundOffset) {
-    return 1.0 - smoothstep(0.4 * detailRangeM, detailRangeM, length(groundOffset));
+    return 1.0 - smoothstep(0.25 * detailRangeM, detailRangeM, length(groundOffset));
   }
 `;
 

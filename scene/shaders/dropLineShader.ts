@@ -13,7 +13,7 @@ export const DROP_LINE_SHADER = createShaderSource({
     ${NEARBY_SEGMENT_SOURCE}
 
     void main() {
-      NearbySegment segment = findNearbySegment();
+      NearbySegment segment = findNearbySegment(detailRangeM);
       float ratio = position.x < 0.0 ? segment.ratios.x : segment.ratios.y;
       float axisHeightM = mix(getHeightM(startVertex), getHeightM(endVertex), ratio);
       float wallHeightM = axisHeightM - clamp(axisHeightM, -feature.z, feature.z);
@@ -37,7 +37,7 @@ export const DROP_LINE_SHADER = createShaderSource({
       float dots = getCoverage(dotDistanceM / getChangePerPixel(heightM));
       // Lines that crowd together on the screen would read as a wall.
       float separation = smoothstep(5.0, 16.0, DROP_LINE_SPACING_M / alongPerPixelM);
-      float alpha = line * dots * separation * opacity * getDetailFade(2.0 * groundOffset);
+      float alpha = line * dots * separation * opacity * getDetailFade(1.5 * groundOffset);
       fragmentColor = premultiply(lineColor, alpha);
     }
   `,

@@ -9,7 +9,7 @@ export const TUBE_SHADER = createSegmentShader({
 
     void setStrokeSize(float widthPx) {
       radiusM = feature.z;
-      minRadiusPx = 1.25;
+      minRadiusPx = 1.0;
     }
   `,
   fragment: /* glsl */ `

@@ -19,7 +19,7 @@ export interface FakeGl extends GlService {
   getFrame(): DrawnFrame;
   /** Throws unless the last frame drew the layer. */
   getLayer(layerName: string): DrawnLayer;
-  /** Counts over every context that was ever created. */
+  /** Counts what the scenes have created and not deleted, over every context so far. */
   getLiveResourceCount(): number;
   /** Replaces the context of each view, as Android does when it recreates a surface. */
   loseContext(): void;
@@ -36,6 +36,8 @@ export function createFakeGl(): FakeGl {
     const renderer = createFakeRenderer(context);
     const renderScene = renderer.render.bind(renderer);
     let renderedScene: unknown = null;
+    // The renderer's placeholder textures cannot be deleted. They end with their context.
+    context.liveResources.clear();
     contexts.push(context);
     renderer.render = (scene, camera) => {
       renderedScene = scene;
