@@ -33,8 +33,9 @@ export function useLoadArea(store: ViewportStore, hasPerspective: boolean): Load
     let timer = setTimeout(updateArea, SETTLE_DELAY_MS);
     const unsubscribe = store.subscribe(({ mode }) => {
       clearTimeout(timer);
-      // A map that follows a moving user never comes to rest.
-      timer = setTimeout(updateArea, mode === 'following' ? 0 : SETTLE_DELAY_MS);
+      // Only the user's own moves are debounced: a map that follows a vehicle never comes to rest.
+      if (mode === 'manual') timer = setTimeout(updateArea, SETTLE_DELAY_MS);
+      else updateArea();
     });
     return () => {
       unsubscribe();

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
@@ -8,11 +8,15 @@ import type { ViewportStore } from '@/stores/viewportStore';
 
 import { useBasemap, type BasemapState } from './useBasemap';
 import { useDemoAnchor } from './useDemoAnchor';
+import { useDevice } from './useDevice';
 import { useLayerData, type LayerDataResult } from './useLayerData';
 import { useLoadArea } from './useLoadArea';
 import { useOfflinePackages } from './useOfflinePackages';
 import { useCoarsePosition } from './usePosition';
 import { useViewportStore } from './useViewportStore';
+
+/** Spares a request for the map's whole extent, which the first position usually supersedes. */
+const POSITION_TIMEOUT_MS = 2000;
 
 interface MapContentOptions {
   map: WebMapRef;
@@ -32,11 +36,19 @@ export interface MapContent extends LayerDataResult {
   needsZoom: boolean;
 }
 
-/** It moves in steps that keep a walking user in view. */
-function useDefaultExtent(mapExtent: Extent | null, radiusM: number): Extent | null {
-  const userPosition = useCoarsePosition(radiusM / 2);
-  const focus = useDemoAnchor() ?? userPosition;
-  return useMemo(() => chooseOpeningExtent(mapExtent, focus, radiusM), [mapExtent, focus, radiusM]);
+/** Is true until the first position or a timeout, and from the start when none can arrive. */
+function useIsAwaitingPosition(hasStartingPoint: boolean): boolean {
+  const canLocate = useDevice().permissions.location === 'granted';
+  const [isAwaiting, setIsAwaiting] = useState(canLocate && !hasStartingPoint);
+  useEffect(() => {
+    if (!isAwaiting) return;
+    const timer = setTimeout(
+      () => setIsAwaiting(false),
+      hasStartingPoint ? 0 : POSITION_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isAwaiting, hasStartingPoint]);
+  return isAwaiting;
 }
 
 /** Everything that the panes of one map screen share. */
@@ -46,10 +58,17 @@ export function useMapContent({
   focusRadiusM,
   hasPerspective = false,
 }: MapContentOptions): MapContent {
-  const defaultExtent = useDefaultExtent(map.extent, focusRadiusM);
-  const store = useViewportStore(requestedExtent ?? defaultExtent, focusRadiusM);
+  // Steps of this size keep a walking user in view until they first move the map.
+  const userPosition = useCoarsePosition(focusRadiusM / 2);
+  const focus = useDemoAnchor() ?? userPosition;
+  const openingExtent = useMemo(
+    () => requestedExtent ?? chooseOpeningExtent(map.extent, focus, focusRadiusM),
+    [requestedExtent, map.extent, focus, focusRadiusM],
+  );
+  const isAwaitingPosition = useIsAwaitingPosition(Boolean(requestedExtent ?? focus));
+  const store = useViewportStore(openingExtent, focusRadiusM);
   const loadArea = useLoadArea(store, hasPerspective);
-  const layerData = useLayerData(map.id, loadArea.extent);
+  const layerData = useLayerData(map.id, isAwaitingPosition ? null : loadArea.extent);
   const basemap = useBasemap(layerData.layers, loadArea);
   const packages = useOfflinePackages(map.id);
   const downloadedExtents = useMemo(

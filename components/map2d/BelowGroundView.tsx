@@ -6,8 +6,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { SceneView, type SceneViewHandle } from '@/components/scene/SceneView';
 import { createOrbitCamera, dragOrbit, INITIAL_ORBIT } from '@/scene/cameras/orbitCamera';
+import { projectGroundPosition } from '@/scene/cameras/projectGroundPosition';
+import type { SceneCamera, ViewSize } from '@/scene/sceneCamera';
 
 import { createMapGesture } from './createMapGesture';
+import { LocationDot } from './LocationDot';
 import { CompassButton, Sky } from './orbitIndicators';
 import type { PaneProps } from './paneProps';
 
@@ -22,6 +25,10 @@ export function BelowGroundView({
   const { store, layers } = content;
   const [orbitStore] = useState(() => createStore(() => INITIAL_ORBIT));
   const [scene, setScene] = useState<SceneViewHandle | null>(null);
+
+  function readCamera(size: ViewSize): SceneCamera {
+    return createOrbitCamera(store.getState().viewport, orbitStore.getState(), size);
+  }
 
   const gesture = createMapGesture({
     onDrag: (deltaXPx, deltaYPx) =>
@@ -47,9 +54,17 @@ export function BelowGroundView({
             layers={layers}
             selection={selection}
             annotations={annotations}
-            readCamera={(size) =>
-              createOrbitCamera(store.getState().viewport, orbitStore.getState(), size)
-            }
+            readCamera={readCamera}
+          />
+          <LocationDot
+            isNorthUp={false}
+            cameraStores={[store, orbitStore]}
+            projectLocation={(location) => {
+              // Both halves of the split have the same size.
+              const { size } = store.getState();
+              const point = projectGroundPosition(readCamera(size), size, location);
+              return point && { ...point, radiusPx: 0 };
+            }}
           />
         </View>
       </GestureDetector>

@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { SceneView } from '@/components/scene/SceneView';
-import { convertToPosition, panViewport, zoomViewport } from '@/domain/viewport/viewport';
+import {
+  convertToPanePoint,
+  convertToPosition,
+  panViewport,
+  zoomViewport,
+} from '@/domain/viewport/viewport';
 import { createPlanCamera } from '@/scene/cameras/planCamera';
 
 import { createMapGesture } from './createMapGesture';
@@ -49,7 +54,15 @@ export function FallbackMap(pane: PaneProps): ReactElement {
           annotations={pane.annotations}
           readCamera={() => createPlanCamera(store.getState().viewport)}
         />
-        <LocationDot store={store} />
+        <LocationDot
+          isNorthUp
+          cameraStores={[store]}
+          projectLocation={(location) => {
+            const { viewport, size } = store.getState();
+            const radiusPx = location.accuracyM / viewport.metersPerPx;
+            return { ...convertToPanePoint(viewport, size, location), radiusPx };
+          }}
+        />
       </View>
     </GestureDetector>
   );

@@ -4,59 +4,61 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { COLORS } from '@/constants/theme';
 import type { UserLocation } from '@/domain/viewport/mapOverlay';
-import { convertToPanePoint, type PanePoint } from '@/domain/viewport/viewport';
+import type { PanePoint } from '@/domain/viewport/viewport';
 import { useUserLocation } from '@/hooks/useUserLocation';
-import type { ViewportState, ViewportStore } from '@/stores/viewportStore';
+import type { Unsubscribe } from '@/services/subscription';
 
 import { UserIcon } from './mapIcons';
 
 /** Larger than any screen, and small enough for a native view. */
 const MAX_RADIUS_PX = 1500;
 
-function computeCircle(
-  { viewport, size }: ViewportState,
-  location: UserLocation,
-): PanePoint & { radiusPx: number } {
-  const radiusPx = Math.min(MAX_RADIUS_PX, location.accuracyM / viewport.metersPerPx);
-  return { ...convertToPanePoint(viewport, size, location), radiusPx };
+type AccuracyCircle = PanePoint & { radiusPx: number };
+
+interface LocationDotProps {
+  /** The stores whose changes move the pane's camera. */
+  cameraStores: { subscribe(onChange: () => void): Unsubscribe }[];
+  /** Returns null for a location that is behind the camera. */
+  projectLocation(location: UserLocation): AccuracyCircle | null;
+  /** The heading is drawn only on a north-up pane. */
+  isNorthUp: boolean;
 }
 
-function AccuracyCircle({
-  store,
-  location,
-}: {
-  store: ViewportStore;
-  location: UserLocation;
-}): ReactElement {
-  const circle = useSharedValue(computeCircle(store.getState(), location));
+/** The user on a GL pane. It moves with the camera without a React render. */
+export function LocationDot({
+  cameraStores,
+  projectLocation,
+  isNorthUp,
+}: LocationDotProps): ReactElement {
+  const location = useUserLocation();
+  const circle = useSharedValue<AccuracyCircle | null>(null);
+  const headingDeg = isNorthUp && location ? location.headingDeg : null;
+
   useEffect(() => {
-    const updateCircle = (): void => circle.set(computeCircle(store.getState(), location));
+    const updateCircle = (): void => circle.set(location && projectLocation(location));
     updateCircle();
-    return store.subscribe(updateCircle);
-  }, [store, location, circle]);
+    const subscriptions = cameraStores.map((store) => store.subscribe(updateCircle));
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [cameraStores, projectLocation, location, circle]);
 
   const circleStyle = useAnimatedStyle(() => {
-    const { xPx, yPx, radiusPx } = circle.get();
+    const { xPx = 0, yPx = 0, radiusPx = 0 } = circle.get() ?? {};
+    const sizePx = 2 * Math.min(MAX_RADIUS_PX, radiusPx);
     return {
-      width: 2 * radiusPx,
-      height: 2 * radiusPx,
-      transform: [{ translateX: xPx - radiusPx }, { translateY: yPx - radiusPx }],
+      opacity: circle.get() ? 1 : 0,
+      width: sizePx,
+      height: sizePx,
+      transform: [{ translateX: xPx - sizePx / 2 }, { translateY: yPx - sizePx / 2 }],
     };
   });
 
   return (
     <Animated.View style={[styles.circle, circleStyle]}>
-      <View style={{ transform: [{ rotate: `${location.headingDeg ?? 0}deg` }] }}>
-        <UserIcon hasHeading={location.headingDeg !== null} />
+      <View style={{ transform: [{ rotate: `${headingDeg ?? 0}deg` }] }}>
+        <UserIcon hasHeading={headingDeg !== null} />
       </View>
     </Animated.View>
   );
-}
-
-/** The user on `FallbackMap`. It moves with the map without a React render. */
-export function LocationDot({ store }: { store: ViewportStore }): ReactElement | null {
-  const location = useUserLocation();
-  return location && <AccuracyCircle store={store} location={location} />;
 }
 
 const styles = StyleSheet.create({

@@ -99,6 +99,7 @@ export function MapWorkspace({
       />
       <PlaceSearch
         store={store}
+        isHalfWidth={isSplit && isTablet}
         onPlaceChange={setPlace}
         action={
           <IconButton
@@ -110,7 +111,7 @@ export function MapWorkspace({
         }
       >
         <MapBanners webMapId={map.id} content={content} />
-        <View className="-my-4 self-start">
+        <View className="-my-3.5 self-start">
           <CompletenessBadge layers={layers} onPress={() => openSheet('layers')} />
         </View>
       </PlaceSearch>

@@ -12,6 +12,7 @@ import { PlaceResults } from './PlaceResults';
 
 interface PlaceSearchProps {
   store: ViewportStore;
+  isHalfWidth?: boolean;
   /** Receives the chosen place, and null once the text changes again. */
   onPlaceChange?(place: Place | null): void;
   /** Shown beside the field. */
@@ -23,6 +24,7 @@ interface PlaceSearchProps {
 /** The search field that floats over the top of a map. Choosing a result centres the map on it. */
 export function PlaceSearch({
   store,
+  isHalfWidth = false,
   onPlaceChange,
   action,
   children,
@@ -45,7 +47,9 @@ export function PlaceSearch({
   }
 
   return (
-    <PassThroughView className="absolute inset-y-0 left-0 w-full max-w-md gap-2 p-3">
+    <PassThroughView
+      className={`absolute inset-y-0 left-0 max-w-md gap-2 p-3 ${isHalfWidth ? 'w-1/2' : 'w-full'}`}
+    >
       <PassThroughView className="flex-row items-center gap-2">
         <SearchField
           label={t('map2d.search.label')}

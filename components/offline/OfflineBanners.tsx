@@ -9,6 +9,9 @@ import { useDevice } from '@/hooks/useDevice';
 import { useOfflinePackages } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
 
+/** The age of newer data is not shown while more loads, or it would flash on each move. */
+const RECENT_AGE_MS = 15 * 60_000;
+
 interface OfflineBannersProps {
   webMapId: string;
   layers: readonly LayerData[];
@@ -18,10 +21,12 @@ interface OfflineBannersProps {
 }
 
 /** Returns when the oldest drawn data that the portal has not just confirmed was fetched. */
-function findOldestFetchTime(layers: readonly LayerData[]): string | undefined {
-  const times = layers.flatMap(({ state }) =>
-    state.status !== 'complete' && 'fetchedAt' in state && state.fetchedAt ? [state.fetchedAt] : [],
-  );
+function findOldestFetchTime(layers: readonly LayerData[], nowMs: number): string | undefined {
+  const times = layers.flatMap(({ state }) => {
+    if (state.status === 'complete' || !('fetchedAt' in state) || !state.fetchedAt) return [];
+    const isRecent = nowMs - Date.parse(state.fetchedAt) < RECENT_AGE_MS;
+    return state.status === 'loading' && isRecent ? [] : [state.fetchedAt];
+  });
   return times.sort()[0];
 }
 
@@ -37,7 +42,7 @@ export function OfflineBanners({
   const { isOnline } = useDevice();
   const nowMs = useCurrentTimeMs();
   const copies = useOfflinePackages(webMapId).flatMap(({ copy }) => copy ?? []);
-  const fetchedAt = findOldestFetchTime(layers);
+  const fetchedAt = findOldestFetchTime(layers, nowMs);
   const canShowArea = onShowNearestArea && copies.length > 0;
 
   return (

@@ -46,6 +46,12 @@ describe('pickAtPosition', () => {
     expect(pickObjectIds([easement, buildMain(2, 1)])).toEqual([2, 1]);
   });
 
+  it('ignores the features that a fully transparent layer keeps', () => {
+    const layers = [buildLayerData({ features: [buildMain(1, 0)], state: { status: 'hidden' } })];
+
+    expect(pickAtPosition(layers, TEST_ORIGIN, 0.1)).toEqual({ status: 'picked', hits: [] });
+  });
+
   it('refuses instead of listing only some of the features', () => {
     const features = Array.from({ length: MAX_HIT_COUNT + 1 }, (_, index) => buildMain(index, 0));
 

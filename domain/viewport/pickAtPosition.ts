@@ -16,7 +16,8 @@ export function pickAtPosition(
   metersPerPx: number,
 ): PickResult {
   const radiusM = TAP_RADIUS_PX * metersPerPx;
-  const nearestFeatures = findNearestFeatures(layers, position, MAX_HIT_COUNT + 1, radiusM);
+  const drawnLayers = layers.filter(({ state }) => state.status !== 'hidden');
+  const nearestFeatures = findNearestFeatures(drawnLayers, position, MAX_HIT_COUNT + 1, radiusM);
   if (nearestFeatures.length > MAX_HIT_COUNT) return { status: 'tooMany' };
   const hits = nearestFeatures
     .sort((first, second) => first.nearestPoint.distanceM - second.nearestPoint.distanceM)

@@ -1,15 +1,15 @@
+import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import { computeViewDirection } from '@/domain/positioning/quaternion';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 
 import { createOrbitCamera, dragOrbit } from './orbitCamera';
+import { projectGroundPosition } from './projectGroundPosition';
 
+const SIZE = { widthPx: 400, heightPx: 300 };
 const ORBIT = { headingDeg: 90, depressionDeg: 30 };
 
 describe('orbit camera', () => {
-  const camera = createOrbitCamera({ center: TEST_ORIGIN, metersPerPx: 0.2 }, ORBIT, {
-    widthPx: 400,
-    heightPx: 300,
-  });
+  const camera = createOrbitCamera({ center: TEST_ORIGIN, metersPerPx: 0.2 }, ORBIT, SIZE);
 
   it('stands west of the centre and above it to look east', () => {
     expect(camera.offset).toEqual({
@@ -25,6 +25,12 @@ describe('orbit camera', () => {
       northM: expect.closeTo(0),
       upM: expect.closeTo(-0.5),
     });
+  });
+
+  it('shows the south on the right while it looks east', () => {
+    const point = projectGroundPosition(camera, SIZE, translatePosition(TEST_ORIGIN, 0, -11));
+
+    expect(point).toEqual({ xPx: expect.closeTo(350), yPx: expect.closeTo(150) });
   });
 
   it('stays above the ground however far it is dragged', () => {

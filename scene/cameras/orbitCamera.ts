@@ -12,7 +12,7 @@ export interface Orbit {
 }
 
 /** Slightly off north, so that pipes along a north-south street do not hide behind each other. */
-export const INITIAL_ORBIT: Orbit = { headingDeg: 18, depressionDeg: 16 };
+export const INITIAL_ORBIT: Orbit = { headingDeg: 18, depressionDeg: 19 };
 
 const MIN_DEPRESSION_DEG = 2;
 const MAX_DEPRESSION_DEG = 85;
