@@ -47,12 +47,17 @@ export function useMapLibrary(searchText: string): MapLibrary {
 
   // A retry clears `query.error` while it runs, which must not end the offline list.
   const hasFailed = query.data ? query.isRefetchError : query.errorUpdateCount > 0;
-  const pages = isOnline && !hasFailed ? query.data?.pages : undefined;
-  const maps = useMemo(() => {
-    const mapRefs =
-      pages?.flatMap((page) => page.maps) ?? filterMapsByTitle(downloadedMaps, queryText);
-    return createLibraryMaps(mapRefs, packages);
-  }, [pages, downloadedMaps, queryText, packages]);
+  const downloadedMatches = useMemo(
+    () => filterMapsByTitle(downloadedMaps, queryText),
+    [downloadedMaps, queryText],
+  );
+  const prefersDownloads =
+    query.isPlaceholderData && queryText !== '' && downloadedMatches.length > 0;
+  const pages = isOnline && !hasFailed && !prefersDownloads ? query.data?.pages : undefined;
+  const maps = useMemo(
+    () => createLibraryMaps(pages?.flatMap((page) => page.maps) ?? downloadedMatches, packages),
+    [pages, downloadedMatches, packages],
+  );
   const isOfflineList = !isOnline || (hasFailed && downloadedMaps.length > 0);
 
   function getStatus(): MapLibrary['status'] {
