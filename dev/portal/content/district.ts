@@ -67,6 +67,7 @@ export function createDistrictBlocks(): StreetBlock[] {
         direction,
         start: { eastM, northM },
         hasIntersectionAssets: directionIndex === 0,
+        manholeStationM: 60,
         hasEasement: isMainStreet || name === TRUNK_AVENUE || random() < 0.15,
         isTrunkRoute: name === TRUNK_AVENUE,
         ...(isMainStreet ? MAIN_STREET_HISTORY : createHistory(random)),
