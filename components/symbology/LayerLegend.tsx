@@ -55,7 +55,7 @@ export function LayerLegend({ layer }: LayerLegendProps): ReactElement | null {
   if (visibleEntries.length === 0 && !renderer.isSimplified) return null;
 
   return (
-    <View className="gap-1">
+    <View className="gap-1 pt-1">
       {visibleEntries.length > 0 && (
         <View
           role="list"

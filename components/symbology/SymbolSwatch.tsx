@@ -58,7 +58,7 @@ function LineShape({ symbol }: ShapeProps): ReactElement {
     <Path
       d={isSolid ? 'M5 16H27' : 'M1 16H31'}
       stroke={formatCssColor(symbol.color)}
-      strokeWidth={clamp(symbol.sizePx * 2, 3, 10)}
+      strokeWidth={clamp(symbol.sizePx * 2, 3, isSolid ? 10 : 4)}
       strokeLinecap={isSolid ? 'round' : 'butt'}
       strokeDasharray={getDashArray(symbol)}
     />
