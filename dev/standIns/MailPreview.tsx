@@ -22,9 +22,15 @@ const STYLES = {
   page: { position: 'fixed', inset: 0, zIndex: 10, overflow: 'auto', background: 'white' },
   message: { maxWidth: 720, margin: 'auto', padding: 16, font: '15px/1.45 sans-serif' },
   toolbar: { display: 'flex', gap: 8 },
-  button: { flex: 1, minHeight: 48, font: 'inherit' },
-  subject: { fontSize: 20, overflowWrap: 'anywhere' },
-  body: { whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' },
+  button: { flex: 1, minHeight: 48, font: 'inherit', borderRadius: 8, background: 'gainsboro' },
+  subject: { margin: '16px 0 4px', fontSize: 20, fontWeight: 'bold', overflowWrap: 'anywhere' },
+  body: {
+    marginTop: 12,
+    padding: '12px 0',
+    borderBlock: '1px solid silver',
+    whiteSpace: 'pre-wrap',
+    overflowWrap: 'anywhere',
+  },
   attachment: { display: 'block', padding: '14px 0', color: 'navy' },
   image: { display: 'block', maxWidth: '100%', maxHeight: 720 },
 } satisfies Record<string, CSSProperties>;
@@ -58,9 +64,7 @@ export function MailPreview(): ReactElement | null {
         </div>
         <h1 style={STYLES.subject}>{message.subject}</h1>
         <p>To: {message.recipients.join(', ')}</p>
-        <hr />
         <p style={STYLES.body}>{message.body}</p>
-        <hr />
         {message.attachments.map(({ name, uri, byteCount }) => (
           <a key={name} href={uri} download={name} style={STYLES.attachment}>
             {name.endsWith('.jpg') && <img src={uri} alt="" style={STYLES.image} />}

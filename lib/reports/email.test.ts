@@ -103,7 +103,7 @@ describe('the body', () => {
 
     const { body } = buildReportEmail({ photos: [buildPhotoItem({ overlay })] });
 
-    expect(body).toContain('Missing from the overlay: Gas mains, Power ducts');
+    expect(body).toContain('Missing or incomplete layers: Gas mains, Power ducts');
   });
 
   it('gives the time of a measurement with its UTC offset', () => {

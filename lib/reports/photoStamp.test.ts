@@ -50,7 +50,7 @@ describe('createPhotoStamp', () => {
     };
 
     expect(buildStamp({ overlay }).warnings).toContain(
-      'Missing from overlay: Gas, Power, Fibre, 2 more',
+      'Missing or incomplete: Gas, Power, Fibre, 2 more',
     );
   });
 

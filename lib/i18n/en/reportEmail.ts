@@ -28,7 +28,7 @@ export const reportEmail = {
   heading: 'Camera heading',
   overlay: 'Overlay',
   overlayDrawn: 'the map records are drawn over this photo',
-  missingLayers: 'Missing from the overlay',
+  missingLayers: 'Missing or incomplete layers',
   nudge: 'Overlay moved by hand (nudge)',
   gisData: 'GIS DATA',
   gisFile: '{{fileName}} holds these assets and positions as GeoJSON, for ArcGIS Pro or QGIS.',

@@ -150,7 +150,7 @@ export const reports = {
     heading: 'Heading {{heading}}',
     headingValue: '{{degrees}}° true',
     headingUnknown: 'unknown',
-    missingLayers: 'Missing from overlay: {{names}}',
+    missingLayers: 'Missing or incomplete: {{names}}',
     moreLayers: '{{count}} more',
     nudge: 'Overlay nudged: {{nudge}}',
   },

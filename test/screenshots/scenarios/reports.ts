@@ -29,10 +29,6 @@ async function dismissToast(page: Page): Promise<void> {
   await page.getByRole('alert').click();
 }
 
-async function scrollToEnd(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Delete report' }).scrollIntoViewIfNeeded();
-}
-
 export const scenarios: Scenario[] = [
   {
     name: 'list',
@@ -117,8 +113,9 @@ export const scenarios: Scenario[] = [
       await dismissToast(page);
       await captureState('editor');
 
-      await scrollToEnd(page);
-      await captureState('editor-end');
+      await pressButton(page, /^Cross-section/);
+      await page.getByRole('button', { name: 'Delete report' }).scrollIntoViewIfNeeded();
+      await captureState('editor-measurement');
 
       await pressButton(page, 'View photo 1');
       await captureState('photo-viewer');
@@ -129,7 +126,7 @@ export const scenarios: Scenario[] = [
 
       await pressButton(page, 'Send email');
       await dismissToast(page);
-      await pressButton(page, /Cross-section/);
+      await pressButton(page, /^Cross-section/);
       await captureState('sent');
     },
   },
