@@ -70,9 +70,13 @@ export function createAnnotationGroups(
     return { annotationStyle, group, settings: createSettings(symbol, style) };
   });
 
+  let built: { annotations: readonly SceneAnnotation[]; frame: LocalFrame } | null = null;
+
   return {
     groups: entries.map(({ group }) => group),
     setAnnotations(annotations, frame) {
+      if (built?.annotations === annotations && built.frame === frame) return;
+      built = { annotations, frame };
       for (const { annotationStyle, group, settings } of entries) {
         group.setFeatures([createFeature(annotations, annotationStyle)], settings, frame);
       }

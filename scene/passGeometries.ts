@@ -40,8 +40,8 @@ function createFillGeometry({ records, indices }: LayerBuffers['fills']): Buffer
 /** The geometries of one factory share their GL buffers: a line is uploaded once for four passes. */
 export function createGeometryFactory(buffers: LayerBuffers): GeometryFactory {
   const instanceBuffers = {
-    lines: new InstancedInterleavedBuffer(buffers.lines, PATH_LAYOUT.stride),
-    boundaries: new InstancedInterleavedBuffer(buffers.boundaries, PATH_LAYOUT.stride),
+    lines: new InstancedInterleavedBuffer(buffers.lines.records, PATH_LAYOUT.stride),
+    boundaries: new InstancedInterleavedBuffer(buffers.boundaries.records, PATH_LAYOUT.stride),
     points: new InstancedInterleavedBuffer(buffers.points, POINT_LAYOUT.stride),
   };
 

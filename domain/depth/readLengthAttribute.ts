@@ -10,11 +10,13 @@ import { MAX_RELATIVE_Z_M } from './depthRules';
 export const DEPTH_RANGE_M: NumberRange = { min: 0.01, max: MAX_RELATIVE_Z_M };
 export const DIAMETER_RANGE_M: NumberRange = { min: 0.005, max: 8 };
 
-/** Placeholders for "unknown" that would be plausible lengths in a small unit. */
-const PLACEHOLDER_VALUES = new Set<AttributeValue>([999, 9999, '999', '9999']);
-
 /** Returns a length in metres, or null when the feature has none. */
 export type LengthReader = (attributes: Attributes) => number | null;
+
+/** These stand for "unknown", but would be plausible lengths in a small unit. */
+function isPlaceholder(value: string | number): boolean {
+  return value === 999 || value === 9999 || value === '999' || value === '9999';
+}
 
 /** Returns null for a missing value: null, `Unknown`, 0, -9999 or anything outside `rangeM`. */
 export function readLengthAttribute(
@@ -22,7 +24,7 @@ export function readLengthAttribute(
   unit: LengthUnit,
   rangeM: NumberRange,
 ): number | null {
-  if (value === null || value === undefined || PLACEHOLDER_VALUES.has(value)) return null;
+  if (value === null || value === undefined || isPlaceholder(value)) return null;
   if (typeof value === 'string') {
     const parsedLength = parseLength(value, unit, rangeM);
     return parsedLength.status === 'valid' ? parsedLength.lengthM : null;
@@ -44,16 +46,17 @@ export function createLengthReader(
     subtypes.map((subtype) => [subtype.code, subtype.codedValuesByField[name]]),
   );
   // A layer repeats a few sizes, and parsing text costs more than the rest of a feature's build.
-  const lengthsByValue = new Map<AttributeValue, number | null>();
+  const lengthsByText = new Map<string, number | null>();
 
   return (attributes) => {
     const subtypeLabels =
       subtypeField === null ? null : labelsBySubtype.get(String(attributes[subtypeField]));
     const value = (subtypeLabels ?? fieldLabels)?.[String(attributes[name])] ?? attributes[name];
-    let lengthM = lengthsByValue.get(value);
+    if (typeof value !== 'string') return readLengthAttribute(value, unit, rangeM);
+    let lengthM = lengthsByText.get(value);
     if (lengthM === undefined) {
       lengthM = readLengthAttribute(value, unit, rangeM);
-      lengthsByValue.set(value, lengthM);
+      lengthsByText.set(value, lengthM);
     }
     return lengthM;
   };

@@ -9,14 +9,13 @@ import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 import type { BuildSettings } from './buildSettings';
 import type { PathGroup } from './groupPaths';
 import { packColor } from './packSymbol';
+import { splitPolygon } from './splitPolygon';
 import { FILL_LAYOUT } from './vertexLayouts';
 
 export interface FillMesh {
   records: Float32Array;
   indices: Uint32Array;
 }
-
-const MIN_RING_VERTEX_COUNT = 3;
 
 function projectRing(ring: Position[], frame: LocalFrame): Vector2[] {
   const enu = { eastM: 0, northM: 0, upM: 0 };
@@ -42,11 +41,10 @@ export function buildFillMesh(
     const { color } = resolveSymbol(attributes);
     if (color[3] === 0) continue;
     const packedColor = packColor(color);
-    for (const polygon of listPolygons(geometry)) {
-      const rings = polygon
-        .filter((ring) => ring.length >= MIN_RING_VERTEX_COUNT)
-        .map((ring) => projectRing(ring, frame));
-      if (rings.length === 0) continue;
+    const pieces = listPolygons(geometry).flatMap((polygon) =>
+      splitPolygon(polygon.map((ring) => projectRing(ring, frame))),
+    );
+    for (const rings of pieces) {
       const firstIndex = records.length / FILL_LAYOUT.stride;
       // This removes each ring's closing vertex, so it must precede the copy of the vertices.
       for (const triangle of ShapeUtils.triangulateShape(rings[0], rings.slice(1))) {

@@ -16,6 +16,7 @@ import { listRecords } from '@/test/fakes/describeDrawnFrame';
 import { buildLineFeature, buildSquareRing } from '@/test/support/sceneFixture';
 
 import { buildLayerBuffers } from './buildLayerBuffers';
+import type { PathRecords } from './buildPathRecords';
 import { unpackBytes } from './packSymbol';
 import {
   ALONG_OFFSET,
@@ -33,7 +34,7 @@ function buildBuffers(feature: Partial<Feature>, layer: Partial<MapLayer> = {}) 
 }
 
 /** Returns one field of each vertex, rounded to a millimetre. */
-function readPathField(records: Float32Array, fieldOffset: number) {
+function readPathField({ records }: PathRecords, fieldOffset: number) {
   return listRecords(records, PATH_STRIDE)
     .slice(1, -1)
     .map((record) => Math.round(record[fieldOffset] * 1000) / 1000 + 0);

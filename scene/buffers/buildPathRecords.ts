@@ -6,37 +6,43 @@ import {
   DEPTH_RANGE_M,
   DIAMETER_RANGE_M,
 } from '@/domain/depth/readLengthAttribute';
-import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
 import type { BuildSettings } from './buildSettings';
+import type { GroundProjector } from './groundProjector';
 import type { PathGroup } from './groupPaths';
 import { createHeightWriter } from './heightWriter';
 import type { PackedStroke } from './packSymbol';
-import { ALONG_OFFSET, FIELD_OFFSETS, PATH_PADDING_COUNT, PATH_STRIDE } from './vertexLayouts';
+import { HEIGHT_KIND, PATH_PADDING_COUNT, PATH_STRIDE } from './vertexLayouts';
+
+export interface PathRecords {
+  /** In `PATH_LAYOUT`. */
+  records: Float32Array;
+  /** The offset of each path's last record. */
+  lastOffsets: Int32Array;
+}
 
 /** Keeps the distance along a path positive after a vertical or zero-length segment. */
 const MIN_SEGMENT_LENGTH_M = 0.001;
 
-/** Writes the lines or rings of `group` in `PATH_LAYOUT`. */
+/** This is the hot loop of a load. Hermes does not inline calls, so it is one function. */
 export function buildPathRecords(
-  group: PathGroup,
+  { paths, featureIndices, vertexCount }: PathGroup,
   features: readonly Feature[],
   settings: BuildSettings,
-  { writeEnu }: LocalFrame,
+  projectPosition: GroundProjector,
   packStroke: (symbol: MapSymbol) => PackedStroke,
-): Float32Array {
-  if (group.vertexCount === 0) return new Float32Array(0);
-  const { paths, featureIndices } = group;
-  const records = new Float32Array((group.vertexCount + PATH_PADDING_COUNT) * PATH_STRIDE);
+): PathRecords {
+  const recordCount = vertexCount === 0 ? 0 : vertexCount + PATH_PADDING_COUNT;
+  const records = new Float32Array(recordCount * PATH_STRIDE);
+  const lastOffsets = new Int32Array(paths.length);
   const resolveSymbol = createSymbolResolver(settings.renderer);
   const readDepthM = createLengthReader(settings, settings.depthField, DEPTH_RANGE_M);
   const readDiameterM = createLengthReader(settings, settings.diameterField, DIAMETER_RANGE_M);
   const writeHeight = createHeightWriter(records, settings);
   const strokesBySymbol = new Map<MapSymbol, PackedStroke>();
-  const enu = { eastM: 0, northM: 0, upM: 0 };
   const { sqrt } = Math;
-  let offset = PATH_STRIDE;
+  let nextOffset = PATH_STRIDE;
 
   for (let pathIndex = 0; pathIndex < paths.length; pathIndex++) {
     const path = paths[pathIndex];
@@ -53,14 +59,18 @@ export function buildPathRecords(
     const diameterM = readDiameterM(attributes);
     const radiusM = diameterM === null ? defaultRadiusM : diameterM / 2;
     const centerOffsetM = computeCenterOffsetM(settings.depthReference, diameterM);
+    const heightWithoutZM = fieldDepthM === null ? 0 : centerOffsetM - fieldDepthM;
+    const kindWithoutZ = fieldDepthM === null ? HEIGHT_KIND.assumed : HEIGHT_KIND.relative;
     let alongM = 0;
     let previousEastM = 0;
     let previousNorthM = 0;
 
-    for (let index = 0; index < path.length; index++, offset += PATH_STRIDE) {
+    for (let index = 0, { length } = path; index < length; index++) {
       const position = path[index];
-      writeEnu(position[1], position[0], 0, enu);
-      const { eastM, northM } = enu;
+      const offset = nextOffset;
+      projectPosition(position, records, offset);
+      const eastM = records[nextOffset++];
+      const northM = records[nextOffset++];
       if (index > 0) {
         const deltaEastM = eastM - previousEastM;
         const deltaNorthM = northM - previousNorthM;
@@ -68,16 +78,16 @@ export function buildPathRecords(
       }
       previousEastM = eastM;
       previousNorthM = northM;
-      records[offset] = eastM;
-      records[offset + FIELD_OFFSETS.northM] = northM;
-      records[offset + FIELD_OFFSETS.color] = color;
-      records[offset + FIELD_OFFSETS.style] = style;
-      records[offset + FIELD_OFFSETS.radiusM] = radiusM;
-      records[offset + FIELD_OFFSETS.featureIndex] = featureIndex;
-      records[offset + ALONG_OFFSET] = alongM;
-      const z = position.length > 2 ? position[2] : 0;
-      if (z !== 0 || fieldDepthM !== null) writeHeight(offset, z, fieldDepthM, centerOffsetM);
+      records[nextOffset++] = heightWithoutZM;
+      records[nextOffset++] = kindWithoutZ;
+      records[nextOffset++] = color;
+      records[nextOffset++] = style;
+      records[nextOffset++] = radiusM;
+      records[nextOffset++] = featureIndex;
+      records[nextOffset++] = alongM;
+      if (position.length > 2) writeHeight(offset, position[2], fieldDepthM, centerOffsetM);
     }
+    lastOffsets[pathIndex] = nextOffset - PATH_STRIDE;
   }
-  return records;
+  return { records, lastOffsets };
 }

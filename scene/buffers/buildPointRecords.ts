@@ -5,11 +5,11 @@ import {
   DEPTH_RANGE_M,
   DIAMETER_RANGE_M,
 } from '@/domain/depth/readLengthAttribute';
-import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import { getDisplayColor, getOutlineColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
 import type { BuildSettings } from './buildSettings';
+import type { GroundProjector } from './groundProjector';
 import type { PathGroup } from './groupPaths';
 import { createHeightWriter } from './heightWriter';
 import { MARKER_SHAPES, packBytes, packColor, WIDTH_STEPS_PER_PX } from './packSymbol';
@@ -43,7 +43,7 @@ export function buildPointRecords(
   { paths, featureIndices }: PathGroup,
   features: readonly Feature[],
   settings: BuildSettings,
-  frame: LocalFrame,
+  projectPosition: GroundProjector,
   atlasBuilder: AtlasBuilder,
 ): Float32Array {
   const records = new Float32Array(paths.length * POINT_STRIDE);
@@ -55,7 +55,6 @@ export function buildPointRecords(
   const isChamber = CHAMBER_NAME_PATTERN.test(settings.name);
   const defaultDiameterM = isChamber ? CHAMBER_DIAMETER_M : VALVE_BOX_DIAMETER_M;
   const recordsBySymbol = new Map<MapSymbol, Float32Array>();
-  const enu = { eastM: 0, northM: 0, upM: 0 };
 
   for (let index = 0; index < paths.length; index++) {
     const position = paths[index][0];
@@ -63,11 +62,9 @@ export function buildPointRecords(
     const symbol = resolveSymbol(attributes);
     const symbolRecord = recordsBySymbol.get(symbol) ?? createSymbolRecord(symbol, atlasBuilder);
     recordsBySymbol.set(symbol, symbolRecord);
-    frame.writeEnu(position[1], position[0], 0, enu);
     const offset = index * POINT_STRIDE;
     records.set(symbolRecord, offset);
-    records[offset] = enu.eastM;
-    records[offset + FIELD_OFFSETS.northM] = enu.northM;
+    projectPosition(position, records, offset);
     records[offset + FIELD_OFFSETS.radiusM] = (readDiameterM(attributes) ?? defaultDiameterM) / 2;
     records[offset + FIELD_OFFSETS.featureIndex] = featureIndices[index];
     writeHeight(offset, position[2] ?? 0, readDepthM(attributes), 0);

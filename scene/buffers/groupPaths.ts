@@ -11,22 +11,32 @@ export interface PathGroup {
 
 export type PathGroups = Record<'points' | 'lines' | 'rings', PathGroup>;
 
-const GROUP_NAMES: Record<Geometry['type'], keyof PathGroups> = {
-  Point: 'points',
-  MultiPoint: 'points',
-  LineString: 'lines',
-  MultiLineString: 'lines',
-  Polygon: 'rings',
-  MultiPolygon: 'rings',
-};
-
 function createGroup(): PathGroup {
   return { paths: [], featureIndices: [], vertexCount: 0 };
 }
 
-function isClosed(path: Position[]): boolean {
+function addPath(group: PathGroup, path: Position[], featureIndex: number): void {
+  group.paths.push(path);
+  group.featureIndices.push(featureIndex);
+  group.vertexCount += path.length;
+}
+
+/** A path of one vertex becomes a segment of no length, which is drawn as a dot. */
+function closePath(path: Position[]): Position[] {
   const last = path[path.length - 1];
-  return path[0][0] === last[0] && path[0][1] === last[1];
+  const isClosed = path.length > 1 && path[0][0] === last[0] && path[0][1] === last[1];
+  return isClosed ? path : [...path, path[0]];
+}
+
+function addGeometry(groups: PathGroups, geometry: Geometry, featureIndex: number): void {
+  const isPoint = geometry.type === 'Point' || geometry.type === 'MultiPoint';
+  const isPolygon = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
+  for (const path of listPaths(geometry)) {
+    if (path.length === 0) continue;
+    if (isPoint) addPath(groups.points, path, featureIndex);
+    else if (isPolygon) addPath(groups.rings, closePath(path), featureIndex);
+    else addPath(groups.lines, path.length > 1 ? path : closePath(path), featureIndex);
+  }
 }
 
 /** Groups by each feature's own geometry, so one that contradicts its layer's type is drawn too. */
@@ -34,19 +44,10 @@ export function groupPaths(features: readonly Feature[]): PathGroups {
   const groups = { points: createGroup(), lines: createGroup(), rings: createGroup() };
   for (let featureIndex = 0; featureIndex < features.length; featureIndex++) {
     const { geometry } = features[featureIndex];
-    const groupName = GROUP_NAMES[geometry.type];
-    const group = groups[groupName];
-    const paths = listPaths(geometry);
-    for (let pathIndex = 0; pathIndex < paths.length; pathIndex++) {
-      let path = paths[pathIndex];
-      if (path.length === 0) continue;
-      const isOpenRing = groupName === 'rings' && !isClosed(path);
-      const isSingleVertexLine = groupName !== 'points' && path.length === 1;
-      if (isOpenRing || isSingleVertexLine) path = [...path, path[0]];
-      group.paths.push(path);
-      group.featureIndices.push(featureIndex);
-      group.vertexCount += path.length;
-    }
+    // Most features are plain lines, which need none of the general case's allocations.
+    const isPlainLine = geometry.type === 'LineString' && geometry.coordinates.length > 1;
+    if (isPlainLine) addPath(groups.lines, geometry.coordinates, featureIndex);
+    else addGeometry(groups, geometry, featureIndex);
   }
   return groups;
 }

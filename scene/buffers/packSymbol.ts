@@ -55,7 +55,7 @@ function packStrokeStyle(color: Color, widthPx: number, { dashStyle }: MapSymbol
 export function packLine(symbol: MapSymbol): PackedStroke {
   const radiusM = symbol.sizePx * TUBE_RADIUS_PER_PX_M;
   return {
-    color: packColor(symbol.color),
+    color: packColor(getDisplayColor(symbol)),
     style: packStrokeStyle(symbol.color, symbol.sizePx, symbol),
     defaultRadiusM: Math.min(MAX_TUBE_RADIUS_M, Math.max(MIN_TUBE_RADIUS_M, radiusM)),
   };

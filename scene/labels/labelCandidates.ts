@@ -29,6 +29,8 @@ export interface LabelCandidate extends LayerFeature {
 }
 
 export const LABEL_RANGE_M = 20;
+/** No degree of latitude is shorter than 110 km. */
+const LABEL_RANGE_DEG = LABEL_RANGE_M / 110_000;
 const CANDIDATE_COUNT = 16;
 /** The ground that the user works on, where the pipes are furthest apart on the screen. */
 const PREFERRED_DISTANCE_M = 3;
@@ -41,12 +43,21 @@ function projectPosition(position: Position, frame: LocalFrame): Vector3 {
   return new Vector3(eastM, northM, 0);
 }
 
-function samplePath(path: Position[], frame: LocalFrame, user: Vector3): LabelAnchor[] {
+function samplePath(
+  path: Position[],
+  frame: LocalFrame,
+  user: Vector3,
+  userLat: number,
+): LabelAnchor[] {
   const anchors: LabelAnchor[] = [];
-  const segment = new Line3(new Vector3(), projectPosition(path[0], frame));
+  const minLat = userLat - LABEL_RANGE_DEG;
+  const maxLat = userLat + LABEL_RANGE_DEG;
   let alongM = 0;
   for (let index = 1; index < path.length; index++) {
-    segment.set(segment.end, projectPosition(path[index], frame));
+    const start = path[index - 1];
+    const end = path[index];
+    if ((start[1] < minLat && end[1] < minLat) || (start[1] > maxLat && end[1] > maxLat)) continue;
+    const segment = new Line3(projectPosition(start, frame), projectPosition(end, frame));
     const lengthM = segment.distance();
     if (lengthM === 0) continue;
     const nearestM = segment.closestPointToPointParameter(user, true) * lengthM;
@@ -54,7 +65,7 @@ function samplePath(path: Position[], frame: LocalFrame, user: Vector3): LabelAn
     while (alongM <= Math.min(lengthM, nearestM + LABEL_RANGE_M)) {
       const position = segment.at(alongM / lengthM, new Vector3());
       const distanceM = position.distanceTo(user);
-      const z = interpolateZ(path[index - 1], path[index], alongM / lengthM);
+      const z = interpolateZ(start, end, alongM / lengthM);
       if (distanceM <= LABEL_RANGE_M) anchors.push({ position, z, distanceM });
       alongM += Math.max(MIN_ANCHOR_SPACING_M, distanceM * ANCHOR_SPACING_RATIO);
     }
@@ -75,14 +86,18 @@ export function findLabelCandidates(
 ): LabelCandidate[] {
   const drawnLayers = layers.filter(({ layer }) => layer.visible && layer.opacity > 0);
   const userPosition = frame.convertToGeodetic({ eastM: user.x, northM: user.y, upM: 0 });
+  // The search ranks a polygon around the user first, however far away its boundary is.
+  const nearestFeatures = findNearestFeatures(drawnLayers, userPosition, CANDIDATE_COUNT).sort(
+    (first, second) => first.nearestPoint.distanceM - second.nearestPoint.distanceM,
+  );
 
-  return findNearestFeatures(drawnLayers, userPosition, CANDIDATE_COUNT).map((nearestFeature) => {
+  return nearestFeatures.map((nearestFeature) => {
     const { layer, feature, nearestPoint } = nearestFeature;
     const { lat, lon, z, distanceM } = nearestPoint;
     const isPolygon = listPolygons(feature.geometry).length > 0;
     const anchors = listPaths(feature.geometry)
       .filter((path) => path.length > 1)
-      .flatMap((path) => samplePath(path, frame, user))
+      .flatMap((path) => samplePath(path, frame, user, userPosition.lat))
       .concat({ position: projectPosition([lon, lat], frame), z, distanceM })
       .sort((first, second) => rankAnchor(first) - rankAnchor(second));
     return {

@@ -2,6 +2,7 @@ import { createSyntheticFeatures, SYNTHETIC_LAYER } from '@/bench/syntheticFeatu
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LayerData } from '@/domain/layers/layerData';
 import {
+  buildFeature,
   buildLayerData,
   buildMapLayer,
   buildPosition,
@@ -11,6 +12,7 @@ import { buildPose } from '@/test/builders/positioningBuilders';
 import {
   buildLabelInputs,
   buildLineFeature,
+  buildSquareRing,
   createSceneFixture,
   projectThroughPinhole,
 } from '@/test/support/sceneFixture';
@@ -136,6 +138,17 @@ describe('the arrow to the nearest asset', () => {
     const state = startTracker(layers).runFrame(buildPose({ headingDeg, pitchDeg: 0 }));
 
     expect(state).toMatchObject({ offscreenAsset: { feature: eastPipe }, arrowAngleDeg });
+  });
+
+  it('points to a pipe rather than to the distant edge of the parcel around the user', () => {
+    const geometry = { type: 'Polygon' as const, coordinates: [buildSquareRing(0, 0, 300)] };
+    const features = [buildFeature({ geometry }), eastPipe];
+
+    const state = startTracker([buildLayerData({ features })]).runFrame(
+      buildPose({ pitchDeg: 60 }),
+    );
+
+    expect(state.offscreenAsset?.feature).toBe(eastPipe);
   });
 
   it('is absent while the asset is in view', () => {

@@ -3,10 +3,11 @@ import { Vector2, Vector3, type Ray } from 'three';
 import { MAX_RELATIVE_Z_M } from '@/domain/depth/depthRules';
 import { DIAMETER_RANGE_M } from '@/domain/depth/readLengthAttribute';
 
-import { ALONG_OFFSET, PATH_STRIDE, POINT_STRIDE } from '../buffers/vertexLayouts';
+import type { PathRecords } from '../buffers/buildPathRecords';
+import { ALONG_OFFSET, FIELD_OFFSETS, PATH_STRIDE, POINT_STRIDE } from '../buffers/vertexLayouts';
 import type { ViewCamera } from '../ViewCamera';
 
-/** `eastM × x + northM × y + z` is positive outside this edge of a corridor. */
+/** `eastM × x + northM × y + z` is the distance in metres outside this edge of a corridor. */
 type CorridorEdge = Vector3;
 
 /**
@@ -16,6 +17,12 @@ type CorridorEdge = Vector3;
 export interface PickCorridor {
   left: CorridorEdge;
   right: CorridorEdge;
+}
+
+const MAX_RADIUS_M = DIAMETER_RANGE_M.max / 2;
+
+function normalizeEdge(edge: Vector3): CorridorEdge {
+  return edge.divideScalar(Math.hypot(edge.x, edge.y));
 }
 
 export function createPickCorridor(ray: Ray, camera: ViewCamera, radiusPx: number): PickCorridor {
@@ -29,41 +36,72 @@ export function createPickCorridor(ray: Ray, camera: ViewCamera, radiusPx: numbe
   const depthAtOriginM = Math.abs(forward.z) * MAX_RELATIVE_Z_M - forward.dot(camera.position);
   const halfWidth = new Vector3(forward.x, forward.y, depthAtOriginM);
   halfWidth.multiplyScalar(radiusPx * camera.pixelScale.y);
-  halfWidth.z += radiusPx * camera.pixelScale.x + DIAMETER_RANGE_M.max / 2;
+  halfWidth.z += radiusPx * camera.pixelScale.x;
 
   return {
-    left: sideDistance.clone().sub(halfWidth),
-    right: sideDistance.negate().sub(halfWidth),
+    left: normalizeEdge(sideDistance.clone().sub(halfWidth)),
+    right: normalizeEdge(sideDistance.negate().sub(halfWidth)),
   };
 }
 
-/** Returns the offset of the first record of each segment that may touch `corridor`. */
-export function findSegmentsInCorridor(records: Float32Array, corridor: PickCorridor): number[] {
+/** Returns the indices of the paths that may touch `corridor`. */
+function findPathsInCorridor(
+  { records, lastOffsets }: PathRecords,
+  corridor: PickCorridor,
+): number[] {
   const { x: leftX, y: leftY, z: leftZ } = corridor.left;
   const { x: rightX, y: rightY, z: rightZ } = corridor.right;
-  const { length } = records;
-  const offsets: number[] = [];
-  let wasLeft = false;
-  let wasRight = false;
-  for (let offset = PATH_STRIDE; offset < length; offset += PATH_STRIDE) {
+  const leftLimitM = MAX_RADIUS_M - leftZ;
+  const rightLimitM = MAX_RADIUS_M - rightZ;
+  const pathIndices: number[] = [];
+  for (let index = 0, { length } = lastOffsets; index < length; index++) {
+    // No part of a path is further from its last vertex than its length.
+    const offset = lastOffsets[index];
     const eastM = records[offset];
     const northM = records[offset + 1];
-    const isLeft = eastM * leftX + northM * leftY + leftZ > 0;
-    const isRight = eastM * rightX + northM * rightY + rightZ > 0;
-    const isOutside = (isLeft && wasLeft) || (isRight && wasRight);
-    if (!isOutside && records[offset + ALONG_OFFSET] > 0) offsets.push(offset - PATH_STRIDE);
-    wasLeft = isLeft;
-    wasRight = isRight;
+    const lengthM = records[offset + ALONG_OFFSET];
+    if (eastM * leftX + northM * leftY - lengthM > leftLimitM) continue;
+    if (eastM * rightX + northM * rightY - lengthM <= rightLimitM) pathIndices.push(index);
+  }
+  return pathIndices;
+}
+
+/** Returns the offset of the first record of each segment that may touch `corridor`. */
+export function findSegmentsInCorridor(paths: PathRecords, corridor: PickCorridor): number[] {
+  const { records, lastOffsets } = paths;
+  const { x: leftX, y: leftY, z: leftZ } = corridor.left;
+  const { x: rightX, y: rightY, z: rightZ } = corridor.right;
+  const offsets: number[] = [];
+  for (const pathIndex of findPathsInCorridor(paths, corridor)) {
+    const firstOffset = (pathIndex === 0 ? 0 : lastOffsets[pathIndex - 1]) + PATH_STRIDE;
+    const lastOffset = lastOffsets[pathIndex];
+    const radiusM = records[firstOffset + FIELD_OFFSETS.radiusM];
+    let wasLeft = false;
+    let wasRight = false;
+    for (let offset = firstOffset; offset <= lastOffset; offset += PATH_STRIDE) {
+      const eastM = records[offset];
+      const northM = records[offset + 1];
+      const isLeft = eastM * leftX + northM * leftY + leftZ > radiusM;
+      const isRight = eastM * rightX + northM * rightY + rightZ > radiusM;
+      const isOutside = (isLeft && wasLeft) || (isRight && wasRight);
+      if (!isOutside && offset > firstOffset) offsets.push(offset - PATH_STRIDE);
+      wasLeft = isLeft;
+      wasRight = isRight;
+    }
   }
   return offsets;
 }
 
-export function findPointsInCorridor(records: Float32Array, corridor: PickCorridor): number[] {
+export function findPointsInCorridor(
+  records: Float32Array,
+  { left, right }: PickCorridor,
+): number[] {
   const position = new Vector3();
   const offsets: number[] = [];
   for (let offset = 0; offset < records.length; offset += POINT_STRIDE) {
     position.set(records[offset], records[offset + 1], 1);
-    if (position.dot(corridor.left) <= 0 && position.dot(corridor.right) <= 0) offsets.push(offset);
+    if (position.dot(left) <= MAX_RADIUS_M && position.dot(right) <= MAX_RADIUS_M)
+      offsets.push(offset);
   }
   return offsets;
 }

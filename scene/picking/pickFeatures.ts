@@ -7,7 +7,7 @@ import type { MapLayer } from '@/domain/layers/mapLayer';
 import { visitFeaturesNear } from '@/domain/measurement/featureBounds';
 import { findNearestPoint } from '@/domain/measurement/nearestPoint';
 
-import { FIELD_OFFSETS, HEIGHT_KIND, PATH_STRIDE } from '../buffers/vertexLayouts';
+import { ALONG_OFFSET, FIELD_OFFSETS, HEIGHT_KIND, PATH_STRIDE } from '../buffers/vertexLayouts';
 import type { LayerBuild } from '../LayerGroup';
 import type { ScreenPoint } from '../sceneCamera';
 import { PIN_SIZE_RANGE_PX, PIN_STEM_LENGTH_PX } from '../shaders/markerShaders';
@@ -63,9 +63,16 @@ function rankCapsule(ray: Ray, camera: ViewCamera, radiusM: number): number {
   return gapM / metersPerPixel + RANK_PER_METER * nearestPoint.distanceTo(ray.origin);
 }
 
+/** Whatever is on the positive side appears above the finger, as most of the distant ground does. */
+function createUpperPlane({ point, camera }: PickQuery): Plane {
+  const { origin, direction } = camera.createRay({ ...point, yPx: point.yPx - PICK_TOLERANCE_PX });
+  const right = new Vector3(1, 0, 0).applyQuaternion(camera.quaternion);
+  return new Plane().setFromNormalAndCoplanarPoint(right.cross(direction).normalize(), origin);
+}
+
 function findContainingPolygons({ features, frame, buffers }: LayerBuild, ray: Ray): Feature[] {
   const groundHit =
-    buffers.boundaries.length > 0 && ray.intersectPlane(GROUND_PLANE, new Vector3());
+    buffers.boundaries.records.length > 0 && ray.intersectPlane(GROUND_PLANE, new Vector3());
   if (!groundHit) return [];
   const position = frame.convertToGeodetic({ eastM: groundHit.x, northM: groundHit.y, upM: 0 });
   const polygons: Feature[] = [];
@@ -89,15 +96,23 @@ function rankFeatures({ layer, build }: PickTarget, query: PickQuery): Map<Featu
   }
 
   const corridor = createPickCorridor(ray, camera, PICK_TOLERANCE_PX);
-  for (const records of [lines, boundaries]) {
-    for (const offset of findSegmentsInCorridor(records, corridor)) {
-      start.fromArray(records, offset).setZ(0);
+  const upperPlane = createUpperPlane(query);
+  for (const paths of [lines, boundaries]) {
+    const { records } = paths;
+    const hasDepth = !isFlat && paths === lines;
+    for (const offset of findSegmentsInCorridor(paths, corridor)) {
+      const startHeightM = hasDepth ? readHeightM(records, offset, layer, query) : 0;
+      const endHeightM = hasDepth ? readHeightM(records, offset + PATH_STRIDE, layer, query) : 0;
+      const radiusM = records[offset + FIELD_OFFSETS.radiusM];
+      const lengthM = records[offset + PATH_STRIDE + ALONG_OFFSET] - records[offset + ALONG_OFFSET];
+      const reachM = lengthM + radiusM + Math.abs(startHeightM) + Math.abs(endHeightM);
+      start.set(records[offset], records[offset + 1], 0);
+      if (upperPlane.distanceToPoint(start) > reachM) continue;
       end.fromArray(records, offset + PATH_STRIDE).setZ(0);
       testCapsule(ray, records, offset, 0);
-      if (isFlat || records === boundaries) continue;
-      start.z = readHeightM(records, offset, layer, query);
-      end.z = readHeightM(records, offset + PATH_STRIDE, layer, query);
-      testCapsule(ray, records, offset, records[offset + FIELD_OFFSETS.radiusM]);
+      start.z = startHeightM;
+      end.z = endHeightM;
+      if (hasDepth) testCapsule(ray, records, offset, radiusM);
     }
   }
 

@@ -15,7 +15,7 @@ export const TRACE_SHADER = createSegmentShader({
     void setStrokeSize(float widthPx) {
       radiusM = 0.012;
       minRadiusPx = 1.1;
-      haloWidthPx *= 0.5;
+      haloWidthPx = max(0.5 * haloWidthPx, getContrastWidthPx());
     }
   `,
   fragment: /* glsl */ `
@@ -40,7 +40,7 @@ export const GROUND_LINE_SHADER = createSegmentShader({
     void setStrokeSize(float widthPx) {
       radiusM = 0.012;
       minRadiusPx = clamp(0.5 * widthPx, 1.25, 3.0);
-      haloWidthPx *= 0.5;
+      haloWidthPx = max(0.5 * haloWidthPx, getContrastWidthPx());
     }
   `,
   fragment: /* glsl */ `

@@ -26,6 +26,11 @@ const VERTEX_INPUTS = /* glsl */ `
   in float endAlongM;
   in float nextAlongM;
   in vec4 feature;
+
+  // A map's black line would be invisible on asphalt without a light edge.
+  float getContrastWidthPx() {
+    return max(strokeColor.r, max(strokeColor.g, strokeColor.b)) < 0.5 ? 0.7 : 0.0;
+  }
 `;
 
 const VERTEX_MAIN = /* glsl */ `

@@ -10,6 +10,7 @@ export const TUBE_SHADER = createSegmentShader({
     void setStrokeSize(float widthPx) {
       radiusM = feature.z;
       minRadiusPx = 1.0;
+      haloWidthPx = max(haloWidthPx, getContrastWidthPx());
     }
   `,
   fragment: /* glsl */ `

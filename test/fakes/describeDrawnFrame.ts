@@ -45,7 +45,7 @@ function describeLayer(group: LayerGroup, scene: MapScene): DrawnLayer[] {
   const { lines, boundaries } = build.buffers;
   const points = listRecords(build.buffers.points, POINT_STRIDE);
   const segmentEnds = [lines, boundaries]
-    .flatMap((records) => listRecords(records, PATH_STRIDE))
+    .flatMap(({ records }) => listRecords(records, PATH_STRIDE))
     .filter((record) => record[ALONG_OFFSET] > 0);
   const colors = new Set([...segmentEnds, ...points].map((record) => record[FIELD_OFFSETS.color]));
   return [

@@ -20,6 +20,9 @@ interface FakeProgram {
   shaders: FakeShader[];
 }
 
+// React Native defines `self`, which three's renderer needs to stop. Its Jest preset does not.
+Object.assign(globalThis, { self: globalThis });
+
 const SOURCE_DIRECTORY = path.join(path.dirname(require.resolve('expo-gl/package.json')), 'common');
 const RESOURCE_TYPES = ['Buffer', 'Texture', 'Framebuffer', 'Renderbuffer', 'VertexArray'];
 const GLSL_TYPES: Record<string, string> = {
