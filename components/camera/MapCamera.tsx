@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isLayerComplete } from '@/domain/layers/layerData';
+import { listMissingLayerNames } from '@/domain/measurement/layerFilters';
 import { useActiveNudge } from '@/hooks/useAlignment';
 import { useNearbyLayerData } from '@/hooks/useLayerData';
 import { usePositionValue } from '@/hooks/usePosition';
@@ -15,9 +15,7 @@ export function MapCamera({
   const { layers } = useNearbyLayerData(webMapId);
   const nudge = useActiveNudge(webMapId);
   const hasPosition = usePositionValue(({ position }) => position !== null);
-  const missingLayerNames = layers
-    .filter(({ state }) => !isLayerComplete(state))
-    .map(({ layer }) => layer.name);
+  const missingLayerNames = listMissingLayerNames(layers);
   // An overlay that can draw nothing would pass for a clear street.
   const canDraw = hasPosition && layers.length > 0;
   const map = { webMapId, layers, overlay: { nudge, missingLayerNames } };

@@ -2,9 +2,9 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { IncompleteLayersBanner } from '@/components/layers/IncompleteLayersBanner';
 import { PositionSummary } from '@/components/positioning/PositionSummary';
 import { ArViewport, type ArViewportHandle } from '@/components/scene/ArViewport';
+import { MissingLayersBanner } from '@/components/tools/ToolNotices';
 import { Badge } from '@/components/ui/Badge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import type { LayerData } from '@/domain/layers/layerData';
@@ -20,6 +20,8 @@ import { PhotoCompositionView } from './PhotoCompositionView';
 import { ViewfinderFrame } from './ViewfinderFrame';
 
 const NO_LAYERS: LayerData[] = [];
+/** Keeps the labels clear of a banner and of the disclaimer. */
+const LABEL_INSETS = { top: 76, bottom: 40 };
 
 export interface ReportCameraProps {
   /** Without it the photo goes to the open draft. */
@@ -53,10 +55,11 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
               ref={viewportRef}
               webMapId={map?.webMapId}
               layers={drawnMap?.layers ?? NO_LAYERS}
+              labelInsets={LABEL_INSETS}
             />
             <PassThroughView className="absolute inset-2 gap-2">
               <CameraBanner isCapturing={isCapturing} photoCount={photoCount} />
-              {drawnMap && <IncompleteLayersBanner layers={drawnMap.layers} />}
+              {drawnMap && <MissingLayersBanner layerNames={drawnMap.overlay.missingLayerNames} />}
               {drawnMap && (
                 <Badge label={t('ar.disclaimer')} tone="overlay" className="mt-auto self-center" />
               )}
