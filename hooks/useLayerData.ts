@@ -5,11 +5,10 @@ import type { Extent } from '@/contract/geometry';
 import {
   computeNearbyExtent,
   EXTENT_POLICY,
-  NEARBY_POLICY,
   NEARBY_STEP_M,
   type ViewPolicy,
 } from '@/domain/layers/viewPolicy';
-import type { LayerViewState } from '@/stores/maps/layerViewStore';
+import type { LayerViewState, LayerViewStore } from '@/stores/maps/layerViewStore';
 
 import { useDemoAnchor } from './useDemoAnchor';
 import { useCoarsePosition } from './usePosition';
@@ -20,13 +19,9 @@ export type LayerDataResult = Omit<LayerViewState, 'openView' | 'setExtent'>;
 function useLayerView(
   webMapId: string,
   extent: Extent | null,
-  policy: ViewPolicy,
+  store: LayerViewStore,
 ): LayerDataResult {
   const { maps } = useAccountScope();
-  const store = useMemo(
-    () => maps.createLayerViewStore(webMapId, policy),
-    [maps, webMapId, policy],
-  );
   const view = useStore(store);
   const { openView, setExtent } = view;
   useDemoAnchor();
@@ -40,14 +35,16 @@ function useLayerView(
 
 /** Loads the layers in `extent`, which the caller debounces. They are `loading` while it is null. */
 export function useLayerData(webMapId: string, extent: Extent | null): LayerDataResult {
-  return useLayerView(webMapId, extent, EXTENT_POLICY);
+  const { maps } = useAccountScope();
+  const store = useMemo(() => maps.createLayerViewStore(webMapId, EXTENT_POLICY), [maps, webMapId]);
+  return useLayerView(webMapId, extent, store);
 }
 
 /** Keeps the layers loaded to at least 200 m around the user. */
 export function useNearbyLayerData(webMapId: string): LayerDataResult {
   const position = useCoarsePosition(NEARBY_STEP_M);
   const extent = useMemo(() => position && computeNearbyExtent(position), [position]);
-  return useLayerView(webMapId, extent, NEARBY_POLICY);
+  return useLayerView(webMapId, extent, useAccountScope().maps.getNearbyViewStore(webMapId));
 }
 
 /** Returns the map that was last opened in AR or 2D since the app started. */

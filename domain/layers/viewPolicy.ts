@@ -5,7 +5,7 @@ import { convertToTileRanges, type TileRange } from '@/domain/tiles/tileRange';
 
 export const NEARBY_RADIUS_M = 200;
 /** The distance that the user moves before the area around them is computed again. */
-export const NEARBY_STEP_M = 25;
+export const NEARBY_STEP_M = 10;
 /** No features are requested for a larger view. */
 const MAX_VIEW_AREA_KM2 = 100;
 
@@ -32,9 +32,9 @@ export interface ViewArea {
   isTooLarge: boolean;
 }
 
-/** Includes one step of margin, so the radius is covered at every position until the next step. */
+/** The margin covers the radius until the next step, also when two screens share one view. */
 export function computeNearbyExtent(position: LatLon): Extent {
-  return computeExtentAround(position, NEARBY_RADIUS_M + NEARBY_STEP_M);
+  return computeExtentAround(position, NEARBY_RADIUS_M + 2 * NEARBY_STEP_M);
 }
 
 export function createViewArea(extent: Extent): ViewArea {

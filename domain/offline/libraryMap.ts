@@ -24,6 +24,25 @@ export function filterMapsByTitle(maps: WebMapRef[], searchText: string): WebMap
   });
 }
 
+/** Each new page lists all the earlier maps again, and few of them have a package. */
+const onlineMapsByRef = new WeakMap<WebMapRef, LibraryMap>();
+
+function createLibraryMap(map: WebMapRef, packages: OfflinePackage[]): LibraryMap {
+  return {
+    ...map,
+    isOffline: packages.some(({ copy }) => copy !== null),
+    packageSummary: summarizePackages(packages),
+  };
+}
+
+function getOnlineMap(map: WebMapRef): LibraryMap {
+  const cachedMap = onlineMapsByRef.get(map);
+  if (cachedMap) return cachedMap;
+  const libraryMap = createLibraryMap(map, []);
+  onlineMapsByRef.set(map, libraryMap);
+  return libraryMap;
+}
+
 /** Lists each map once: an edit between two page requests can repeat a map on the later page. */
 export function createLibraryMaps(maps: WebMapRef[], packages: OfflinePackage[]): LibraryMap[] {
   const packagesByMapId = new Map<string, OfflinePackage[]>();
@@ -31,13 +50,10 @@ export function createLibraryMaps(maps: WebMapRef[], packages: OfflinePackage[])
     const { webMapId } = offlinePackage;
     packagesByMapId.set(webMapId, [...(packagesByMapId.get(webMapId) ?? []), offlinePackage]);
   }
-  const mapsById = new Map(maps.map((map) => [map.id, map]));
-  return [...mapsById.values()].map((map) => {
-    const mapPackages = packagesByMapId.get(map.id) ?? [];
-    return {
-      ...map,
-      isOffline: mapPackages.some(({ copy }) => copy !== null),
-      packageSummary: summarizePackages(mapPackages),
-    };
-  });
+  const mapsById = new Map<string, LibraryMap>();
+  for (const map of maps) {
+    const mapPackages = packagesByMapId.get(map.id);
+    mapsById.set(map.id, mapPackages ? createLibraryMap(map, mapPackages) : getOnlineMap(map));
+  }
+  return [...mapsById.values()];
 }

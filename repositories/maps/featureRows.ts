@@ -10,6 +10,11 @@ import type { SqlExecutor } from '@/services/database/databaseService';
 // On a phone every statement is an asynchronous native call, so rows travel as one JSON text.
 
 const BATCH_ROW_COUNT = 2000;
+/**
+ * A batch can be scattered over the whole area, and then rewrites every page of the tile index.
+ * Dividing the index into segments keeps that cost constant as a package grows.
+ */
+const SEGMENT_ROW_COUNT = 20_000;
 /** Two index entries and the unused end of a table page, less the numbers in the JSON row. */
 const ROW_OVERHEAD_BYTES = 60;
 
@@ -50,6 +55,14 @@ export function encodeFeatures(features: readonly Feature[]): EncodedFeatures {
   return { json, byteCount: json.length + features.length * ROW_OVERHEAD_BYTES, ranges };
 }
 
+// Key order puts neighbours on the same database page.
+const INSERT_FEATURES = `
+  REPLACE INTO features
+    (snapshot_id, segment, object_id, tile_key, west, south, east, north, feature_json)
+  SELECT snapshots.id, feature_count / ${SEGMENT_ROW_COUNT}, value ->> 0, value ->> 1 AS tile_key,
+    value ->> 2, value ->> 3, value ->> 4, value ->> 5, value -> 6
+  FROM snapshots, json_each(?) WHERE snapshots.id = ? ORDER BY tile_key`;
+
 /** Adds `features` to a snapshot, and updates the snapshot's bounds and size. */
 export async function insertFeatures(
   transaction: SqlExecutor,
@@ -61,12 +74,7 @@ export async function insertFeatures(
       features.slice(offset, offset + BATCH_ROW_COUNT),
     );
     const { west, south, east, north } = ranges.reduce(computeBoundingRange);
-    await transaction.runStatement(
-      `REPLACE INTO features (snapshot_id, object_id, tile_key, west, south, east, north, feature_json)
-       SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value -> 6
-       FROM json_each(?)`,
-      [snapshotId, json],
-    );
+    await transaction.runStatement(INSERT_FEATURES, [json, snapshotId]);
     await transaction.runStatement(
       `UPDATE snapshots SET
          bounds_west = min(bounds_west, ?), bounds_south = min(bounds_south, ?),
@@ -83,18 +91,25 @@ const RANGE_ROWS = `SELECT value ->> 'west' AS west, value ->> 'south' AS south,
 const OVERLAPS_FEATURE = `tiles.west <= features.east AND tiles.east >= features.west
   AND tiles.south <= features.north AND tiles.north >= features.south`;
 
-// The inner query reads only the index. CROSS JOIN makes the key intervals the outer loop.
+// The inner query reads only the index. CROSS JOIN fixes the order of its loops.
 const SELECT_FEATURES = `
-  WITH included_ranges AS MATERIALIZED (${RANGE_ROWS}), excluded_ranges AS MATERIALIZED (${RANGE_ROWS})
+  WITH RECURSIVE
+    included_ranges AS MATERIALIZED (${RANGE_ROWS}),
+    excluded_ranges AS MATERIALIZED (${RANGE_ROWS}),
+    key_intervals (first_key, last_key) AS MATERIALIZED (
+      SELECT value ->> 0, value ->> 1 FROM json_each(?)),
+    segments (snapshot_id, segment) AS (
+      SELECT id, feature_count / ${SEGMENT_ROW_COUNT} FROM snapshots WHERE id = ?
+      UNION ALL SELECT snapshot_id, segment - 1 FROM segments WHERE segment > 0)
   SELECT '[' || ifnull(group_concat(feature_json), '') || ']' AS json FROM features WHERE rowid IN (
     SELECT features.rowid
-    FROM json_each(?) AS key_interval CROSS JOIN features INDEXED BY features_by_tile_key
-    WHERE snapshot_id = ?
-      AND tile_key BETWEEN key_interval.value ->> 0 AND key_interval.value ->> 1
+    FROM segments CROSS JOIN key_intervals
+      CROSS JOIN features INDEXED BY features_by_tile_key USING (snapshot_id, segment)
+    WHERE tile_key BETWEEN first_key AND last_key
       AND EXISTS (SELECT 1 FROM included_ranges AS tiles WHERE ${OVERLAPS_FEATURE})
       AND NOT EXISTS (SELECT 1 FROM excluded_ranges AS tiles WHERE ${OVERLAPS_FEATURE})
     LIMIT ?)
-  HAVING EXISTS (SELECT 1 FROM snapshots WHERE id = ?)`;
+  HAVING EXISTS (SELECT 1 FROM segments)`;
 
 export async function selectFeatures(
   database: SqlExecutor,
@@ -106,7 +121,6 @@ export async function selectFeatures(
     ...lists,
     snapshotId,
     maxCount,
-    snapshotId,
   ]);
   if (!row) throw new DeletedSnapshotError(`Snapshot ${snapshotId} no longer exists`);
   return JSON.parse(row.json);

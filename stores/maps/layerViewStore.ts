@@ -23,7 +23,7 @@ export interface LayerViewState {
   refresh(): Promise<void>;
   retryLayer(layerId: string): void;
   setExtent(extent: Extent): void;
-  /** Loads the layers until the returned function is called. */
+  /** Loads the layers until every caller has called its returned function. */
   openView(): Unsubscribe;
 }
 
@@ -50,7 +50,7 @@ function reuseLayerData(data: LayerData, previousData: LayerData | undefined): L
     : data;
 }
 
-/** The features and state of each layer of a map, in the area that one screen shows. */
+/** The features and state of each layer of a map, in the area being viewed. */
 export function createLayerViewStore(
   resources: MapResources,
   webMapStore: WebMapStore,
@@ -59,7 +59,8 @@ export function createLayerViewStore(
   const { watchEvent } = resources;
   const loaders = new Map<string, LayerLoader>();
   let area: ViewArea | null = null;
-  let isOpen = false;
+  let subscriptions: Unsubscribe[] = [];
+  let referenceCount = 0;
 
   const store = createStore<LayerViewState>(() => ({
     layers: getMapLayers().map((layer) => createLayerData(layer, undefined)),
@@ -108,7 +109,9 @@ export function createLayerViewStore(
 
   /** Gives every visible, available layer a loader, and no other layer. */
   function syncLoaders(): void {
-    const activeLayers = getMapLayers().filter((layer) => isOpen && !deriveInactiveState(layer));
+    const activeLayers = getMapLayers().filter(
+      (layer) => referenceCount > 0 && !deriveInactiveState(layer),
+    );
     const activeIds = new Set(activeLayers.map(({ id }) => id));
     [...loaders.keys()].filter((layerId) => !activeIds.has(layerId)).forEach(closeLoader);
     for (const { id: layerId, webMapId } of activeLayers) {
@@ -145,8 +148,8 @@ export function createLayerViewStore(
     store.setState({ isRefreshing: false });
   }
 
-  function openView(): Unsubscribe {
-    const subscriptions = [
+  function startLoading(): void {
+    subscriptions = [
       webMapStore.subscribe(syncLoaders),
       watchEvent('accessChanged', publishLayers),
       watchEvent('connectivityChanged', reloadLayers),
@@ -156,11 +159,15 @@ export function createLayerViewStore(
       watchEvent('snapshotSaved', (layerId) => void loaders.get(layerId)?.readStorage()),
       webMapStore.getState().retainMap(),
     ];
-    isOpen = true;
     syncLoaders();
+  }
+
+  function openView(): Unsubscribe {
+    if (referenceCount++ === 0) startLoading();
     return () => {
+      if (--referenceCount > 0) return;
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      isOpen = false;
+      area = null;
       syncLoaders();
     };
   }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ViewPolicy } from '@/domain/layers/viewPolicy';
+import { NEARBY_POLICY, type ViewPolicy } from '@/domain/layers/viewPolicy';
 import { createDemoMapSource } from '@/repositories/maps/demoMapSource';
 import { createPortalMapSource } from '@/repositories/maps/portalMapSource';
 
@@ -21,7 +21,20 @@ export interface MapScope extends MapQueries, Pick<PackageEstimator, 'estimatePa
   packageStore: PackageStore;
   /** Every caller gets the same store for one map. */
   getWebMapStore(webMapId: string): WebMapStore;
+  /** Shared too, so that the Camera opens with the features that AR has loaded. */
+  getNearbyViewStore(webMapId: string): LayerViewStore;
   createLayerViewStore(webMapId: string, policy: ViewPolicy): LayerViewStore;
+}
+
+function memoizeByMapId<Value>(
+  createValue: (webMapId: string) => Value,
+): (webMapId: string) => Value {
+  const valuesByMapId = new Map<string, Value>();
+  return (webMapId) => {
+    const value = valuesByMapId.get(webMapId) ?? createValue(webMapId);
+    valuesByMapId.set(webMapId, value);
+    return value;
+  };
 }
 
 export async function createMapScope(
@@ -36,14 +49,12 @@ export async function createMapScope(
   const resources = await createMapResources(app, account, source);
   const estimator = createPackageEstimator(resources);
   const packageStore = await createPackageStore(resources, estimator);
-  const webMapStores = new Map<string, WebMapStore>();
+  const getWebMapStore = memoizeByMapId((webMapId) =>
+    createWebMapStore(resources, { settingsStore: app.settingsStore, packageStore }, webMapId),
+  );
 
-  function getWebMapStore(webMapId: string): WebMapStore {
-    const store =
-      webMapStores.get(webMapId) ??
-      createWebMapStore(resources, { settingsStore: app.settingsStore, packageStore }, webMapId);
-    webMapStores.set(webMapId, store);
-    return store;
+  function createView(webMapId: string, policy: ViewPolicy): LayerViewStore {
+    return createLayerViewStore(resources, getWebMapStore(webMapId), policy);
   }
 
   function refetchFailedQueries(): void {
@@ -70,7 +81,7 @@ export async function createMapScope(
     lastViewedMapStore: createStore<{ webMapId: string | null }>(() => ({ webMapId: null })),
     packageStore,
     getWebMapStore,
-    createLayerViewStore: (webMapId, policy) =>
-      createLayerViewStore(resources, getWebMapStore(webMapId), policy),
+    getNearbyViewStore: memoizeByMapId((webMapId) => createView(webMapId, NEARBY_POLICY)),
+    createLayerViewStore: createView,
   };
 }

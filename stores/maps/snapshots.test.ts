@@ -2,6 +2,7 @@ import type { Feature } from '@/contract/features';
 import { computeExtentAround } from '@/domain/geodesy/extents';
 import { computeNearbyExtent, EXTENT_POLICY } from '@/domain/layers/viewPolicy';
 import { buildFeature, buildPosition } from '@/test/builders/layerBuilders';
+import { registerCleanup } from '@/test/support/cleanup';
 import {
   buildMain,
   buildNearbyExtent,
@@ -120,6 +121,19 @@ describe('moving', () => {
       .map((url) => url.split('bbox=')[1].split(','));
     expect(secondWest).toBe(firstEast);
   });
+});
+
+it('keeps the shared nearby view loaded while a second screen opens and closes it', async () => {
+  const { getMaps, webMapId } = await createMapFixture();
+  const view = getMaps().getNearbyViewStore(webMapId);
+  view.getState().setExtent(buildNearbyExtent());
+  registerCleanup(view.getState().openView());
+  const layers = await waitForLoadedLayers(view);
+
+  const closeSecondView = getMaps().getNearbyViewStore(webMapId).getState().openView();
+  closeSecondView();
+
+  expect(getMaps().getNearbyViewStore(webMapId).getState().layers).toBe(layers);
 });
 
 describe('Refresh', () => {

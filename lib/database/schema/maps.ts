@@ -58,6 +58,7 @@ export const MAP_TABLES = `
   CREATE TABLE features (
     snapshot_id INTEGER NOT NULL,
     object_id INTEGER NOT NULL,
+    segment INTEGER NOT NULL,
     tile_key INTEGER NOT NULL,
     west INTEGER NOT NULL,
     south INTEGER NOT NULL,
@@ -66,5 +67,6 @@ export const MAP_TABLES = `
     feature_json TEXT NOT NULL,
     UNIQUE (snapshot_id, object_id)
   );
-  CREATE INDEX features_by_tile_key ON features (snapshot_id, tile_key, west, south, east, north);
+  CREATE INDEX features_by_tile_key
+    ON features (snapshot_id, segment, tile_key, west, south, east, north);
 `;
