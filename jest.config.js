@@ -10,6 +10,9 @@ function createAppProject(platform) {
     moduleNameMapper: {
       // The preset resolves axios's XMLHttpRequest build, which cannot reach the test backend.
       '^axios$': require.resolve('axios'),
+      // Metro uses this module's source. Its CommonJS build has no worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '\\.css$': '<rootDir>/test/support/emptyModule.js',
       ...moduleNameMapper,
     },
@@ -20,7 +23,10 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(services|test/browser|test/conformance)/'],
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '<rootDir>/(services|test/browser|test/conformance|test/release)/',
+  ],
   moduleNameMapper,
 };
 

@@ -2,7 +2,7 @@ const { COLORS, FONT_FAMILIES } = require('./constants/theme');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./{app,components}/**/*.tsx'],
+  content: ['./{app,components}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -54,6 +54,7 @@ export const SHADOWS = {
 /** Android's `sw600dp` qualifier, which also separates iPads from iPhones. */
 export const TABLET_MIN_WIDTH_PX = 600;
 export const SIDE_PANEL_WIDTH_PX = 372;
+export const SIDE_PANEL_MARGIN_PX = 12;
 
 /** Colours of the drawn guide pictures. Real features always take theirs from the map. */
 export const ILLUSTRATION_COLORS = {

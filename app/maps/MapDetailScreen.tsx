@@ -2,12 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { LayerList } from '@/components/layers/LayerList';
 import { LayerSettingsSheet } from '@/components/layerSettings/LayerSettingsSheet';
+import { MapThumbnail } from '@/components/maps/MapThumbnail';
 import { OpenMapButtons } from '@/components/maps/OpenMapButtons';
 import { WebMapUnavailable } from '@/components/maps/WebMapUnavailable';
 import { OfflineSection } from '@/components/offline/OfflineSection';
+import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { useIsTablet } from '@/hooks/useDevice';
 import { useWebMap } from '@/hooks/useWebMap';
 
 import type { StackScreenProps } from '../navigation/routes';
@@ -18,6 +21,7 @@ export function MapDetailScreen({
 }: StackScreenProps<'MapDetail'>): ReactElement {
   const { webMapId, title } = route.params;
   const webMap = useWebMap(webMapId);
+  const isTablet = useIsTablet();
   const [editedLayerId, setEditedLayerId] = useState<string | null>(null);
 
   if (webMap.status !== 'ready') {
@@ -38,6 +42,11 @@ export function MapDetailScreen({
   const editedLayer = layers.find(({ id }) => id === editedLayerId);
   const actions = (
     <>
+      {isTablet && (
+        <Card>
+          <MapThumbnail map={webMap.map} className="h-72" />
+        </Card>
+      )}
       <OpenMapButtons
         onOpenAr={() => navigation.navigate('ArView', { webMapId })}
         onOpen2d={() => navigation.navigate('Map2d', { webMapId })}

@@ -13,7 +13,7 @@ import { useMapLibrary } from '@/hooks/useMapLibrary';
 
 import type { TabScreenProps } from '../navigation/routes';
 
-const MIN_COLUMN_WIDTH_PX = 370;
+const MIN_COLUMN_WIDTH_PX = 300;
 
 export function MapLibraryScreen({ navigation }: TabScreenProps): ReactElement {
   const { t } = useTranslation();

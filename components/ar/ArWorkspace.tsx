@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
 import { useFieldTools } from '@/components/tools/useFieldTools';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { PassThroughView } from '@/components/ui/PassThroughView';
+import { SheetLayoutContext } from '@/components/ui/Sheet';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { useIsScreenVisible } from '@/hooks/useDevice';
 import { useNearbyLayerData } from '@/hooks/useLayerData';
@@ -19,6 +20,7 @@ import { ArControlBar } from './ArControlBar';
 import { ArNotices, Disclaimer } from './ArNotices';
 import { ArStatusBar } from './ArStatusBar';
 import { OverlayOptions } from './OverlayOptions';
+import { useLabelInsets } from './useLabelInsets';
 
 interface ArWorkspaceProps {
   webMapId: string;
@@ -41,13 +43,8 @@ export function ArWorkspace({
   const tools = useFieldTools({ webMapId, layers, view: 'ar' });
   const [sheet, setSheet] = useState<'layers' | 'nudge' | null>(null);
   const [alignmentTarget, setAlignmentTarget] = useState<LayerFeature | null>(null);
-  const [topHeightPx, setTopHeightPx] = useState(0);
-  const [bottomHeightPx, setBottomHeightPx] = useState(0);
-  const labelInsets = useMemo(
-    () => ({ top: topHeightPx, bottom: bottomHeightPx }),
-    [topHeightPx, bottomHeightPx],
-  );
   const isSheetOpen = sheet !== null || tools.isOpen;
+  const { labelInsets, onTopLayout, onBottomLayout } = useLabelInsets(isSheetOpen);
 
   function openSheet(name: 'layers' | 'nudge'): void {
     tools.close();
@@ -75,7 +72,7 @@ export function ArWorkspace({
       <PassThroughView
         className="absolute inset-x-0 top-0 gap-1.5 px-2.5"
         style={{ paddingTop: insets.top + 10 }}
-        onLayout={({ nativeEvent }) => setTopHeightPx(nativeEvent.layout.height)}
+        onLayout={onTopLayout}
       >
         <ArStatusBar layers={layers} onBack={onBack} onOpenLayers={() => openSheet('layers')} />
         <PassThroughView className="flex-row items-start justify-between gap-1.5">
@@ -100,7 +97,7 @@ export function ArWorkspace({
         <PassThroughView
           className="absolute inset-x-0 bottom-0 items-center gap-2 px-2.5"
           style={{ paddingBottom: insets.bottom + 10 }}
-          onLayout={({ nativeEvent }) => setBottomHeightPx(nativeEvent.layout.height)}
+          onLayout={onBottomLayout}
         >
           <Disclaimer />
           <ArControlBar
@@ -112,24 +109,26 @@ export function ArWorkspace({
           />
         </PassThroughView>
       )}
-      {sheet === 'layers' && (
-        <LayersSheet
-          layers={layers}
-          onRetryLayer={layerData.retryLayer}
-          onClose={() => setSheet(null)}
-        >
-          <OverlayOptions />
-        </LayersSheet>
-      )}
-      {sheet === 'nudge' && (
-        <NudgeSheet
-          webMapId={webMapId}
-          layers={layers}
-          onTargetChange={setAlignmentTarget}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      <FieldToolsHost tools={tools} />
+      <SheetLayoutContext value={onBottomLayout}>
+        {sheet === 'layers' && (
+          <LayersSheet
+            layers={layers}
+            onRetryLayer={layerData.retryLayer}
+            onClose={() => setSheet(null)}
+          >
+            <OverlayOptions />
+          </LayersSheet>
+        )}
+        {sheet === 'nudge' && (
+          <NudgeSheet
+            webMapId={webMapId}
+            layers={layers}
+            onTargetChange={setAlignmentTarget}
+            onClose={() => setSheet(null)}
+          />
+        )}
+        <FieldToolsHost tools={tools} />
+      </SheetLayoutContext>
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MissingLayersBanner } from '@/components/tools/ToolNotices';
 import { Banner } from '@/components/ui/Banner';
-import { isLayerComplete, type LayerData } from '@/domain/layers/layerData';
+import type { LayerData } from '@/domain/layers/layerData';
+import { listMissingLayerNames } from '@/domain/measurement/layerFilters';
 
-export function IncompleteLayersBanner({ layers }: { layers: LayerData[] }): ReactElement | null {
+export function IncompleteLayersBanner({ layers }: { layers: LayerData[] }): ReactElement {
   const { t } = useTranslation();
   if (layers.length === 0) return <Banner message={t('layers.none')} />;
-  if (layers.every(({ state }) => isLayerComplete(state))) return null;
-  return <Banner message={t('layers.incompleteWarning')} />;
+  return <MissingLayersBanner layerNames={listMissingLayerNames(layers)} />;
 }

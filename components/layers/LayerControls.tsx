@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LayerLegend } from '@/components/symbology/LayerLegend';
 import { LayerSwatch } from '@/components/symbology/LayerSwatch';
-import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
@@ -28,11 +28,8 @@ export function LayerControls({ layer, status, onOpenSettings }: LayerControlsPr
   const { t } = useTranslation();
   const formatter = useFormatter();
   const updateLayer = useUpdateLayer(layer.webMapId);
-  const [isLegendOpen, setIsLegendOpen] = useState(false);
-  const { name, renderer } = layer;
+  const { name } = layer;
   const isAvailable = layer.status === 'available';
-  // The swatch is the whole legend of a layer with one symbol.
-  const hasLegend = renderer.type !== 'simple' || renderer.visualVariables.length > 0;
 
   return (
     <View>
@@ -60,26 +57,22 @@ export function LayerControls({ layer, status, onOpenSettings }: LayerControlsPr
       {status}
       {isAvailable && layer.visible && (
         <>
-          <OpacitySlider layer={layer} onChange={(opacity) => updateLayer(layer.id, { opacity })} />
-          <View className="flex-row flex-wrap gap-x-2">
-            {hasLegend && (
-              <Chip
-                label={t('layers.legend')}
-                accessibilityLabel={t('layers.legendOf', { name })}
-                trailingIcon={isLegendOpen ? 'chevron-up' : 'chevron-down'}
-                onPress={() => setIsLegendOpen(!isLegendOpen)}
-              />
-            )}
+          <View className="flex-row">
+            <OpacitySlider
+              layer={layer}
+              onChange={(opacity) => updateLayer(layer.id, { opacity })}
+            />
             {onOpenSettings && (
-              <Chip
-                label={t('layers.settings')}
-                accessibilityLabel={t('layers.settingsOf', { name })}
+              <IconButton
                 icon="options-outline"
+                label={t('layers.settingsOf', { name })}
+                color="heading"
                 onPress={onOpenSettings}
+                className="ml-1"
               />
             )}
           </View>
-          {isLegendOpen && <LayerLegend layer={layer} />}
+          <LayerLegend layer={layer} />
         </>
       )}
     </View>

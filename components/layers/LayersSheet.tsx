@@ -27,7 +27,7 @@ export function LayersSheet({
   const layersFromTop = [...layers].reverse();
   return (
     <Sheet title={t('layers.title')} onClose={onClose} maxHeightRatio={0.56}>
-      <IncompleteLayersBanner layers={layers} />
+      <IncompleteLayersBanner layers={layersFromTop} />
       {layersFromTop.map(({ layer, state }) => (
         <View key={layer.id} className="border-b border-secondary pb-2">
           <LayerControls

@@ -19,7 +19,7 @@ export function OpacitySlider({ layer, onChange }: OpacitySliderProps): ReactEle
   const percent = Math.round(layer.opacity * 100);
   const valueText = t('layers.percent', { percent });
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-1 flex-row items-center gap-1">
       <Text variant="caption" color="text-muted">
         {t('layers.opacity')}
       </Text>

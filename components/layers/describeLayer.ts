@@ -37,7 +37,6 @@ export function describeLayer(layer: MapLayer, formatter: Formatter): string {
   return [
     layer.geometryType && i18n.t(`layers.geometry.${layer.geometryType}`),
     layer.geometryType === 'polyline' && describeLayerDepth(layer, formatter),
-    layer.renderer.isSimplified && i18n.t('layers.simplified'),
   ]
     .filter(Boolean)
     .join(' · ');

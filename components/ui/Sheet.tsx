@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -6,12 +6,13 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type ViewProps,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, SHADOWS, SIDE_PANEL_WIDTH_PX } from '@/constants/theme';
+import { COLORS, SHADOWS, SIDE_PANEL_MARGIN_PX, SIDE_PANEL_WIDTH_PX } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppScope';
 import { useIsScreenVisible, useIsTablet } from '@/hooks/useDevice';
 
@@ -21,6 +22,9 @@ import { useSheetDrag } from './useSheetDrag';
 
 /** Keeps the AR status bar visible above the tallest sheet. */
 const TOP_CLEARANCE_PX = 84;
+
+/** Lets a screen keep its own content clear of whichever sheet is open. */
+export const SheetLayoutContext = createContext<ViewProps['onLayout']>(undefined);
 
 interface SheetProps {
   /** A string is shown as the heading. */
@@ -53,6 +57,7 @@ export function Sheet({
   const { height } = useWindowDimensions();
   const isTablet = useIsTablet();
   const isVisible = useIsScreenVisible();
+  const onLayout = useContext(SheetLayoutContext);
   const { dragGesture, dragStyle } = useSheetDrag(onClose);
 
   useEffect(() => {
@@ -60,7 +65,13 @@ export function Sheet({
   }, [system, isVisible, onClose]);
 
   const layoutStyle = isTablet
-    ? [styles.sidePanel, { marginBottom: insets.bottom + 12, marginRight: insets.right + 12 }]
+    ? [
+        styles.sidePanel,
+        {
+          marginBottom: insets.bottom + SIDE_PANEL_MARGIN_PX,
+          marginRight: insets.right + SIDE_PANEL_MARGIN_PX,
+        },
+      ]
     : { maxHeight: height * maxHeightRatio, paddingBottom: insets.bottom };
 
   return (
@@ -68,7 +79,11 @@ export function Sheet({
       behavior="padding"
       style={[styles.container, { paddingTop: insets.top + TOP_CLEARANCE_PX }]}
     >
-      <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, layoutStyle, dragStyle]}>
+      <Animated.View
+        onLayout={onLayout}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, layoutStyle, dragStyle]}
+      >
         <GestureDetector gesture={dragGesture}>
           <View className="pl-[18px] pr-1.5">
             <View className="mt-2 h-[5px] w-11 self-center rounded-full bg-header" />

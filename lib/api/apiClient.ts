@@ -28,48 +28,49 @@ interface ApiClientOptions {
   sessionSignal: AbortSignal;
 }
 
-/** Runs `task` with a signal that follows all of `signals`. React Native has no `AbortSignal.any`. */
-async function runWithMergedSignal<Result>(
-  signals: AbortSignal[],
-  task: (signal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-  const controller = new AbortController();
-  const abortTask = (): void => controller.abort();
-  signals.forEach((signal) => signal.addEventListener('abort', abortTask));
-  if (signals.some((signal) => signal.aborted)) abortTask();
-  try {
-    return await task(controller.signal);
-  } finally {
-    signals.forEach((signal) => signal.removeEventListener('abort', abortTask));
-  }
-}
-
 export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
   const { backendUrl, portalUrl, tokenProvider, sessionSignal } = clientOptions;
+  // A request follows its own signal and the session's. React Native has no `AbortSignal.any`.
+  const activeControllers = new Set<AbortController>();
+  sessionSignal.addEventListener('abort', () =>
+    activeControllers.forEach((controller) => controller.abort()),
+  );
+
+  async function sendWithToken<Body>(
+    accessToken: string,
+    config: AxiosRequestConfig,
+    { params, signal, timeoutMs }: RequestOptions = {},
+  ): Promise<AxiosResponse<Body>> {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    if (sessionSignal.aborted || signal?.aborted) abortRequest();
+    activeControllers.add(controller);
+    signal?.addEventListener('abort', abortRequest);
+    try {
+      return await sendRequest<Body>({
+        ...config,
+        baseURL: backendUrl,
+        headers: { Authorization: `Bearer ${accessToken}`, [PORTAL_URL_HEADER]: portalUrl },
+        params,
+        signal: controller.signal,
+        timeout: timeoutMs,
+      });
+    } finally {
+      activeControllers.delete(controller);
+      signal?.removeEventListener('abort', abortRequest);
+    }
+  }
 
   async function sendAuthorizedRequest<Body>(
     config: AxiosRequestConfig,
-    { params, signal = sessionSignal, timeoutMs }: RequestOptions = {},
+    options?: RequestOptions,
   ): Promise<AxiosResponse<Body>> {
-    function sendWithToken(accessToken: string): Promise<AxiosResponse<Body>> {
-      return runWithMergedSignal([sessionSignal, signal], (mergedSignal) =>
-        sendRequest<Body>({
-          ...config,
-          baseURL: backendUrl,
-          headers: { Authorization: `Bearer ${accessToken}`, [PORTAL_URL_HEADER]: portalUrl },
-          params,
-          signal: mergedSignal,
-          timeout: timeoutMs,
-        }),
-      );
-    }
-
     const accessToken = await tokenProvider.getAccessToken();
     try {
-      return await sendWithToken(accessToken);
+      return await sendWithToken(accessToken, config, options);
     } catch (error) {
       if (!hasErrorCode(error, 'tokenInvalid')) throw error;
-      return sendWithToken(await tokenProvider.replaceAccessToken(accessToken));
+      return sendWithToken(await tokenProvider.replaceAccessToken(accessToken), config, options);
     }
   }
 

@@ -32,6 +32,7 @@ const LONG_UNIT_BY_SYSTEM = {
   imperial: { name: 'mi', lengthM: 1609.344 },
 };
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const MS_PER_MINUTE = 60_000;
 /** Keeps 0.07 × 100, which is 7.000000000000001, from being rounded up to 8. */
 const ROUNDING_EPSILON = 1e-9;
 
@@ -40,8 +41,8 @@ export function formatCoordinates({ lat, lon }: LatLon): string {
   return `${lat.toFixed(7)}, ${lon.toFixed(7)}`;
 }
 
-function formatAge(isoTime: string, nowMs: number): string {
-  const minuteCount = Math.floor((nowMs - Date.parse(isoTime)) / 60_000);
+function formatElapsedTime(elapsedMs: number): string {
+  const minuteCount = Math.floor(elapsedMs / MS_PER_MINUTE);
   const hourCount = Math.floor(minuteCount / 60);
   if (minuteCount < 1) return i18n.t('common.age.now');
   if (hourCount < 1) return i18n.t('common.age.minutes', { count: minuteCount });
@@ -86,7 +87,13 @@ export function createFormatter(units: UnitSystem, locale: string): Formatter {
     formatNumber,
     formatLength,
     formatDate,
-    formatAge,
+    formatAge(isoTime, nowMs) {
+      const elapsedMs = nowMs - Date.parse(isoTime);
+      // After the clock is set back, old data must not read as "just now".
+      if (elapsedMs < -MS_PER_MINUTE)
+        return i18n.t('common.age.date', { date: formatDate(isoTime) });
+      return formatElapsedTime(elapsedMs);
+    },
     formatSignedLength(lengthM, decimalPlaces = 1) {
       const isPositive = Number((lengthM / unitLengthM).toFixed(decimalPlaces)) > 0;
       return (isPositive ? '+' : '') + formatLength(lengthM, decimalPlaces);

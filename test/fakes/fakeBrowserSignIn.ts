@@ -1,9 +1,10 @@
 import type { FakePortal } from '@/dev/portal/startFakePortal';
+import type { TestUsername } from '@/dev/portal/testAccounts';
 import type { BrowserSignIn } from '@/services/browserSignIn/browserSignIn';
 
 export interface FakeBrowserSignIn extends BrowserSignIn {
   /** The test account that logs in next. Null closes the browser without logging in. */
-  username: string | null;
+  username: TestUsername | null;
 }
 
 export function createFakeBrowserSignIn(portal: FakePortal): FakeBrowserSignIn {

@@ -10,3 +10,8 @@ jest.mock(
 
 // Whole-App tests wait for real HTTP requests and SQL on a machine that runs other suites too.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Sensors, sockets and timers update the App in real time, outside any act() scope, as on a phone.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

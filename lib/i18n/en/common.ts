@@ -13,6 +13,7 @@ export const common = {
   tryAgain: 'Try again',
   tabs: { MapLibrary: 'Maps', Reports: 'Reports', Receivers: 'Receivers', Settings: 'Settings' },
   age: {
+    date: 'on {{date}}',
     now: 'just now',
     minutes: '{{count}} min ago',
     hours: '{{count}} h ago',

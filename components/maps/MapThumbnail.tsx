@@ -1,0 +1,32 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import type { WebMapRef } from '@/contract/maps';
+import { useMapThumbnail } from '@/hooks/useMapThumbnail';
+import { useIsDemo } from '@/hooks/useSession';
+
+import { DemoThumbnail } from './DemoThumbnail';
+
+interface MapThumbnailProps {
+  map: WebMapRef;
+  /** Sets the size. */
+  className: string;
+}
+
+export function MapThumbnail({ map, className }: MapThumbnailProps): ReactElement {
+  const uri = useMapThumbnail(map);
+  const isDemo = useIsDemo();
+  return (
+    <View
+      aria-hidden
+      className={`items-center justify-center overflow-hidden rounded-control bg-background ${className}`}
+    >
+      {isDemo ? <DemoThumbnail /> : <Icon name="map-outline" size={36} color="border" />}
+      {uri !== null && (
+        <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}

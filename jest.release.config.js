@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('./jest.conformance.config'),
+  testMatch: ['<rootDir>/test/release/**/*.test.ts'],
+};
