@@ -58,7 +58,7 @@ export const SAMPLE_MAPS: readonly PortalMap[] = [
       ['manholes', 'laterals', 'gas', 'sewer', 'water'],
       "STREET = 'Main Street'",
     ),
-    thumbnailView: createThumbnailView(30, -75),
+    thumbnailView: createThumbnailView(-22, -75),
   }),
   createMap({
     title: 'Storm drainage',
