@@ -49,9 +49,19 @@ interface ArViewportProps extends SceneContent {
   ref?: Ref<ArViewportHandle>;
 }
 
-const DEFAULT_INSETS: ViewInsets = { left: 6, top: 6, right: 6, bottom: 6 };
+const LABEL_MARGIN_PX = 6;
 /** A gloved finger slides further than a bare one during a tap. */
 const MAX_TAP_TRAVEL_PX = 24;
+
+function addLabelMargin(insets: Partial<ViewInsets> = {}): ViewInsets {
+  const addMargin = (insetPx = 0): number => insetPx + LABEL_MARGIN_PX;
+  return {
+    left: addMargin(insets.left),
+    top: addMargin(insets.top),
+    right: addMargin(insets.right),
+    bottom: addMargin(insets.bottom),
+  };
+}
 
 /** Fills its parent with the camera and the overlay. Both run only while the screen is visible. */
 export function ArViewport({
@@ -67,7 +77,7 @@ export function ArViewport({
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [tracker] = useState(createLabelTracker);
   const isScreenVisible = useIsScreenVisible();
-  const insets = { ...DEFAULT_INSETS, ...labelInsets };
+  const insets = addLabelMargin(labelInsets);
   const scene = useMapScene('ar', content);
   const updateFrame = useArFrame({ scene, tracker, webMapId, layers: content.layers, insets });
   useArConditions(scene);

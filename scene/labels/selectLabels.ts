@@ -1,3 +1,4 @@
+import { TABLET_MIN_WIDTH_PX } from '@/constants/theme';
 import type { Feature } from '@/contract/features';
 import type { Color } from '@/contract/renderer';
 import type { LatLon, LocalFrame } from '@/domain/geodesy/localFrame';
@@ -34,7 +35,7 @@ export interface LabelOptions {
 }
 
 export const LABEL_LINE_HEIGHT_PX = 18;
-const MAX_LABEL_COUNT = 3;
+const MAX_LABEL_COUNTS = { phone: 3, tablet: 5 };
 const STEM_LENGTH_PX = 14;
 const PIN_HEIGHT_PX = PIN_STEM_LENGTH_PX + (PIN_SIZE_RANGE_PX.min + PIN_SIZE_RANGE_PX.max) / 2;
 /** A label needs this much room to appear, so a small movement does not hide it again. */
@@ -84,6 +85,7 @@ export function selectLabels(
   options: LabelOptions,
 ): AssetLabel[] {
   const labels: AssetLabel[] = [];
+  const isTablet = view.camera.viewSizePx.x >= TABLET_MIN_WIDTH_PX;
 
   function hasRoom(box: LabelBox, anchor: LabelAnchor, gapPx: number): boolean {
     return (
@@ -109,7 +111,7 @@ export function selectLabels(
   }
 
   for (const candidate of candidates) {
-    if (labels.length === MAX_LABEL_COUNT) break;
+    if (labels.length === MAX_LABEL_COUNTS[isTablet ? 'tablet' : 'phone']) break;
     const isKindLabeled = labels.some(
       ({ title, color }) => title === candidate.layer.name && `${color}` === `${candidate.color}`,
     );

@@ -23,10 +23,7 @@ export const TRACE_SHADER = createSegmentShader({
 
     vec4 shadeStroke(Approach approach, vec3 ray) {
       float dash = getDashCoverage(getAlongM(approach) / DASH_UNIT_M, ${DASH_STYLES.indexOf('dash')});
-      float outsideDistancePx = getOutsideDistancePx(approach);
-      vec4 paint = applyEdge(vec4(strokeColor.rgb, 1.0), outsideDistancePx, haloWidthPx);
-      // A dark edge separates the trace from its own tube and from pale concrete.
-      paint.a = max(paint.a, 0.45 * getCoverage(outsideDistancePx - 0.75));
+      vec4 paint = applyShadedEdge(vec4(strokeColor.rgb, 1.0), getOutsideDistancePx(approach));
       return paint * dash * opacity * getDetailFade(getGroundOffset(approach));
     }
   `,

@@ -69,7 +69,7 @@ const VERTEX_MAIN = /* glsl */ `
     vec3 end = position.x < 0.0
       ? clipEnd(startInView, endInView, maxZ)
       : clipEnd(endInView, startInView, maxZ);
-    float extentM = radiusM + (minRadiusPx + haloWidthPx + 1.0) * abs(getMetersPerPixel(end.z));
+    float extentM = radiusM + (minRadiusPx + haloWidthPx + 1.5) * abs(getMetersPerPixel(end.z));
     vec3 corner = end + createSegmentBasis(endInView - startInView) * position * extentM;
     gl_Position = projectionMatrix * vec4(corner, 1.0);
   }
@@ -101,6 +101,13 @@ const FRAGMENT_FUNCTIONS = /* glsl */ `
 
   float getOutsideDistancePx(Approach approach) {
     return (length(approach.offset) - 1.0) * approach.radiusM / approach.metersPerPixel;
+  }
+
+  // A dark edge separates a stroke from others of its colour and from pale concrete.
+  vec4 applyShadedEdge(vec4 body, float outsideDistancePx) {
+    vec4 color = applyEdge(body, outsideDistancePx, haloWidthPx);
+    float edge = getCoverage(outsideDistancePx - 0.75) - getCoverage(outsideDistancePx);
+    return vec4(color.rgb, min(color.a + 0.45 * edge, 1.0));
   }
 
   vec2 getGroundOffset(Approach approach) {

@@ -46,15 +46,15 @@ export const TUBE_SHADER = createSegmentShader({
 
       vec3 litColor = applyLight(strokeColor.rgb, approach.offset - ray * facing, ray);
       float collar = getRingCoverage(wallAlongM, DROP_LINE_SPACING_M, 0.018);
-      float shading = smoothstep(1.0, 4.0, radiusPx) * (1.0 - 0.65 * assumedRatio);
-      vec3 color = mix(strokeColor.rgb, litColor * (1.0 - 0.3 * collar), shading);
+      float hoop = assumedRatio * getRingCoverage(wallAlongM, HOOP_SPACING_M, 0.018);
+      float rail = assumedRatio * getCoverage(-outsideDistancePx - max(1.5, 0.14 * radiusPx));
+      vec3 wallColor = mix(litColor * (1.0 - 0.3 * collar), vec3(1.0), 0.45 * hoop);
+      vec3 color = mix(strokeColor.rgb, wallColor, smoothstep(1.0, 4.0, radiusPx) * (1.0 - rail));
 
-      float hoop = getRingCoverage(wallAlongM, HOOP_SPACING_M, 0.018);
-      float rail = getCoverage(-outsideDistancePx - 1.5);
       float wallAlpha = mix(1.0, HOLLOW_ALPHA, assumedRatio * (1.0 - max(hoop, rail)));
       float dash = getDashCoverage(wallAlongM / DASH_UNIT_M, int(dashStyleIndex));
       vec4 body = premultiply(color, strokeColor.a * wallAlpha * mix(DASH_GAP_ALPHA, 1.0, dash));
-      vec4 result = applyEdge(body, outsideDistancePx, haloWidthPx) * opacity;
+      vec4 result = applyShadedEdge(body, outsideDistancePx) * opacity;
 
       // Logarithmic depth resolves millimetres in Android's 16 bits. A fragment that is mostly
       // transparent takes the far value, so that it hides no other pipe.

@@ -1,10 +1,11 @@
 import { Geodesic } from 'geographiclib-geodesic';
+import { PNG } from 'pngjs';
 
 import type { Position } from '@/contract/geometry';
 import type { Color } from '@/contract/renderer';
 import type { ScreenPoint } from '@/scene/sceneCamera';
 
-import { buildSimpleRenderer, TEST_ORIGIN } from '../builders/layerBuilders';
+import { buildFeature, buildSimpleRenderer, TEST_ORIGIN } from '../builders/layerBuilders';
 import { openPreview, type Preview } from '../support/openPreview';
 import {
   captureOverlay,
@@ -42,6 +43,17 @@ function buildPipeLayer(name: string, color: Color, ...vertices: Position[]) {
   return { name, features, renderer, hasZ: true, zMode: 'relative' as const };
 }
 
+/** A valve 1.8 m east and 6 m north, whose picture is red above blue. */
+function buildValveLayer() {
+  const picture = new PNG({ width: 32, height: 32 });
+  picture.data.fill(Buffer.from(RED)).fill(Buffer.from(BLUE), picture.data.length / 2);
+  const imageUri = `data:image/png;base64,${PNG.sync.write(picture).toString('base64')}`;
+  const features = [
+    buildFeature({ geometry: { type: 'Point', coordinates: locateVertex(1.8, 6, 0) } }),
+  ];
+  return { name: 'Valves', features, renderer: buildSimpleRenderer({ imageUri, sizePx: 24 }) };
+}
+
 function measureCenterErrorPx(
   image: OverlayImage,
   point: ScreenPoint,
@@ -68,6 +80,9 @@ beforeAll(async () => {
     layers: [
       buildPipeLayer('Water', BLUE, locateVertex(0.9, -100, -1.5), locateVertex(0.9, 100, -1.5)),
       { ...buildPipeLayer('Power', RED, ...powerVertices), opacity: 0.3 },
+      buildPipeLayer('No depth', RED, locateVertex(-20, 12, 0), locateVertex(20, 12, 0)),
+      buildPipeLayer('Distant', RED, locateVertex(-50, 190, -1), locateVertex(50, 190, -1)),
+      buildValveLayer(),
     ],
   });
   await signIn(preview.page);
@@ -130,7 +145,7 @@ describe('in portrait', () => {
   const tracePoint = projectThroughPinhole(TRACE_POINT, ANGLES);
   let image: OverlayImage;
 
-  beforeEach(async () => {
+  beforeAll(async () => {
     await preview.page.setViewportSize({ width: PORTRAIT.widthPx, height: PORTRAIT.heightPx });
     await preview.updateSimulator({ screenRotationDeg: 0 });
     image = await captureOverlay(preview.page);
@@ -159,6 +174,41 @@ describe('in portrait', () => {
 
     expect(alpha / 255).toBeCloseTo(0.3, 2);
     expect(Math.abs(red - RED[0])).toBeLessThan(12);
+  });
+
+  it('draws a tube of assumed depth hollow, at the default 1 m', () => {
+    const [, , , alpha] = image.readPixel(projectThroughPinhole([-1, 12, -1], ANGLES));
+
+    expect(alpha).toBeGreaterThan(100);
+    expect(alpha).toBeLessThan(150);
+  });
+
+  it('keeps a pipe visible at 190 m', () => {
+    const [, , , alpha] = image.readPixel(projectThroughPinhole([-20, 190, -1], ANGLES));
+
+    expect(alpha).toBeGreaterThan(100);
+  });
+
+  it('draws a picture marker upright on a stem above its point', () => {
+    const { xPx, yPx } = projectThroughPinhole([1.8, 6, 0], ANGLES);
+
+    expect([32, 20].map((heightPx) => image.readPixel({ xPx, yPx: yPx - heightPx }))).toEqual([
+      RED,
+      BLUE,
+    ]);
+  });
+
+  it('is no more opaque under three bands than under one', async () => {
+    const point = projectThroughPinhole([-0.4, 3, 0], ANGLES);
+
+    await preview.updateSimulator({ deviceAccuracyM: 8, headingAccDeg: 35 });
+
+    const phoneImage = await captureOverlay(
+      preview.page,
+      ({ readPixel }) => readPixel(point)[3] > 0,
+    );
+    // One band of this width has an alpha of at most 0.065. The sum of the three would be 0.12.
+    expect(phoneImage.readPixel(point)[3] / 255).toBeLessThan(0.07);
   });
 
   it('draws again after the GL context is lost and restored', async () => {
