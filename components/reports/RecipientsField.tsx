@@ -27,6 +27,7 @@ export function RecipientsField({ fields, onChange }: RecipientsFieldProps): Rea
   // A half-typed address is not an error yet.
   const [isTyping, setIsTyping] = useState(false);
   const problem = isTyping ? null : findRecipientProblem(fields);
+  const error = problem && describeRecipientProblem(problem);
   const suggestions = suggestRecipients(fields, useRecentRecipients());
 
   function changeText(text: string): void {
@@ -63,7 +64,8 @@ export function RecipientsField({ fields, onChange }: RecipientsFieldProps): Rea
         placeholder={t(
           `reports.recipients.${chips.length > 0 ? 'nextPlaceholder' : 'placeholder'}`,
         )}
-        error={problem && describeRecipientProblem(problem)}
+        // Above the suggestions, the error would move them from under the finger.
+        error={suggestions.length > 0 ? null : error}
         maxLength={MAX_RECIPIENT_TEXT_LENGTH}
         inputMode="email"
         autoCapitalize="none"
@@ -87,6 +89,11 @@ export function RecipientsField({ fields, onChange }: RecipientsFieldProps): Rea
               onPress={() => onChange(commitRecipients({ recipients, recipientText: address }))}
             />
           ))}
+          {error && (
+            <Text variant="caption" color="danger-dark" aria-live="polite" className="w-full">
+              {error}
+            </Text>
+          )}
         </View>
       )}
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,17 +38,19 @@ function selectBadge(report: ReportSummary, hasSaveFailed: boolean): keyof typeo
 /** A long press and a screen-reader action are the alternatives to the swipe. */
 export function ReportCard({ report, nowMs, onOpen, onDelete }: ReportCardProps): ReactElement {
   const { t } = useTranslation();
+  // The release at the end of a swipe must not count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
   const title = getDisplayTitle(report);
   const summary = describeSummary(report, nowMs, useFormatter());
   const badge = selectBadge(report, useHasSaveFailed(report.id));
   const badgeLabel = t(`reports.badges.${badge}`);
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={onDelete} onSwipingChange={setIsSwiping}>
       <Touchable
         aria-label={[title, badgeLabel, summary].join(', ')}
         accessibilityActions={[{ name: 'delete', label: t('reports.deletion.action') }]}
         onAccessibilityAction={onDelete}
-        onPress={onOpen}
+        onPress={isSwiping ? undefined : onOpen}
         onLongPress={onDelete}
         className="grow flex-row items-center gap-3 rounded-card bg-surface p-3.5"
       >

@@ -11,6 +11,8 @@ interface SwipeToDeleteProps {
   children: ReactNode;
   /** Called after a swipe to the left, while the card slides back. */
   onDelete(): void;
+  /** True from the start of a drag until the card is back in place. */
+  onSwipingChange(isSwiping: boolean): void;
 }
 
 function DeletePanel(): ReactElement {
@@ -29,7 +31,11 @@ function DeletePanel(): ReactElement {
 }
 
 /** It draws the card's shadow, which the swipeable container would clip. */
-export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  children,
+  onDelete,
+  onSwipingChange,
+}: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   return (
     <View className="grow rounded-card" style={SHADOWS.card}>
@@ -39,6 +45,8 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
         containerStyle={{ flexGrow: 1 }}
         childrenContainerStyle={{ flexGrow: 1 }}
         renderRightActions={() => <DeletePanel />}
+        onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+        onSwipeableClose={() => onSwipingChange(false)}
         onSwipeableWillOpen={() => {
           swipeableRef.current?.close();
           onDelete();

@@ -65,8 +65,10 @@ export function ZoomableView({ children, onSwipe }: ZoomableViewProps): ReactEle
         className="flex-1 overflow-hidden"
         onLayout={({ nativeEvent }) => size.set(nativeEvent.layout)}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1, pointerEvents: 'none' } });

@@ -4,6 +4,7 @@ import { FAKE_SNAPSHOT_URI } from '../fakes/fakeGl';
 import { openAr, openMap, pressButton, renderSignedInApp } from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
 import { listFileNames } from '../support/listFileNames';
+import { renderApp } from '../support/renderApp';
 import {
   openReport,
   renderAppWithDraft,
@@ -11,6 +12,7 @@ import {
   startReport,
   takePhoto,
 } from '../support/reportActions';
+import { createStoredDraft } from '../support/reportScopeActions';
 
 async function renderArView() {
   const app = await renderSignedInApp();
@@ -54,6 +56,19 @@ describe('from AR View', () => {
     await pressShutter();
 
     expect(device.services.photos.loadedUris).toEqual([device.services.camera.stillPhoto.uri]);
+  });
+
+  it('starts without the overlay when Settings says so', async () => {
+    const { device, app } = await createStoredDraft();
+    await app.settingsStore.getState().updateSettings({ isPhotoOverlayEnabled: false });
+    await app.close();
+    await renderApp(device);
+    await openMap('Main Street as-builts');
+    await openAr();
+
+    await pressButton('Camera');
+
+    expect(await screen.findByRole('switch', { name: 'Overlay' })).not.toBeChecked();
   });
 
   it('deletes the temporary images', async () => {
