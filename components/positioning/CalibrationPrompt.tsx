@@ -10,20 +10,20 @@ import { usePositionValue } from '@/hooks/usePosition';
 function FigureEightIllustration(): ReactElement {
   return (
     <Svg
-      width={84}
-      height={52}
+      width={56}
+      height={68}
       fill="none"
       strokeLinecap="round"
       strokeLinejoin="round"
       aria-hidden
     >
       <G stroke={COLORS.warning} strokeWidth={2.5}>
-        <Path d="M42 26C30 6 4 6 4 26s26 20 38 0s38-20 38 0s-26 20-38 0" />
-        <Path d="M16 6l6 5l-6 5M68 6l-6 5l6 5" />
+        <Path d="M22 34C2 22 4 6 22 6s20 16 0 28s-18 30 0 30s20-18 0-30" />
+        <Path d="M20 2l5 4l-5 4" />
       </G>
-      <G transform="rotate(18 42 26)" stroke={COLORS['on-overlay']} strokeWidth={2}>
-        <Rect x={33} y={10} width={18} height={32} rx={4} fill={COLORS.viewfinder} />
-        <Path d="M40 37h4" />
+      <G transform="rotate(18 41 52)" stroke={COLORS['on-overlay']} strokeWidth={2}>
+        <Rect x={34} y={40} width={14} height={24} rx={3} fill={COLORS.viewfinder} />
+        <Path d="M40 60h2" />
       </G>
     </Svg>
   );
@@ -38,7 +38,7 @@ export function CalibrationPrompt(): ReactElement | null {
     <View
       accessible
       aria-live="polite"
-      className="flex-row items-center gap-3 rounded-control bg-overlay px-3 py-2"
+      className="flex-row items-center gap-1 rounded-control bg-overlay px-2.5 py-2"
     >
       <FigureEightIllustration />
       <View className="flex-1">

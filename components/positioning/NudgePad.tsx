@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +21,8 @@ const KEYS = {
 
 /** The pad is five keys wide, so its captions cannot grow as far as other text. */
 const MAX_CAPTION_SCALE = 1.2;
+/** On a shorter screen, three rows of keys would hide most of the ground. */
+const THREE_ROW_MIN_HEIGHT_PX = 740;
 
 interface NudgePadProps {
   onStep(axis: NudgeAxis, amount: number): void;
@@ -42,9 +44,10 @@ function PadCaption({ text }: { text: string }): ReactElement {
 export function NudgePad({ onStep }: NudgePadProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatter();
+  const hasThreeRows = useWindowDimensions().height >= THREE_ROW_MIN_HEIGHT_PX;
   const longPressLength = formatLength(LONG_PRESS_NUDGE_STEPS.dEastM);
 
-  function renderKey(name: keyof typeof KEYS, letter?: string): ReactElement {
+  function renderKey(name: keyof typeof KEYS, hasCaption = true): ReactElement {
     const { axis, sign, icon } = KEYS[name];
     return (
       <Touchable
@@ -54,40 +57,62 @@ export function NudgePad({ onStep }: NudgePadProps): ReactElement {
         className="h-14 w-14 items-center justify-center rounded-card bg-panel"
       >
         <Icon name={icon} />
-        {letter !== undefined && (
+        {hasCaption && (
           <Text
-            variant="monoBold"
+            variant="captionBold"
             color="on-secondary"
             maxFontSizeMultiplier={MAX_CAPTION_SCALE}
             className="-mt-1"
           >
-            {letter}
+            {t(`positioning.nudge.keyCaptions.${name}`)}
           </Text>
         )}
       </Touchable>
     );
   }
 
+  if (!hasThreeRows) {
+    return (
+      <View className="flex-row items-center justify-between">
+        <View className="flex-row items-center gap-1">
+          {renderKey('west')}
+          <View className="gap-1">
+            {renderKey('north')}
+            {renderKey('south')}
+          </View>
+          {renderKey('east')}
+        </View>
+        <View className="gap-1">
+          {renderKey('up')}
+          {renderKey('down')}
+        </View>
+        <View className="gap-1">
+          {renderKey('left')}
+          {renderKey('right')}
+        </View>
+      </View>
+    );
+  }
   return (
     <View className="flex-row items-center justify-between">
       <View className="items-center">
-        {renderKey('north', t('positioning.nudge.letters.north'))}
+        {renderKey('north')}
         <View className="flex-row items-center gap-0.5">
-          {renderKey('west', t('positioning.nudge.letters.west'))}
+          {renderKey('west')}
           <PadCaption text={t('positioning.nudge.longPressHint', { length: longPressLength })} />
-          {renderKey('east', t('positioning.nudge.letters.east'))}
+          {renderKey('east')}
         </View>
-        {renderKey('south', t('positioning.nudge.letters.south'))}
+        {renderKey('south')}
       </View>
       <View className="gap-2">
-        {renderKey('up')}
+        {renderKey('up', false)}
         <PadCaption text={t('positioning.nudge.height')} />
-        {renderKey('down')}
+        {renderKey('down', false)}
       </View>
       <View className="gap-2">
-        {renderKey('left')}
+        {renderKey('left', false)}
         <PadCaption text={t('positioning.nudge.rotate')} />
-        {renderKey('right')}
+        {renderKey('right', false)}
       </View>
     </View>
   );

@@ -15,7 +15,9 @@ import {
 } from '@/domain/positioning/nudge';
 import { useServices } from '@/hooks/useAppScope';
 import { useFeedback } from '@/hooks/useFeedback';
+import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
+import { formatDirection } from '@/lib/measurement/formatMeasurement';
 import { describeNudge } from '@/lib/positioning/describeFix';
 
 import { NudgePad } from './NudgePad';
@@ -26,6 +28,26 @@ interface NudgePadSheetProps {
   onAlign(): void;
   onSave(): void;
   onClose(): void;
+}
+
+/** The keys move the overlay by the compass, so the title says which way the user faces. */
+function NudgeTitle(): ReactElement {
+  const { t } = useTranslation();
+  const direction = usePositionValue(({ headingDeg }) =>
+    headingDeg === null ? null : formatDirection(headingDeg),
+  );
+  return (
+    <>
+      <Text role="heading" variant="title">
+        {t('positioning.nudge.title')}
+      </Text>
+      {direction !== null && (
+        <Text variant="caption" color="text-muted" className="-mt-1">
+          {t('positioning.nudge.facing', { direction })}
+        </Text>
+      )}
+    </>
+  );
 }
 
 export function NudgePadSheet({
@@ -60,7 +82,7 @@ export function NudgePadSheet({
 
   return (
     <Sheet
-      title={t('positioning.nudge.title')}
+      title={<NudgeTitle />}
       onClose={onClose}
       headerAction={
         <View className="max-w-[56%]">
@@ -79,12 +101,13 @@ export function NudgePadSheet({
         </>
       }
     >
-      <NudgePad onStep={applyStep} />
+      {/* Above the keys, so that they do not move when long values wrap. */}
       <View aria-live="polite" className="rounded-control bg-background px-2 py-1.5">
         <Text variant="mono" className="text-center tracking-tighter">
           {describeNudge(nudge, formatter)}
         </Text>
       </View>
+      <NudgePad onStep={applyStep} />
     </Sheet>
   );
 }

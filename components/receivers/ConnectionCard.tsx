@@ -9,7 +9,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { GnssDevice } from '@/domain/positioning/gnssDevice';
 import { useIsScreenVisible } from '@/hooks/useDevice';
-import { useForgetReceiver, useReceiverConnection, useReceiverStatus } from '@/hooks/useReceivers';
+import {
+  useBluetoothState,
+  useForgetReceiver,
+  useReceiverConnection,
+  useReceiverStatus,
+} from '@/hooks/useReceivers';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeFixQuality } from '@/lib/positioning/describeFix';
 import type { Connection } from '@/stores/positioning/connectionStore';
@@ -20,6 +25,7 @@ const TONE_BY_STATUS = {
   connecting: 'neutral',
   connected: 'neutral',
   reconnecting: 'warning',
+  noBluetooth: 'warning',
   silent: 'warning',
   noFix: 'warning',
 } as const;
@@ -35,7 +41,9 @@ export function ConnectionCard({ connection, savedReceiver }: ConnectionCardProp
   const { formatLength } = useFormatter();
   const { disconnectReceiver } = useReceiverConnection();
   const forgetReceiver = useForgetReceiver();
-  const state = useReceiverStatus(useIsScreenVisible()) ?? connection;
+  const linkState =
+    useBluetoothState() === 'on' ? connection : ({ status: 'noBluetooth' } as const);
+  const state = useReceiverStatus(useIsScreenVisible()) ?? linkState;
   const { name } = connection.receiver;
 
   return (

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildLatLon } from '../builders/positioningBuilders';
 import { FAKE_VIEW_SIZE } from '../fakes/fakeGl';

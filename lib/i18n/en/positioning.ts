@@ -23,11 +23,12 @@ export const positioning = {
   },
   calibration: {
     title: 'Calibrate the compass',
-    message: 'Step away from vehicles and move the phone in a figure of eight.',
+    message: 'Move the phone in a figure of eight, away from vehicles.',
   },
   nudge: {
     title: 'Nudge',
     align: 'Align to an asset',
+    facing: 'Facing {{direction}}',
     height: 'Height',
     rotate: 'Rotate',
     longPressHint: 'Hold:\n{{length}}',
@@ -36,7 +37,16 @@ export const positioning = {
     cleared: 'Offset cleared',
     needsPosition: 'An offset can only be saved with a position. Wait for a fix.',
     atLimit: 'The offset is at its limit of {{limit}}',
-    letters: { north: 'N', east: 'E', south: 'S', west: 'W' },
+    keyCaptions: {
+      north: 'N',
+      east: 'E',
+      south: 'S',
+      west: 'W',
+      up: 'Up',
+      down: 'Down',
+      left: 'Left',
+      right: 'Right',
+    },
     keys: {
       north: 'Move north',
       east: 'Move east',
@@ -53,9 +63,9 @@ export const positioning = {
     apply: 'Apply',
     discard: 'Discard offset',
     suspended: {
-      distance: 'Offset paused: it was saved over {{distance}} from here',
+      distance: 'Offset paused: saved over {{distance}} away',
       age: 'Offset paused: it is over {{hours}} hours old',
-      source: 'Offset paused: it was saved with another position source',
+      source: 'Offset paused: position source changed',
     },
   },
   align: {
@@ -90,8 +100,8 @@ export const positioning = {
     source: 'Position source',
     sourceOptions: { receiver: 'Receiver', device: 'Device' },
     sourceHints: {
-      receiver: 'Uses the receiver while it has a fix, and this device otherwise.',
-      device: 'Always uses this device, even with a receiver connected.',
+      receiver: 'Falls back to this device without a receiver fix.',
+      device: 'Uses this device even with a receiver connected.',
     },
     saved: 'Saved',
     nearby: 'Nearby',
@@ -117,6 +127,7 @@ export const positioning = {
     states: {
       connecting: 'Connecting',
       reconnecting: 'Reconnecting',
+      noBluetooth: 'No Bluetooth',
       connected: 'Connected',
       silent: 'No data',
       noFix: 'No fix',
@@ -124,6 +135,8 @@ export const positioning = {
     stateHints: {
       connecting: 'Keep the receiver switched on and close by.',
       reconnecting: 'It connects by itself as soon as it is switched on and in range.',
+      noBluetooth:
+        'Switch Bluetooth on and allow Undersight to use it. It then connects by itself.',
       connected: 'Waiting for its first position.',
       silent:
         'Connected, but no positions are arriving. Switch on NMEA output (GGA and GST) over Bluetooth in the receiver’s own app.',
