@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { LayerList } from '@/components/layers/LayerList';
 import { LayerSettingsSheet } from '@/components/layerSettings/LayerSettingsSheet';
@@ -7,7 +8,6 @@ import { OpenMapButtons } from '@/components/maps/OpenMapButtons';
 import { WebMapUnavailable } from '@/components/maps/WebMapUnavailable';
 import { OfflineSection } from '@/components/offline/OfflineSection';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { useIsTablet } from '@/hooks/useDevice';
@@ -58,21 +58,28 @@ export function MapDetailScreen({
       />
     </>
   );
+  const layerList = (
+    <LayerList layers={layers} onOpenSettings={setEditedLayerId} onRetry={webMap.refresh} />
+  );
+
   return (
     <>
       <Screen title={webMap.map.title} onBack={navigation.goBack}>
-        <ScreenBody isWide>
-          <Columns
-            first={actions}
-            second={
-              <LayerList
-                layers={layers}
-                onOpenSettings={setEditedLayerId}
-                onRetry={webMap.refresh}
-              />
-            }
-          />
-        </ScreenBody>
+        {isTablet ? (
+          <View className="flex-1 flex-row">
+            <View className="flex-1">
+              <ScreenBody>{actions}</ScreenBody>
+            </View>
+            <View className="flex-1">
+              <ScreenBody>{layerList}</ScreenBody>
+            </View>
+          </View>
+        ) : (
+          <ScreenBody>
+            {actions}
+            {layerList}
+          </ScreenBody>
+        )}
       </Screen>
       {editedLayer && (
         <LayerSettingsSheet

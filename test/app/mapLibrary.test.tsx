@@ -9,7 +9,7 @@ it('lists only the maps that match the search text', async () => {
 
   await user.paste(screen.getByLabelText('Search maps'), ' STORM ');
 
-  await waitFor(() => expect(screen.queryByText('Downtown utilities')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Downtown utilities')).not.toBeOnTheScreen());
   expect(screen.getByText('Storm drainage')).toBeOnTheScreen();
 });
 
