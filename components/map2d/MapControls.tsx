@@ -15,14 +15,17 @@ const MIN_COLUMN_PANE_HEIGHT_PX = 560;
 
 interface MapControlsProps {
   store: ViewportStore;
+  /** Keeps the buttons in a row along the bottom edge, however tall the pane is. */
+  prefersRow?: boolean;
   /** Further buttons, shown between the zoom and recentre buttons. */
   children?: ReactNode;
 }
 
-export function MapControls({ store, children }: MapControlsProps): ReactElement {
+export function MapControls({ store, prefersRow, children }: MapControlsProps): ReactElement {
   const { t } = useTranslation();
   const isFollowing = useStore(store, (state) => state.mode === 'following');
-  const isHorizontal = useStore(store, (state) => state.size.heightPx < MIN_COLUMN_PANE_HEIGHT_PX);
+  const isPaneShort = useStore(store, (state) => state.size.heightPx < MIN_COLUMN_PANE_HEIGHT_PX);
+  const isHorizontal = prefersRow || isPaneShort;
   const recenterMap = useRecenter(store);
   const { applyZoom } = store.getState();
   const directionClass = isHorizontal ? 'flex-row' : 'flex-col';

@@ -19,6 +19,7 @@ import type { SceneAnnotation } from '@/scene/annotations';
 import { createExtentOutline } from './highlights';
 import { ACTION_BAR_HEIGHT_PX, MapActionBar } from './MapActionBar';
 import { MapBanners } from './MapBanners';
+import { MapControls } from './MapControls';
 import { MapOptionsSheet } from './MapOptionsSheet';
 import { PerspectivePane } from './PerspectivePane';
 import { PlaceSearch } from './PlaceSearch';
@@ -80,13 +81,15 @@ export function MapWorkspace({
         <PlanPane
           {...pane}
           bottomInsetPx={isSplit && !isTablet ? 0 : barInsetPx}
-          extraControl={
-            <IconButton
-              variant="floating"
-              icon="layers-outline"
-              label={t('map2d.layers')}
-              onPress={() => openSheet('layers')}
-            />
+          controls={
+            <MapControls store={store}>
+              <IconButton
+                variant="floating"
+                icon="layers-outline"
+                label={t('map2d.layers')}
+                onPress={() => openSheet('layers')}
+              />
+            </MapControls>
           }
         />
         {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}

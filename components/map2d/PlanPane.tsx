@@ -6,14 +6,13 @@ import { useIsScreenVisible } from '@/hooks/useDevice';
 
 import { BasemapView } from './BasemapView';
 import { FallbackMap } from './FallbackMap';
-import { MapControls } from './MapControls';
 import type { PaneProps } from './paneProps';
 import { ScaleBar } from './ScaleBar';
 
 interface PlanPaneProps extends PaneProps {
   /** The height of whatever covers the pane's bottom edge. */
   bottomInsetPx: number;
-  extraControl?: ReactNode;
+  controls: ReactNode;
   /** Drawn over the map and under its controls. */
   children?: ReactNode;
 }
@@ -21,7 +20,7 @@ interface PlanPaneProps extends PaneProps {
 /** The north-up map with its scale bar and controls: on the basemap when there is one, else on grey. */
 export function PlanPane({
   bottomInsetPx,
-  extraControl,
+  controls,
   children,
   ...pane
 }: PlanPaneProps): ReactElement {
@@ -50,7 +49,7 @@ export function PlanPane({
         <PassThroughView className={hasBasemap ? 'mb-6' : ''}>
           <ScaleBar store={store} />
         </PassThroughView>
-        <MapControls store={store}>{extraControl}</MapControls>
+        {controls}
       </PassThroughView>
     </View>
   );

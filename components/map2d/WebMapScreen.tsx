@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WebMapUnavailable } from '@/components/maps/WebMapUnavailable';
-import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Spinner } from '@/components/ui/Spinner';
 import type { WebMapRef } from '@/contract/maps';
 import { useWebMap } from '@/hooks/useWebMap';
@@ -16,7 +17,10 @@ interface WebMapScreenProps {
   renderMap(map: WebMapRef): ReactElement;
 }
 
-/** A screen that is filled by a map, with the states before that map's definition is known. */
+/**
+ * A screen that is filled by a map, with the states before that map's definition is known. Unlike
+ * `Screen`, it does not shrink for the keyboard, which would change the area in view.
+ */
 export function WebMapScreen({
   webMapId,
   title,
@@ -27,7 +31,8 @@ export function WebMapScreen({
   const webMap = useWebMap(webMapId);
   const mapTitle = webMap.status === 'ready' ? webMap.map.title : t('map2d.title');
   return (
-    <Screen title={title ?? mapTitle} onBack={onBack}>
+    <View className="flex-1 bg-background">
+      <ScreenHeader title={title ?? mapTitle} onBack={onBack} />
       {webMap.status === 'ready' && renderMap(webMap.map)}
       {webMap.status === 'loading' && (
         <View className="flex-1 justify-center bg-basemap">
@@ -39,6 +44,6 @@ export function WebMapScreen({
           <WebMapUnavailable webMap={webMap} />
         </ScreenBody>
       )}
-    </Screen>
+    </View>
   );
 }

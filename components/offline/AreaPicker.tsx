@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createExtentOutline } from '@/components/map2d/highlights';
+import { MapControls } from '@/components/map2d/MapControls';
 import { PlaceSearch } from '@/components/map2d/PlaceSearch';
 import { PlanPane } from '@/components/map2d/PlanPane';
 import { Button } from '@/components/ui/Button';
@@ -49,7 +50,13 @@ export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps)
 
   return (
     <View className="flex-1">
-      <PlanPane content={content} selection={null} annotations={outlines} bottomInsetPx={0}>
+      <PlanPane
+        content={content}
+        selection={null}
+        annotations={outlines}
+        bottomInsetPx={0}
+        controls={<MapControls store={store} prefersRow />}
+      >
         <SelectionFrame store={store} isRefused={isRefused} />
       </PlanPane>
       <ScreenFooter>

@@ -136,7 +136,7 @@ export function PackageCard({
       )}
       {notes.length > 0 && (
         <Text variant="caption" color={status === 'failed' ? 'danger-dark' : 'text-muted'}>
-          {notes.join(' ')}
+          {notes.join('\n')}
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2.5">

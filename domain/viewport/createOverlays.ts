@@ -14,6 +14,8 @@ import { computeMetersPerDegreeLon, METERS_PER_DEGREE, type Viewport } from './v
 const SIMPLIFICATION_TOLERANCE_PX = 0.5;
 /** A closed triangle. */
 const MIN_RING_VERTEX_COUNT = 4;
+/** Keeps a cut hole inside its cut boundary, as Google's polygons require. */
+const HOLE_CLEARANCE_DEG = 1e-6;
 
 function simplifyPath(path: Position[], { center, metersPerPx }: Viewport): Position[] {
   const metersPerDegreeLon = computeMetersPerDegreeLon(center.lat);
@@ -46,9 +48,30 @@ function createLines(paths: Position[][], symbol: MapSymbol, area: LoadArea): Ma
   }));
 }
 
+function clipRings(rings: Position[][], extent: Extent, marginDeg: number): Position[][] {
+  const { geometry } = bboxClip({ type: 'Polygon', coordinates: rings }, [
+    extent.xmin - marginDeg,
+    extent.ymin - marginDeg,
+    extent.xmax + marginDeg,
+    extent.ymax + marginDeg,
+  ]);
+  return listPaths(geometry);
+}
+
+/** Returns the parts of a polygon in `extent`: none, one, or one on each side of the antimeridian. */
+function clipPolygon([boundary, ...holes]: Position[][], extent: Extent): Position[][][] {
+  return splitAtAntimeridian(extent).flatMap((part) =>
+    clipRings([boundary], part, HOLE_CLEARANCE_DEG).map((ring) => [
+      ring,
+      ...clipRings(holes, part, 0),
+    ]),
+  );
+}
+
 function createFills(polygons: Position[][][], symbol: MapSymbol, area: LoadArea): MapOverlay[] {
   if (symbol.color[3] === 0) return [];
-  return polygons.map((rings) => ({
+  const clippedPolygons = polygons.flatMap((rings) => clipPolygon(rings, area.extent));
+  return clippedPolygons.map((rings) => ({
     kind: 'fill',
     symbol,
     rings: rings.map((ring) => simplifyRing(ring, area.viewport)),
@@ -61,7 +84,7 @@ function createOutlines(rings: Position[][], symbol: MapSymbol, area: LoadArea):
   return color ? createLines(rings, { ...symbol, color, sizePx: symbol.outlineWidthPx }, area) : [];
 }
 
-/** Converts `geometry` to overlays, with lines cut to `area` and simplified for its scale. */
+/** Converts `geometry` to overlays, cut to `area` and simplified for its scale. */
 export function createOverlays(
   geometry: Geometry,
   symbol: MapSymbol,

@@ -100,6 +100,18 @@ describe('selectOverlays', () => {
     ]);
   });
 
+  it('leaves room for a main inside an easement of 50,000 vertices', () => {
+    const jaggedEdge = Array.from({ length: 50_000 }, (_, index) =>
+      buildPosition(index - 25_000, 5000 + 50 * Math.sin(index * index)),
+    );
+    const ring = [...jaggedEdge, buildPosition(0, -5000), jaggedEdge[0]];
+    const easement = buildFeature({ geometry: { type: 'Polygon', coordinates: [ring] } });
+
+    const selection = selectOverlays([[easement, buildFeature()]], [buildSimpleRenderer()], AREA);
+
+    expect(selection.overlaysByLayer[0].map(({ kind }) => kind)).toEqual(['fill', 'line']);
+  });
+
   it('reports no cap when the overlays just fit', () => {
     const selection = selectOverlays(
       [buildPointRow(MAX_OVERLAY_COUNT)],

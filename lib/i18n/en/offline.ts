@@ -41,7 +41,7 @@ export const offline = {
   banner: {
     outside: 'No data downloaded here',
     showArea: 'Nearest area',
-    stale: 'Offline copy out of date – assets may have changed',
+    stale: 'This offline copy is out of date',
     age: 'Data saved {{age}}',
     offlineAge: 'Offline · data saved {{age}}',
   },

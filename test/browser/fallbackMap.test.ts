@@ -1,0 +1,144 @@
+import type { Color } from '@/contract/renderer';
+
+import { buildPosition, buildSimpleRenderer } from '../builders/layerBuilders';
+import { openPreview, type Preview } from '../support/openPreview';
+import { captureOverlay, type OverlayImage } from '../support/overlayPixels';
+import { openMap, pressButton, signIn, waitForLayers } from '../support/previewActions';
+import { buildLineFeature } from '../support/sceneFixture';
+
+const BLUE: Color = [30, 136, 255, 255];
+const RED: Color = [235, 52, 52, 255];
+const WIDTH_PX = 390;
+const CENTER_X_PX = WIDTH_PX / 2;
+/** A row of the screen that no control covers. */
+const ROW_Y_PX = 400;
+const TOLERANCE_PX = 2;
+
+/** React reports each commit to the hook that its developer tools install. */
+const COUNT_COMMITS_SCRIPT = `
+  globalThis.commitCount = 0;
+  globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    renderers: new Map(), supportsFiber: true, inject: () => 1,
+    onCommitFiberRoot: () => commitCount++,
+  };`;
+
+function buildMainLayer(name: string, color: Color, eastM: number) {
+  const features = [buildLineFeature(1, buildPosition(eastM, -30), buildPosition(eastM, 30))];
+  return { name, features, renderer: buildSimpleRenderer({ color, sizePx: 4 }) };
+}
+
+function findLineXPx(image: OverlayImage, color: Color): number {
+  const row = Array.from({ length: WIDTH_PX }, (_, xPx) => image.readPixel({ xPx, yPx: ROW_Y_PX }));
+  const xPx = row.findIndex((pixel) => pixel.join() === color.join());
+  const [startPx, endPx] = image.findRun({ xPx, yPx: ROW_Y_PX }, 'xPx', 128);
+  return (startPx + endPx) / 2;
+}
+
+let preview: Preview;
+
+async function measureMains() {
+  const image = await captureOverlay(preview.page);
+  const [waterXPx, powerXPx] = [findLineXPx(image, BLUE), findLineXPx(image, RED)];
+  return { powerXPx, gapPx: powerXPx - waterXPx, middleXPx: (waterXPx + powerXPx) / 2 };
+}
+
+/** Ends at the centre of the row, past the distance that tells a drag from a tap. */
+async function startDrag(): Promise<void> {
+  const { mouse } = preview.page;
+  await mouse.move(CENTER_X_PX, ROW_Y_PX - 40);
+  await mouse.down();
+  await mouse.move(CENTER_X_PX, ROW_Y_PX, { steps: 2 });
+}
+
+beforeAll(async () => {
+  preview = await openPreview({ simulator: { hasDeviceFix: false, hasMotionSensors: false } });
+  const layers = [buildMainLayer('Water mains', BLUE, -4), buildMainLayer('Power', RED, 4)];
+  preview.portal.publishWebMap({ title: 'Two mains', layers });
+  await preview.page.addInitScript(COUNT_COMMITS_SCRIPT);
+  await preview.page.reload();
+  await signIn(preview.page);
+  await openMap(preview.page, 'Two mains');
+});
+afterAll(() => preview.close());
+
+beforeEach(async () => {
+  await pressButton(preview.page, 'Open 2D');
+  await waitForLayers(preview.page);
+});
+afterEach(() => pressButton(preview.page, 'Back'));
+
+describe('FallbackMap', () => {
+  it('draws two mains in their own colours, 8 m apart by the scale bar', async () => {
+    const bar = await preview.page.getByLabel('Scale: 5 m').locator('div').last().boundingBox();
+
+    const { gapPx } = await measureMains();
+
+    expect(Math.abs(gapPx - (bar!.width * 8) / 5)).toBeLessThan(TOLERANCE_PX);
+  });
+
+  it('moves with a drag', async () => {
+    await startDrag();
+    await preview.page.mouse.move(CENTER_X_PX + 60, ROW_Y_PX, { steps: 3 });
+    await preview.page.mouse.up();
+
+    const { middleXPx } = await measureMains();
+
+    expect(Math.abs(middleXPx - (CENTER_X_PX + 60))).toBeLessThan(TOLERANCE_PX);
+  });
+
+  it('does not render React on each frame of a drag', async () => {
+    await startDrag();
+    const initialCount = await preview.page.evaluate<number>('commitCount');
+    expect(initialCount).toBeGreaterThan(0);
+
+    await preview.page.mouse.move(CENTER_X_PX + 60, ROW_Y_PX, { steps: 30 });
+    await preview.page.mouse.up();
+
+    expect(await preview.page.evaluate('commitCount')).toBeLessThan(initialCount + 5);
+  });
+
+  it('doubles the scale with the zoom button', async () => {
+    const { gapPx: initialGapPx } = await measureMains();
+
+    await pressButton(preview.page, 'Zoom in');
+
+    expect((await measureMains()).gapPx / initialGapPx).toBeCloseTo(2, 1);
+  });
+
+  it('zooms out with a pinch', async () => {
+    const { gapPx: initialGapPx } = await measureMains();
+    const session = await preview.page.context().newCDPSession(preview.page);
+
+    for (let offsetPx = 150; offsetPx >= 50; offsetPx -= 10) {
+      const touchPoints = [-offsetPx, offsetPx].map((xPx, id) => ({
+        x: CENTER_X_PX + xPx,
+        y: ROW_Y_PX,
+        id,
+      }));
+      await session.send('Input.dispatchTouchEvent', {
+        type: offsetPx === 150 ? 'touchStart' : 'touchMove',
+        touchPoints,
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    // The fingers close to a third, of which the first steps only identify the gesture.
+    const { gapPx } = await measureMains();
+    expect(gapPx).toBeGreaterThan(initialGapPx / 3);
+    expect(gapPx).toBeLessThan(initialGapPx / 2);
+  });
+
+  it('opens the asset beside a tap', async () => {
+    const { powerXPx } = await measureMains();
+
+    await preview.page.mouse.click(powerXPx + 15, ROW_Y_PX);
+
+    await preview.page.getByRole('button', { name: 'Add to report' }).waitFor();
+    expect(
+      await preview.page
+        .getByText(/^Power/)
+        .filter({ visible: true })
+        .count(),
+    ).toBeGreaterThan(0);
+  });
+});

@@ -1,0 +1,66 @@
+import {
+  openMap,
+  pressButton,
+  signIn,
+  waitForLayers,
+  waitForText,
+} from '../../support/previewActions';
+import type { Scenario } from '../scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'area',
+    async run({ page, captureState, updateSimulator }) {
+      await signIn(page);
+      await openMap(page);
+      await pressButton(page, 'Download for offline');
+      await waitForText(page, /\d assets$/);
+      await captureState('estimate');
+      await updateSimulator({ freeBytes: 900_000 });
+      await pressButton(page, 'Zoom out');
+      await waitForText(page, /of free storage/);
+      await captureState('storage-refusal');
+      await pressButton(page, 'Zoom out');
+      await pressButton(page, 'Zoom out');
+      await waitForText(page, /the limit is/);
+      await captureState('area-refusal');
+    },
+  },
+  {
+    name: 'package',
+    async run({ page, portal, captureState, updateSimulator }) {
+      await signIn(page);
+      await openMap(page);
+      await pressButton(page, 'Download for offline');
+      await waitForText(page, /\d assets$/);
+      await page.route('**/features?*', () => undefined);
+      await pressButton(page, 'Download');
+      await waitForText(page, /^Downloading/);
+      await captureState('downloading');
+      portal.failLayer('Gas mains');
+      await page.unrouteAll();
+      await waitForText(page, 'Download failed');
+      await captureState('failed');
+      portal.restoreLayer('Gas mains');
+      await pressButton(page, 'Retry download');
+      await waitForText(page, 'Ready offline');
+      await captureState('ready');
+
+      portal.touchMap('Downtown utilities');
+      await page.reload();
+      await waitForText(page, 'Offline copy out of date');
+      await captureState('library');
+      await openMap(page);
+      await captureState('stale');
+
+      await updateSimulator({ isOnline: false });
+      await pressButton(page, 'Show area');
+      await waitForLayers(page);
+      await captureState('coverage');
+      await page.getByLabel('Search for a place').fill('49.95, -119.4');
+      await pressButton(page, /Go to these/);
+      await waitForText(page, 'No data downloaded here');
+      await captureState('outside');
+    },
+  },
+];
