@@ -2,12 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Extent } from '@/contract/geometry';
-import {
-  computeNearbyExtent,
-  EXTENT_POLICY,
-  NEARBY_STEP_M,
-  type ViewPolicy,
-} from '@/domain/layers/viewPolicy';
+import { computeNearbyExtent, EXTENT_POLICY, NEARBY_STEP_M } from '@/domain/layers/viewPolicy';
 import type { LayerViewState, LayerViewStore } from '@/stores/maps/layerViewStore';
 
 import { useDemoAnchor } from './useDemoAnchor';

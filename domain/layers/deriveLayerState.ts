@@ -2,6 +2,9 @@ import type { Coverage } from './coverage';
 import type { LayerState } from './layerData';
 import type { MapLayer } from './mapLayer';
 
+/** A screen that stays open overnight must not present yesterday's result as current. */
+const MAX_COMPLETE_AGE_MS = 3_600_000;
+
 /** What is known about the features of one layer in the area being viewed. */
 export interface LayerProgress {
   request: 'pending' | 'succeeded' | 'failed' | 'offline';
@@ -36,4 +39,10 @@ export function deriveLayerState(progress: LayerProgress): LayerState {
     return { status: 'partial', fetchedAt, cause: 'missingGeometry' };
   if (progress.isConfirmed) return { status: 'complete', fetchedAt };
   return { status: 'cached', fetchedAt, hasRefreshFailed: request === 'failed' };
+}
+
+/** Uses the wall clock, because the monotonic one can stop while the device sleeps. */
+export function hasExpired(state: LayerState, currentTime: string): boolean {
+  if (state.status !== 'complete') return false;
+  return Math.abs(Date.parse(currentTime) - Date.parse(state.fetchedAt)) > MAX_COMPLETE_AGE_MS;
 }

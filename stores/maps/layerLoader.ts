@@ -1,6 +1,6 @@
 import type { Feature } from '@/contract/features';
 import { planQueries } from '@/domain/layers/coverage';
-import { deriveLayerState, type LayerProgress } from '@/domain/layers/deriveLayerState';
+import { deriveLayerState, hasExpired, type LayerProgress } from '@/domain/layers/deriveLayerState';
 import type { LayerState } from '@/domain/layers/layerData';
 import type { ViewArea, ViewPolicy } from '@/domain/layers/viewPolicy';
 import { overlapsAnyRange, WORLD_RANGE, type TileRange } from '@/domain/tiles/tileRange';
@@ -27,8 +27,8 @@ export interface LayerLoader {
   reloadLayer(): Promise<void>;
   /** Fetches the whole area again. */
   refreshLayer(): Promise<void>;
-  /** Repeats a failed load, and leaves the state as it is until that succeeds. */
-  retryAfterFailure(): void;
+  /** Repeats a failed load without a change of state, and refreshes an expired result. */
+  revalidateLayer(): void;
   close(): void;
 }
 
@@ -153,6 +153,10 @@ export function createLayerLoader(
     await pendingLoad;
   }
 
+  async function refreshLayer(): Promise<void> {
+    await Promise.all([cache.expireContent(), reloadLayer()]);
+  }
+
   void loadArea();
   return {
     getLoadedLayer,
@@ -165,11 +169,11 @@ export function createLayerLoader(
       );
       void (policy.keepsOverlappingRequests && overlapsRequest ? readStorage() : loadArea());
     },
-    async refreshLayer() {
-      await Promise.all([cache.expireContent(), reloadLayer()]);
-    },
-    retryAfterFailure() {
-      if (loadError && !activeLoad && !access.isDenied(layerId)) void loadArea();
+    refreshLayer,
+    revalidateLayer() {
+      if (activeLoad || access.isDenied(layerId)) return;
+      if (hasExpired(getLoadedLayer().state, resources.getIsoTime())) void refreshLayer();
+      else if (loadError) void loadArea();
     },
     close() {
       activeLoad?.controller.abort();

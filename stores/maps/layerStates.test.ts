@@ -99,6 +99,33 @@ it('completes a failed layer on Retry', async () => {
   expect((await waitForLoadedLayers(view))[0].state.status).toBe('complete');
 });
 
+it('turns from complete to cached when the network drops', async () => {
+  const fixture = await createMapFixture();
+  const view = fixture.openView();
+  await waitForLoadedLayers(view);
+
+  fixture.setAirplaneMode(true);
+
+  const { layers } = await waitForState(
+    view,
+    (state) => state.layers[0].state.status !== 'complete',
+  );
+  expect(layers[0].state.status).toBe('cached');
+});
+
+it('is fetched again when the app returns to the foreground the next day', async () => {
+  const { openView, portal, services } = await createMapFixture();
+  const view = openView();
+  await waitForLoadedLayers(view);
+  services.system.setForeground(false);
+  portal.editLayer('Valves', () => buildValves(4));
+  services.clock.advanceTime(24 * 3600 * 1000);
+
+  services.system.setForeground(true);
+
+  expect(listObjectIds((await waitForLoadedLayers(view))[0])).toEqual([1, 2, 3, 4]);
+});
+
 it('is complete on a full disk', async () => {
   const fixture = await createMapFixture();
   fixture.services.database.setDiskFull(true);

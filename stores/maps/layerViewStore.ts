@@ -131,6 +131,10 @@ export function createLayerViewStore(
     loaders.forEach((loader) => void loader.reloadLayer());
   }
 
+  async function refreshLayers(): Promise<void> {
+    await Promise.all([...loaders.values()].map((loader) => loader.refreshLayer()));
+  }
+
   function setExtent(extent: Extent): void {
     const nextArea = replaceEqualDeep(area, createViewArea(extent));
     if (nextArea === area) return;
@@ -144,7 +148,7 @@ export function createLayerViewStore(
     store.setState({ isRefreshing: true });
     // The map comes first: it decides which layers exist, and renews the backend's filters.
     await webMapStore.getState().refreshMap();
-    await Promise.all([...loaders.values()].map((loader) => loader.refreshLayer()));
+    await refreshLayers();
     store.setState({ isRefreshing: false });
   }
 
@@ -152,10 +156,10 @@ export function createLayerViewStore(
     subscriptions = [
       webMapStore.subscribe(syncLoaders),
       watchEvent('accessChanged', publishLayers),
-      watchEvent('connectivityChanged', reloadLayers),
+      watchEvent('connectivityChanged', refreshLayers),
       watchEvent('packagesChanged', reloadLayers),
       watchEvent('demoAnchorChanged', restartLoaders),
-      watchEvent('retryDue', () => loaders.forEach((loader) => loader.retryAfterFailure())),
+      watchEvent('retryDue', () => loaders.forEach((loader) => loader.revalidateLayer())),
       watchEvent('snapshotSaved', (layerId) => void loaders.get(layerId)?.readStorage()),
       webMapStore.getState().retainMap(),
     ];
