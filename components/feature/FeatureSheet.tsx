@@ -18,9 +18,7 @@ import { useFormatter } from '@/hooks/useSettings';
 import { AddToReportButton } from './AddToReportButton';
 import { AssetHeading } from './AssetHeading';
 import { FeatureFigures } from './FeatureFigures';
-
-/** Leaves the highlighted asset visible above the sheet. */
-const MAX_HEIGHT_RATIO = 0.56;
+import { useSheetHeightRatio } from './useSheetHeightRatio';
 
 interface FeatureSheetProps {
   asset: LayerFeature;
@@ -43,6 +41,7 @@ export function FeatureSheet({
   const { t } = useTranslation();
   const { locale } = useFormatter();
   const { addFeature } = useAddToReport();
+  const heightRatio = useSheetHeightRatio();
   const { layer, feature } = asset;
   const { rows } = useMemo(() => describeFeature(layer, feature, locale), [layer, feature, locale]);
   const hitNumbers = { hitNumber: hitIndex + 1, hitCount };
@@ -52,7 +51,7 @@ export function FeatureSheet({
     <Sheet
       title={<AssetHeading asset={asset} label={layer.name} />}
       onClose={onClose}
-      maxHeightRatio={MAX_HEIGHT_RATIO}
+      maxHeightRatio={heightRatio}
       headerAction={
         hitCount > 1 && (
           <Chip

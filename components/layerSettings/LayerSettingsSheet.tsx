@@ -61,7 +61,7 @@ function DepthOffsetSection({ layer, onChange }: SettingsProps): ReactElement {
   }
 
   return (
-    <Section title={t('layerSettings.depthOffset.title')}>
+    <View className="gap-2.5">
       <LengthField
         key={resetCount}
         label={t('layerSettings.depthOffset.label')}
@@ -76,7 +76,7 @@ function DepthOffsetSection({ layer, onChange }: SettingsProps): ReactElement {
         isCompact
         onPress={restoreDefault}
       />
-    </Section>
+    </View>
   );
 }
 
@@ -135,15 +135,13 @@ export function LayerSettingsSheet({
         {layer.geometryType !== 'polygon' && (
           <DepthSections layer={layer} onChange={changeSettings} />
         )}
-        <Section title={t('layerSettings.recordAccuracy.title')}>
-          <LengthField
-            label={t('layerSettings.recordAccuracy.label')}
-            hint={t('layerSettings.recordAccuracy.hint')}
-            valueM={layer.recordAccuracyM}
-            rangeM={RECORD_ACCURACY_RANGE_M}
-            onChange={(recordAccuracyM) => changeSettings({ recordAccuracyM })}
-          />
-        </Section>
+        <LengthField
+          label={t('layerSettings.recordAccuracy.label')}
+          hint={t('layerSettings.recordAccuracy.hint')}
+          valueM={layer.recordAccuracyM}
+          rangeM={RECORD_ACCURACY_RANGE_M}
+          onChange={(recordAccuracyM) => changeSettings({ recordAccuracyM })}
+        />
       </View>
     </Sheet>
   );

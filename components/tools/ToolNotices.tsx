@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
+import type { LayerData } from '@/domain/layers/layerData';
 import { isZeroNudge, type Nudge } from '@/domain/positioning/nudge';
 import { useFormatter } from '@/hooks/useSettings';
 
@@ -24,6 +25,27 @@ export function NoPositionCard(): ReactElement {
       tone="warning"
       title={t('tools.noFix.title')}
       message={t('tools.noFix.message')}
+    />
+  );
+}
+
+interface NothingFoundCardProps {
+  layers: readonly LayerData[];
+  title: string;
+  message: string;
+}
+
+/** An empty result is announced only once no layer is loading, since it reads as clear ground. */
+export function NothingFoundCard({ layers, title, message }: NothingFoundCardProps): ReactElement {
+  const { t } = useTranslation();
+  if (layers.every(({ state }) => state.status !== 'loading')) {
+    return <StatusCard icon="search-outline" title={title} message={message} />;
+  }
+  return (
+    <StatusCard
+      icon="hourglass-outline"
+      title={t('tools.loading.title')}
+      message={t('tools.loading.message')}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
+import { useSheetHeightRatio } from '@/components/feature/useSheetHeightRatio';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
@@ -18,9 +19,12 @@ import { useAddToReport } from '@/hooks/useAddToReport';
 import { useObservation, type Observation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 
-import { StatusCard } from '../StatusCard';
-import { TOOL_ICONS } from '../toolIcons';
-import { MissingLayersBanner, NoPositionCard, NudgeFootnote } from '../ToolNotices';
+import {
+  MissingLayersBanner,
+  NoPositionCard,
+  NothingFoundCard,
+  NudgeFootnote,
+} from '../ToolNotices';
 import type { ToolProps } from '../toolPanel';
 import { useAnnotations } from '../useAnnotations';
 import { CrossingList } from './CrossingList';
@@ -31,8 +35,6 @@ const WIDTHS_M = {
   imperial: [15, 30, 60, 150].map((feet) => feet * METERS_PER_UNIT.ft),
 };
 const DEFAULT_WIDTH_INDEX = 1;
-/** Leaves the section line visible above the sheet. */
-const MAX_HEIGHT_RATIO = 0.53;
 
 function NoLineNotice({ layers }: Pick<ToolProps, 'layers'>): ReactElement {
   const { t } = useTranslation();
@@ -42,8 +44,8 @@ function NoLineNotice({ layers }: Pick<ToolProps, 'layers'>): ReactElement {
       <MissingLayersBanner
         layerNames={listMissingLayerNames(filterLayersByType(layers, ['polyline']))}
       />
-      <StatusCard
-        icon="search-outline"
+      <NothingFoundCard
+        layers={layers}
         title={t('tools.crossSection.noLineTitle')}
         message={t('tools.crossSection.noLineMessage', { distance })}
       />
@@ -61,6 +63,7 @@ export function CrossSectionSheet({
   const { t } = useTranslation();
   const { locale, units, formatLength } = useFormatter();
   const { addMeasurement } = useAddToReport();
+  const heightRatio = useSheetHeightRatio();
   const pictureRef = useRef<View>(null);
   const [widthIndex, setWidthIndex] = useState(DEFAULT_WIDTH_INDEX);
   const [heldObservation, setHeldObservation] = useState<Observation | null>(null);
@@ -89,7 +92,7 @@ export function CrossSectionSheet({
     <Sheet
       title={t('tools.names.crossSection')}
       onClose={onClose}
-      maxHeightRatio={MAX_HEIGHT_RATIO}
+      maxHeightRatio={heightRatio}
       headerAction={
         <Chip
           icon="swap-horizontal-outline"
@@ -115,8 +118,8 @@ export function CrossSectionSheet({
       {!observation && <NoPositionCard />}
       {observation && !section && <NoLineNotice layers={layers} />}
       {section?.crossings.length === 0 && (
-        <StatusCard
-          icon={TOOL_ICONS.crossSection}
+        <NothingFoundCard
+          layers={layers}
           title={t('tools.crossSection.emptyTitle')}
           message={t('tools.crossSection.emptyMessage')}
         />

@@ -9,8 +9,7 @@ import type { AssetListPurpose } from '@/domain/measurement/toolAssets';
 import { useObservation } from '@/hooks/useObservation';
 import { useCoarsePosition } from '@/hooks/usePosition';
 
-import { StatusCard } from '../StatusCard';
-import { Footnote, NoPositionCard } from '../ToolNotices';
+import { Footnote, NoPositionCard, NothingFoundCard } from '../ToolNotices';
 import { NearbyAssetRow } from './NearbyAssetRow';
 
 const MAX_ASSET_COUNT = 20;
@@ -36,7 +35,7 @@ export function NearbyAssetList({ purpose, layers, onSelect }: NearbyAssetListPr
   if (assets.length === 0) {
     const title = t(purpose === 'boundary' ? 'tools.picker.noAreas' : 'tools.picker.noAssets');
     return (
-      <StatusCard icon="search-outline" title={title} message={t('tools.picker.emptyMessage')} />
+      <NothingFoundCard layers={layers} title={title} message={t('tools.picker.emptyMessage')} />
     );
   }
   return (

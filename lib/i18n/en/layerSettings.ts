@@ -47,24 +47,22 @@ export const layerSettings = {
     title: 'Heights (z values)',
     unit: 'Unit of z values',
     automatic: 'Automatic',
-    relative: 'From ground',
+    relative: 'Relative',
     elevation: 'Elevation',
     samples: 'Sample values: {{values}}',
     hint: {
       automatic: 'Small negative values are estimated depths. Other values are elevations.',
-      relative: 'Values are heights from the ground, negative below it.',
+      relative: 'Heights from the ground, negative below it.',
       elevation:
         'Values are heights above sea level. They give a depth only with a precise receiver.',
     },
   },
   depthOffset: {
-    title: 'Without a recorded depth',
     label: 'Assumed depth',
-    hint: 'Always shown as “assumed”.',
+    hint: 'For assets without a recorded depth. It is always marked “assumed”.',
     useDefault: 'Use the default',
   },
   recordAccuracy: {
-    title: 'Records',
     label: 'Record accuracy',
     hint: 'How far an asset may lie from its mapped position. It widens the band in AR.',
   },

@@ -13,7 +13,7 @@ export const tools = {
     asBuilt: 'Compare an asset with its record',
     boundary: 'Inside or outside a right-of-way',
     crossSection: 'Depths and gaps across the corridor',
-    distance: 'Distance between points on the ground',
+    distance: 'Distances along the ground',
   },
   compass: {
     north: 'north',
@@ -32,6 +32,7 @@ export const tools = {
     message: 'Move into the open, check that location is allowed, or connect a receiver.',
   },
   missingLayers: 'Missing or incomplete: {{layerNames}}',
+  loading: { title: 'Loading assets', message: 'The records around you are on their way.' },
   followsNudge: 'Follows the nudged overlay.',
   ignoresNudge: 'Measured without the nudge.',
   picker: {
@@ -112,7 +113,7 @@ export const tools = {
     checkOtherArea: 'Check it',
   },
   crossSection: {
-    summary_zero: 'No recorded line crosses the {{width}} section',
+    summary_zero: 'No line was found crossing the {{width}} section',
     summary_one: '{{count}} line crosses the {{width}} section',
     summary_other: '{{count}} lines cross the {{width}} section',
     incompleteSummary: '{{summary}}, but layers are missing',
@@ -140,9 +141,9 @@ export const tools = {
     width: 'Section width {{width}}, change',
     hold: 'Hold',
     resume: 'Resume',
-    emptyTitle: 'No recorded line crosses here',
+    emptyTitle: 'No crossing found here',
     emptyMessage:
-      'Face along the corridor, or widen the section. This does not mean that it is clear to dig.',
+      'That does not make it clear to dig. Face along the corridor, or widen the section.',
     noLineTitle: 'No line nearby',
     noLineMessage:
       'The section is taken across the nearest line, and none is loaded within {{distance}}.',
@@ -175,7 +176,7 @@ export const tools = {
     accuracy: 'Accuracy (95%)',
     withDatumAllowance: '{{accuracy}}, including {{allowance}} for an unconfirmed datum',
     datumNote:
-      'The accuracy includes {{allowance}} until a receiver’s datum offset is set, or confirmed as zero, in Receivers.',
+      'The accuracy includes {{allowance}} until a datum offset is confirmed in Receivers.',
     position: 'Measured from',
     source: 'Position source',
     fallbackSource: 'demo position, no fix',

@@ -155,7 +155,7 @@ export const scenarios: Scenario[] = [
       await openTool(page, 'Cross-section');
       await captureState('cross-section-missing-layer');
       await updateSimulator(translatePosition(TEST_ORIGIN, 30, 0));
-      await waitForText(page, 'No recorded line crosses here');
+      await waitForText(page, 'No crossing found here');
       await captureState('cross-section-empty');
       await updateSimulator({ hasDeviceFix: false });
       await waitForText(page, /Move into the open, check/);
@@ -206,6 +206,7 @@ export const scenarios: Scenario[] = [
       await captureState('guide-2d-imperial');
       await pressButton(page, 'Close');
       await openTool(page, 'Cross-section');
+      await waitForText(page, /^WM-20801/);
       await captureState('cross-section-2d-imperial');
     },
   },
