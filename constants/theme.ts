@@ -29,7 +29,6 @@ export const COLORS = {
   viewfinder: '#14160F',
   basemap: '#E4E3DF',
   'location-accuracy': '#4A5D232E',
-  selection: '#00D5FF',
   sky: '#8FB1D6',
   horizon: '#E3E8EC',
   ground: '#4B4D52',

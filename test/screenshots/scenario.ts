@@ -2,7 +2,7 @@ import type { Preview, PreviewOptions } from '../support/openPreview';
 
 export interface ScenarioContext extends Preview {
   /** Records the current state under `stateName`, at every screen size. */
-  captureState(stateName: string): Promise<void>;
+  captureState(stateName: string, waitUntilReady?: () => Promise<unknown>): Promise<void>;
 }
 
 /** One run of the app from a fresh install. Each file in `scenarios/` exports them as `scenarios`. */
