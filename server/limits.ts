@@ -24,4 +24,3 @@ export const LAYER_TIMEOUT_MS = 5000;
 
 export const CACHE_TTL_MS = 30_000;
 export const MAX_CACHE_BYTES = 64 * 1024 * 1024;
-export const MAX_CACHE_ENTRY_COUNT = 10_000;

@@ -2,8 +2,11 @@ import { createHash } from 'node:crypto';
 
 import { LRUCache } from 'lru-cache';
 
-import { CACHE_TTL_MS, MAX_CACHE_BYTES, MAX_CACHE_ENTRY_COUNT } from '../limits';
+import { CACHE_TTL_MS, MAX_CACHE_BYTES } from '../limits';
 import type { JsonDocument } from './arcgisRequest';
+
+/** Makes the size limit bound the number of small entries too. */
+const ENTRY_OVERHEAD_BYTES = 1024;
 
 export type DocumentLoader = () => Promise<JsonDocument>;
 
@@ -25,9 +28,8 @@ export interface DocumentCache {
 export function createDocumentCache(): DocumentCache {
   const cache = new LRUCache<string, JsonDocument, DocumentLoader>({
     ttl: CACHE_TTL_MS,
-    max: MAX_CACHE_ENTRY_COUNT,
     maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: (document, key) => document.byteCount + key.length,
+    sizeCalculation: (document) => document.byteCount + ENTRY_OVERHEAD_BYTES,
     // Eviction must not reject the requests that wait for the entry.
     ignoreFetchAbort: true,
     fetchMethod: (_key, _staleDocument, { context: loadDocument }) => loadDocument(),

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createDocumentCache } from '@/server/arcgis/documentCache';
 import { createSession } from '@/server/arcgis/session';
 import { parseServerConfig } from '@/server/config';
@@ -16,6 +18,8 @@ type ReplySelector = (request: UpstreamRequest) => unknown;
 export function createInMemoryUpstream(selectReply: ReplySelector): UpstreamClient {
   return {
     async sendRequest(request) {
+      // As a socket would, this lets timers run. A pending timer keeps its session's cache alive.
+      await setImmediate();
       const body = Buffer.from(JSON.stringify(selectReply(request) ?? buildArcgisError(404)));
       return {
         status: 200,
