@@ -8,10 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { LengthField } from '@/components/ui/LengthField';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
 import type { LayerOverrides, MapLayer } from '@/domain/layers/mapLayer';
 import type { FieldRole } from '@/domain/layerSettings/fieldNames';
 import { DEPTH_OFFSET_RANGE_M, type NumberRange } from '@/domain/settings/settings';
@@ -19,6 +17,7 @@ import { useSampleFeatures } from '@/hooks/useSampleFeatures';
 import { useUpdateLayer } from '@/hooks/useWebMap';
 
 import { FieldMappingEditor } from './FieldMappingEditor';
+import { OptionChips } from './OptionChips';
 import { ZValuesSection } from './ZValuesSection';
 
 const FIELD_ROLES: FieldRole[] = ['depthField', 'diameterField'];
@@ -34,7 +33,7 @@ function DepthReferenceSection({ layer, onChange }: SettingsProps): ReactElement
   const { t } = useTranslation();
   return (
     <Section title={t('layerSettings.reference.title')}>
-      <SegmentedControl
+      <OptionChips
         label={t('layerSettings.reference.title')}
         options={DEPTH_REFERENCES.map((value) => ({
           value,
@@ -42,10 +41,8 @@ function DepthReferenceSection({ layer, onChange }: SettingsProps): ReactElement
         }))}
         value={layer.depthReference}
         onChange={(depthReference) => onChange({ depthReference })}
+        hint={t(`layerSettings.reference.hint.${layer.depthReference ?? 'unknown'}`)}
       />
-      <Text variant="caption" color="text-muted">
-        {t(`layerSettings.reference.hint.${layer.depthReference ?? 'unknown'}`)}
-      </Text>
     </Section>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import type { LengthUnit } from '@/contract/layers';
 import type { LayerOverrides } from '@/domain/layers/mapLayer';
@@ -10,6 +9,7 @@ import { listZSamples, type LayerSample } from '@/domain/layerSettings/fieldSamp
 import { useFormatter } from '@/hooks/useSettings';
 
 import { SHOWN_SAMPLE_COUNT } from './FieldSampleList';
+import { OptionChips } from './OptionChips';
 import { UnitControl } from './UnitControl';
 
 const Z_MODES = [null, 'relative', 'elevation'] as const;
@@ -34,7 +34,7 @@ export function ZValuesSection({
       {zTexts.length > 0 && (
         <Text>{t('layerSettings.z.samples', { values: zTexts.join(' · ') })}</Text>
       )}
-      <SegmentedControl
+      <OptionChips
         label={t('layerSettings.z.title')}
         options={Z_MODES.map((value) => ({
           value,
@@ -42,10 +42,8 @@ export function ZValuesSection({
         }))}
         value={layer.zMode}
         onChange={(zMode) => onChange({ zMode })}
+        hint={t(`layerSettings.z.hint.${layer.zMode ?? 'automatic'}`)}
       />
-      <Text variant="caption" color="text-muted">
-        {t(`layerSettings.z.hint.${layer.zMode ?? 'automatic'}`)}
-      </Text>
       <UnitControl
         label={t('layerSettings.z.unit')}
         units={Z_UNITS}

@@ -14,6 +14,7 @@ import {
   createAccuracyRow,
   formatAsset,
   formatDirection,
+  formatVector,
   formatWithAccuracy,
   type MeasurementRow,
   type ResultDescription,
@@ -25,7 +26,7 @@ const MAX_NAMED_ASSET_COUNT = 8;
 export function formatPlacement(line: SectionLine, formatter: Formatter): string {
   return i18n.t(`tools.crossSection.placement.${line.placement}`, {
     distance: formatter.formatLength(line.distanceM, 0),
-    direction: formatDirection(line.bearingDeg),
+    vector: formatVector(line, line.accuracyM, formatter),
     facing: formatDirection(line.facingDeg),
   });
 }

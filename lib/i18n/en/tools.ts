@@ -120,7 +120,7 @@ export const tools = {
     section: 'Section',
     placement: {
       ahead: '{{distance}} ahead, looking {{facing}}',
-      nearestLine: 'Across the nearest line, {{distance}} {{direction}}, looking {{facing}}',
+      nearestLine: 'Across the nearest line ({{vector}} from you), looking {{facing}}',
     },
     caption: '{{placement}}. Offsets {{accuracy}}.\nRecords only – not a locate.',
     crossing: '{{number}}. {{asset}}',

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+
+interface OptionChipsProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  /** Explains the selected option. */
+  hint: string;
+  onChange(value: Value): void;
+}
+
+/** A choice among words, which wraps with large text where a segmented control would split them. */
+export function OptionChips<Value>({
+  label,
+  options,
+  value,
+  hint,
+  onChange,
+}: OptionChipsProps<Value>): ReactElement {
+  return (
+    <View className="-mt-1 gap-1">
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color="text-muted">
+        {hint}
+      </Text>
+    </View>
+  );
+}
