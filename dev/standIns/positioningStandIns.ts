@@ -59,7 +59,8 @@ function createMotionStandIn(simulatorStore: SimulatorStore): MotionService {
 
   return {
     isAvailable: async () => simulatorStore.getState().hasMotionSensors,
-    watchMotion: samples.subscribe,
+    watchMotion: (onSample) =>
+      samples.subscribe((sample) => simulatorStore.getState().hasMotionSensors && onSample(sample)),
   };
 }
 

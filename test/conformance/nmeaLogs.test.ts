@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import type { FixQuality, PositionFix } from '@/domain/positioning/positionFix';
+import { createReceiverFeed } from '@/domain/positioning/receiverFeed';
 
-import { parseInChunks } from '../builders/nmeaBuilders';
+import { parseInChunks, splitIntoChunks } from '../builders/nmeaBuilders';
 import { getFixturePath } from './fixturePaths';
 
 interface ExpectedEpoch {
@@ -31,10 +32,17 @@ function readExpectedEpochs(logName: string): ExpectedEpoch[] {
     .filter(({ fixQuality }) => fixQuality !== 'none');
 }
 
+function readLog(logName: string): Uint8Array {
+  return readFileSync(getFixturePath('gnss/nmea', `${logName}.log`));
+}
+
+function removeRepeats<Value>(values: Value[]): Value[] {
+  return values.filter((value, index) => value !== values[index - 1]);
+}
+
 /** Returns the last fix of each epoch. */
 function parseLog(logName: string, chunkSize: number): PositionFix[] {
-  const bytes = readFileSync(getFixturePath('gnss/nmea', `${logName}.log`));
-  return parseInChunks(bytes, chunkSize).filter(
+  return parseInChunks(readLog(logName), chunkSize).filter(
     (fix, index, fixes) => fix.time !== fixes[index + 1]?.time,
   );
 }
@@ -64,6 +72,18 @@ it('finds the 21 logs', () => {
 describe.each(logNames)('%s', (logName) => {
   it.each([1, 20, 244, Infinity])('gives every fix and no other at chunk size %d', (chunkSize) => {
     expect(parseLog(logName, chunkSize)).toEqual(readExpectedEpochs(logName).map(buildExpectedFix));
+  });
+
+  it('shows no change of fix quality that the receiver did not make', () => {
+    const feed = createReceiverFeed(0, 0);
+    const expectedQualities = readExpectedEpochs(logName).map(({ fixQuality }) => fixQuality);
+
+    const shownQualities = splitIntoChunks(readLog(logName), 20).flatMap((bytes) => {
+      feed.addChunk(bytes, 0);
+      return feed.getCurrentFix(0)?.fix.fixQuality ?? [];
+    });
+
+    expect(removeRepeats(shownQualities)).toEqual(removeRepeats(expectedQualities));
   });
 
   // The epoch that brings the first date may have started without one, and keeps its time.

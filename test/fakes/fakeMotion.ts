@@ -32,7 +32,7 @@ export function createFakeMotion(): FakeMotion {
 
   return {
     isAvailable: async () => isAvailable,
-    watchMotion: samples.subscribe,
+    watchMotion: (onSample) => samples.subscribe((sample) => isAvailable && onSample(sample)),
     setAttitude(changes) {
       Object.assign(values, changes);
       pausedMs += SENSOR_PAUSE_MS;
