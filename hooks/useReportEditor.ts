@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { applyChanges, type Report, type ReportFields } from '@/domain/reports/report';
-import { findSendBlocker, type SendBlocker } from '@/domain/reports/sendBlocker';
+import { findSendBlocker, type MessageSize, type SendBlocker } from '@/domain/reports/sendBlocker';
 import { buildEmail } from '@/lib/reports/email';
 import type { DraftEdit } from '@/stores/reports/draftEditStore';
 
@@ -18,17 +18,21 @@ export interface ReportEditorState extends Pick<DraftEdit, 'saveFailure'> {
   editDraft(changes?: Partial<ReportFields>): void;
 }
 
-export function useReportEditor(storedReport: Report): ReportEditorState {
-  const { account, reports } = useAccountScope();
+/** Typing does not rebuild the email. Send measures the final text. */
+function useMessageSize(storedReport: Report, isGisDataAttached: boolean): MessageSize {
+  const { account } = useAccountScope();
   const formatter = useFormatter();
-  const edit = useStore(reports.editStore, (state) => state.editsByReportId[storedReport.id]);
-  const report = applyChanges(storedReport, edit?.changes);
-  const { isGisDataAttached } = report;
-  // Typing does not rebuild the email. Send measures the final text.
-  const size = useMemo(
+  return useMemo(
     () => buildEmail({ ...storedReport, isGisDataAttached }, account, formatter).size,
     [storedReport, isGisDataAttached, account, formatter],
   );
+}
+
+export function useReportEditor(storedReport: Report): ReportEditorState {
+  const { reports } = useAccountScope();
+  const edit = useStore(reports.editStore, (state) => state.editsByReportId[storedReport.id]);
+  const report = applyChanges(storedReport, edit?.changes);
+  const size = useMessageSize(storedReport, report.isGisDataAttached);
 
   return {
     report,
