@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
-import { Vector2 } from 'three';
+import { BoxGeometry, Camera, Mesh, RawShaderMaterial, Vector2 } from 'three';
 
 import { createFakeGlContext } from '@/test/fakes/fakeGlContext';
 
@@ -79,6 +79,15 @@ it('releases the surface on unmount', () => {
   screen.unmount();
 
   expect(liveSurfaces).toEqual([]);
+});
+
+it('throws instead of drawing nothing when the driver rejects a shader', () => {
+  const { liveSurfaces, gl } = renderGlView();
+  const mesh = new Mesh(new BoxGeometry(), new RawShaderMaterial());
+
+  gl.getProgramParameter = () => false;
+
+  expect(() => liveSurfaces[0].renderer.render(mesh, new Camera())).toThrow('failed to link');
 });
 
 it('stops the frames when a frame unsubscribes', () => {

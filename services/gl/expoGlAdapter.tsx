@@ -28,6 +28,11 @@ async function takeNativeSnapshot(
   return localUri;
 }
 
+/** By default three only logs this, and the shader's assets would be missing without a warning. */
+function throwShaderError(gl: WebGLRenderingContext, program: WebGLProgram): never {
+  throw new Error(`A shader program failed to link: ${gl.getProgramInfoLog(program)}`);
+}
+
 function watchFrames(onFrame: () => void): Unsubscribe {
   let requestId = requestAnimationFrame(function runFrame() {
     requestId = requestAnimationFrame(runFrame);
@@ -55,6 +60,7 @@ function FixedSizeSurface({
       width: gl.drawingBufferWidth,
       height: gl.drawingBufferHeight,
     });
+    renderer.debug.onShaderError = throwShaderError;
     const releaseSurface = onSurfaceCreate({
       renderer,
       viewSize: { widthPx, heightPx },

@@ -5,7 +5,7 @@ import type { GlService, GlViewProps } from '@/services/gl/glService';
 
 import { describeDrawnFrame, type DrawnFrame, type DrawnLayer } from './describeDrawnFrame';
 import { createEmitter } from './emitter';
-import { createFakeGlContext, createFakeRenderer, type FakeGlContext } from './fakeGlContext';
+import { createFakeGlContext, createFakeRenderer } from './fakeGlContext';
 
 export const FAKE_VIEW_SIZE = { widthPx: 390, heightPx: 844 };
 export const FAKE_SNAPSHOT_URI = 'file:///cache/overlay.png';
@@ -27,7 +27,7 @@ export interface FakeGl extends GlService {
 
 /** Runs the real scene and three's real renderer on a context that draws nothing. */
 export function createFakeGl(): FakeGl {
-  const contexts: FakeGlContext[] = [];
+  const resourceSets: Set<object>[] = [];
   const contextLosses = createEmitter<void>();
   let lastFrame: DrawnFrame | null = null;
 
@@ -38,7 +38,7 @@ export function createFakeGl(): FakeGl {
     let renderedScene: unknown = null;
     // The renderer's placeholder textures cannot be deleted. They end with their context.
     context.liveResources.clear();
-    contexts.push(context);
+    resourceSets.push(context.liveResources);
     renderer.render = (scene, camera) => {
       renderedScene = scene;
       renderScene(scene, camera);
@@ -96,8 +96,7 @@ export function createFakeGl(): FakeGl {
       if (!layer) throw new Error(`The layer "${layerName}" is not drawn`);
       return layer;
     },
-    getLiveResourceCount: () =>
-      contexts.reduce((sum, { liveResources }) => sum + liveResources.size, 0),
+    getLiveResourceCount: () => resourceSets.reduce((sum, { size }) => sum + size, 0),
     loseContext: contextLosses.emit,
   };
   return gl;
