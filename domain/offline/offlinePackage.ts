@@ -13,6 +13,8 @@ export interface PackageCopy {
   isStale: boolean;
   /** The layers that it lacks because the account had no access to them. */
   deniedLayerNames: string[];
+  /** The layers that it lacks because their service was deleted or is on a blocked host. */
+  unavailableLayerNames: string[];
 }
 
 export type PackageFailure =

@@ -1,4 +1,5 @@
 import type { Extent } from '@/contract/geometry';
+import type { Layer } from '@/contract/layers';
 import type { WebMap } from '@/contract/maps';
 import { readMapVersion } from '@/domain/offline/mapVersion';
 import { checkFreeStorage, sumSizes, type PackageRefusal } from '@/domain/offline/packageLimits';
@@ -97,13 +98,19 @@ async function completeCopy(
   const thumbnailUri = await fetchThumbnail(resources, map, signal);
   const storedParts = await resources.downloads.listParts(copyId);
   const downloadedLayers = new Set(parts.map(({ layer }) => layer));
+
+  function listMissingNames(...statuses: Layer['status'][]): string[] {
+    return map.layers
+      .filter((layer) => statuses.includes(layer.status) && !downloadedLayers.has(layer))
+      .map(({ name }) => name);
+  }
+
   const manifest = {
     ...sumSizes(storedParts),
     createdAt: storedParts.at(0)?.fetchedAt ?? resources.getIsoTime(),
     version: readMapVersion(map),
-    deniedLayerNames: map.layers
-      .filter((layer) => layer.status !== 'unsupported' && !downloadedLayers.has(layer))
-      .map(({ name }) => name),
+    deniedLayerNames: listMissingNames('available', 'noAccess'),
+    unavailableLayerNames: listMissingNames('failed'),
   };
   await resources.downloads.completeCopy(copyId, {
     manifest,

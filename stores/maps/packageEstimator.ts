@@ -3,6 +3,7 @@ import createLimiter from 'p-limit';
 import type { Extent } from '@/contract/geometry';
 import type { Layer } from '@/contract/layers';
 import type { WebMap } from '@/contract/maps';
+import { hasTransientFailure } from '@/domain/layers/mergeLayerDefinitions';
 import {
   checkFreeStorage,
   sumSizes,
@@ -34,14 +35,14 @@ export interface PackageEstimate extends PackageSize {
 
 /** Both methods reject with a `LayerError` when one layer cannot be downloaded. */
 export interface PackageEstimator {
-  /** Includes hidden layers. Leaves out those that are unsupported or not accessible. */
+  /** Includes hidden layers. Leaves out those that are unsupported, denied or permanently failed. */
   estimateParts(map: WebMap, extent: Extent, signal?: AbortSignal): Promise<PackagePart[]>;
   /** Checks the free storage too. */
   estimatePackage(webMapId: string, extent: Extent, signal?: AbortSignal): Promise<PackageEstimate>;
 }
 
 function findFailedLayer({ layers }: WebMap): Layer | undefined {
-  return layers.find(({ status }) => status === 'failed');
+  return layers.find(hasTransientFailure);
 }
 
 /** Multiplies each layer's feature count by the mean stored size of a sample of its features. */

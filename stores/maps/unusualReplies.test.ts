@@ -23,10 +23,20 @@ function editReplies<Reply>(
   });
 }
 
-function setLayerStatus(fixture: MapFixture, status: Layer['status']) {
+function setLayerStatus(
+  fixture: MapFixture,
+  status: Layer['status'],
+  statusReason: Layer['statusReason'] = null,
+) {
   editReplies<WebMap>(fixture, /^\/maps\//, (map) => ({
     ...map,
-    layers: map.layers.map((layer) => ({ ...layer, status, geometryType: null, fields: [] })),
+    layers: map.layers.map((layer) => ({
+      ...layer,
+      status,
+      statusReason,
+      geometryType: null,
+      fields: [],
+    })),
   }));
 }
 
@@ -68,10 +78,10 @@ it.each(['unsupported', 'failed'] as const)(
   },
 );
 
-it('keeps a downloaded layer usable after its definition failed once', async () => {
+it.each(['timeout', 'notFound'] as const)('keeps a downloaded layer after %s', async (reason) => {
   const fixture = await createMapFixture();
   await fixture.downloadPackage();
-  setLayerStatus(fixture, 'failed');
+  setLayerStatus(fixture, 'failed', reason);
   await fixture.openView().getState().refresh();
   fixture.setAirplaneMode(true);
   await fixture.restartApp();
@@ -88,4 +98,15 @@ it('names the layer whose definition prevents a download', async () => {
   const estimate = fixture.getMaps().estimatePackage(fixture.webMapId, PACKAGE_EXTENT);
 
   await expect(estimate).rejects.toMatchObject({ layerName: 'Valves' });
+});
+
+it('leaves a deleted service out of a package, by name, and keeps it failed offline', async () => {
+  const fixture = await createMapFixture();
+  setLayerStatus(fixture, 'failed', 'notFound');
+
+  const { copy } = await fixture.downloadPackage();
+  fixture.setAirplaneMode(true);
+
+  expect(copy).toMatchObject({ unavailableLayerNames: ['Valves'], deniedLayerNames: [] });
+  expect(await fixture.loadLayers()).toMatchObject([{ state: { status: 'failed' } }]);
 });

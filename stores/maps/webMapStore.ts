@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Layer } from '@/contract/layers';
 import type { WebMapRef } from '@/contract/maps';
 import type { LayerOverrides, MapLayer } from '@/domain/layers/mapLayer';
-import { addRemovedLayers } from '@/domain/layers/mergeLayerDefinitions';
+import { addRemovedLayers, hasTransientFailure } from '@/domain/layers/mergeLayerDefinitions';
 import { ApiError } from '@/lib/api/apiError';
 import type { WebMapRecord } from '@/repositories/maps/webMapRepository';
 import type { Unsubscribe } from '@/services/subscription';
@@ -46,7 +46,7 @@ interface Visit {
   subscriptions: Unsubscribe[];
   hasReadStorage: boolean;
   record: WebMapRecord | null;
-  /** Layers that a package holds and the current definition no longer lists. */
+  /** Layers that a package holds and the current definition lacks, or lists as failed. */
   removedLayers: Layer[];
   confirmedAtMs: number | null;
   activeLoad: AbortController | null;
@@ -120,7 +120,8 @@ export function createWebMapStore(
   }
 
   async function readRemovedLayers(target: Visit): Promise<void> {
-    const layerIds = target.record?.map.layers.map(({ id }) => id) ?? [];
+    const layers = target.record?.map.layers ?? [];
+    const layerIds = layers.filter(({ status }) => status !== 'failed').map(({ id }) => id);
     target.removedLayers = await packages.readRemovedLayers(webMapId, layerIds);
   }
 
@@ -158,7 +159,7 @@ export function createWebMapStore(
   }
 
   function retryAfterFailure(): void {
-    const hasFailedLayer = visit.record?.map.layers.some(({ status }) => status === 'failed');
+    const hasFailedLayer = visit.record?.map.layers.some(hasTransientFailure);
     if (!visit.activeLoad && (hasFailedLayer || isTransientError(visit.error))) void loadMap();
   }
 

@@ -22,7 +22,7 @@ it('lists the downloaded map while a network that claims to be online stays sile
   await renderApp(device);
 
   expect(await screen.findByText(MAP_TITLE)).toBeOnTheScreen();
-  expect(screen.queryByText(/^No answer from the server/)).toBeNull();
+  expect(screen.queryByText(/^No answer from the server/)).not.toBeOnTheScreen();
 });
 
 it('lists every map again once a captive portal lets requests through', async () => {
