@@ -69,7 +69,7 @@ function DepthDrawing(): ReactElement {
   return (
     <>
       <Path d="M0 136h320" stroke={gas} strokeWidth={12} strokeOpacity={0.4} />
-      <Path d="M0 136h320" stroke={gas} strokeWidth={12} strokeDasharray="14 14" />
+      <Path d="M0 136h320" stroke={gas} strokeWidth={12} strokeDasharray="3 11" />
       <Path d="M0 174h320" stroke={water} strokeWidth={18} />
       <Path d="M88 82v84" stroke={water} strokeWidth={2} strokeDasharray="3 5" />
       <Path d="M232 82v48" stroke={gas} strokeWidth={2} strokeDasharray="3 5" />
@@ -83,6 +83,13 @@ function BandDrawing(): ReactElement {
   return (
     <>
       <Path d="M42 54h236l34 42H8z" fill={water} fillOpacity={0.32} />
+      <Path
+        d="M46 60h232M44 68h240M30 82h264M24 90h276"
+        stroke={COLORS['on-overlay']}
+        strokeOpacity={0.5}
+        strokeWidth={2}
+        strokeDasharray="3 15"
+      />
       <Path d="M42 54h236M8 96h304" stroke={water} strokeWidth={1.5} />
       <BuriedPipe />
     </>

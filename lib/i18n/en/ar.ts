@@ -30,14 +30,14 @@ export const ar = {
     band: {
       title: 'It can be anywhere in the band',
       message:
-        'The band adds up the error of your position, your compass and the record. A GNSS receiver narrows it. Always get a locate before digging.',
+        'The stippled band adds up the error of your position, your compass and the record. A GNSS receiver narrows it. Always get a locate before digging.',
     },
     depth: {
       title: 'Know where a depth came from',
       message:
-        'Recorded depths come from the asset record. Estimated ones are worked out from its height. Assumed means that nobody recorded one.',
+        'Recorded depths come from the asset record. Estimated ones are worked out from its height. A hollow tube with hoops is only assumed: nobody recorded its depth.',
       recordedLabel: 'Water · {{depth}}',
-      assumedLabel: 'Gas · assumed',
+      assumedLabel: 'depth assumed',
     },
     align: {
       title: 'Align to something you can see',
