@@ -74,6 +74,16 @@ describe('sign-out', () => {
     expect(device.services.secureStorage.items.size).toBe(0);
   });
 
+  it('lasts through a restart when a full disk kept the account stored', async () => {
+    const { device, signOut } = await signIn();
+    device.services.database.setWriteLimit(0);
+    await expect(signOut()).rejects.toThrow('disk is full');
+
+    const { sessionStore } = await openTestAppScope(device);
+
+    expect(sessionStore.getState().session.status).toBe('signedOut');
+  });
+
   it('cancels a request in flight', async () => {
     const { device, fetchMaps, signOut } = await signIn();
     device.proxy.setFaultSelector((url) => (url === '/maps' ? signOut().then(() => null) : null));
@@ -101,6 +111,37 @@ it('stays signed out when the user cancels the browser login', async () => {
   await sessionStore.getState().signIn('');
 
   expect(sessionStore.getState().session.status).toBe('signedOut');
+});
+
+it('keeps no tokens when a full disk stops the sign-in', async () => {
+  const device = await createTestDevice();
+  const { sessionStore } = await openTestAppScope(device);
+  device.services.database.setDiskFull(true);
+
+  await expect(sessionStore.getState().signIn('')).rejects.toThrow('disk is full');
+
+  expect(device.services.secureStorage.items.size).toBe(0);
+});
+
+it("ends an open session before it stores another account's tokens", async () => {
+  const { app, device } = await signIn();
+  const statusesAtWrite = new Set<string>();
+  device.services.browserSignIn.username = 'inspector';
+  device.services.secureStorage.setItem = async () =>
+    void statusesAtWrite.add(app.sessionStore.getState().session.status);
+
+  await app.sessionStore.getState().signIn('');
+
+  expect([...statusesAtWrite]).toEqual(['signedOut']);
+});
+
+it('restores the session while the keychain is locked', async () => {
+  const { device } = await signIn();
+  jest.spyOn(device.services.secureStorage, 'getItem').mockRejectedValue(new Error('Locked'));
+
+  const app = await openTestAppScope(device);
+
+  expect(getAccountScope(app).account.username).toBe('crew');
 });
 
 it('deletes tokens that the keychain kept from a previous install', async () => {

@@ -1,6 +1,7 @@
 import createLimiter from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { TokenSet } from '@/contract/auth';
 import { DEMO_ACCOUNT, type Account } from '@/domain/session/account';
 import { createApiClient, type ApiClient } from '@/lib/api/apiClient';
 import { createTokenProvider } from '@/lib/api/tokenProvider';
@@ -42,7 +43,7 @@ export function createSessionStore(app: AppResources): SessionStore {
     session: { status: 'signedOut' },
     restoreSession: () => enqueueTransition(restoreSession),
     signIn,
-    startDemo: () => enqueueTransition(() => startSession(DEMO_ACCOUNT)),
+    startDemo: () => enqueueTransition(startSession, DEMO_ACCOUNT, null),
     signOut: () => enqueueTransition(signOut),
     closeSession: () => enqueueTransition(closeSession),
   }));
@@ -84,15 +85,33 @@ export function createSessionStore(app: AppResources): SessionStore {
     if (session.status === 'signedIn') await session.scope.close();
   }
 
-  async function restoreSession(): Promise<void> {
-    const account = await sessionRepository.readAccount();
-    // The iOS keychain survives a reinstall, so tokens without a session are a previous user's.
-    if (!account) await Promise.allSettled([sessionRepository.deleteTokens()]);
-    else await openSession(account);
+  /** A full disk or a kill can stop a sign-out after the tokens and before the account's row. */
+  async function hasSignedOut(account: Account): Promise<boolean> {
+    if (account.isDemo) return false;
+    // A locked keychain rejects the read, and that must not end the session.
+    const [tokens] = await Promise.allSettled([sessionRepository.readTokens()]);
+    return tokens.status === 'fulfilled' && tokens.value === null;
   }
 
-  async function startSession(account: Account): Promise<void> {
-    await sessionRepository.saveAccount(account);
+  async function restoreSession(): Promise<void> {
+    const account = await sessionRepository.readAccount();
+    if (account && !(await hasSignedOut(account))) return openSession(account);
+    await closeSession();
+    // The iOS keychain survives a reinstall, so tokens without a session are a previous user's.
+    await Promise.allSettled([sessionRepository.deleteTokens()]);
+  }
+
+  /** The order keeps a failure or a kill from pairing one account with the tokens of another. */
+  async function startSession(account: Account, tokens: TokenSet | null): Promise<void> {
+    await closeSession();
+    try {
+      await sessionRepository.deleteAccount();
+      if (tokens) await sessionRepository.saveTokens(tokens);
+      await sessionRepository.saveAccount(account);
+    } catch (error) {
+      await Promise.allSettled([sessionRepository.deleteTokens()]);
+      throw error;
+    }
     await openSession(account);
   }
 
@@ -102,12 +121,7 @@ export function createSessionStore(app: AppResources): SessionStore {
     if (!exchange) return;
     const reply = await authRepository.exchangeCode(config.portalUrl, exchange);
     const { portalUrl, userId, username, ...tokens } = reply;
-    await enqueueTransition(async () => {
-      // A failure between these writes must not pair the new tokens with a previous account.
-      await sessionRepository.deleteAccount();
-      await sessionRepository.saveTokens(tokens);
-      await startSession({ portalUrl, userId, username, isDemo: false });
-    });
+    await enqueueTransition(startSession, { portalUrl, userId, username, isDemo: false }, tokens);
   }
 
   async function startTokenRevocation(): Promise<void> {

@@ -7,16 +7,23 @@ import type { DatabaseService } from '@/services/database/databaseService';
 export interface FakeDatabase extends DatabaseService {
   /** While true, every statement that adds or changes rows fails as on a full disk. */
   setDiskFull(isFull: boolean): void;
+  /**
+   * Lets `writeCount` more writes succeed. Then the disk has no room even for a journal, so
+   * deletions and commits fail too. `Infinity` removes the limit.
+   */
+  setWriteLimit(writeCount: number): void;
   /** Drops every connection at once, as killing the process does. Open transactions are lost. */
   closeConnections(): void;
 }
 
-const WRITE_STATEMENT = /\b(INSERT|UPDATE|REPLACE|CREATE|VACUUM)\b/i;
+const GROWING_STATEMENT = /\b(INSERT|UPDATE|REPLACE|CREATE|VACUUM)\b/i;
+const JOURNALED_STATEMENT = /\b(DELETE|COMMIT)\b/i;
 
 /** Real SQLite files in `directoryPath`, through better-sqlite3. */
 export function createFakeDatabase(directoryPath: string): FakeDatabase {
   const openConnections = new Set<Sqlite.Database>();
   let isDiskFull = false;
+  let remainingWriteCount = Infinity;
 
   function closeConnection(connection: Sqlite.Database): void {
     openConnections.delete(connection);
@@ -24,11 +31,16 @@ export function createFakeDatabase(directoryPath: string): FakeDatabase {
   }
 
   function checkDiskSpace(sql: string): void {
-    if (isDiskFull && WRITE_STATEMENT.test(sql)) throw new Error('database or disk is full');
+    const isGrowing = GROWING_STATEMENT.test(sql);
+    if (!isGrowing && !JOURNALED_STATEMENT.test(sql)) return;
+    if (--remainingWriteCount < 0 || (isDiskFull && isGrowing)) {
+      throw new Error('database or disk is full');
+    }
   }
 
   return {
     setDiskFull: (isFull) => void (isDiskFull = isFull),
+    setWriteLimit: (writeCount) => void (remainingWriteCount = writeCount),
     closeConnections: () => openConnections.forEach(closeConnection),
     async openConnection(fileName) {
       const connection = new Sqlite(path.join(directoryPath, fileName));

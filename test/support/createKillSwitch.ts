@@ -3,14 +3,14 @@ import type { Services } from '@/services/services';
 export interface KillSwitch {
   /** The services to run the app on. */
   services: Services;
-  /** Lets `operationCount` more SQL statements and file operations run, and fails all later ones. */
+  /** Lets `operationCount` more SQL, file and keychain operations run, and fails all later ones. */
   killAfter(operationCount: number): void;
   hasKilled(): boolean;
 }
 
 /** Simulates the end of the process: from that point nothing reaches the disk, cleanup included. */
 export function createKillSwitch(services: Services): KillSwitch {
-  const { database, files } = services;
+  const { database, files, secureStorage } = services;
   let remainingCount = Infinity;
 
   function guardOperation<Args extends unknown[], Result>(
@@ -35,12 +35,17 @@ export function createKillSwitch(services: Services): KillSwitch {
   return {
     services: {
       ...services,
-      database: { ...database, openConnection },
+      database: { ...database, openConnection: guardOperation(openConnection) },
       files: {
         ...files,
         moveFile: guardOperation(files.moveFile),
         writeText: guardOperation(files.writeText),
         deleteFile: guardOperation(files.deleteFile),
+      },
+      secureStorage: {
+        getItem: guardOperation(secureStorage.getItem),
+        setItem: guardOperation(secureStorage.setItem),
+        deleteItem: guardOperation(secureStorage.deleteItem),
       },
     },
     killAfter: (operationCount) => void (remainingCount = operationCount),

@@ -13,6 +13,7 @@ export type FaultSelector = (url: string) => Fault | null | Promise<Fault | null
 
 export interface FaultProxy {
   url: string;
+  backendUrl: string;
   /** The path and query of every request that the app sent. */
   requestUrls: string[];
   setFaultSelector(selectFault: FaultSelector | null): void;
@@ -65,6 +66,7 @@ export async function startFaultProxy(backendUrl: string): Promise<FaultProxy> {
 
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    backendUrl,
     requestUrls,
     setFaultSelector: (selector) => void (selectFault = selector),
     async close() {
