@@ -95,6 +95,7 @@ describe('Cross-section', () => {
     await openTool('Cross-section');
 
     await screen.findByText(/^Across the nearest line/);
+    await screen.findByText('Missing or incomplete: Fibre ducts');
     expect(await screen.findByText(/^at the centre, depth 2\.4 m \(recorded\)/)).toBeOnTheScreen();
   });
 
