@@ -10,14 +10,13 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SHADOWS } from '@/constants/theme';
 import { useDevice } from '@/hooks/useDevice';
 
-/** The bar's buttons and the margin under them, without the home bar. */
-export const ACTION_BAR_HEIGHT_PX = 68;
-
 interface MapActionBarProps {
   isSplit: boolean;
   onSplitChange(isSplit: boolean): void;
   onOpenTools(): void;
   onOpenAr(): void;
+  /** The height grows with the text size, and includes the home bar. */
+  onHeightChange(heightPx: number): void;
 }
 
 export function MapActionBar({
@@ -25,12 +24,17 @@ export function MapActionBar({
   onSplitChange,
   onOpenTools,
   onOpenAr,
+  onHeightChange,
 }: MapActionBarProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { isArSupported } = useDevice();
   return (
-    <PassThroughView className="absolute inset-x-3 flex-row gap-2 pb-3" style={{ bottom }}>
+    <PassThroughView
+      className="absolute inset-x-3 bottom-0 flex-row items-end gap-2"
+      style={{ paddingBottom: bottom + 12 }}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+    >
       <View className="mr-auto max-w-xs flex-1 rounded-control" style={SHADOWS.floating}>
         <SegmentedControl
           label={t('map2d.layout.label')}
@@ -40,7 +44,7 @@ export function MapActionBar({
           ]}
           value={isSplit}
           onChange={onSplitChange}
-          className="grow"
+          className="min-h-14"
         />
       </View>
       <IconButton

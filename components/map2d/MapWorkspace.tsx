@@ -1,7 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CompletenessBadge } from '@/components/layers/CompletenessBadge';
 import { LayersSheet } from '@/components/layers/LayersSheet';
@@ -12,18 +11,20 @@ import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
 import type { Place } from '@/contract/places';
 import { computeVisibleExtent } from '@/domain/viewport/viewport';
+import { useAppScope } from '@/hooks/useAppScope';
 import { useIsTablet } from '@/hooks/useDevice';
 import { useMapContent } from '@/hooks/useMapContent';
 import type { SceneAnnotation } from '@/scene/annotations';
 
 import { createExtentOutline } from './highlights';
-import { ACTION_BAR_HEIGHT_PX, MapActionBar } from './MapActionBar';
+import { MapActionBar } from './MapActionBar';
 import { MapBanners } from './MapBanners';
 import { MapControls } from './MapControls';
 import { MapOptionsSheet } from './MapOptionsSheet';
 import { PerspectivePane } from './PerspectivePane';
 import { PlaceSearch } from './PlaceSearch';
 import { PlanPane } from './PlanPane';
+import { useMoveAboveSheet } from './useMoveAboveSheet';
 
 /** About a street's width on each side of the centre. */
 const FOCUS_RADIUS_M = 16;
@@ -43,8 +44,9 @@ export function MapWorkspace({
   onDownload,
 }: MapWorkspaceProps): ReactElement {
   const { t } = useTranslation();
+  const { poseStore } = useAppScope().positioning;
   const isTablet = useIsTablet();
-  const barInsetPx = useSafeAreaInsets().bottom + ACTION_BAR_HEIGHT_PX;
+  const [barInsetPx, setBarInsetPx] = useState(0);
   const [isSplit, setIsSplit] = useState(false);
   const [sheet, setSheet] = useState<'layers' | 'options' | null>(null);
   const [place, setPlace] = useState<Place | null>(null);
@@ -63,6 +65,13 @@ export function MapWorkspace({
     return [...downloadedExtents.map(createExtentOutline), ...placeMarker, ...tools.annotations];
   }, [downloadedExtents, place, tools.annotations]);
   const pane = { content, annotations, selection: tools.selection, onPick: tools.showFeatures };
+
+  const moveAboveSheet = useMoveAboveSheet(store);
+  const isToolAtUser = tools.panel.type === 'crossSection' || tools.panel.type === 'boundary';
+  useEffect(() => {
+    const { position } = poseStore.getState();
+    if (isToolAtUser && position) moveAboveSheet(position);
+  }, [isToolAtUser, poseStore, moveAboveSheet]);
 
   function openSheet(name: typeof sheet): void {
     tools.close();
@@ -99,6 +108,7 @@ export function MapWorkspace({
         onSplitChange={setIsSplit}
         onOpenTools={tools.showToolMenu}
         onOpenAr={onOpenAr}
+        onHeightChange={setBarInsetPx}
       />
       <PlaceSearch
         store={store}
@@ -114,7 +124,7 @@ export function MapWorkspace({
         }
       >
         <MapBanners webMapId={map.id} content={content} />
-        <View className="-my-3.5 self-start">
+        <View className="-my-3 self-start">
           <CompletenessBadge layers={layers} onPress={() => openSheet('layers')} />
         </View>
       </PlaceSearch>

@@ -61,10 +61,15 @@ export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps)
       </PlanPane>
       <ScreenFooter>
         <View className="flex-1 gap-2">
-          <Text variant="caption" color="text-muted" className="text-center">
-            {t(outlines.length > 0 ? 'offline.area.existingHint' : 'offline.area.hint')}
-          </Text>
-          <AreaSummary estimate={estimate} />
+          {/* A height that followed the text would resize the map, and so change the area. */}
+          <View className="h-[116px]">
+            <ScrollView persistentScrollbar>
+              <AreaSummary estimate={estimate} />
+              <Text variant="caption" color="text-muted" className="mt-2 text-center">
+                {t(outlines.length > 0 ? 'offline.area.existingHint' : 'offline.area.hint')}
+              </Text>
+            </ScrollView>
+          </View>
           <Button
             icon="cloud-download-outline"
             label={t('offline.area.start')}

@@ -7,7 +7,6 @@ import { MAX_PACKAGE_AREA_KM2 } from '@/domain/offline/packageLimits';
 import type { PackageEstimateResult } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
 
-/** Its height is the same in every state: a change would resize the map, and so the area. */
 export function AreaSummary({ estimate }: { estimate: PackageEstimateResult }): ReactElement {
   const { t } = useTranslation();
   const { formatArea, formatBytes, formatNumber } = useFormatter();
@@ -22,7 +21,7 @@ export function AreaSummary({ estimate }: { estimate: PackageEstimateResult }): 
         }
       : { value: t('offline.area.unknown'), detail: t(`offline.area.estimate.${estimate.status}`) };
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <StatTile
         label={t('offline.area.area')}
         value={formatArea(estimate.areaKm2)}

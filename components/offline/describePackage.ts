@@ -58,5 +58,9 @@ export function listPackageNotes(
       i18n.t('offline.card.deniedLayers', { layerNames: copy.deniedLayerNames.join(', ') }),
     );
   }
+  if (copy?.unavailableLayerNames.length) {
+    const layerNames = copy.unavailableLayerNames.join(', ');
+    notes.push(i18n.t('offline.card.unavailableLayers', { layerNames }));
+  }
   return notes;
 }

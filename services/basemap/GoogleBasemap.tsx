@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Camera, type LatLng } from 'react-native-maps';
 
@@ -37,24 +37,23 @@ export function GoogleBasemap({
   ...contentProps
 }: BasemapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
-  const isReadyRef = useRef(false);
+  const [isReady, setIsReady] = useState(false);
   const requestedViewportRef = useRef(initialViewport);
   const [metersPerPx, setMetersPerPx] = useState(initialViewport.metersPerPx);
 
   function setViewport(viewport: Viewport): void {
     requestedViewportRef.current = viewport;
-    if (isReadyRef.current) mapRef.current?.setCamera(convertToCamera(viewport));
+    if (isReady) mapRef.current?.setCamera(convertToCamera(viewport));
   }
   useImperativeHandle(ref, () => ({ setViewport }));
 
-  function handleMapReady(): void {
-    isReadyRef.current = true;
-    setViewport(requestedViewportRef.current);
-  }
+  useEffect(() => {
+    if (isReady) mapRef.current?.setCamera(convertToCamera(requestedViewportRef.current));
+  }, [isReady]);
 
   /** The event's region is a bounding box, whose middle is not the target of a pitched camera. */
   async function reportViewport(): Promise<void> {
-    if (!isReadyRef.current) return;
+    if (!isReady) return;
     const requestedViewport = requestedViewportRef.current;
     // The call rejects when the map has unmounted meanwhile.
     const camera = await mapRef.current?.getCamera().catch(() => null);
@@ -70,6 +69,9 @@ export function GoogleBasemap({
     onTap({ lat: nativeEvent.coordinate.latitude, lon: nativeEvent.coordinate.longitude });
   }
 
+  // Equal padding keeps the camera's target in the middle of the view.
+  const padding = { top: logoInsetPx, bottom: logoInsetPx, left: 0, right: 0 };
+
   return (
     <MapView
       ref={mapRef}
@@ -83,8 +85,8 @@ export function GoogleBasemap({
         heading: 0,
         pitch: isPitched ? PITCH_DEG : 0,
       }}
-      // Equal padding keeps the camera's target in the middle of the view.
-      mapPadding={{ top: logoInsetPx, bottom: logoInsetPx, left: 0, right: 0 }}
+      // Android crashes when the padding changes before the map is ready.
+      mapPadding={isReady ? padding : undefined}
       pitchEnabled={isPitched}
       rotateEnabled={isPitched}
       showsCompass={isPitched}
@@ -92,7 +94,7 @@ export function GoogleBasemap({
       showsMyLocationButton={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={handleMapReady}
+      onMapReady={() => setIsReady(true)}
       onMapLoaded={() => onLoad()}
       onRegionChangeComplete={() => void reportViewport()}
       onPress={reportTap}

@@ -121,6 +121,15 @@ describe('camera', () => {
     expect(mockMapHandle.setCamera.mock.calls).toMatchObject([[{ center: { longitude: 12 } }]]);
   });
 
+  it('pads both ends equally, and only once the map is ready', () => {
+    renderBasemap({ logoInsetPx: 68 });
+    expect(getProps('map').mapPadding).toBeUndefined();
+
+    fireEvent(screen.getByTestId('map'), 'mapReady');
+
+    expect(getProps('map').mapPadding).toMatchObject({ top: 68, bottom: 68 });
+  });
+
   it('reports the camera when the map comes to rest', async () => {
     const { onViewportSettle } = renderBasemap();
     mockMapHandle.getCamera.mockResolvedValue({ center: { latitude: 0, longitude: 5 }, zoom: 10 });

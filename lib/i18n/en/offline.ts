@@ -24,6 +24,7 @@ export const offline = {
     stale: 'The map has changed since. You can still use this copy.',
     previousCopy: 'Your previous copy is still usable.',
     deniedLayers: 'Not included, no access: {{layerNames}}',
+    unavailableLayers: 'Not included, service unavailable: {{layerNames}}',
     layerFailure: '{{layerName}}: {{cause}}',
     cancel: 'Cancel download',
     discard: 'Discard',

@@ -6,6 +6,7 @@ import {
   waitForText,
 } from '../../support/previewActions';
 import type { Scenario } from '../scenario';
+import { waitForMap } from '../waitForMap';
 
 export const scenarios: Scenario[] = [
   {
@@ -15,13 +16,10 @@ export const scenarios: Scenario[] = [
       await openMap(page);
       await pressButton(page, 'Download for offline');
       await waitForText(page, /\d assets$/);
-      await captureState('estimate');
+      await captureState('estimate', () => waitForText(page, /\d assets$/));
       await updateSimulator({ freeBytes: 900_000 });
-      await pressButton(page, 'Zoom out');
-      await waitForText(page, /of free storage/);
-      await captureState('storage-refusal');
-      await pressButton(page, 'Zoom out');
-      await pressButton(page, 'Zoom out');
+      await captureState('storage-refusal', () => waitForText(page, /of free storage/));
+      for (let step = 0; step < 3; step++) await pressButton(page, 'Zoom out');
       await waitForText(page, /the limit is/);
       await captureState('area-refusal');
     },
@@ -56,7 +54,7 @@ export const scenarios: Scenario[] = [
       await updateSimulator({ isOnline: false });
       await pressButton(page, 'Show area');
       await waitForLayers(page);
-      await captureState('coverage');
+      await captureState('coverage', () => waitForMap(page));
       await page.getByLabel('Search for a place').fill('49.95, -119.4');
       await pressButton(page, /Go to these/);
       await waitForText(page, 'No data downloaded here');
