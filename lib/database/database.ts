@@ -2,6 +2,8 @@ import createLimiter from 'p-limit';
 
 import type { SqlConnection, SqlExecutor } from '@/services/database/databaseService';
 
+import { classifyStorageError } from './storageErrors';
+
 export interface Database extends SqlExecutor {
   /** `task` must use only `transaction`: a call on the database itself would wait for `task`. */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
@@ -12,9 +14,26 @@ export interface Database extends SqlExecutor {
 /**
  * Sends every operation through one queue. Transactions on one connection are not isolated, so an
  * unqueued statement would join, or read the uncommitted rows of, whichever transaction is open.
+ *
+ * Once an operation finds the file damaged, every write rejects with that error. Reads continue, so
+ * that unsent reports can still be emailed.
  */
 export function createDatabase(connection: SqlConnection): Database {
   const enqueue = createLimiter(1);
+  let corruptionError: unknown = null;
+
+  async function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    try {
+      return await operation();
+    } catch (error) {
+      if (classifyStorageError(error) === 'corrupt') corruptionError = error;
+      throw error;
+    }
+  }
+
+  function runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    return corruptionError ? Promise.reject(corruptionError) : runOperation(write);
+  }
 
   async function runTransaction<Result>(
     task: (transaction: SqlExecutor) => Promise<Result>,
@@ -32,9 +51,11 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   return {
-    runStatement: (sql, parameters) => enqueue(() => connection.runStatement(sql, parameters)),
-    selectRows: (sql, parameters) => enqueue(() => connection.selectRows(sql, parameters)),
-    runTransaction: (task) => enqueue(() => runTransaction(task)),
+    runStatement: (sql, parameters) =>
+      enqueue(() => runWrite(() => connection.runStatement(sql, parameters))),
+    selectRows: (sql, parameters) =>
+      enqueue(() => runOperation(() => connection.selectRows(sql, parameters))),
+    runTransaction: (task) => enqueue(() => runWrite(() => runTransaction(task))),
     close: () => enqueue(() => connection.close()),
   };
 }

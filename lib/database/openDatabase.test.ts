@@ -57,6 +57,13 @@ it('classifies a file that is not a database as corrupt', async () => {
   expect(await openWith(VERSION_1).catch(classifyStorageError)).toBe('corrupt');
 });
 
+it('classifies a file that has tables but no version as corrupt', async () => {
+  const { openWith } = createDatabaseFile();
+  await (await openWith(VERSION_1)).runStatement('PRAGMA user_version = 0');
+
+  expect(await openWith(VERSION_1).catch(classifyStorageError)).toBe('corrupt');
+});
+
 it('keeps a write that was queued during a transaction that rolls back', async () => {
   const database = await createDatabaseFile().openWith(VERSION_1);
 

@@ -1,11 +1,12 @@
 import type { DatabaseService } from '@/services/database/databaseService';
 
+import { checkIntegrity } from './checkIntegrity';
 import { createDatabase, type Database } from './database';
 import { NewerDatabaseError } from './storageErrors';
 
 /**
  * Opens `fileName` and runs the migrations that it lacks, in one transaction. `migrations[n]`
- * upgrades version n to n + 1. A newer or unreadable file is left untouched.
+ * upgrades version n to n + 1. A newer or damaged file is left untouched.
  */
 export async function openDatabase(
   service: DatabaseService,
@@ -23,6 +24,7 @@ export async function openDatabase(
         `${fileName} has schema version ${version}, expected at most ${migrations.length}`,
       );
     }
+    await checkIntegrity(database, version);
     // Makes deletions shrink the file. It can be set only before the first table exists.
     if (version === 0) await connection.runScript('PRAGMA auto_vacuum = FULL');
     if (version < migrations.length) {
