@@ -7,8 +7,9 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors: { ...COLORS, transparent: 'transparent' },
-    fontFamily: FONT_FAMILIES,
     extend: {
+      // Outside `extend`, the preset's Courier New would replace `mono` on phones.
+      fontFamily: FONT_FAMILIES,
       borderRadius: { control: '14px', card: '16px', tile: '18px', sheet: '26px' },
     },
   },
