@@ -1,5 +1,7 @@
 import type { Field, Popup } from '@/contract/layers';
 
+import { roundHalfUp } from '../units/roundHalfUp';
+
 export type FieldFormat = Omit<Popup['fields'][number], 'name' | 'label'>;
 
 /** Hides the rounding error of single-precision fields and keeps a coordinate to about 0.1 m. */
@@ -38,7 +40,7 @@ export function formatNumber(
     useGrouping: hasDigitSeparator,
     minimumFractionDigits: digitCount ?? 0,
     maximumFractionDigits: digitCount ?? DEFAULT_MAX_DECIMAL_PLACES,
-  }).format(value);
+  }).format(roundHalfUp(value, digitCount ?? DEFAULT_MAX_DECIMAL_PLACES));
 }
 
 /**

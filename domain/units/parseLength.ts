@@ -1,6 +1,7 @@
 import type { LengthUnit } from '@/contract/layers';
 import type { NumberRange } from '@/domain/settings/settings';
 
+import { convertToLatinDigits } from './latinDigits';
 import { METERS_PER_UNIT } from './lengthUnits';
 
 export type ParsedLength =
@@ -23,7 +24,7 @@ const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d{1,2})\/(2|4|8|16)$/;
 
 function normalizeText(text: string): string {
-  return text
+  return convertToLatinDigits(text)
     .toLowerCase()
     .replace(/[‘’′]/g, "'")
     .replace(/[“”″]/g, '"')

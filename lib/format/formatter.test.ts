@@ -10,6 +10,10 @@ it("uses the locale's decimal separator", () => {
   expect(createFormatter('metric', 'de-DE').formatLength(1.5)).toBe('1,5 m');
 });
 
+it('writes Latin digits in a locale that has its own', () => {
+  expect(createFormatter('metric', 'ar-EG').formatLength(1234.5)).toBe('1,234.5 m');
+});
+
 it.each([
   [0.5, '+0.5 m'],
   [-0.5, '−0.5 m'],

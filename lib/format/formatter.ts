@@ -1,6 +1,8 @@
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import type { UnitSystem } from '@/domain/settings/settings';
+import { convertToLatinDigits } from '@/domain/units/latinDigits';
 import { BASE_UNIT_BY_SYSTEM, METERS_PER_UNIT } from '@/domain/units/lengthUnits';
+import { roundHalfUp } from '@/domain/units/roundHalfUp';
 
 import { i18n } from '../i18n/i18n';
 
@@ -69,8 +71,9 @@ export function createFormatter(units: UnitSystem, locale: string): Formatter {
       minimumFractionDigits: decimalPlaces,
       maximumFractionDigits: decimalPlaces,
     });
-    const sign = Number(value.toFixed(decimalPlaces)) < 0 ? '−' : '';
-    return sign + numberFormats[decimalPlaces].format(Math.abs(value));
+    const roundedValue = roundHalfUp(value, decimalPlaces);
+    const digits = numberFormats[decimalPlaces].format(Math.abs(roundedValue));
+    return (roundedValue < 0 ? '−' : '') + convertToLatinDigits(digits);
   }
 
   function formatLength(lengthM: number, decimalPlaces = 1): string {
