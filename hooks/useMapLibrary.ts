@@ -1,8 +1,15 @@
-import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { createLibraryMaps, filterMapsByTitle, type LibraryMap } from '@/domain/offline/libraryMap';
+import type { MapPage } from '@/contract/maps';
+import { createLibraryMaps, selectListedMaps, type LibraryMap } from '@/domain/offline/libraryMap';
 import { MAP_QUERY_KEY } from '@/stores/maps/mapQueries';
 
 import { useDebouncedValue } from './useDebouncedValue';
@@ -26,6 +33,22 @@ export interface MapLibrary {
   loadMore(): void;
 }
 
+function useLibraryQuery(
+  searchText: string,
+  isEnabled: boolean,
+): UseInfiniteQueryResult<InfiniteData<MapPage>> {
+  const { maps } = useAccountScope();
+  return useInfiniteQuery({
+    queryKey: [MAP_QUERY_KEY, 'library', searchText],
+    queryFn: ({ pageParam, signal }) =>
+      maps.fetchLibraryPage(searchText, pageParam || null, signal),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    enabled: isEnabled,
+  });
+}
+
 /** Lists the downloaded maps until the portal answers, because the network may never deliver. */
 export function useMapLibrary(searchText: string): MapLibrary {
   const { account, maps: mapScope } = useAccountScope();
@@ -34,30 +57,25 @@ export function useMapLibrary(searchText: string): MapLibrary {
   const isOnline = useDevice().isOnline || account.isDemo;
   const queryText = useDebouncedValue(searchText.trim(), TYPING_DELAY_MS);
 
-  const query = useInfiniteQuery({
-    queryKey: [MAP_QUERY_KEY, 'library', queryText],
-    queryFn: ({ pageParam, signal }) =>
-      mapScope.fetchLibraryPage(queryText, pageParam || null, signal),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
-    enabled: isOnline,
-  });
+  const query = useLibraryQuery(queryText, isOnline);
+  const listedPages = useLibraryQuery('', false).data?.pages;
   const refreshMutation = useMutation({ mutationFn: () => query.refetch({ throwOnError: true }) });
 
   // A retry clears `query.error` while it runs, which must not end the offline list.
   const hasFailed = query.data ? query.isRefetchError : query.errorUpdateCount > 0;
-  const downloadedMatches = useMemo(
-    () => filterMapsByTitle(downloadedMaps, queryText),
-    [downloadedMaps, queryText],
-  );
-  const prefersDownloads =
-    query.isPlaceholderData && queryText !== '' && downloadedMatches.length > 0;
-  const pages = isOnline && !hasFailed && !prefersDownloads ? query.data?.pages : undefined;
-  const maps = useMemo(
-    () => createLibraryMaps(pages?.flatMap((page) => page.maps) ?? downloadedMatches, packages),
-    [pages, downloadedMatches, packages],
-  );
+  const isReachable = isOnline && !hasFailed;
+  const pages = isReachable ? query.data?.pages : undefined;
+  const { isPlaceholderData } = query;
+  const maps = useMemo(() => {
+    const mapRefs = selectListedMaps({
+      searchText: queryText,
+      downloadedMaps,
+      unfilteredPages: (isReachable && listedPages) || [],
+      resultPages: pages ?? null,
+      isResultOutdated: isPlaceholderData,
+    });
+    return createLibraryMaps(mapRefs, packages);
+  }, [queryText, downloadedMaps, isReachable, listedPages, pages, isPlaceholderData, packages]);
   const isOfflineList = !isOnline || (hasFailed && downloadedMaps.length > 0);
 
   function getStatus(): MapLibrary['status'] {

@@ -1,4 +1,4 @@
-import type { WebMapRef } from '@/contract/maps';
+import type { MapPage, WebMapRef } from '@/contract/maps';
 
 import { summarizePackages, type OfflinePackage, type PackageSummary } from './offlinePackage';
 
@@ -22,6 +22,28 @@ export function filterMapsByTitle(maps: WebMapRef[], searchText: string): WebMap
     const title = normalizeSearchText(map.title);
     return words.every((word) => title.includes(word));
   });
+}
+
+export interface LibrarySources {
+  searchText: string;
+  downloadedMaps: WebMapRef[];
+  /** The pages that the portal has delivered without a search text. */
+  unfilteredPages: MapPage[];
+  /** Null while the portal has not answered. */
+  resultPages: MapPage[] | null;
+  /** Whether `resultPages` answer an earlier search text. */
+  isResultOutdated: boolean;
+}
+
+/** The portal matches only whole words, so the maps known on the device are searched too. */
+export function selectListedMaps(sources: LibrarySources): WebMapRef[] {
+  const { searchText, downloadedMaps, unfilteredPages, resultPages } = sources;
+  const results = resultPages?.flatMap(({ maps }) => maps);
+  if (searchText === '') return results ?? downloadedMaps;
+  const knownMaps = [...downloadedMaps, ...unfilteredPages.flatMap(({ maps }) => maps)];
+  const matches = filterMapsByTitle(knownMaps, searchText);
+  if (!results || (sources.isResultOutdated && matches.length > 0)) return matches;
+  return [...matches, ...results];
 }
 
 /** Each new page lists all the earlier maps again, and few of them have a package. */

@@ -42,10 +42,17 @@ export interface LayerCache {
 /** A result of the demo, or one that met a full disk. */
 interface UnsavedSnapshot extends Snapshot {
   features: Feature[];
+  /** The latest stored snapshot when this result arrived. */
+  previousSnapshotId: number;
   isExpired: boolean;
 }
 
 type AnySnapshot = StoredSnapshot | UnsavedSnapshot;
+
+/** An unsaved snapshot sorts between the stored ones that came before and after it. */
+function getSequenceNumber(snapshot: AnySnapshot): number {
+  return 'id' in snapshot ? snapshot.id : snapshot.previousSnapshotId + 0.5;
+}
 
 function haveSameItems(first: readonly Feature[], second: readonly Feature[]): boolean {
   return first.length === second.length && first.every((item, index) => item === second[index]);
@@ -58,7 +65,7 @@ export function createLayerCache(
 ): LayerCache {
   const enqueue = createLimiter(1);
   let tilesBySnapshotId = new Map<number, ParsedTiles>();
-  /** Newest first. They take precedence over the stored snapshots. */
+  /** Newest first. */
   let unsavedSnapshots: UnsavedSnapshot[] = [];
   let truncatedResult: Feature[] = [];
   let lastExpiredSnapshotId: number | null = null;
@@ -102,10 +109,10 @@ export function createLayerCache(
     ].map(({ range }) => range);
     const unconfirmedRanges = subtractRanges(viewRanges, confirmedRanges);
 
-    const { reads, coverage } = planReads<AnySnapshot>(viewRanges, [
-      ...unsavedSnapshots,
-      ...storedSnapshots,
-    ]);
+    const snapshots = [...unsavedSnapshots, ...storedSnapshots].sort(
+      (left, right) => getSequenceNumber(right) - getSequenceNumber(left),
+    );
+    const { reads, coverage } = planReads(viewRanges, snapshots);
     const { parts, isTruncated } = await executeReads(reads);
     const extraFeatures = selectFeaturesInRanges(truncatedResult, coverage.uncoveredRanges);
     if (extraFeatures.length > 0) parts.push({ range: null, features: extraFeatures });
@@ -142,9 +149,15 @@ export function createLayerCache(
     unsavedSnapshots = unsavedSnapshots.filter(
       ({ range }) => subtractRanges([range], [header.range]).length > 0,
     );
-    // A saved result is listed too when it has to take precedence over older unsaved ones.
-    if (isSaved && unsavedSnapshots.length === 0) return;
-    unsavedSnapshots.unshift({ ...header, ...result, bounds: WORLD_RANGE, isExpired: false });
+    if (isSaved) return;
+    const previousSnapshotId = await repository.readLatestSnapshotId();
+    unsavedSnapshots.unshift({
+      ...header,
+      ...result,
+      bounds: WORLD_RANGE,
+      previousSnapshotId,
+      isExpired: false,
+    });
   }
 
   function expireContent(): void {

@@ -65,8 +65,13 @@ export function createLayerLoader(
   let loadError: unknown = null;
   let isResultTruncated = false;
 
+  function hasReadFailed(): boolean {
+    return lastRead.area !== null && lastRead.content === NO_CONTENT;
+  }
+
   function getRequestStatus(): LayerProgress['request'] {
     if (lastRead.area !== area) return 'pending';
+    if (hasReadFailed()) return 'failed';
     if (!isOnline()) return 'offline';
     if (loadError) return 'failed';
     return activeLoad ? 'pending' : 'succeeded';
@@ -87,7 +92,11 @@ export function createLayerLoader(
     const isCenterMissing =
       lastRead.area !== null &&
       overlapsAnyRange(lastRead.area.centerTile, coverage.uncoveredRanges);
-    return { features, state, isOutsideStoredArea: isUnreachable && isCenterMissing };
+    return {
+      features,
+      state,
+      isOutsideStoredArea: isUnreachable && isCenterMissing && !hasReadFailed(),
+    };
   }
 
   async function readStorage(): Promise<void> {

@@ -136,6 +136,20 @@ it('keeps the shared nearby view loaded while a second screen opens and closes i
   expect(getMaps().getNearbyViewStore(webMapId).getState().layers).toBe(layers);
 });
 
+it('prefers a newer package to a result that a full disk left in memory', async () => {
+  const fixture = await createMapFixture();
+  fixture.services.database.setDiskFull(true);
+  const view = fixture.openView();
+  await waitForLoadedLayers(view);
+  fixture.services.database.setDiskFull(false);
+  fixture.portal.editLayer('Valves', () => [buildValve(9)]);
+
+  await fixture.downloadPackage();
+
+  const { layers } = await waitForState(view, (state) => state.layers[0].features.length !== 3);
+  expect(listObjectIds(layers[0])).toEqual([9]);
+});
+
 describe('Refresh', () => {
   const layers = [{ name: 'Valves', features: buildValves(5), maxRecordCount: 3 }];
   const renumberValves = (features: Feature[]) =>
