@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createExtentOutline } from '@/components/map2d/highlights';
 import { MapControls } from '@/components/map2d/MapControls';
