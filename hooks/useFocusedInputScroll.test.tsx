@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { DeviceEventEmitter, ScrollView, TextInput, View } from 'react-native';
 
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
@@ -14,18 +14,21 @@ function Form() {
   );
 }
 
-/** The keyboard leaves 300 px of the form, in which a field 50 px high has the focus. */
+/** As on iOS, the form shrinks to 300 px before the keyboard is up. The field is 50 px high. */
 function openKeyboard(fieldTopPx: number) {
   const input: Pick<FocusedInput, 'measureLayout'> = {
     measureLayout: (_content, onSuccess) => onSuccess(0, fieldTopPx, 300, 50),
   };
-  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input as FocusedInput);
   render(<Form />);
   fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height: 300 } } });
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300 } });
 }
 
-afterEach(() => jest.clearAllMocks());
+afterEach(() => {
+  DeviceEventEmitter.emit('keyboardDidHide');
+  jest.clearAllMocks();
+});
 
 it('scrolls a covered field above the keyboard, with room for its error', () => {
   openKeyboard(500);

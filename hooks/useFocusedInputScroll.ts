@@ -1,4 +1,4 @@
-import { useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import {
   Keyboard,
   TextInput,
@@ -22,7 +22,7 @@ export function useFocusedInputScroll(): FocusedInputScroll {
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offsetPx: 0, heightPx: 0 });
 
-  function revealFocusedInput(): void {
+  const revealFocusedInput = useCallback(() => {
     const content = contentRef.current;
     if (!content || !Keyboard.isVisible()) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
@@ -33,7 +33,13 @@ export function useFocusedInputScroll(): FocusedInputScroll {
         if (offsetPx > viewport.offsetPx) scrollViewRef.current?.scrollTo({ y: offsetPx });
       },
     );
-  }
+  }, []);
+
+  // On iOS the scroll view shrinks before `Keyboard.isVisible()` becomes true.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
+    return () => subscription.remove();
+  }, [revealFocusedInput]);
 
   return {
     contentRef,

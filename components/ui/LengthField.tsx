@@ -73,6 +73,9 @@ export function LengthField({
       onBlur={finishEdit}
       error={error}
       selectTextOnFocus
+      // iOS adds a Done button above a keypad that has no key to close it.
+      enterKeyHint="done"
+      autoCorrect={false}
       // The decimal keypad has no minus sign.
       keyboardType={rangeM.min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
       trailing={

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -15,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SHADOWS, SIDE_PANEL_MARGIN_PX, SIDE_PANEL_WIDTH_PX } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppScope';
 import { useIsScreenVisible, useIsTablet } from '@/hooks/useDevice';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -59,6 +61,10 @@ export function Sheet({
   const isVisible = useIsScreenVisible();
   const onLayout = useContext(SheetLayoutContext);
   const { dragGesture, dragStyle } = useSheetDrag(onClose);
+  const { scrollViewProps, contentRef } = useFocusedInputScroll();
+
+  // KeyboardAvoidingView misses a keyboard that is already open, which would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (isVisible) return system.interceptBackButton(onClose);
@@ -102,8 +108,10 @@ export function Sheet({
             </View>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.content}>
-          <View className="gap-3 px-[18px] pb-3 pt-1">{children}</View>
+        <ScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled" style={styles.content}>
+          <View ref={contentRef} collapsable={false} className="gap-3 px-[18px] pb-3 pt-1">
+            {children}
+          </View>
         </ScrollView>
         {footer ? <View className="flex-row gap-3 px-[18px] pb-3 pt-1">{footer}</View> : null}
       </Animated.View>
