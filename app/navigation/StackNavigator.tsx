@@ -22,10 +22,16 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: COLORS.background, primary: COLORS.primary },
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a drag to the right anywhere on a map, a slider or a photo would go back.
+  fullScreenGestureEnabled: false,
+};
+
 export function StackNavigator(): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="MapDetail" component={MapDetailScreen} />
         <Stack.Screen name="ArView" component={ArViewScreen} />
