@@ -19,27 +19,29 @@ const LINE_STYLE = { fontSize: 15, lineHeight: LABEL_LINE_HEIGHT_PX, textAlign: 
 function AssetLabelView({ label, tracker }: AssetLabelViewProps): ReactElement {
   const { box } = label;
   const color = formatCssColor(label.color);
-  const leftPx = useSharedValue(box.bounds.left);
-  const topPx = useSharedValue(box.bounds.top);
-  const stemLeftPx = useSharedValue(0);
-  const opacity = useSharedValue(0);
+  // One value, because each write is serialised and sent to the UI thread.
+  const placement = useSharedValue({ leftPx: 0, topPx: 0, stemLeftPx: 0, opacity: 0 });
 
   useEffect(
     () =>
       tracker.watchMoves(() => {
-        leftPx.set(box.bounds.left);
-        topPx.set(box.bounds.top);
-        stemLeftPx.set(box.anchorPoint.xPx - box.bounds.left);
-        opacity.set(box.isVisible ? 1 : 0);
+        placement.set({
+          leftPx: box.bounds.left,
+          topPx: box.bounds.top,
+          stemLeftPx: box.anchorPoint.xPx - box.bounds.left,
+          opacity: box.isVisible ? 1 : 0,
+        });
       }),
-    [tracker, box, leftPx, topPx, stemLeftPx, opacity],
+    [tracker, box, placement],
   );
 
   const boxStyle = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
-    transform: [{ translateX: leftPx.get() }, { translateY: topPx.get() }],
+    opacity: placement.get().opacity,
+    transform: [{ translateX: placement.get().leftPx }, { translateY: placement.get().topPx }],
   }));
-  const stemStyle = useAnimatedStyle(() => ({ transform: [{ translateX: stemLeftPx.get() }] }));
+  const stemStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: placement.get().stemLeftPx }],
+  }));
 
   return (
     <Animated.View style={[styles.label, boxStyle]}>

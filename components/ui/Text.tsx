@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { COLORS, type ColorToken } from '@/constants/theme';
@@ -18,6 +18,9 @@ const VARIANT_CLASSES = {
   largeFigure: 'font-mono-bold text-[32px] leading-[42px]',
 };
 
+/** A fixed line height does not shrink with the font, so iOS can reduce the text to 4 pt in vain. */
+const AUTO_FIT_STYLE = { lineHeight: undefined, includeFontPadding: false };
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorToken;
@@ -30,10 +33,15 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  // On a phone, NativeWind resolves every class again and renders twice for each new `style`.
+  const mergedStyle = useMemo(
+    () => [{ color: COLORS[color] }, props.adjustsFontSizeToFit && AUTO_FIT_STYLE, style],
+    [color, props.adjustsFontSizeToFit, style],
+  );
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: COLORS[color] }, style]}
+      style={mergedStyle}
       maxFontSizeMultiplier={2}
       {...props}
     />

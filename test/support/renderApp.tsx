@@ -1,4 +1,11 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+  type RenderOptions,
+} from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 
@@ -16,9 +23,9 @@ export interface RenderedApp {
 }
 
 /** Starts the whole App on `device` and waits for its first screen. */
-export async function renderApp(device: TestDevice): Promise<RenderedApp> {
+export async function renderApp(device: TestDevice, options?: RenderOptions): Promise<RenderedApp> {
   async function startApp() {
-    const { unmount } = render(<App services={device.services} />);
+    const { unmount } = render(<App services={device.services} />, options);
     await waitFor(() => expect(screen.toJSON()).not.toBeNull());
     return unmount;
   }

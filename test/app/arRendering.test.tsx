@@ -1,0 +1,45 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
+
+import { openAr, openDemoMap } from '../support/appActions';
+import { createTestDevice } from '../support/createTestDevice';
+import { renderApp } from '../support/renderApp';
+import type { TestDevice } from '../support/startTestDevice';
+
+const FRAME_COUNT = 60;
+const TURN_PER_FRAME_DEG = 0.1;
+
+async function openProfiledAr() {
+  const onCommit = jest.fn();
+  const { device } = await renderApp(await createTestDevice(), {
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onCommit}>
+        {children}
+      </Profiler>
+    ),
+  });
+  await openDemoMap();
+  await openAr();
+  await screen.findAllByTestId('asset-label', { includeHiddenElements: true });
+  return { device, onCommit };
+}
+
+/** Sends one motion sample for each frame, and waits until that frame is drawn. */
+async function turnPhone({ services: { gl, motion } }: TestDevice) {
+  for (let frameIndex = 1; frameIndex <= FRAME_COUNT; frameIndex++) {
+    const previousCount = gl.presentedFrameCount;
+    motion.setAttitude({ headingDeg: frameIndex * TURN_PER_FRAME_DEG });
+    await waitFor(() => expect(gl.presentedFrameCount).toBeGreaterThan(previousCount));
+  }
+}
+
+it('draws a turning phone without a React commit for each frame', async () => {
+  const { device, onCommit } = await openProfiledAr();
+  expect(onCommit).toHaveBeenCalled();
+  onCommit.mockClear();
+
+  await turnPhone(device);
+
+  // A label that enters or leaves the view takes one commit.
+  expect(onCommit.mock.calls.length).toBeLessThan(FRAME_COUNT / 4);
+});
