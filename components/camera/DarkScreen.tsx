@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DemoBadge } from '@/components/ui/DemoBadge';
 import { IconButton } from '@/components/ui/IconButton';
 
 interface DarkScreenProps {
@@ -39,7 +38,6 @@ export function DarkScreen({
           onPress={onBack}
         />
         <View className="flex-1">{header}</View>
-        <DemoBadge />
       </View>
       {children}
     </View>

@@ -6,6 +6,7 @@ import { PositionSummary } from '@/components/positioning/PositionSummary';
 import { ArViewport, type ArViewportHandle } from '@/components/scene/ArViewport';
 import { MissingLayersBanner } from '@/components/tools/ToolNotices';
 import { Badge } from '@/components/ui/Badge';
+import { DemoBadge } from '@/components/ui/DemoBadge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import type { LayerData } from '@/domain/layers/layerData';
 import type { PhotoOverlay } from '@/domain/reports/report';
@@ -60,9 +61,10 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
             <PassThroughView className="absolute inset-2 gap-2">
               <CameraBanner isCapturing={isCapturing} photoCount={photoCount} />
               {drawnMap && <MissingLayersBanner layerNames={drawnMap.overlay.missingLayerNames} />}
-              {drawnMap && (
-                <Badge label={t('ar.disclaimer')} tone="overlay" className="mt-auto self-center" />
-              )}
+              <View className="mt-auto flex-row flex-wrap justify-center gap-1">
+                <DemoBadge />
+                {drawnMap && <Badge label={t('ar.disclaimer')} tone="overlay" />}
+              </View>
             </PassThroughView>
           </ViewfinderFrame>
           <CameraControls

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DarkScreen } from '@/components/camera/DarkScreen';
+import { DemoBadge } from '@/components/ui/DemoBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { PhotoItem } from '@/domain/reports/report';
@@ -50,14 +51,17 @@ export function PhotoViewer({ photos, initialPhotoId, onBack }: PhotoViewerProps
         </Text>
       }
     >
-      <ZoomableView key={photoId} onSwipe={stepPhoto}>
-        <ReportImage
-          file={photos[index].file}
-          contentFit="contain"
-          allowDownscaling={false}
-          accessibilityLabel={title}
-        />
-      </ZoomableView>
+      <View className="flex-1">
+        <ZoomableView key={photoId} onSwipe={stepPhoto}>
+          <ReportImage
+            file={photos[index].file}
+            contentFit="contain"
+            allowDownscaling={false}
+            accessibilityLabel={title}
+          />
+        </ZoomableView>
+        <DemoBadge className="absolute right-3 top-2" />
+      </View>
       <View className="w-full max-w-lg flex-row items-center gap-2 self-center p-3">
         <IconButton
           icon="chevron-back"

@@ -55,17 +55,20 @@ export function ReportCard({ report, nowMs, onOpen, onDelete }: ReportCardProps)
         className="grow flex-row items-center gap-3 rounded-card bg-surface p-3.5"
       >
         <IconTile icon={CATEGORY_ICONS[report.category]} />
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color="text-muted">
-            {summary}
-          </Text>
-        </View>
-        <View className="items-end gap-1">
-          <Badge label={badgeLabel} tone={BADGE_TONES[badge]} />
-          <DemoBadge />
+        {/* With large text the badges wrap below the title. */}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="shrink grow basis-[148px]">
+            <Text variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" color="text-muted">
+              {summary}
+            </Text>
+          </View>
+          <View className="items-start gap-1">
+            <Badge label={badgeLabel} tone={BADGE_TONES[badge]} />
+            <DemoBadge />
+          </View>
         </View>
       </Touchable>
     </SwipeToDelete>

@@ -45,7 +45,7 @@ export function SendFooter({ editor }: { editor: ReportEditorState }): ReactElem
           Keyboard.dismiss();
           sendReport.run();
         }}
-        className="w-[45%]"
+        className="min-w-[40%] max-w-[50%]"
       />
     </ScreenFooter>
   );

@@ -29,12 +29,15 @@ export function Banner({
   return (
     <View
       aria-live="polite"
-      className={`flex-row items-center gap-2 ${shapeClass} ${backgroundClass} ${className}`}
+      className={`flex-row flex-wrap items-center justify-end gap-x-2 ${shapeClass} ${backgroundClass} ${className}`}
     >
-      <Icon name={icon} size={20} color={color} />
-      <Text variant="captionBold" color={color} className="shrink grow py-2.5">
-        {message}
-      </Text>
+      {/* With large text the action wraps below the message. */}
+      <View className={`shrink grow flex-row items-center gap-2 ${action ? 'basis-44' : ''}`}>
+        <Icon name={icon} size={20} color={color} />
+        <Text variant="captionBold" color={color} className="shrink grow py-2.5">
+          {message}
+        </Text>
+      </View>
       {action && (
         <Touchable
           onPress={() => action.onPress()}

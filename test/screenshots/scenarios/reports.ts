@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { captureOverlay } from '../../support/overlayPixels';
 import {
   openAr,
   openMap,
@@ -98,7 +99,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Close');
       await pressButton(page, 'Camera');
       await waitForText(page, 'Overlay on');
-      await captureState('camera');
+      await captureState('camera', () => captureOverlay(page));
 
       await pressButton(page, 'Shutter');
       await pressButton(page, 'View');
