@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
+import { AppState, Platform } from 'react-native';
 import { BoxGeometry, Camera, Mesh, RawShaderMaterial, Vector2 } from 'three';
 
 import { createFakeGlContext } from '@/test/fakes/fakeGlContext';
@@ -10,6 +11,8 @@ import type { GlSurface } from './glService';
 jest.mock('expo-gl', () => ({
   GLView: Object.assign(() => null, { takeSnapshotAsync: jest.fn() }),
 }));
+
+const SNAPSHOT_URI = 'file:///cache/GLView/1.png';
 
 function resizeView(width: number, height: number) {
   fireEvent(screen.getByTestId('gl-view'), 'layout', {
@@ -22,6 +25,8 @@ function createContext(widthPx = 1170, heightPx = 2532) {
   const gl = Object.assign(createFakeGlContext(widthPx, heightPx).gl, {
     endFrameEXP: () => calls.push('endFrameEXP'),
     flushEXP: () => calls.push('flushEXP'),
+    blitFramebuffer: () => calls.push('copyFrame'),
+    copyTexSubImage2D: () => calls.push('convertAlpha'),
   });
   const { onLayout, onContextCreate } = screen.UNSAFE_getByType(GLView).props;
   act(() => {
@@ -45,6 +50,12 @@ function renderGlView() {
   resizeView(390, 844);
   return { liveSurfaces, ...createContext() };
 }
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  const snapshot = { uri: '', localUri: SNAPSHOT_URI, width: 1170, height: 2532 };
+  jest.mocked(GLView.takeSnapshotAsync).mockResolvedValue(snapshot);
+});
 
 afterEach(() => void jest.useRealTimers());
 
@@ -101,14 +112,47 @@ it('stops the frames when a frame unsubscribes', () => {
   expect(frameCount).toBe(3);
 });
 
-it('fills the presented buffer and the back buffer before it takes a PNG snapshot', async () => {
-  const { liveSurfaces, gl, calls } = renderGlView();
-  const snapshot = { uri: '', localUri: 'file:///cache/GLView/1.png', width: 1170, height: 2532 };
-  jest.mocked(GLView.takeSnapshotAsync).mockResolvedValue(snapshot);
+it.each(['inactive', 'background'] as const)('draws no frame while the app is %s', (state) => {
+  const [surface] = renderGlView().liveSurfaces;
+  jest.useFakeTimers();
+  const onFrame = jest.fn();
+  AppState.currentState = state;
 
-  const uri = await liveSurfaces[0].takeSnapshot(() => calls.push('draw'));
+  const stopFrames = surface.watchFrames(onFrame);
+  jest.advanceTimersByTime(100);
+  stopFrames();
 
-  expect(calls).toEqual(['draw', 'endFrameEXP', 'draw', 'flushEXP']);
-  expect(GLView.takeSnapshotAsync).toHaveBeenCalledWith(gl, { format: 'png' });
-  expect(uri).toBe(snapshot.localUri);
+  expect(onFrame).not.toHaveBeenCalled();
+});
+
+it('waits for the GL thread before it presents a frame, on Android only', () => {
+  const { liveSurfaces, calls } = renderGlView();
+
+  liveSurfaces[0].presentFrame();
+
+  expect(calls).toEqual(
+    Platform.select({ ios: ['endFrameEXP'], android: ['flushEXP', 'endFrameEXP'] }),
+  );
+});
+
+it('saves a snapshot as a PNG from a framebuffer of its own', async () => {
+  const { liveSurfaces, gl } = renderGlView();
+  const framebuffer = { id: 7 };
+  gl.createFramebuffer = () => framebuffer;
+
+  expect(await liveSurfaces[0].takeSnapshot(jest.fn())).toBe(SNAPSHOT_URI);
+  expect(GLView.takeSnapshotAsync).toHaveBeenLastCalledWith(gl, { format: 'png', framebuffer });
+});
+
+it('copies straight alpha on Android, and presents only a frame that is drawn again', async () => {
+  const { liveSurfaces, calls } = renderGlView();
+
+  await liveSurfaces[0].takeSnapshot(() => calls.push('draw'));
+
+  expect(calls).toEqual(
+    Platform.select({
+      ios: ['draw', 'copyFrame', 'draw', 'endFrameEXP'],
+      android: ['draw', 'convertAlpha', 'copyFrame', 'draw', 'endFrameEXP'],
+    }),
+  );
 });

@@ -2,12 +2,18 @@ import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 // The package root also bundles loaders, bitmap fonts and a global `document` polyfill.
 import Renderer from 'expo-three/build/Renderer';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
+import type { WebGLRenderer } from 'three';
 
 import type { Unsubscribe } from '../subscription';
+import { convertToStraightAlpha, copyFrame } from './frameCopy';
 import type { GlService, GlViewProps } from './glService';
 
-type SnapshotFunction = (gl: ExpoWebGLRenderingContext, drawFrame: () => void) => Promise<string>;
+type SnapshotFunction = (
+  gl: ExpoWebGLRenderingContext,
+  drawFrame: () => void,
+  renderer: WebGLRenderer,
+) => Promise<string>;
 
 interface FixedSizeSurfaceProps extends GlViewProps {
   widthPx: number;
@@ -15,17 +21,33 @@ interface FixedSizeSurfaceProps extends GlViewProps {
   takeSnapshot: SnapshotFunction;
 }
 
+/** expo-gl reads the pixels later, when presenting another frame may have discarded this one. */
 async function takeNativeSnapshot(
   gl: ExpoWebGLRenderingContext,
   drawFrame: () => void,
+  renderer: WebGLRenderer,
 ): Promise<string> {
-  // iOS reads the presented buffer. Android reads the back buffer, which a swap leaves undefined.
   drawFrame();
+  // Android passes the pixels to `Bitmap.createBitmap`, which multiplies them by alpha again.
+  if (Platform.OS === 'android') convertToStraightAlpha(renderer);
+  const { framebuffer, release } = copyFrame(gl);
+  try {
+    // Ending a frame sends the queued commands, and the screen needs the premultiplied colours.
+    drawFrame();
+    gl.endFrameEXP();
+    return (await GLView.takeSnapshotAsync(gl, { format: 'png', framebuffer })).localUri;
+  } finally {
+    release();
+  }
+}
+
+/**
+ * expo-gl queues frames without a limit, so on a slow GPU the overlay would fall ever further
+ * behind the camera. iOS cannot wait for the queue, which stops while the app is inactive.
+ */
+function presentFrame(gl: ExpoWebGLRenderingContext): void {
+  if (Platform.OS === 'android') gl.flushEXP();
   gl.endFrameEXP();
-  drawFrame();
-  gl.flushEXP();
-  const { localUri } = await GLView.takeSnapshotAsync(gl, { format: 'png' });
-  return localUri;
 }
 
 /** By default three only logs this, and the shader's assets would be missing without a warning. */
@@ -36,7 +58,8 @@ function throwShaderError(gl: WebGLRenderingContext, program: WebGLProgram): nev
 function watchFrames(onFrame: () => void): Unsubscribe {
   let requestId = requestAnimationFrame(function runFrame() {
     requestId = requestAnimationFrame(runFrame);
-    onFrame();
+    // iOS would queue these frames, and then run all of them, even in the background.
+    if (AppState.currentState !== 'inactive' && AppState.currentState !== 'background') onFrame();
   });
   return () => cancelAnimationFrame(requestId);
 }
@@ -65,8 +88,8 @@ function FixedSizeSurface({
       renderer,
       viewSize: { widthPx, heightPx },
       watchFrames,
-      presentFrame: () => gl.endFrameEXP(),
-      takeSnapshot: (drawFrame) => takeSnapshot(gl, drawFrame),
+      presentFrame: () => presentFrame(gl),
+      takeSnapshot: (drawFrame) => takeSnapshot(gl, drawFrame, renderer),
     });
     return () => {
       releaseSurface();
@@ -89,6 +112,8 @@ export function createExpoGl(takeSnapshot: SnapshotFunction = takeNativeSnapshot
     return (
       <View
         testID="gl-view"
+        // iOS destroys the context for good when view flattening gives the GL view a new parent.
+        collapsable={false}
         style={StyleSheet.absoluteFill}
         onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       >
