@@ -25,14 +25,16 @@ export const BAND_SHADER = createShaderSource({
     ${HALF_WIDTH_SOURCE}
 
     void main() {
-      NearbySegment segment = findNearbySegment(detailRangeM + getBandHalfWidthM(vec2(0.0)));
-      float extentM = 1.1 * max(getBandHalfWidthM(segment.start), getBandHalfWidthM(segment.end));
-      vec2 side = vec2(-segment.direction.y, segment.direction.x);
-      vec2 end = position.x < 0.0 ? segment.start : segment.end;
-      groundOffset = end + (segment.direction * position.x + side * position.y) * extentM;
-      traceEnds = vec4(segment.start, segment.end);
+      vec2 ratios;
+      bool isInRange = findNearbyPart(detailRangeM + getBandHalfWidthM(vec2(0.0)), ratios);
+      traceEnds = vec4(getSegmentOffset(ratios.x), getSegmentOffset(ratios.y));
+      float extentM = 1.1 * max(getBandHalfWidthM(traceEnds.xy), getBandHalfWidthM(traceEnds.zw));
+      vec2 direction = getSegmentDirection();
+      vec2 side = vec2(-direction.y, direction.x);
+      vec2 end = position.x < 0.0 ? traceEnds.xy : traceEnds.zw;
+      groundOffset = end + (direction * position.x + side * position.y) * extentM;
       bandColor = unpackBytes(feature.x) / 255.0;
-      gl_Position = segment.isInRange
+      gl_Position = isInRange
         ? convertToClip(vec3(anchorPosition + groundOffset, 0.0))
         : CULLED_POSITION;
     }

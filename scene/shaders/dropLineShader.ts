@@ -13,15 +13,16 @@ export const DROP_LINE_SHADER = createShaderSource({
     ${NEARBY_SEGMENT_SOURCE}
 
     void main() {
-      NearbySegment segment = findNearbySegment(detailRangeM);
-      float ratio = position.x < 0.0 ? segment.ratios.x : segment.ratios.y;
+      vec2 ratios;
+      bool isInRange = findNearbyPart(detailRangeM, ratios);
+      float ratio = position.x < 0.0 ? ratios.x : ratios.y;
       float axisHeightM = mix(getHeightM(startVertex), getHeightM(endVertex), ratio);
       float wallHeightM = axisHeightM - clamp(axisHeightM, -feature.z, feature.z);
-      groundOffset = position.x < 0.0 ? segment.start : segment.end;
+      groundOffset = getSegmentOffset(ratio);
       alongM = mix(startAlongM, endAlongM, ratio);
       heightM = position.y < 0.0 ? wallHeightM : 0.0;
       lineColor = unpackBytes(feature.x) / 255.0;
-      gl_Position = segment.isInRange
+      gl_Position = isInRange
         ? convertToClip(vec3(anchorPosition + groundOffset, heightM))
         : CULLED_POSITION;
     }

@@ -21,7 +21,7 @@ export const TRACE_SHADER = createSegmentShader({
   fragment: /* glsl */ `
     const float DASH_UNIT_M = 0.1;
 
-    vec4 shadeStroke(Approach approach, vec3 ray) {
+    vec4 shadeStroke(vec4 approach, vec3 ray) {
       float dash = getDashCoverage(getAlongM(approach) / DASH_UNIT_M, ${DASH_STYLES.indexOf('dash')});
       vec4 paint = applyShadedEdge(vec4(strokeColor.rgb, 1.0), getOutsideDistancePx(approach));
       return paint * dash * opacity * getDetailFade(getGroundOffset(approach));
@@ -44,7 +44,7 @@ export const GROUND_LINE_SHADER = createSegmentShader({
     const float DASH_UNIT_M = 0.12;
     const float DASH_GAP_ALPHA = 0.3;
 
-    vec4 shadeStroke(Approach approach, vec3 ray) {
+    vec4 shadeStroke(vec4 approach, vec3 ray) {
       float dash = getDashCoverage(getAlongM(approach) / DASH_UNIT_M, int(dashStyleIndex));
       vec4 line = applyEdge(vec4(strokeColor.rgb, 1.0), getOutsideDistancePx(approach), haloWidthPx);
       return line * mix(DASH_GAP_ALPHA, 1.0, dash) * opacity * getAssetFade(getGroundOffset(approach));
@@ -63,8 +63,8 @@ export const PLAN_LINE_SHADER = createSegmentShader({
     }
   `,
   fragment: /* glsl */ `
-    vec4 shadeStroke(Approach approach, vec3 ray) {
-      float dashUnitM = max(2.0 * minRadiusPx, 2.0) * approach.metersPerPixel;
+    vec4 shadeStroke(vec4 approach, vec3 ray) {
+      float dashUnitM = max(2.0 * minRadiusPx, 2.0) * getPixelSizeM(approach);
       float dash = getDashCoverage(getAlongM(approach) / dashUnitM, int(dashStyleIndex));
       vec4 body = premultiply(strokeColor.rgb, strokeColor.a * dash);
       return applyEdge(body, getOutsideDistancePx(approach), haloWidthPx) * opacity;

@@ -7,24 +7,23 @@ export const NEARBY_SEGMENT_SOURCE = /* glsl */ `
   in float endAlongM;
   in vec4 feature;
 
-  // The part of the instance's segment that is in range, in ground offsets from the anchor.
-  struct NearbySegment {
-    bool isInRange;
-    vec2 direction;
-    vec2 ratios;
-    vec2 start;
-    vec2 end;
-  };
+  // The offset from the anchor of the point at ratio along the instance's segment.
+  vec2 getSegmentOffset(float ratio) {
+    return mix(startVertex.xy - anchorPosition, endVertex.xy - anchorPosition, ratio);
+  }
 
-  NearbySegment findNearbySegment(float rangeM) {
-    vec2 start = startVertex.xy - anchorPosition;
-    vec2 end = endVertex.xy - anchorPosition;
-    float lengthM = max(distance(start, end), 1e-4);
-    vec2 direction = lengthM > 1e-4 ? (end - start) / lengthM : vec2(1.0, 0.0);
+  vec2 getSegmentDirection() {
+    vec2 segment = endVertex.xy - startVertex.xy;
+    return length(segment) > 1e-4 ? normalize(segment) : vec2(1.0, 0.0);
+  }
+
+  // Returns whether a part of the segment is in range, and sets ratios to the ends of that part.
+  bool findNearbyPart(float rangeM, out vec2 ratios) {
+    vec2 start = getSegmentOffset(0.0);
+    vec2 direction = getSegmentDirection();
+    float lengthM = max(distance(startVertex.xy, endVertex.xy), 1e-4);
     float nearestM = -dot(start, direction);
-    float distanceM = length(start + direction * clamp(nearestM, 0.0, lengthM));
-    vec2 ratios = clamp((nearestM + vec2(-rangeM, rangeM)) / lengthM, 0.0, 1.0);
-    bool isInRange = endAlongM > 0.0 && distanceM < rangeM;
-    return NearbySegment(isInRange, direction, ratios, mix(start, end, ratios.x), mix(start, end, ratios.y));
+    ratios = clamp((nearestM + vec2(-rangeM, rangeM)) / lengthM, 0.0, 1.0);
+    return endAlongM > 0.0 && length(start + direction * clamp(nearestM, 0.0, lengthM)) < rangeM;
   }
 `;

@@ -76,31 +76,34 @@ const VERTEX_MAIN = /* glsl */ `
 `;
 
 const FRAGMENT_FUNCTIONS = /* glsl */ `
-  // The point of a segment's axis that is nearest to a fragment's ray.
-  struct Approach {
-    float ratio;
-    float viewZ;
-    float metersPerPixel;
-    float radiusM;
-    // From the axis to the ray, in radii.
-    vec3 offset;
-  };
-
-  Approach findApproach(vec3 start, vec3 end, vec3 rayOrigin, vec3 ray) {
+  // An approach is the point of a segment's axis that is nearest to a fragment's ray. xyz is the
+  // offset from there to the ray, in radii, and w is the ratio along the segment.
+  vec4 findApproach(vec3 start, vec3 end, vec3 rayOrigin, vec3 ray) {
     vec3 startAcross = start - rayOrigin - ray * dot(start - rayOrigin, ray);
     vec3 axisAcross = end - start - ray * dot(end - start, ray);
     float ratio = -dot(startAcross, axisAcross) / max(dot(axisAcross, axisAcross), 1e-12);
     ratio = clamp(ratio, 0.0, 1.0);
-    float viewZ = mix(start.z, end.z, ratio);
-    float metersPerPixel = getMetersPerPixel(viewZ);
-    if (metersPerPixel <= 0.0) return Approach(ratio, viewZ, 1.0, 1.0, vec3(1e3));
+    float metersPerPixel = getMetersPerPixel(mix(start.z, end.z, ratio));
+    if (metersPerPixel <= 0.0) return vec4(vec3(1e3), ratio);
     float drawnRadiusM = max(radiusM, minRadiusPx * metersPerPixel);
-    vec3 offset = -(startAcross + axisAcross * ratio) / drawnRadiusM;
-    return Approach(ratio, viewZ, metersPerPixel, drawnRadiusM, offset);
+    return vec4(-(startAcross + axisAcross * ratio) / drawnRadiusM, ratio);
   }
 
-  float getOutsideDistancePx(Approach approach) {
-    return (length(approach.offset) - 1.0) * approach.radiusM / approach.metersPerPixel;
+  float getViewZ(vec4 approach) {
+    return mix(startInView.z, endInView.z, approach.w);
+  }
+
+  float getPixelSizeM(vec4 approach) {
+    float metersPerPixel = getMetersPerPixel(getViewZ(approach));
+    return metersPerPixel > 0.0 ? metersPerPixel : 1.0;
+  }
+
+  float getRadiusPx(vec4 approach) {
+    return max(radiusM / getPixelSizeM(approach), minRadiusPx);
+  }
+
+  float getOutsideDistancePx(vec4 approach) {
+    return (length(approach.xyz) - 1.0) * getRadiusPx(approach);
   }
 
   // A dark edge separates a stroke from others of its colour and from pale concrete.
@@ -110,12 +113,12 @@ const FRAGMENT_FUNCTIONS = /* glsl */ `
     return vec4(color.rgb, min(color.a + 0.45 * edge, 1.0));
   }
 
-  vec2 getGroundOffset(Approach approach) {
-    return mix(groundOffsets.xy, groundOffsets.zw, approach.ratio);
+  vec2 getGroundOffset(vec4 approach) {
+    return mix(groundOffsets.xy, groundOffsets.zw, approach.w);
   }
 
-  float getAlongM(Approach approach) {
-    return mix(alongsM.x, alongsM.y, approach.ratio);
+  float getAlongM(vec4 approach) {
+    return mix(alongsM.x, alongsM.y, approach.w);
   }
 `;
 
@@ -127,15 +130,15 @@ const FRAGMENT_MAIN = /* glsl */ `
     vec2 pixel = gl_FragCoord.xy / pixelRatio - 0.5 * viewSizePx;
     vec3 rayOrigin = vec3(pixel * pixelScale.x, 0.0);
     vec3 ray = normalize(vec3(pixel * pixelScale.y, -1.0));
-    Approach approach = findApproach(startInView, endInView, rayOrigin, ray);
+    vec4 approach = findApproach(startInView, endInView, rayOrigin, ray);
     // Shading takes derivatives, which are undefined after a discard.
     fragmentColor = shadeStroke(approach, ray);
     if (fragmentColor.a == 0.0) discard;
 
     // Only the nearer of two segments draws a pixel of their join, so opacity is applied once.
-    float axisDistance = length(approach.offset);
-    float previousDistance = length(findApproach(previousInView, startInView, rayOrigin, ray).offset);
-    float nextDistance = length(findApproach(endInView, nextInView, rayOrigin, ray).offset);
+    float axisDistance = length(approach.xyz);
+    float previousDistance = length(findApproach(previousInView, startInView, rayOrigin, ray).xyz);
+    float nextDistance = length(findApproach(endInView, nextInView, rayOrigin, ray).xyz);
     if (alongsM.x > 0.0 && previousDistance <= axisDistance + JOIN_BIAS) discard;
     if (alongsM.z > 0.0 && nextDistance + JOIN_BIAS < axisDistance) discard;
   }
@@ -146,7 +149,8 @@ const FRAGMENT_MAIN = /* glsl */ `
  * exact silhouettes and round joins from any direction.
  *
  * `vertex` defines `vec3 getAxisPosition(vec4 vertex)` and `void setStrokeSize(float widthPx)`,
- * which sets `radiusM` and `minRadiusPx`. `fragment` defines `vec4 shadeStroke(Approach, vec3 ray)`.
+ * which sets `radiusM` and `minRadiusPx`. `fragment` defines
+ * `vec4 shadeStroke(vec4 approach, vec3 ray)`.
  */
 export function createSegmentShader(parts: { vertex: string; fragment: string }): ShaderSource {
   return createShaderSource({

@@ -35,16 +35,17 @@ export const TUBE_SHADER = createSegmentShader({
       return mix(coverage, meanCoverage, smoothstep(halfWidthM, 3.0 * halfWidthM, metersPerPixel));
     }
 
-    vec4 shadeStroke(Approach approach, vec3 ray) {
-      float facing = sqrt(max(1.0 - dot(approach.offset, approach.offset), 0.0));
+    vec4 shadeStroke(vec4 approach, vec3 ray) {
+      float facing = sqrt(max(1.0 - dot(approach.xyz, approach.xyz), 0.0));
       vec3 segment = endInView - startInView;
       float axisCosine = dot(segment, ray) / max(length(segment), 1e-5);
-      float wallDistanceM = approach.radiusM * facing / sqrt(max(1.0 - axisCosine * axisCosine, 0.01));
+      float radiusPx = getRadiusPx(approach);
+      float drawnRadiusM = radiusPx * getPixelSizeM(approach);
+      float wallDistanceM = drawnRadiusM * facing / sqrt(max(1.0 - axisCosine * axisCosine, 0.01));
       float wallAlongM = getAlongM(approach) - wallDistanceM * axisCosine;
       float outsideDistancePx = getOutsideDistancePx(approach);
-      float radiusPx = approach.radiusM / approach.metersPerPixel;
 
-      vec3 litColor = applyLight(strokeColor.rgb, approach.offset - ray * facing, ray);
+      vec3 litColor = applyLight(strokeColor.rgb, approach.xyz - ray * facing, ray);
       float collar = getRingCoverage(wallAlongM, DROP_LINE_SPACING_M, 0.018);
       float hoop = assumedRatio * getRingCoverage(wallAlongM, HOOP_SPACING_M, 0.018);
       float rail = assumedRatio * getCoverage(-outsideDistancePx - max(1.5, 0.14 * radiusPx));
@@ -58,7 +59,7 @@ export const TUBE_SHADER = createSegmentShader({
 
       // Logarithmic depth resolves millimetres in Android's 16 bits. A fragment that is mostly
       // transparent takes the far value, so that it hides no other pipe.
-      float viewDepthM = max(wallDistanceM * ray.z - approach.viewZ, 0.0);
+      float viewDepthM = max(wallDistanceM * ray.z - getViewZ(approach), 0.0);
       gl_FragDepth = result.a > 0.5 ? min(log2(1.0 + viewDepthM) / 14.0, 0.99) : 0.995;
       return result * getAssetFade(getGroundOffset(approach));
     }
