@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { LiveText } from '@/components/ui/LiveText';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 
@@ -25,16 +26,16 @@ export function ArGuide({ onBack, onFinish }: ArGuideProps): ReactElement {
       <ScreenBody>
         <View className="grow justify-center gap-5">
           <GuideIllustration topic={topic} />
-          <View aria-live="polite" className="min-h-44 gap-2">
+          <View className="min-h-44 gap-2">
             <Text variant="mono" color="heading" className="text-center">
               {t('ar.guide.progress', {
                 pageNumber: pageIndex + 1,
                 pageCount: GUIDE_TOPICS.length,
               })}
             </Text>
-            <Text role="heading" variant="title" className="text-center">
+            <LiveText role="heading" variant="title" className="text-center">
               {t(`ar.guide.${topic}.title`)}
-            </Text>
+            </LiveText>
             <Text color="text-muted" className="text-center">
               {t(`ar.guide.${topic}.message`)}
             </Text>

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { COLORS } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -38,7 +39,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const note = error ?? hint;
   return (
     <View className={`gap-1.5 ${className}`}>
       {!isLabelHidden && (
@@ -74,9 +74,14 @@ export function TextField({
           {trailing}
         </View>
       </View>
-      {note !== undefined && (
-        <Text variant="caption" color={error ? 'danger-dark' : 'text-muted'} aria-live="polite">
-          {note}
+      {error ? (
+        <LiveText variant="caption" color="danger-dark">
+          {error}
+        </LiveText>
+      ) : null}
+      {!error && hint !== undefined && (
+        <Text variant="caption" color="text-muted">
+          {hint}
         </Text>
       )}
     </View>
