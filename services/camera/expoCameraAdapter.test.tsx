@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { createRef } from 'react';
+import { Dimensions } from 'react-native';
 
 import { createExpoCamera } from './expoCameraAdapter';
 
@@ -19,7 +20,8 @@ jest.mock('expo-image-manipulator', () => {
   return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
 });
 
-function renderPreview(layout = { width: 390, height: 840 }) {
+function renderPreview(layout = { width: 390, height: 840 }, screenSize = layout) {
+  jest.spyOn(Dimensions, 'get').mockReturnValue(screenSize);
   const { Preview } = createExpoCamera({ watchMotion: () => jest.fn() });
   const ref = createRef();
   render(<Preview ref={ref} onReady={jest.fn()} onError={jest.fn()} />);
@@ -31,7 +33,9 @@ function takePhotoWithExif(exif) {
   jest
     .spyOn(CameraView.prototype, 'takePictureAsync')
     .mockResolvedValue({ uri: 'file:///raw.jpg', width: 4032, height: 3024, exif });
-  return renderPreview().current.takePhoto();
+  const ref = renderPreview();
+  screen.UNSAFE_getByType(CameraView).props.onCameraReady();
+  return ref.current.takePhoto();
 }
 
 it.each([
@@ -51,6 +55,12 @@ it.each([
   renderPreview(layout);
 
   expect(screen.UNSAFE_getByType(CameraView).props.style).toEqual(expectedSize);
+});
+
+it('keeps the landscape frame of a tablet in a portrait split-screen view', () => {
+  renderPreview({ width: 590, height: 800 }, { width: 1200, height: 800 });
+
+  expect(screen.UNSAFE_getByType(CameraView).props.style).toEqual({ width: 800, height: 600 });
 });
 
 it.each([

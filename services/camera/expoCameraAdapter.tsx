@@ -3,10 +3,12 @@ import { hasPlatformFeatureAsync, isDevice } from 'expo-device';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MotionService } from '../motion/motionService';
+import { isScreenLandscape } from '../system/screenShape';
 import type { CameraPreviewProps, CameraService, StillPhoto } from './cameraService';
+import { createCaptureQueue } from './captureQueue';
 import { createStillRotationTracker, type StillRotationTracker } from './stillRotation';
 
 const SENSOR_ASPECT_RATIO = 4 / 3;
@@ -17,11 +19,14 @@ interface Size {
   height: number;
 }
 
-/** Returns the smallest 4:3 frame that covers a view. */
+/**
+ * Returns the smallest 4:3 frame that covers a view. The image always has the screen's shape, so in
+ * a split-screen view of the other shape it leaves margins, at the scale that the overlay assumes.
+ */
 function computeFrameSize({ width, height }: Size): Size {
   const longSide = Math.max(width, height, Math.min(width, height) * SENSOR_ASPECT_RATIO);
   const shortSide = longSide / SENSOR_ASPECT_RATIO;
-  return width > height
+  return isScreenLandscape()
     ? { width: longSide, height: shortSide }
     : { width: shortSide, height: longSide };
 }
@@ -31,15 +36,14 @@ async function takePhoto(
   tracker: StillRotationTracker,
 ): Promise<StillPhoto> {
   if (!camera) throw new Error('takePhoto requires a mounted camera preview');
+  const getRotationDeg = tracker.freezeRotation();
   const { uri, exif } = await camera.takePictureAsync({
     exif: true,
     shutterSound: false,
     quality: JPEG_QUALITY,
   });
   // The manipulator also applies the EXIF orientation, which Android leaves out of the size.
-  const context = ImageManipulator.manipulate(uri).rotate(
-    tracker.getRotationDeg(exif?.Orientation),
-  );
+  const context = ImageManipulator.manipulate(uri).rotate(getRotationDeg(exif?.Orientation));
   try {
     const image = await context.renderAsync();
     const still = await image
@@ -63,26 +67,34 @@ export function createExpoCamera(motion: MotionService): CameraService {
   // without letterboxing, and iOS, which crops a still to the view, returns the whole frame.
   function CameraPreview({ ref, onReady, onError }: CameraPreviewProps): ReactElement {
     const cameraRef = useRef<CameraView>(null);
-    const [frameSize, setFrameSize] = useState<Size | null>(null);
+    const [viewSize, setViewSize] = useState<Size | null>(null);
     const [tracker] = useState(createStillRotationTracker);
+    const [queue] = useState(createCaptureQueue);
+    // The screen's new shape can arrive after the view's new layout.
+    useWindowDimensions();
     useEffect(() => motion.watchMotion(tracker.addSample), [tracker]);
-    useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(cameraRef.current, tracker) }), [
-      tracker,
-    ]);
+    useImperativeHandle(ref, () => ({
+      takePhoto: () => queue.runCapture(() => takePhoto(cameraRef.current, tracker)),
+    }));
+
+    function handleReady(): void {
+      queue.markReady();
+      onReady();
+    }
 
     return (
       <View
         testID="camera-preview"
         style={styles.container}
-        onLayout={({ nativeEvent }) => setFrameSize(computeFrameSize(nativeEvent.layout))}
+        onLayout={({ nativeEvent }) => setViewSize(nativeEvent.layout)}
       >
-        {frameSize && (
+        {viewSize && (
           <CameraView
             ref={cameraRef}
-            style={frameSize}
+            style={computeFrameSize(viewSize)}
             ratio="4:3"
             animateShutter={false}
-            onCameraReady={onReady}
+            onCameraReady={handleReady}
             onMountError={({ message }) => onError(new Error(message))}
           />
         )}

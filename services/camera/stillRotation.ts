@@ -1,4 +1,5 @@
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
+import { computeDeviceUp } from '@/domain/positioning/deviceUp';
 import type { MotionSample } from '@/domain/positioning/motionSample';
 
 /** The rear sensor of every iOS device is upright when the top edge points left. */
@@ -11,8 +12,11 @@ const IOS_DEVICE_ROTATION_BY_EXIF_ORIENTATION_DEG: Record<number, number> = {
 
 export interface StillRotationTracker {
   addSample(sample: MotionSample): void;
-  /** Returns the clockwise rotation that gives a still the orientation of the screen. */
-  getRotationDeg(exifOrientation: number | undefined): number;
+  /**
+   * Call at the shutter: the device may turn while the still is processed. The returned function
+   * gives the clockwise rotation that gives that still the orientation of the screen.
+   */
+  freezeRotation(): (exifOrientation: number | undefined) => number;
 }
 
 /**
@@ -28,22 +32,22 @@ export function createStillRotationTracker(): StillRotationTracker {
     // OrientationEventListener, which keeps the previous value while the device lies flat.
     addSample(sample) {
       latestSample = sample;
-      const { beta, gamma } = sample.rotation;
-      const upX = -Math.cos(beta) * Math.sin(gamma);
-      const upY = Math.sin(beta);
-      const upZ = Math.cos(beta) * Math.cos(gamma);
-      if (2 * Math.hypot(upX, upY) >= Math.abs(upZ)) {
-        androidDeviceRotationDeg = Math.round(Math.atan2(upX, upY) / RADIANS_PER_DEGREE / 90) * 90;
+      const { x, y, z } = computeDeviceUp(sample.rotation);
+      if (2 * Math.hypot(x, y) >= Math.abs(z)) {
+        androidDeviceRotationDeg = Math.round(Math.atan2(x, y) / RADIANS_PER_DEGREE / 90) * 90;
       }
     },
-    getRotationDeg(exifOrientation = 0) {
-      if (!latestSample) return 0;
+    freezeRotation() {
+      if (!latestSample) return () => 0;
       const { platform, screenRotationDeg } = latestSample;
-      const deviceRotationDeg =
-        platform === 'ios'
-          ? IOS_DEVICE_ROTATION_BY_EXIF_ORIENTATION_DEG[exifOrientation]
-          : androidDeviceRotationDeg;
-      return normalizeBearingDeg((deviceRotationDeg ?? screenRotationDeg) - screenRotationDeg);
+      const androidRotationDeg = androidDeviceRotationDeg;
+      return (exifOrientation = 0) => {
+        const deviceRotationDeg =
+          platform === 'ios'
+            ? IOS_DEVICE_ROTATION_BY_EXIF_ORIENTATION_DEG[exifOrientation]
+            : androidRotationDeg;
+        return normalizeBearingDeg((deviceRotationDeg ?? screenRotationDeg) - screenRotationDeg);
+      };
     },
   };
 }
