@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -20,15 +20,20 @@ export function useSheetDrag(onClose: () => void): SheetDrag {
   const offsetPx = useSharedValue(ENTRY_OFFSET_PX);
   useEffect(() => offsetPx.set(withTiming(0, TIMING)), [offsetPx]);
 
-  const dragGesture = Gesture.Pan()
-    .activeOffsetY(DRAG_THRESHOLD_PX)
-    .onUpdate(({ translationY }) => offsetPx.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      if (translationY > CLOSE_DISTANCE_PX || velocityY > CLOSE_VELOCITY_PX_PER_S) {
-        scheduleOnRN(onClose);
-      }
-      offsetPx.set(withTiming(0, TIMING));
-    });
+  // A new gesture is sent to the UI thread, and a tool's sheet renders with every position.
+  const dragGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetY(DRAG_THRESHOLD_PX)
+        .onUpdate(({ translationY }) => offsetPx.set(Math.max(0, translationY)))
+        .onEnd(({ translationY, velocityY }) => {
+          if (translationY > CLOSE_DISTANCE_PX || velocityY > CLOSE_VELOCITY_PX_PER_S) {
+            scheduleOnRN(onClose);
+          }
+          offsetPx.set(withTiming(0, TIMING));
+        }),
+    [offsetPx, onClose],
+  );
   const dragStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [{ translateY: offsetPx.get() }],
   }));
