@@ -5,6 +5,6 @@ import { createDeviceServices } from '@/services/createDeviceServices';
 import { lockPhoneToPortrait } from '@/services/system/orientationLockAdapter';
 
 const services = createDeviceServices();
-void lockPhoneToPortrait();
+lockPhoneToPortrait();
 
 registerRootComponent(() => <App services={services} />);

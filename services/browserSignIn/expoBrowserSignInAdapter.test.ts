@@ -48,6 +48,13 @@ it('returns the verifier of the challenge that it sent', async () => {
   );
 });
 
+it("asks the portal to ignore the previous user's cookie", async () => {
+  await logIn((state) => `code=abc&state=${state}`);
+
+  const { searchParams } = new URL(openAuthSessionAsync.mock.lastCall[0]);
+  expect(searchParams.get('force_login')).toBe('true');
+});
+
 it('rejects a redirect with another state', async () => {
   await expect(logIn(() => 'code=abc&state=other')).rejects.toMatchObject({
     code: 'state_mismatch',

@@ -13,9 +13,10 @@ export function createExpoBrowserSignIn(): BrowserSignIn {
         clientId,
         redirectUri,
         usePKCE: true,
-        extraParams: { expiration: String(REFRESH_TOKEN_LIFETIME_MINUTES) },
+        // On a shared tablet, the portal's cookie would sign the next user in as the previous one.
+        extraParams: { expiration: String(REFRESH_TOKEN_LIFETIME_MINUTES), force_login: 'true' },
       });
-      // On a shared tablet, the portal's cookie would sign the next user in as the previous one.
+      // Only iOS has ephemeral sessions, which also drop an identity provider's cookie.
       const result = await request.promptAsync(
         { authorizationEndpoint },
         { preferEphemeralSession: true },

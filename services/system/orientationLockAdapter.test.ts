@@ -1,5 +1,5 @@
 import { lockAsync } from 'expo-screen-orientation';
-import { Dimensions } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { lockPhoneToPortrait } from './orientationLockAdapter';
 
@@ -11,11 +11,22 @@ jest.mock('expo-screen-orientation', () => ({
 it.each([
   [{ width: 844, height: 390 }, [[3]]],
   [{ width: 1180, height: 820 }, []],
-])('gives a screen of %j the orientation locks %j', async (size, expectedCalls) => {
+])('gives a screen of %j the orientation locks %j', (size, expectedCalls) => {
   lockAsync.mockClear();
   jest.spyOn(Dimensions, 'get').mockReturnValue(size);
 
-  await lockPhoneToPortrait();
+  lockPhoneToPortrait();
 
   expect(lockAsync.mock.calls).toEqual(expectedCalls);
+});
+
+it('locks a phone again when the app becomes active', () => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844 });
+  lockPhoneToPortrait();
+  const [, reportAppState] = AppState.addEventListener.mock.lastCall;
+  lockAsync.mockClear();
+
+  reportAppState('active');
+
+  expect(lockAsync).toHaveBeenCalledTimes(1);
 });
