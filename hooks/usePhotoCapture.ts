@@ -13,11 +13,16 @@ import { usePhotoComposer, type PhotoComposition } from './usePhotoComposer';
 import { useAccountScope } from './useSession';
 import { useFormatter } from './useSettings';
 
+interface ImageSize {
+  widthPx: number;
+  heightPx: number;
+}
+
 interface FrameSource {
   captureFrame(options: { withOverlay: boolean }): Promise<{
-    photo: { uri: string };
+    photo: ImageSize & { uri: string };
     overlayUri: string | null;
-    viewSize: { widthPx: number; heightPx: number };
+    viewSize: ImageSize;
   }>;
 }
 
@@ -30,6 +35,10 @@ export interface PhotoCapture {
   takePhoto(request: PhotoRequest): void;
   isCapturing: boolean;
   composition: PhotoComposition | null;
+}
+
+function isLandscape({ widthPx, heightPx }: ImageSize): boolean {
+  return widthPx > heightPx;
 }
 
 /** Takes, stamps and stores a photo in the draft `reportId`, or else in the open draft. */
@@ -48,6 +57,11 @@ export function usePhotoCapture(reportId: string | undefined, onSaved: () => voi
     const { photo, overlayUri, viewSize } = await source.captureFrame({ withOverlay });
     const imageUris = overlayUri ? [photo.uri, overlayUri] : [photo.uri];
     try {
+      // Cropping a still of the other shape, as in split screen, would magnify it under the overlay.
+      if (withOverlay && isLandscape(photo) !== isLandscape(viewSize)) {
+        showToast({ message: t('reports.camera.overlayMismatch'), tone: 'error' });
+        return null;
+      }
       const stamp = createPhotoStamp(metadata, account.isDemo, formatter);
       const aspectRatio = viewSize.widthPx / viewSize.heightPx;
       return await composePhoto({ imageUris, aspectRatio, stamp });

@@ -49,6 +49,17 @@ describe('from AR View', () => {
     expect(await screen.findByRole('button', { name: 'Nudge' })).toBeOnTheScreen();
   });
 
+  it('refuses to stack a portrait overlay on a landscape still', async () => {
+    const { camera, photos } = (await renderArView()).device.services;
+    camera.stillPhoto = { ...camera.stillPhoto, widthPx: 4032, heightPx: 3024 };
+    await openCameraWithOverlay();
+
+    await pressButton('Shutter');
+
+    expect(await screen.findByText(/overlay would not line up/)).toBeOnTheScreen();
+    expect(photos.loadedUris).toEqual([]);
+  });
+
   it('leaves the overlay out when it is switched off', async () => {
     const { device, user } = await renderArView();
     await user.press(await openCameraWithOverlay());
