@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
+import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import type { Field, LengthUnit } from '@/contract/layers';
+import type { LengthFieldMapping } from '@/domain/layers/mapLayer';
 import type { FieldRole } from '@/domain/layerSettings/fieldNames';
 import { listFieldSamples, type LayerSample } from '@/domain/layerSettings/fieldSamples';
-import { isLikelyElevation } from '@/domain/layerSettings/suggestFields';
+import { hasNegativeValues, isLikelyElevation } from '@/domain/layerSettings/suggestFields';
 
 import { FieldSampleList } from './FieldSampleList';
 import { UnitControl } from './UnitControl';
@@ -19,9 +21,9 @@ interface FieldMappingCardProps {
   sample: LayerSample;
   fieldRole: FieldRole;
   field: Field;
-  unit: LengthUnit;
+  mapping: LengthFieldMapping;
   badge: BadgeProps;
-  onChangeUnit(unit: LengthUnit): void;
+  onChange(mapping: LengthFieldMapping): void;
   /** The card's buttons. */
   children: ReactNode;
 }
@@ -30,13 +32,16 @@ export function FieldMappingCard({
   sample,
   fieldRole,
   field,
-  unit,
+  mapping,
   badge,
-  onChangeUnit,
+  onChange,
   children,
 }: FieldMappingCardProps): ReactElement {
   const { t } = useTranslation();
   const fieldLabel = field.alias || field.name;
+  const { isNegated = false } = mapping;
+  const canNegate =
+    fieldRole === 'depthField' && (isNegated || hasNegativeValues(sample.features, field));
   return (
     <View className="gap-2.5 rounded-card bg-background p-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -51,12 +56,19 @@ export function FieldMappingCard({
       <UnitControl
         label={t('layerSettings.field.unit', { fieldLabel })}
         units={FIELD_UNITS}
-        value={unit}
-        onChange={onChangeUnit}
+        value={mapping.unit}
+        onChange={(unit) => onChange({ ...mapping, unit })}
       />
+      {canNegate && (
+        <SwitchRow
+          label={t('layerSettings.field.negated')}
+          isOn={isNegated}
+          onChange={(isOn) => onChange({ ...mapping, isNegated: isOn })}
+        />
+      )}
       <FieldSampleList
         fieldRole={fieldRole}
-        samples={listFieldSamples(sample, fieldRole, field, unit)}
+        samples={listFieldSamples(sample, fieldRole, field, mapping)}
       />
       <View className="flex-row flex-wrap gap-2">{children}</View>
     </View>

@@ -8,7 +8,7 @@ import type { Field } from '@/contract/layers';
 import type { LengthFieldMapping } from '@/domain/layers/mapLayer';
 import type { FieldRole } from '@/domain/layerSettings/fieldNames';
 import type { LayerSample } from '@/domain/layerSettings/fieldSamples';
-import { suggestFields, suggestUnit } from '@/domain/layerSettings/suggestFields';
+import { suggestFields, suggestMapping } from '@/domain/layerSettings/suggestFields';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { FieldChooser } from './FieldChooser';
@@ -37,8 +37,7 @@ export function FieldMappingEditor({
   const chooseLabel = t(`layerSettings.${fieldRole}.choose`);
 
   function selectField(selectedField: Field): void {
-    const unit = suggestUnit(sample.features, fieldRole, selectedField, units);
-    setDraft({ name: selectedField.name, unit });
+    setDraft(suggestMapping(sample.features, fieldRole, selectedField, units));
     setIsChoosing(false);
   }
 
@@ -80,9 +79,9 @@ export function FieldMappingEditor({
       sample={sample}
       fieldRole={fieldRole}
       field={field}
-      unit={mapping.unit}
+      mapping={mapping}
       badge={badge}
-      onChangeUnit={(unit) => changeMapping({ ...mapping, unit })}
+      onChange={changeMapping}
     >
       <Button
         label={t('layerSettings.field.chooseAnother')}

@@ -10,7 +10,7 @@ interface OptionChipsProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   /** Explains the selected option. */
-  hint: string;
+  hint?: string;
   onChange(value: Value): void;
 }
 
@@ -34,9 +34,11 @@ export function OptionChips<Value>({
           />
         ))}
       </View>
-      <Text variant="caption" color="text-muted">
-        {hint}
-      </Text>
+      {hint !== undefined && (
+        <Text variant="caption" color="text-muted">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { LengthUnit } from '@/contract/layers';
+
+import { OptionChips } from './OptionChips';
 
 interface UnitControlProps {
   label: string;
@@ -18,5 +19,5 @@ export function UnitControl({ units, ...props }: UnitControlProps): ReactElement
     value,
     label: t(`layerSettings.units.${value}`),
   }));
-  return <SegmentedControl {...props} options={options} />;
+  return <OptionChips {...props} options={options} />;
 }

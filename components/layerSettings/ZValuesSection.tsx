@@ -44,6 +44,7 @@ export function ZValuesSection({
         onChange={(zMode) => onChange({ zMode })}
         hint={t(`layerSettings.z.hint.${layer.zMode ?? 'automatic'}`)}
       />
+      <Text>{t('layerSettings.z.unit')}</Text>
       <UnitControl
         label={t('layerSettings.z.unit')}
         units={Z_UNITS}

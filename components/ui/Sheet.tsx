@@ -94,16 +94,18 @@ export function Sheet({
           <View className="pl-[18px] pr-1.5">
             <View className="mt-2 h-[5px] w-11 self-center rounded-full bg-header" />
             <View className="flex-row items-center">
-              <View className="flex-1 pr-2">
-                {typeof title === 'string' ? (
-                  <Text role="heading" variant="title">
-                    {title}
-                  </Text>
-                ) : (
-                  title
-                )}
+              <View className="flex-1 flex-row flex-wrap items-center">
+                <View className="min-w-[50%] flex-1 pr-2">
+                  {typeof title === 'string' ? (
+                    <Text role="heading" variant="title">
+                      {title}
+                    </Text>
+                  ) : (
+                    title
+                  )}
+                </View>
+                {headerAction}
               </View>
-              {headerAction}
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
           </View>

@@ -100,7 +100,6 @@ export function AsBuiltSheet({ asset, nudge, onAnnotate, onClose }: AssetToolPro
           icon="refresh-outline"
           variant="secondary"
           onPress={startAveraging}
-          className="shrink"
         />
         <AddToReportButton onPress={addToReport} />
       </>

@@ -109,7 +109,7 @@ export function CrossSectionSheet({
             variant="secondary"
             isDisabled={!observation}
             onPress={() => setHeldObservation(heldObservation ? null : liveObservation)}
-            className="min-w-28 shrink"
+            className="min-w-28"
           />
           <AddToReportButton onPress={addToReport} isDisabled={!section} />
         </>

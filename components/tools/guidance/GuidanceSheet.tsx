@@ -34,7 +34,7 @@ function GuidanceReadout({ guidance }: { guidance: Guidance }): ReactElement {
     <View className="flex-row items-center gap-4">
       <GuidanceDial guidance={guidance} />
       <View accessible className="flex-1">
-        <Text variant="largeFigure">
+        <Text variant="largeFigure" maxFontSizeMultiplier={1.3}>
           {target.isInside ? t('feature.inside') : formatDistance(target.distanceM, accuracyM)}
         </Text>
         <Text aria-live="polite" variant="heading" color={hasArrived ? 'primary-dark' : 'text'}>

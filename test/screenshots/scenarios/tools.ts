@@ -88,6 +88,8 @@ async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
 export const scenarios: Scenario[] = [
   {
     name: 'rtk',
+    // A slow software-rendered frame would switch to the device location and restart the averaging.
+    options: { simulator: { hasDeviceFix: false } },
     async run({ page, captureState, updateSimulator }) {
       await signInWithReceiver(page);
       await openMap(page);
