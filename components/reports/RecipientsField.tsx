@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import {
@@ -90,9 +91,9 @@ export function RecipientsField({ fields, onChange }: RecipientsFieldProps): Rea
             />
           ))}
           {error && (
-            <Text variant="caption" color="danger-dark" aria-live="polite" className="w-full">
+            <LiveText variant="caption" color="danger-dark" className="w-full">
               {error}
-            </Text>
+            </LiveText>
           )}
         </View>
       )}

@@ -57,7 +57,7 @@ export function ReportCard({ report, nowMs, onOpen, onDelete }: ReportCardProps)
         <IconTile icon={CATEGORY_ICONS[report.category]} />
         {/* With large text the badges wrap below the title. */}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="shrink grow basis-[148px]">
+          <View className="grow basis-[148px]">
             <Text variant="heading" numberOfLines={2}>
               {title}
             </Text>

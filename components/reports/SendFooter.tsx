@@ -4,8 +4,8 @@ import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LiveText } from '@/components/ui/LiveText';
 import { ScreenFooter } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useSendReport } from '@/hooks/useReportActions';
 import type { ReportEditorState } from '@/hooks/useReportEditor';
 import { i18n } from '@/lib/i18n/i18n';
@@ -30,11 +30,11 @@ export function SendFooter({ editor }: { editor: ReportEditorState }): ReactElem
   const { icon, text } = describeStatus(editor);
   return (
     <ScreenFooter>
-      <View aria-live="polite" className="flex-1 flex-row items-center gap-1.5">
+      <View className="flex-1 flex-row items-center gap-1.5">
         <Icon name={icon} size={20} color="text-muted" />
-        <Text variant="caption" color="text-muted" className="flex-1">
+        <LiveText variant="caption" color="text-muted" className="flex-1">
           {text}
-        </Text>
+        </LiveText>
       </View>
       <Button
         label={t(report.status === 'sent' ? 'reports.sending.sendAgain' : 'reports.sending.send')}
@@ -45,7 +45,7 @@ export function SendFooter({ editor }: { editor: ReportEditorState }): ReactElem
           Keyboard.dismiss();
           sendReport.run();
         }}
-        className="min-w-[40%] max-w-[50%]"
+        className="min-w-36 max-w-44"
       />
     </ScreenFooter>
   );

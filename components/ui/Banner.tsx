@@ -32,7 +32,7 @@ export function Banner({
       className={`flex-row flex-wrap items-center justify-end gap-x-2 ${shapeClass} ${backgroundClass} ${className}`}
     >
       {/* With large text the action wraps below the message. */}
-      <View className={`shrink grow flex-row items-center gap-2 ${action ? 'basis-44' : ''}`}>
+      <View className={`grow flex-row items-center gap-2 ${action ? 'basis-44' : 'shrink'}`}>
         <Icon name={icon} size={20} color={color} />
         <Text variant="captionBold" color={color} className="shrink grow py-2.5">
           {message}
