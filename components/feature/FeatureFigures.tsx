@@ -12,7 +12,7 @@ import { useFormatter } from '@/hooks/useSettings';
 import { formatDepthTitle, formatDepthValue } from '@/lib/depth/formatDepth';
 import { describeProximity } from '@/lib/measurement/describeProximity';
 
-const TILE_CLASS = 'min-w-[45%]';
+const TILE_CLASS = 'min-w-36';
 
 /** The live distance, and the depth at the point of the asset that is nearest to the user. */
 export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { TONES, type Tone } from '@/components/ui/tones';
 
@@ -27,9 +28,9 @@ export function StatusCard({
     <View accessible className={`flex-row items-center gap-3 rounded-card p-3 ${backgroundClass}`}>
       <Icon name={icon} size={32} color={color} />
       <View className="flex-1">
-        <Text aria-live="polite" variant="heading" color={color}>
+        <LiveText variant="heading" color={color}>
           {title}
-        </Text>
+        </LiveText>
         <Text variant="caption" color={color}>
           {message}
         </Text>

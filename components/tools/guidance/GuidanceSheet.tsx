@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
 import { AssetHeading } from '@/components/feature/AssetHeading';
+import { LiveText } from '@/components/ui/LiveText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { createAssetRef } from '@/domain/measurement/assetRef';
@@ -37,9 +38,9 @@ function GuidanceReadout({ guidance }: { guidance: Guidance }): ReactElement {
         <Text variant="largeFigure" maxFontSizeMultiplier={1.3}>
           {target.isInside ? t('feature.inside') : formatDistance(target.distanceM, accuracyM)}
         </Text>
-        <Text aria-live="polite" variant="heading" color={hasArrived ? 'primary-dark' : 'text'}>
+        <LiveText variant="heading" color={hasArrived ? 'primary-dark' : 'text'}>
           {hasArrived ? t('tools.guidance.arrived') : instruction}
-        </Text>
+        </LiveText>
         <Footnote>
           {hasArrived
             ? t('tools.guidance.arrivedDetail', { accuracy })

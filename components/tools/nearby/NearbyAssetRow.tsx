@@ -28,7 +28,7 @@ export function NearbyAssetRow({ asset, viewpoint, onPress }: NearbyAssetRowProp
       subtitle={layer.name}
       leading={<FeatureSwatch layer={layer} feature={feature} />}
       trailing={
-        <View className="max-w-[48%]">
+        <View className="max-w-40">
           <Text variant="monoBold" className="text-right">
             {proximity.value}
           </Text>
