@@ -1,6 +1,11 @@
 import { buildField, buildMapLayer } from '@/test/builders/layerBuilders';
 
-import { createLengthReader, DIAMETER_RANGE_M, readLengthAttribute } from './readLengthAttribute';
+import {
+  createLengthReader,
+  DEPTH_RANGE_M,
+  DIAMETER_RANGE_M,
+  readLengthAttribute,
+} from './readLengthAttribute';
 
 const SIZE_FIELD = { name: 'SIZE', unit: 'in' } as const;
 
@@ -42,4 +47,17 @@ it("uses the labels of the feature's subtype", () => {
   });
 
   expect(createLengthReader(layer, SIZE_FIELD, DIAMETER_RANGE_M)({ TYPE: 2, SIZE: 3 })).toBe(0.025);
+});
+
+describe('a negated depth field', () => {
+  const mapping = { name: 'DEPTH', unit: 'cm', isNegated: true } as const;
+  const readDepthM = createLengthReader(buildMapLayer(), mapping, DEPTH_RANGE_M);
+
+  it.each([-120, '-1,2 m'])('reads %p as 1.2 m', (value) => {
+    expect(readDepthM({ DEPTH: value })).toBeCloseTo(1.2, 9);
+  });
+
+  it.each([120, 0, -999, '-9999'])('reads %p as missing', (value) => {
+    expect(readDepthM({ DEPTH: value })).toBeNull();
+  });
 });

@@ -15,7 +15,8 @@ export type LengthReader = (attributes: Attributes) => number | null;
 
 /** These stand for "unknown", but would be plausible lengths in a small unit. */
 function isPlaceholder(value: string | number): boolean {
-  return value === 999 || value === 9999 || value === '999' || value === '9999';
+  const magnitude = Math.abs(Number(value));
+  return magnitude === 999 || magnitude === 9999;
 }
 
 /** Returns null for a missing value: null, `Unknown`, 0, -9999 or anything outside `rangeM`. */
@@ -33,6 +34,15 @@ export function readLengthAttribute(
   return lengthM >= rangeM.min && lengthM <= rangeM.max ? lengthM : null;
 }
 
+function readNegatedAttribute(
+  value: AttributeValue | undefined,
+  unit: LengthUnit,
+  rangeM: NumberRange,
+): number | null {
+  const lengthM = readLengthAttribute(value, unit, { min: -rangeM.max, max: -rangeM.min });
+  return lengthM === null ? null : -lengthM;
+}
+
 /** A coded value is read from its label: the code 3 can stand for `12"`. */
 export function createLengthReader(
   { fields, subtypes, subtypeField }: Pick<MapLayer, 'fields' | 'subtypes' | 'subtypeField'>,
@@ -41,6 +51,7 @@ export function createLengthReader(
 ): LengthReader {
   if (!mapping) return () => null;
   const { name, unit } = mapping;
+  const readValue = mapping.isNegated ? readNegatedAttribute : readLengthAttribute;
   const fieldLabels = fields.find((field) => field.name === name)?.codedValues;
   const labelsBySubtype = new Map(
     subtypes.map((subtype) => [subtype.code, subtype.codedValuesByField[name]]),
@@ -52,10 +63,10 @@ export function createLengthReader(
     const subtypeLabels =
       subtypeField === null ? null : labelsBySubtype.get(String(attributes[subtypeField]));
     const value = (subtypeLabels ?? fieldLabels)?.[String(attributes[name])] ?? attributes[name];
-    if (typeof value !== 'string') return readLengthAttribute(value, unit, rangeM);
+    if (typeof value !== 'string') return readValue(value, unit, rangeM);
     let lengthM = lengthsByText.get(value);
     if (lengthM === undefined) {
-      lengthM = readLengthAttribute(value, unit, rangeM);
+      lengthM = readValue(value, unit, rangeM);
       lengthsByText.set(value, lengthM);
     }
     return lengthM;

@@ -1,11 +1,11 @@
 import type { Feature } from '@/contract/features';
-import type { Field, LengthUnit } from '@/contract/layers';
+import type { Field } from '@/contract/layers';
 import {
   createLengthReader,
   DEPTH_RANGE_M,
   DIAMETER_RANGE_M,
 } from '@/domain/depth/readLengthAttribute';
-import type { MapLayer } from '@/domain/layers/mapLayer';
+import type { LengthFieldMapping, MapLayer } from '@/domain/layers/mapLayer';
 import { getFirstVertex } from '@/domain/measurement/geometryPaths';
 
 import type { FieldRole } from './fieldNames';
@@ -43,9 +43,9 @@ export function listFieldSamples(
   { layer, features }: LayerSample,
   role: FieldRole,
   field: Field,
-  unit: LengthUnit,
+  mapping: LengthFieldMapping,
 ): FieldSample[] {
-  const readLength = createLengthReader(layer, { name: field.name, unit }, RANGES_M[role]);
+  const readLength = createLengthReader(layer, mapping, RANGES_M[role]);
   return [...groupByValue(features, field)].map(([text, { attributes }]) => ({
     text,
     lengthM: readLength(attributes),

@@ -26,6 +26,18 @@ describe('depth fields', () => {
     ]);
   });
 
+  it('suggests negating a field that records depths as negative numbers', () => {
+    const sample = buildSample('DEPTH', [-90, -120, -9999]);
+
+    expect(suggestFields(sample, 'depthField', 'metric')).toEqual([
+      { name: 'DEPTH', unit: 'cm', isNegated: true },
+    ]);
+  });
+
+  it('does not take placeholders for negative depths', () => {
+    expect(suggestFields(buildSample('DEPTH', [-1, -9, -99]), 'depthField', 'metric')).toEqual([]);
+  });
+
   it('suggests feet to a user of imperial units', () => {
     expect(suggestFields(buildSample('DEPTH', [4, 6]), 'depthField', 'imperial')[0].unit).toBe(
       'ft',

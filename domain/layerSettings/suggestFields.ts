@@ -14,11 +14,25 @@ const MAX_DIAMETER_IN_INCHES = 48;
 /** Service pipe sizes that no pipe has in inches. */
 const SMALL_METRIC_DIAMETERS_MM = [19, 25, 32, 38, 40];
 
-function listPositiveNumbers(features: readonly Feature[], field: Field): number[] {
+/** As negative numbers, these usually stand for "unknown". */
+const PLACEHOLDER_MAGNITUDE_PATTERN = /^(1|9+)$/;
+
+/** Returns the magnitudes of the distinct values that have `sign`, in ascending order. */
+function listMagnitudes(features: readonly Feature[], field: Field, sign: 1 | -1): number[] {
   return [...groupByValue(features, field).keys()]
-    .map((text) => Number.parseFloat(text.replace(',', '.')))
+    .map((text) => sign * Number.parseFloat(text.replace(',', '.')))
     .filter((value) => value > 0)
     .sort((left, right) => left - right);
+}
+
+function listNegatedDepths(features: readonly Feature[], field: Field): number[] {
+  return listMagnitudes(features, field, -1).filter(
+    (value) => !PLACEHOLDER_MAGNITUDE_PATTERN.test(String(value)),
+  );
+}
+
+export function hasNegativeValues(features: readonly Feature[], field: Field): boolean {
+  return listMagnitudes(features, field, -1).length > 0;
 }
 
 function getLowerMedian(sortedValues: number[]): number {
@@ -41,19 +55,24 @@ function inferDiameterUnit(values: number[], units: UnitSystem): LengthUnit {
 }
 
 /** Takes the unit from the field's name, else from the size of its values and the user's units. */
-export function suggestUnit(
+export function suggestMapping(
   features: readonly Feature[],
   role: FieldRole,
   field: Field,
   units: UnitSystem,
-): LengthUnit {
+): LengthFieldMapping {
+  const positiveValues = listMagnitudes(features, field, 1);
+  const negatedDepths = role === 'depthField' ? listNegatedDepths(features, field) : [];
+  const isNegated = negatedDepths.length > positiveValues.length;
   const inferUnit = role === 'depthField' ? inferDepthUnit : inferDiameterUnit;
-  return findUnitInName(field) ?? inferUnit(listPositiveNumbers(features, field), units);
+  const unit =
+    findUnitInName(field) ?? inferUnit(isNegated ? negatedDepths : positiveValues, units);
+  return { name: field.name, unit, ...(isNegated && { isNegated }) };
 }
 
 /** Nobody records a depth to fractions of a centimetre, so 342.35 is an elevation under any name. */
 export function isLikelyElevation(features: readonly Feature[], field: Field): boolean {
-  const values = listPositiveNumbers(features, field);
+  const values = listMagnitudes(features, field, 1);
   const elevations = values.filter(
     (value) => value > MAX_DEPTH_IN_LARGE_UNIT && !Number.isInteger(value),
   );
@@ -71,10 +90,10 @@ export function suggestFields(
     .filter((field) => isNamedForRole(field, role))
     .filter((field) => role !== 'depthField' || !isLikelyElevation(features, field))
     .flatMap((field) => {
-      const unit = suggestUnit(features, role, field, units);
-      const hasLength = listFieldSamples(sample, role, field, unit).some(
+      const mapping = suggestMapping(features, role, field, units);
+      const hasLength = listFieldSamples(sample, role, field, mapping).some(
         ({ lengthM }) => lengthM !== null,
       );
-      return hasLength || features.length === 0 ? [{ name: field.name, unit }] : [];
+      return hasLength || features.length === 0 ? [mapping] : [];
     });
 }

@@ -5,7 +5,12 @@ import { lengthUnitSchema, zModeSchema, type Layer } from '@/contract/layers';
 /** The usual tolerance zone on each side of a marked utility. */
 export const DEFAULT_RECORD_ACCURACY_M = 0.6;
 
-const lengthFieldSchema = z.object({ name: z.string(), unit: lengthUnitSchema });
+const lengthFieldSchema = z.object({
+  name: z.string(),
+  unit: lengthUnitSchema,
+  /** The field records a depth of 1.2 as -1.2. Its positive values then count as missing. */
+  isNegated: z.boolean().optional(),
+});
 export type LengthFieldMapping = z.infer<typeof lengthFieldSchema>;
 
 const layerSettingsSchema = z.object({

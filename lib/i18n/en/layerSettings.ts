@@ -23,6 +23,7 @@ export const layerSettings = {
     chooseAnother: 'Other field',
     remove: 'Stop using',
     unit: 'Unit of {{fieldLabel}}',
+    negated: 'Depths are negative numbers',
     samples: 'Sample values, and how they are read',
     unreadable: 'not used',
     noValues: 'No values in the sample',
