@@ -1,6 +1,9 @@
 import type { Geometry, Position } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 
+/** These stand for "no z". Interpolating towards one would give a plausible but invented height. */
+const Z_PLACEHOLDERS = new Set([0, -999, -9999, -99999]);
+
 /** Returns the rings of each part of a polygon, and nothing for another geometry. */
 export function listPolygons(geometry: Geometry): Position[][][] {
   if (geometry.type === 'Polygon') return [geometry.coordinates];
@@ -24,15 +27,22 @@ export function listPaths(geometry: Geometry): Position[][] {
   }
 }
 
-/** Returns z at `ratio` along a segment, or null when it depends on a missing z (absent or 0). */
+function readZ(position: Position): number | null {
+  const z = position[2] ?? 0;
+  return Z_PLACEHOLDERS.has(z) ? null : z;
+}
+
+/** Returns z at `ratio` along a segment, or null when it depends on a missing z. */
 export function interpolateZ(start: Position, end: Position, ratio: number): number | null {
-  if (ratio === 0) return start[2] || null;
-  if (ratio === 1) return end[2] || null;
-  return start[2] && end[2] ? start[2] + (end[2] - start[2]) * ratio : null;
+  const startZ = readZ(start);
+  const endZ = readZ(end);
+  if (ratio === 0) return startZ;
+  if (ratio === 1) return endZ;
+  return startZ === null || endZ === null ? null : startZ + (endZ - startZ) * ratio;
 }
 
 /** The backend omits features without vertices, so every geometry has one. */
 export function getFirstVertex(geometry: Geometry): LatLon & { z: number | null } {
-  const [lon, lat, z] = listPaths(geometry)[0][0];
-  return { lat, lon, z: z || null };
+  const position = listPaths(geometry)[0][0];
+  return { lat: position[1], lon: position[0], z: readZ(position) };
 }

@@ -22,8 +22,8 @@ it('interpolates z along a segment', () => {
   expect(findFromOrigin(buildLineGeometry([2, -10, -1], [2, 30, -3])).z).toBeCloseTo(-1.5, 3);
 });
 
-it('gives no z on a segment that has a placeholder z of 0', () => {
-  expect(findFromOrigin(buildLineGeometry([2, -10, 340], [2, 10, 0])).z).toBeNull();
+it.each([0, -9999])('gives no z on a segment that has a placeholder z of %i', (z) => {
+  expect(findFromOrigin(buildLineGeometry([2, -10, 340], [2, 10, z])).z).toBeNull();
 });
 
 it('measures to a line that has only zero-length segments', () => {
