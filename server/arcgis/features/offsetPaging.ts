@@ -27,10 +27,11 @@ function buildPagingParameters(
   };
 }
 
-function isSortedByObjectId(records: FeatureRecord[]): records is IdentifiedRecord[] {
+/** Records that share an id have no stable order, so an offset could skip one of them. */
+function hasAscendingObjectIds(records: FeatureRecord[]): records is IdentifiedRecord[] {
   return records.every(
     ({ objectId }, index) =>
-      objectId !== null && objectId >= (records[index - 1]?.objectId ?? objectId),
+      objectId !== null && objectId > (records[index - 1]?.objectId ?? -Infinity),
   );
 }
 
@@ -72,14 +73,15 @@ export async function fetchPageByOffset(
     ...pagingParameters,
   });
   const hasMore = exceededTransferLimit ?? records.length >= pageSize;
-  const identifiedRecords = assignUniqueIds(records);
-  if (position === undefined && !hasMore) return { records: identifiedRecords, nextPosition: null };
-  if (pagingParameters === null || !isSortedByObjectId(records)) {
+  if (position === undefined && !hasMore) {
+    return { records: assignUniqueIds(records), nextPosition: null };
+  }
+  if (pagingParameters === null || !hasAscendingObjectIds(records)) {
     return restartByObjectIds(query, records);
   }
 
-  const overlapCount = identifiedRecords.findIndex(({ objectId }) => objectId === lastObjectId) + 1;
-  const newRecords = identifiedRecords.slice(overlapCount);
+  const overlapCount = records.findIndex(({ objectId }) => objectId === lastObjectId) + 1;
+  const newRecords = records.slice(overlapCount);
   const isContiguous = position === undefined || overlapCount > 0;
   const isStalled = hasMore && (newRecords.length === 0 || records.length === 1);
   if (isStalled && position === undefined) return restartByObjectIds(query, records);

@@ -122,6 +122,22 @@ describe('paging', () => {
       expect(new Set(await getObjectIds(backend)).size).toBe(16);
     },
   );
+
+  it('keeps two features with one id whose order changes between two pages', async () => {
+    const rows = buildRows(15);
+    rows.splice(10, 0, buildRow(10, { geometry: buildRow(500).geometry }));
+    const backend = await startWithRows(rows);
+    const { body: firstPage } = await backend.requestPage();
+
+    [rows[9], rows[10]] = [rows[10], rows[9]];
+    const laterFeatures = await backend.getAllFeatures({ cursor: firstPage.nextCursor });
+
+    const features = [...firstPage.features, ...laterFeatures];
+    const geometriesById = new Map(
+      features.map(({ objectId, geometry }) => [objectId, JSON.stringify(geometry)]),
+    );
+    expect(new Set(geometriesById.values()).size).toBe(16);
+  });
 });
 
 describe('a reply that cannot be completed', () => {
