@@ -11,7 +11,7 @@ export interface LayerQuery {
   session: Session;
   layer: ResolvedLayer;
   url: string;
-  /** The `where` clause and the spatial filter. */
+  /** The `where` clause, the spatial filter and the author's `customParameters`. */
   filter: { where: string } & Record<string, string>;
 }
 
@@ -68,6 +68,7 @@ export function createLayerQuery(
   bbox: Extent,
 ): LayerQuery {
   const filter = {
+    ...layer.overrides.customParameters,
     where: buildWhereClause(layer, source.subtypeCode),
     geometry: formatBbox(bbox),
     geometryType: 'esriGeometryEnvelope',
@@ -82,6 +83,7 @@ export async function fetchFeatureSet(
   selection: Record<string, string>,
 ): Promise<FeatureSet> {
   const json = await queryService(query.session, query.url, {
+    ...query.layer.overrides.customParameters,
     ...selection,
     ...selectDatumParameters(query),
     outFields: '*',

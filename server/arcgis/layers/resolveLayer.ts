@@ -38,5 +38,7 @@ export async function resolveLayer(session: Session, entry: LayerEntry): Promise
   if (source.kind === 'unsupported') throw new UnsupportedLayerError(source.reason);
   if (source.kind === 'inline') return attachDefinition(entry, source, source.layerDefinition);
   const url = normalizeServiceUrl(source.url);
-  return attachDefinition(entry, { ...source, url }, await loadServiceDocument(session, url));
+  const parameters = entry.overrides.customParameters;
+  const json = await loadServiceDocument(session, url, { parameters });
+  return attachDefinition(entry, { ...source, url }, json);
 }

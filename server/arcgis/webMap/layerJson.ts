@@ -11,6 +11,7 @@ import {
   optionalObject,
   optionalText,
 } from '../replySchemas';
+import { customParametersSchema } from './customParameters';
 
 const optionalList = ignoreInvalid(z.array(z.unknown()));
 
@@ -32,6 +33,7 @@ const layerJsonSchema = z.object({
   opacity: ignoreInvalid(z.number().transform((opacity) => Math.min(Math.max(opacity, 0), 1))),
   layerDefinition: optionalObject,
   popupInfo: optionalObject,
+  customParameters: customParametersSchema,
   layers: optionalList,
   featureCollection: ignoreInvalid(z.object({ layers: optionalList })),
   featureSet: optionalObject,

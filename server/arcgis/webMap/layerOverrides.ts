@@ -17,6 +17,7 @@ export interface LayerOverrides {
   definitionExpression?: string;
   elevationInfo?: unknown;
   popupInfo?: unknown;
+  customParameters?: Record<string, string>;
 }
 
 /** For each property, the first of `layers` that sets it wins. */
@@ -29,6 +30,7 @@ export function mergeOverrides(...layers: (LayerJson | undefined)[]): LayerOverr
     overrides.definitionExpression ??= definition.definitionExpression;
     overrides.elevationInfo ??= definition.elevationInfo;
     overrides.popupInfo ??= layer?.popupInfo;
+    overrides.customParameters ??= layer?.customParameters;
   }
   return overrides;
 }

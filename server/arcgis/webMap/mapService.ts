@@ -123,9 +123,10 @@ export async function expandMapService(
   serviceUrl: string,
   itemJson: LayerJson,
 ): Promise<LayerEntry[]> {
+  const { customParameters } = json;
   const service = parseReply(
     serviceSchema,
-    await loadServiceDocument(session, serviceUrl),
+    await loadServiceDocument(session, serviceUrl, { parameters: customParameters }),
     'service',
   );
   if (service.capabilities?.includes('TilesOnly')) throw new UnsupportedLayerError('tiles');
@@ -160,7 +161,7 @@ export async function expandMapService(
         opacity: findOverride(sublayer, (layer) => layer.opacity),
       }),
       isTitled: true,
-      overrides: mergeOverrides(...sublayer.overridingLayers),
+      overrides: mergeOverrides(...sublayer.overridingLayers, { customParameters }),
       source: selectSource(sublayer, serviceUrl),
     };
   });
