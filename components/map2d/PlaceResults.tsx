@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { LiveText } from '@/components/ui/LiveText';
 import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
 import type { Place } from '@/contract/places';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
@@ -46,9 +46,9 @@ function Notice({
   return (
     <View className="min-h-12 flex-row items-center gap-3">
       {icon ? <Icon name={icon} color="heading" /> : <Spinner />}
-      <Text variant="caption" className="flex-1">
+      <LiveText variant="caption" className="flex-1">
         {text}
-      </Text>
+      </LiveText>
       {children}
     </View>
   );

@@ -64,7 +64,7 @@ export function PlaceSearch({
       {isSearching ? (
         <View className="shrink rounded-card bg-surface" style={SHADOWS.floating}>
           <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-            <View aria-live="polite" className="gap-2 px-3.5 py-2">
+            <View className="gap-2 px-3.5 py-2">
               <PlaceResults text={text} store={store} onSelect={showPlace} />
             </View>
           </ScrollView>
