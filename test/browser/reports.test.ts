@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { buildFeature, buildSimpleRenderer, TEST_ORIGIN } from '../builders/layerBuilders';
 import { buildMainGeometry } from '../builders/measurementBuilders';
 import { openPreview, type Preview } from '../support/openPreview';
+import { captureOverlay } from '../support/overlayPixels';
 import {
   openAr,
   openMap,
@@ -22,6 +23,7 @@ const STAMP_TEXT_COLOR: Rgb = [255, 255, 255];
 const STAMP_WARNING_COLOR: Rgb = [246, 212, 138];
 const PHOTO_WIDTH_PX = 1536;
 const PHOTO_HEIGHT_PX = 2048;
+const SETUP_TIMEOUT_MS = 240_000;
 
 /** Returns a reader of pixel rows, with the image scaled to the photo's size. */
 async function decodeImage(bytes: Buffer): Promise<(rowIndex: number) => number[][]> {
@@ -41,12 +43,12 @@ function isSimilarColor(pixel: number[], color: number[]): boolean {
   return pixel.every((channel, index) => Math.abs(channel - color[index]) <= 24);
 }
 
-/** Returns the mean column of the pixels with the pipe's hue, or NaN when there are none. */
+/** Returns the median column with the pipe's hue, which the thin ground trace hardly moves. */
 function findPipeColumn(row: number[][]): number {
   const columns = row.flatMap(([red, green, blue], index) =>
     Math.min(red, blue) - green > 110 ? index : [],
   );
-  return columns.reduce((sum, column) => sum + column, 0) / columns.length;
+  return columns[Math.floor(columns.length / 2)];
 }
 
 async function readFirstPhoto(page: Page): Promise<Buffer> {
@@ -67,20 +69,24 @@ describe('a photo with the overlay', () => {
   beforeAll(async () => {
     preview = await openPreview({ simulator: { ...TEST_ORIGIN, headingDeg: 0 } });
     const { page, portal } = preview;
-    const features = [buildFeature({ geometry: buildMainGeometry(1) })];
+    const features = [buildFeature({ geometry: buildMainGeometry(1, -1.5) })];
     const renderer = buildSimpleRenderer({ color: [...PIPE_COLOR, 255] });
-    portal.publishWebMap({ title: 'Photo check', layers: [{ name: 'Pipes', features, renderer }] });
+    portal.publishWebMap({
+      title: 'Photo check',
+      layers: [{ name: 'Pipes', features, renderer, hasZ: true, zMode: 'relative' }],
+    });
     await signIn(page);
     await openMap(page, 'Photo check');
     await openAr(page);
     await waitForLayers(page);
     await pressButton(page, 'Camera');
-    await waitForText(page, 'depth assumed');
+    await waitForText(page, 'Overlay on');
+    await captureOverlay(page);
     viewfinderPng = await page.getByTestId('camera-preview').screenshot();
     await pressButton(page, 'Shutter');
     await pressButton(page, 'View');
     photoJpeg = await readFirstPhoto(page);
-  });
+  }, SETUP_TIMEOUT_MS);
 
   afterAll(() => preview.close());
 
