@@ -23,16 +23,32 @@ function convertError(error: unknown): unknown {
   return new ApiError(reply.data.error.code, reply.data.error.message, retryAfterMs);
 }
 
-/** Sends one request to the backend. Every network or HTTP failure becomes an `ApiError`. */
-export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
+/**
+ * Sends one request to the backend. Every network or HTTP failure becomes an `ApiError`.
+ *
+ * The timeout is a JavaScript timer, because the native one counts only idle time on iOS and is
+ * reported as a network error on Android.
+ */
+export async function sendRequest<Body>({
+  signal,
+  timeout: timeoutMs = REQUEST_TIMEOUT_MS,
+  ...config
+}: AxiosRequestConfig & { signal?: AbortSignal }): Promise<AxiosResponse<Body>> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  if (signal?.aborted) abortRequest();
+  signal?.addEventListener('abort', abortRequest);
   try {
-    return await axios.request<Body>({
-      ...config,
-      timeout: config.timeout ?? REQUEST_TIMEOUT_MS,
-      transitional: { clarifyTimeoutError: true },
-    });
+    return await axios.request<Body>({ ...config, signal: controller.signal });
   } catch (error) {
+    if (controller.signal.aborted && !signal?.aborted) {
+      throw new ApiError('timeout', `No reply to ${config.url} within ${timeoutMs} ms`);
+    }
     throw convertError(error);
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abortRequest);
   }
 }
 
