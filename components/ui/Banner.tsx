@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
@@ -28,15 +29,14 @@ export function Banner({
   const shapeClass = isFullWidth ? 'px-4' : 'rounded-control px-3';
   return (
     <View
-      aria-live="polite"
       className={`flex-row flex-wrap items-center justify-end gap-x-2 ${shapeClass} ${backgroundClass} ${className}`}
     >
       {/* With large text the action wraps below the message. */}
       <View className={`grow flex-row items-center gap-2 ${action ? 'basis-44' : 'shrink'}`}>
         <Icon name={icon} size={20} color={color} />
-        <Text variant="captionBold" color={color} className="shrink grow py-2.5">
+        <LiveText variant="captionBold" color={color} className="shrink grow py-2.5">
           {message}
-        </Text>
+        </LiveText>
       </View>
       {action && (
         <Touchable

@@ -1,5 +1,6 @@
 import type { LatLon } from '@/domain/geodesy/localFrame';
 
+import { convertToLatinDigits } from '../units/latinDigits';
 import { parseAngle, type Angle, type AngleProblem } from './parseAngle';
 
 export type CoordinateProblem =
@@ -25,7 +26,7 @@ const COORDINATE_TOKEN_PATTERN = /^(?:\d.*|LAT|LON|[NSEW+\-°'",.])$/;
 const MIN_PROJECTED_VALUE = 1000;
 
 function normalizeText(text: string): string {
-  const plainText = text
+  const plainText = convertToLatinDigits(text)
     .replace(/[º˚]/g, '°')
     .toUpperCase()
     .replace(/[\u2010-\u2015\u2212]/g, '-')
@@ -85,7 +86,7 @@ function readTokens(tokens: string[]): ParsedCoordinates {
  */
 export function parseCoordinates(text: string): ParsedCoordinates {
   // In 49,5,119 either comma could be the decimal one.
-  if (/^\D*\d+,\d+,\d+\s*$/.test(text) && !/[a-z]{2}/i.test(text))
+  if (/^\D*\d+,\d+,\d+\s*$/.test(convertToLatinDigits(text)) && !/[a-z]{2}/i.test(text))
     return createRefusal('ambiguous');
 
   const normalizedText = normalizeText(text);

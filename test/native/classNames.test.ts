@@ -19,16 +19,20 @@ function compileNativeRules() {
   return cssToReactNativeRuntime(css.toString()).rules;
 }
 
-/** Lists the classes in `className` attributes, without the interpolated ones. */
-function listWrittenClassNames(): string[] {
+function listClassAttributes(): string[] {
   const sources = ['app', 'components'].flatMap((directory) =>
     readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true, encoding: 'utf8' })
       .filter((fileName) => fileName.endsWith('.tsx'))
       .map((fileName) => readFileSync(path.join(ROOT_DIRECTORY, directory, fileName), 'utf8')),
   );
-  const classNames = sources
-    .flatMap((source) => source.match(CLASS_ATTRIBUTE) ?? [])
-    .flatMap((attribute) => attribute.replace(/^\w+=|\$\{[^}]*\}/g, '').match(/[^\s"`{}]+/g) ?? []);
+  return sources.flatMap((source) => source.match(CLASS_ATTRIBUTE) ?? []);
+}
+
+/** Leaves out the interpolated classes. */
+function listWrittenClassNames(): string[] {
+  const classNames = listClassAttributes().flatMap(
+    (attribute) => attribute.replace(/^\w+=|\$\{[^}]*\}/g, '').match(/[^\s"`{}]+/g) ?? [],
+  );
   return [...new Set(classNames)];
 }
 
@@ -43,4 +47,11 @@ it('compiles every class to a native style', () => {
 
 it.each(Object.entries(FONT_FAMILIES))('compiles font-%s to %s', (token, fontFamily) => {
   expect(JSON.stringify(rules[`font-${token}`])).toContain(fontFamily);
+});
+
+// Yoga gives the only child that both grows and shrinks a basis of 0, so its row never wraps.
+it('combines no flex basis with both shrink and grow', () => {
+  const flexibleAttributes = listClassAttributes().filter((text) => text.includes('shrink grow'));
+
+  expect(flexibleAttributes.filter((text) => /basis-(?!0)/.test(text))).toEqual([]);
 });
