@@ -1,6 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
-import type { Renderer } from '@/contract/renderer';
+import type { MapSymbol, Renderer } from '@/contract/renderer';
 import { AppScopeContext } from '@/hooks/useAppScope';
 import { buildLayer, buildSimpleRenderer, buildSymbol } from '@/test/builders/layerBuilders';
 import {
@@ -57,4 +57,26 @@ it('says when the symbol is simplified', async () => {
   await renderLegend({ ...buildSimpleRenderer(), isSimplified: true });
 
   expect(await screen.findByText(/^Simplified symbol/)).toBeOnTheScreen();
+});
+
+describe('the note on identical classes', () => {
+  function renderValveLegend(closedSymbol: MapSymbol) {
+    const classes = [
+      { values: [], symbol, label: 'Open' },
+      { values: [], symbol: closedSymbol, label: 'Closed' },
+    ];
+    return renderLegend(buildUniqueValueRenderer({ classes }));
+  }
+
+  it('appears when two classes share a symbol', async () => {
+    await renderValveLegend(symbol);
+
+    expect(screen.getByText(/^Some classes look the same/)).toBeOnTheScreen();
+  });
+
+  it('is absent when every class has its own symbol', async () => {
+    await renderValveLegend(buildSymbol({ dashStyle: 'dot' }));
+
+    expect(screen.queryByText(/^Some classes look the same/)).not.toBeOnTheScreen();
+  });
 });

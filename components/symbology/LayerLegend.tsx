@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Layer } from '@/contract/layers';
 import { formatNumber } from '@/domain/attributes/formatAttribute';
-import { createLegend, type LegendLabel } from '@/domain/symbology/legend';
+import { createLegend, hasIdenticalSymbols, type LegendLabel } from '@/domain/symbology/legend';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { SymbolSwatch } from './SymbolSwatch';
@@ -40,6 +40,17 @@ function formatLabel(label: LegendLabel, t: TFunction, locale: string): string {
   }
 }
 
+function LegendNote({ text }: { text: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name="information-circle-outline" color="text-muted" />
+      <Text variant="caption" color="text-muted" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** Renders nothing for a layer with one unlabelled symbol, which `LayerSwatch` already shows. */
 export function LayerLegend({ layer }: LayerLegendProps): ReactElement | null {
   const { t } = useTranslation();
@@ -50,6 +61,7 @@ export function LayerLegend({ layer }: LayerLegendProps): ReactElement | null {
     () => createLegend({ renderer, fields }),
     [renderer, fields],
   );
+  const isAmbiguous = useMemo(() => hasIdenticalSymbols(entries), [entries]);
   const visibleEntries = entries.slice(0, entryLimit).concat(otherEntry ?? []);
   const hiddenCount = Math.max(entries.length - entryLimit, 0);
   if (visibleEntries.length === 0 && !renderer.isSimplified) return null;
@@ -92,14 +104,8 @@ export function LayerLegend({ layer }: LayerLegendProps): ReactElement | null {
           )}
         </View>
       )}
-      {renderer.isSimplified && (
-        <View className="flex-row items-center gap-1.5">
-          <Icon name="information-circle-outline" color="text-muted" />
-          <Text variant="caption" color="text-muted" className="shrink">
-            {t('symbology.simplified')}
-          </Text>
-        </View>
-      )}
+      {renderer.isSimplified && <LegendNote text={t('symbology.simplified')} />}
+      {isAmbiguous && <LegendNote text={t('symbology.identicalClasses')} />}
     </View>
   );
 }

@@ -79,6 +79,13 @@ function listStopEntries(
   }));
 }
 
+/** Glyphs and hatches are not drawn, so classes that differ only in those share one symbol. */
+export function hasIdenticalSymbols(entries: LegendEntry[]): boolean {
+  const classEntries = entries.filter(({ label }) => label.type !== 'stop');
+  const distinctSymbols = new Set(classEntries.map(({ symbol }) => JSON.stringify(symbol)));
+  return distinctSymbols.size < classEntries.length;
+}
+
 /** Lists the symbols as they are drawn. Classes with the same label and symbol appear once. */
 export function createLegend(layer: LegendSource): Legend {
   const { renderer } = layer;

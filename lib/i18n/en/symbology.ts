@@ -8,4 +8,5 @@ export const symbology = {
   showMore: 'Show more ({{hiddenCount}} left)',
   showFewer: 'Show fewer',
   simplified: 'Simplified symbol – it looks different in the office map.',
+  identicalClasses: 'Some classes look the same here. Tap an asset to read its record.',
 } as const;
