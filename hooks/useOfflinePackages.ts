@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { formatBbox, type Extent } from '@/contract/geometry';
 import { computeAreaKm2 } from '@/domain/geodesy/extents';
-import type { OfflinePackage } from '@/domain/offline/offlinePackage';
+import type { DownloadError, OfflinePackage } from '@/domain/offline/offlinePackage';
 import {
   checkPackageArea,
   type PackageRefusal,
@@ -24,8 +24,8 @@ export type PackageEstimateResult = { areaKm2: number; refusal: PackageRefusal |
   /** `idle`: there is no extent, or it is too large. */
   (
     | { status: 'idle' | 'offline' | 'loading' }
-    | { status: 'error'; error: unknown; layerName: string | null; retryEstimate(): void }
-    | ({ status: 'ready' } & PackageSize)
+    | ({ status: 'error'; retryEstimate(): void } & DownloadError)
+    | ({ status: 'ready'; excludedLayerNames: string[]; retryEstimate(): void } & PackageSize)
   );
 
 export interface OfflineStorage {
@@ -66,16 +66,15 @@ export function usePackageEstimate(webMapId: string, extent: Extent | null): Pac
     gcTime: 0,
   });
 
+  const retryEstimate = (): void => void query.refetch();
+
   if (!extent || area.refusal) return { ...area, status: 'idle' };
   if (!isOnline) return { ...area, status: 'offline' };
-  if (query.data) return { ...area, ...query.data, status: 'ready' };
-  if (!query.error) return { ...area, status: 'loading' };
-  return {
-    ...area,
-    ...unwrapLayerError(query.error),
-    status: 'error',
-    retryEstimate: () => void query.refetch(),
-  };
+  if (query.error) {
+    return { ...area, ...unwrapLayerError(query.error), status: 'error', retryEstimate };
+  }
+  if (!query.data) return { ...area, status: 'loading' };
+  return { ...area, ...query.data, status: 'ready', retryEstimate };
 }
 
 export function useOfflineStorage(): OfflineStorage {

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import type { PackageEstimateResult } from '@/hooks/useOfflinePackages';
+import { usePackageActions, type PackageEstimateResult } from '@/hooks/useOfflinePackages';
 import type { MapContent } from '@/hooks/useMapContent';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { describeFailure } from './describePackage';
+import { ExcludeLayerButton } from './ExcludeLayerButton';
 
 /** Leaves the shrunken area clear of the limit despite the basemap's rounding of its zoom. */
 const SHRINK_TARGET_RATIO = 0.98;
@@ -20,6 +21,7 @@ interface AreaNoticeProps {
 export function AreaNotice({ estimate, content }: AreaNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { includeAllLayers } = usePackageActions();
   const { refusal } = estimate;
 
   if (refusal?.cause === 'areaTooLarge') {
@@ -38,8 +40,26 @@ export function AreaNotice({ estimate, content }: AreaNoticeProps): ReactElement
     const cause = describeFailure({ ...estimate, cause: 'error' }, formatter);
     const action = { label: t('common.retry'), onPress: estimate.retryEstimate };
     return (
-      <Banner tone="danger" message={t('offline.area.estimateFailed', { cause })} action={action} />
+      <>
+        <Banner
+          tone="danger"
+          message={t('offline.area.estimateFailed', { cause })}
+          action={action}
+        />
+        <ExcludeLayerButton failure={estimate} onExcluded={estimate.retryEstimate} />
+      </>
     );
+  }
+  if (estimate.status === 'ready' && estimate.excludedLayerNames.length > 0) {
+    const layerNames = estimate.excludedLayerNames.join(', ');
+    const action = {
+      label: t('offline.area.include'),
+      onPress() {
+        includeAllLayers();
+        estimate.retryEstimate();
+      },
+    };
+    return <Banner message={t('offline.card.unavailableLayers', { layerNames })} action={action} />;
   }
   if (estimate.status === 'ready' && estimate.featureCount === 0) {
     return <Banner message={t('offline.area.empty')} />;

@@ -17,6 +17,7 @@ import { usePackageActions } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { convertToPercent, describeContents, listPackageNotes } from './describePackage';
+import { ExcludeLayerButton } from './ExcludeLayerButton';
 import { APPEARANCE_BY_STATUS } from './statusAppearance';
 
 interface PackageProps {
@@ -119,7 +120,8 @@ export function PackageCard({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { isOnline } = useDevice();
-  const { status, progress, copy } = offlinePackage;
+  const { retryDownload } = usePackageActions();
+  const { id, status, progress, copy, failure } = offlinePackage;
   const { icon, tone } = APPEARANCE_BY_STATUS[status];
   const notes = listPackageNotes(offlinePackage, isOnline, formatter);
   const titleKey = `offline.${copy ? 'statusWithCopy' : 'status'}.${status}` as const;
@@ -142,6 +144,9 @@ export function PackageCard({
       <View className="flex-row flex-wrap gap-2.5">
         <PackageButtons offlinePackage={offlinePackage} onShow={onShow} />
       </View>
+      {failure?.cause === 'error' && (
+        <ExcludeLayerButton failure={failure} onExcluded={() => retryDownload(id)} />
+      )}
     </Card>
   );
 }

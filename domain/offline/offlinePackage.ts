@@ -13,14 +13,19 @@ export interface PackageCopy {
   isStale: boolean;
   /** The layers that it lacks because the account had no access to them. */
   deniedLayerNames: string[];
-  /** The layers that it lacks because their service was deleted or is on a blocked host. */
+  /** The layers that it lacks because their service was deleted, blocked or failing. */
   unavailableLayerNames: string[];
 }
 
-export type PackageFailure =
-  | PackageRefusal
-  /** `layerName` is null when the failure does not concern one layer. */
-  | { cause: 'error'; error: unknown; layerName: string | null };
+export interface DownloadError {
+  error: unknown;
+  /** Null when the failure does not concern one layer. */
+  layerName: string | null;
+  /** Set when the download can succeed without that layer. */
+  excludableLayerId?: string;
+}
+
+export type PackageFailure = PackageRefusal | ({ cause: 'error' } & DownloadError);
 
 /** One downloaded, or requested, area of a web map. */
 export interface OfflinePackage {

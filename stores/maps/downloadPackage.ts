@@ -63,7 +63,7 @@ async function downloadPart(
   async function handleFailure(error: unknown): Promise<never> {
     // A newer backend may reject the stored cursor. The next attempt then starts the part again.
     if (hasErrorCode(error, 'invalidParameter')) await downloads.deletePart(copyId, partKey);
-    throw new LayerError(layer.name, error);
+    throw new LayerError(layer, error);
   }
 
   let cursor = startCursor;
@@ -98,19 +98,22 @@ async function completeCopy(
   const thumbnailUri = await fetchThumbnail(resources, map, signal);
   const storedParts = await resources.downloads.listParts(copyId);
   const downloadedLayers = new Set(parts.map(({ layer }) => layer));
+  const missingLayers = map.layers.filter(
+    (layer) => layer.status !== 'unsupported' && !downloadedLayers.has(layer),
+  );
 
-  function listMissingNames(...statuses: Layer['status'][]): string[] {
-    return map.layers
-      .filter((layer) => statuses.includes(layer.status) && !downloadedLayers.has(layer))
-      .map(({ name }) => name);
+  function isDenied({ id, status }: Layer): boolean {
+    return status === 'noAccess' || resources.access.isDenied(id);
   }
 
   const manifest = {
     ...sumSizes(storedParts),
     createdAt: storedParts.at(0)?.fetchedAt ?? resources.getIsoTime(),
     version: readMapVersion(map),
-    deniedLayerNames: listMissingNames('available', 'noAccess'),
-    unavailableLayerNames: listMissingNames('failed'),
+    deniedLayerNames: missingLayers.filter(isDenied).map(({ name }) => name),
+    unavailableLayerNames: missingLayers
+      .filter((layer) => !isDenied(layer))
+      .map(({ name }) => name),
   };
   await resources.downloads.completeCopy(copyId, {
     manifest,

@@ -31,24 +31,32 @@ export interface PackagePart extends PackageSize {
 
 export interface PackageEstimate extends PackageSize {
   refusal: PackageRefusal | null;
+  excludedLayerNames: string[];
 }
 
 /** Both methods reject with a `LayerError` when one layer cannot be downloaded. */
 export interface PackageEstimator {
-  /** Includes hidden layers. Leaves out those that are unsupported, denied or permanently failed. */
+  /** Failing layers that the user chose to download without. The choice is not stored. */
+  excludedLayerIds: Set<string>;
+  /** Includes hidden layers. Leaves out unsupported, denied, permanently failed and excluded ones. */
   estimateParts(map: WebMap, extent: Extent, signal?: AbortSignal): Promise<PackagePart[]>;
   /** Checks the free storage too. */
   estimatePackage(webMapId: string, extent: Extent, signal?: AbortSignal): Promise<PackageEstimate>;
-}
-
-function findFailedLayer({ layers }: WebMap): Layer | undefined {
-  return layers.find(hasTransientFailure);
 }
 
 /** Multiplies each layer's feature count by the mean stored size of a sample of its features. */
 export function createPackageEstimator(resources: MapResources): PackageEstimator {
   const { source, features, webMaps } = resources;
   const samplesByLayerId = new Map<string, { requiredCount: number; size: PackageSize }>();
+  const excludedLayerIds = new Set<string>();
+
+  function isExcluded({ id }: Layer): boolean {
+    return excludedLayerIds.has(id);
+  }
+
+  function findFailedLayer({ layers }: WebMap): Layer | undefined {
+    return layers.find((layer) => hasTransientFailure(layer) && !isExcluded(layer));
+  }
 
   async function measureSample(
     query: FeatureQuery,
@@ -84,7 +92,7 @@ export function createPackageEstimator(resources: MapResources): PackageEstimato
       return { layer, range, featureCount, byteCount };
     } catch (error) {
       if (hasErrorCode(error, 'noAccess')) return null;
-      throw new LayerError(layer.name, error);
+      throw new LayerError(layer, error);
     }
   }
 
@@ -96,25 +104,30 @@ export function createPackageEstimator(resources: MapResources): PackageEstimato
     const failedLayer = findFailedLayer(map);
     if (failedLayer) {
       const cause = new ApiError('upstreamFailed', `statusReason is ${failedLayer.statusReason}`);
-      throw new LayerError(failedLayer.name, cause);
+      throw new LayerError(failedLayer, cause);
     }
     const enqueue = createLimiter(MAX_CONCURRENT_REQUEST_COUNT);
     const ranges = convertToTileRanges(extent);
     const requests = map.layers
-      .filter(({ status }) => status === 'available')
+      .filter((layer) => layer.status === 'available' && !isExcluded(layer))
       .flatMap((layer) => ranges.map((range) => enqueue(() => estimatePart(layer, range, signal))));
     const parts = await Promise.all(requests).finally(enqueue.clearQueue);
     return parts.filter((part) => part !== null);
   }
 
   return {
+    excludedLayerIds,
     estimateParts,
     async estimatePackage(webMapId, extent, signal) {
       let record = await webMaps.readWebMap(webMapId);
       if (!record || findFailedLayer(record.map))
         record = await fetchWebMap(resources, webMapId, signal);
       const size = sumSizes(await estimateParts(record.map, extent, signal));
-      return { ...size, refusal: checkFreeStorage(size.byteCount, await resources.getFreeBytes()) };
+      return {
+        ...size,
+        refusal: checkFreeStorage(size.byteCount, await resources.getFreeBytes()),
+        excludedLayerNames: record.map.layers.filter(isExcluded).map(({ name }) => name),
+      };
     },
   };
 }

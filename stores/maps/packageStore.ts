@@ -20,8 +20,12 @@ export interface PackageActions {
   /** Discards a queued, running or failed download. A previous copy stays. */
   cancelDownload(packageId: number): Promise<void>;
   retryDownload(packageId: number): Promise<void>;
+  /** Tries the excluded layers again. */
   updatePackage(packageId: number): Promise<void>;
   deletePackage(packageId: number): Promise<void>;
+  /** Leaves a failing layer out of later estimates and downloads. */
+  excludeLayer(layerId: string): void;
+  includeAllLayers(): void;
 }
 
 export interface PackageState extends PackageActions {
@@ -50,10 +54,14 @@ export async function createPackageStore(
     cancelDownload: (packageId) =>
       deleteData([packageId], () => repository.deletePendingCopy(packageId)).catch(showError),
     retryDownload: (packageId) => queue.changePackages([packageId]).catch(showError),
-    updatePackage: (packageId) =>
-      queue
+    updatePackage(packageId) {
+      estimator.excludedLayerIds.clear();
+      return queue
         .changePackages([packageId], () => repository.createPendingCopy(packageId))
-        .catch(showError),
+        .catch(showError);
+    },
+    excludeLayer: (layerId) => void estimator.excludedLayerIds.add(layerId),
+    includeAllLayers: () => estimator.excludedLayerIds.clear(),
     deletePackage: (packageId) =>
       deleteData([packageId], () => repository.deletePackage(packageId)).catch(showError),
     deleteAllOfflineData: () =>

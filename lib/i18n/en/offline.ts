@@ -1,6 +1,7 @@
 export const offline = {
   download: 'Download for offline',
   downloadAnother: 'Download another area',
+  excludeLayer: 'Continue without {{layerName}}',
   needsConnection: 'Downloading needs a connection.',
   demo: { title: 'Always available offline', detail: 'The demo is part of the app.' },
   status: {
@@ -65,6 +66,7 @@ export const offline = {
     empty: 'This map has no assets inside the frame.',
     existingHint: 'Dashed outlines are already downloaded.',
     partialPreview: 'Zoom in to see everything. The download includes it all.',
+    include: 'Include',
     shrink: 'Shrink',
     start: 'Download',
     started: 'Download started. Keep the app open until it is ready.',
