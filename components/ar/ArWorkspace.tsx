@@ -67,6 +67,7 @@ export function ArWorkspace({
         selection={sheet === 'nudge' ? alignmentTarget : tools.selection}
         annotations={tools.annotations}
         labelInsets={labelInsets}
+        isShifted={tools.panel.type === 'feature'}
         onPick={handlePick}
       />
       <PassThroughView

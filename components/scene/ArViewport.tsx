@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { useServices } from '@/hooks/useAppScope';
@@ -27,6 +28,7 @@ import { SceneSurface, type SceneSurfaceHandle } from './SceneSurface';
 import { useArConditions } from './useArConditions';
 import { useArFrame } from './useArFrame';
 import { useMapScene } from './useMapScene';
+import { useViewShift } from './useViewShift';
 
 export interface CapturedFrame {
   photo: StillPhoto;
@@ -44,6 +46,8 @@ interface ArViewportProps extends SceneContent {
   webMapId?: string;
   /** The edges that the screen's controls cover, which labels and the arrow keep clear of. */
   labelInsets?: Partial<ViewInsets>;
+  /** Moves the camera image and the overlay up together, clear of `labelInsets.bottom`. */
+  isShifted?: boolean;
   /** Called for every tap, with no hits when it misses. */
   onPick?(hits: LayerFeature[]): void;
   ref?: Ref<ArViewportHandle>;
@@ -67,6 +71,7 @@ function addLabelMargin(insets: Partial<ViewInsets> = {}): ViewInsets {
 export function ArViewport({
   webMapId,
   labelInsets,
+  isShifted = false,
   onPick,
   ref,
   ...content
@@ -77,7 +82,8 @@ export function ArViewport({
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [tracker] = useState(createLabelTracker);
   const isScreenVisible = useIsScreenVisible();
-  const insets = addLabelMargin(labelInsets);
+  const screenInsets = addLabelMargin(labelInsets);
+  const { shiftStyle, insets, recordTap } = useViewShift(isShifted, screenInsets);
   const scene = useMapScene('ar', content);
   const updateFrame = useArFrame({ scene, tracker, webMapId, layers: content.layers, insets });
   useArConditions(scene);
@@ -106,23 +112,27 @@ export function ArViewport({
     .withTestId('ar-tap')
     .runOnJS(true)
     .maxDistance(MAX_TAP_TRAVEL_PX)
-    .onStart(({ x, y }) => onPick?.(scene.pickFeatures({ xPx: x, yPx: y })));
+    .onStart(({ x, y }) => {
+      const hits = scene.pickFeatures({ xPx: x, yPx: y });
+      if (hits.length > 0) recordTap(y);
+      onPick?.(hits);
+    });
 
   return (
     <View className="absolute inset-0 overflow-hidden bg-viewfinder">
       {hasCameraFailed && (
-        <CameraFailure insets={insets} onRetry={() => setHasCameraFailed(false)} />
+        <CameraFailure insets={screenInsets} onRetry={() => setHasCameraFailed(false)} />
       )}
       {isScreenVisible && !hasCameraFailed && (
         <GestureDetector gesture={tapGesture}>
-          <View collapsable={false} className="absolute inset-0">
+          <Animated.View collapsable={false} style={[StyleSheet.absoluteFill, shiftStyle]}>
             <CameraFeed cameraRef={cameraRef} onError={() => setHasCameraFailed(true)} />
             <View className="absolute inset-0" style={styles.overlay}>
               <SceneSurface ref={surfaceRef} scene={scene} onFrame={updateFrame} />
               <AssetLabels tracker={tracker} />
               <NearestAssetArrow tracker={tracker} insets={insets} />
             </View>
-          </View>
+          </Animated.View>
         </GestureDetector>
       )}
     </View>
