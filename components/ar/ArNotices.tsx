@@ -35,7 +35,7 @@ export function ArNotices({ webMapId, layerData, isSheetOpen }: ArNoticesProps):
         layers={layers}
         isOutsideDownloadedArea={isOutsideDownloadedArea}
       />
-      {!isSheetOpen && <AlignmentBanner webMapId={webMapId} />}
+      <AlignmentBanner webMapId={webMapId} isCompact={isSheetOpen} />
       {!isSheetOpen && <CalibrationPrompt />}
     </PassThroughView>
   );

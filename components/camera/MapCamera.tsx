@@ -14,10 +14,12 @@ export function MapCamera({
 }: { webMapId: string } & ReportCameraProps): ReactElement {
   const { layers } = useNearbyLayerData(webMapId);
   const nudge = useActiveNudge(webMapId);
-  const hasPosition = usePositionValue(({ position }) => position !== null);
+  const hasPose = usePositionValue(
+    ({ position, headingDeg }) => position !== null && headingDeg !== null,
+  );
   const missingLayerNames = listMissingLayerNames(layers);
   // An overlay that can draw nothing would pass for a clear street.
-  const canDraw = hasPosition && layers.length > 0;
+  const canDraw = hasPose && layers.length > 0;
   const map = { webMapId, layers, overlay: { nudge, missingLayerNames } };
   return <ReportCamera {...cameraProps} map={canDraw ? map : undefined} />;
 }

@@ -11,8 +11,17 @@ import { useAlignment, useSaveNudge } from '@/hooks/useAlignment';
 import { useFormatter } from '@/hooks/useSettings';
 import { summarizeNudge } from '@/lib/positioning/describeFix';
 
+interface AlignmentBannerProps {
+  webMapId: string;
+  /** Leaves out the buttons of a suspended offset. */
+  isCompact: boolean;
+}
+
 /** Says that a saved offset is moving the overlay, or why it is not. */
-export function AlignmentBanner({ webMapId }: { webMapId: string }): ReactElement | null {
+export function AlignmentBanner({
+  webMapId,
+  isCompact,
+}: AlignmentBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const alignment = useAlignment(webMapId);
@@ -28,6 +37,9 @@ export function AlignmentBanner({ webMapId }: { webMapId: string }): ReactElemen
     distance: formatter.formatLength(MAX_OFFSET_DISTANCE_M, 0),
     hours: MAX_OFFSET_AGE_HOURS,
   });
+  if (isCompact) {
+    return <Badge tone="warning" icon="move-outline" label={message} className="self-start" />;
+  }
   return (
     <View className="flex-row items-center rounded-control bg-warning">
       <Banner

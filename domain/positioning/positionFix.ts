@@ -34,12 +34,16 @@ export interface TimedFix {
   receivedAtMs: number;
 }
 
+export function isRtkFix({ fixQuality }: PositionFix): boolean {
+  return fixQuality === 'rtkFixed' || fixQuality === 'rtkFloat';
+}
+
 /**
  * Identifies the source, corrections and datum of a fix. Positions with different keys have
  * different systematic errors: they are never blended, and a nudge for one does not suit the other.
  */
-export function getSourceKey({ source, fixQuality, datumOffset }: PositionFix): string {
-  const solution = fixQuality === 'rtkFixed' || fixQuality === 'rtkFloat' ? 'rtk' : 'standalone';
-  const { eastM = 0, northM = 0, upM = 0 } = datumOffset ?? {};
-  return [source, solution, eastM, northM, upM].join();
+export function getSourceKey(fix: PositionFix): string {
+  const solution = isRtkFix(fix) ? 'rtk' : 'standalone';
+  const { eastM = 0, northM = 0, upM = 0 } = fix.datumOffset ?? {};
+  return [fix.source, solution, eastM, northM, upM].join();
 }

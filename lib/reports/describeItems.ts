@@ -1,5 +1,6 @@
+import { getDatumAllowanceM } from '@/domain/measurement/viewpoint';
 import { isZeroNudge } from '@/domain/positioning/nudge';
-import type { PositionFix } from '@/domain/positioning/positionFix';
+import { isRtkFix, type PositionFix } from '@/domain/positioning/positionFix';
 import type {
   FeatureItem,
   MeasurementItem,
@@ -70,6 +71,9 @@ function listFixRows(fix: PositionFix | null, formatter: Formatter): ItemRow[] {
   ];
   if (fix.datumOffset) {
     rows.push(createRow('datumOffset', describeDatumOffset(fix.datumOffset, formatter)));
+  } else if (isRtkFix(fix)) {
+    const distance = formatter.formatLength(getDatumAllowanceM(fix), 0);
+    rows.push(createRow('datumOffset', i18n.t('reports.email.unknownDatum', { distance })));
   }
   return rows;
 }

@@ -1,5 +1,6 @@
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 import type { PhotoMetadata } from '@/domain/reports/report';
+import { buildFix } from '@/test/builders/positioningBuilders';
 import { buildPhotoMetadata } from '@/test/builders/reportBuilders';
 
 import { createFormatter } from '../format/formatter';
@@ -31,6 +32,12 @@ describe('createPhotoStamp', () => {
       'No position available',
       'Heading unknown · 2027-01-08 10:22:33 UTC-08:00',
     ]);
+  });
+
+  it('warns that an overlay may be misplaced at an accuracy worse than 5 m', () => {
+    const { warnings } = buildStamp({ overlay: COMPLETE_OVERLAY, fix: buildFix({ hAccM: 9 }) });
+
+    expect(warnings).toContain('Low accuracy – overlay may be misplaced');
   });
 
   it('marks a demo photo', () => {

@@ -1,4 +1,5 @@
 import { isZeroNudge } from '@/domain/positioning/nudge';
+import { isAccuracyLow } from '@/domain/positioning/uncertainty';
 import type { PhotoMetadata, PhotoOverlay } from '@/domain/reports/report';
 import { formatZonedTime } from '@/domain/reports/zonedTime';
 
@@ -55,6 +56,7 @@ export function createPhotoStamp(
     warnings: [
       ...(isDemo ? [i18n.t('reports.stamp.demo')] : []),
       ...(overlay ? listOverlayWarnings(overlay, formatter) : []),
+      ...(overlay && fix && isAccuracyLow(fix.hAccM) ? [i18n.t('ar.lowAccuracy')] : []),
     ],
   };
 }

@@ -3,6 +3,8 @@ export const ar = {
   disclaimer: 'Records only – not a locate',
   lowAccuracy: 'Low accuracy – overlay may be misplaced',
   noPosition: 'Assets are hidden until your position is known. Move to open sky.',
+  noHeading: 'Assets are hidden until the compass responds. If this lasts, use 2D.',
+  unknownDatum: 'Datum offset not set – may be {{distance}} off',
   continueWithoutLocation: 'Continue without location',
   refresh: 'Refresh',
   camera: 'Camera',

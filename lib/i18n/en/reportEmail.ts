@@ -25,6 +25,7 @@ export const reportEmail = {
   accuracy: 'Accuracy',
   source: 'Position source',
   datumOffset: 'Datum offset',
+  unknownDatum: 'not set, so the position may be {{distance}} from the map’s',
   heading: 'Camera heading',
   overlay: 'Overlay',
   overlayDrawn: 'the map records are drawn over this photo',
