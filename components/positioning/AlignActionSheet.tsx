@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -24,7 +25,7 @@ import { describeAlignmentRefusal } from '@/lib/positioning/describeAlignmentRef
 import { Crosshair } from './Crosshair';
 
 /** Keeps the sheet below the crosshair. */
-const MAX_HEIGHT_RATIO = 0.44;
+const MAX_HEIGHT_RATIO = 0.45;
 
 interface AlignActionSheetProps {
   target: NearestFeature;
@@ -74,6 +75,8 @@ export function AlignActionSheet({
     <>
       <Crosshair />
       <Sheet
+        // With large text the sheet scrolls. A new key brings a refusal at its top into view.
+        key={refusalMessage}
         title={
           <>
             <Text variant="label" color="heading" numberOfLines={1}>
@@ -93,22 +96,6 @@ export function AlignActionSheet({
             onPress={onChangeTarget}
           />
         }
-        footer={
-          <>
-            <Button
-              icon="footsteps-outline"
-              label={t('positioning.align.stand')}
-              onPress={setShift}
-              className="flex-1"
-            />
-            <Button
-              icon="locate-outline"
-              label={t('positioning.align.aim')}
-              onPress={setRotation}
-              className="flex-1"
-            />
-          </>
-        }
       >
         {refusalMessage === null ? (
           <Text variant="caption" color="text-muted">
@@ -119,6 +106,20 @@ export function AlignActionSheet({
         ) : (
           <Banner message={refusalMessage} />
         )}
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            icon="footsteps-outline"
+            label={t('positioning.align.stand')}
+            onPress={setShift}
+            className="max-w-full grow"
+          />
+          <Button
+            icon="locate-outline"
+            label={t('positioning.align.aim')}
+            onPress={setRotation}
+            className="max-w-full grow"
+          />
+        </View>
       </Sheet>
     </>
   );

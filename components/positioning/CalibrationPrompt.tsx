@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import { usePositionValue } from '@/hooks/usePosition';
+
+import { MAX_OVERLAY_TEXT_SCALE } from './overlayTextScale';
 
 function FigureEightIllustration(): ReactElement {
   return (
@@ -35,19 +38,19 @@ export function CalibrationPrompt(): ReactElement | null {
   const needsCalibration = usePositionValue((status) => status.needsCalibration);
   if (!needsCalibration) return null;
   return (
-    <View
-      accessible
-      aria-live="polite"
-      className="flex-row items-center gap-1 rounded-control bg-overlay px-2.5 py-2"
-    >
+    <View accessible className="flex-row items-center gap-1 rounded-control bg-overlay px-2.5 py-2">
       <FigureEightIllustration />
       <View className="flex-1">
-        <Text variant="bodyBold" color="warning">
+        <Text maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE} variant="bodyBold" color="warning">
           {t('positioning.calibration.title')}
         </Text>
-        <Text variant="caption" color="on-overlay">
+        <LiveText
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          variant="caption"
+          color="on-overlay"
+        >
           {t('positioning.calibration.message')}
-        </Text>
+        </LiveText>
       </View>
     </View>
   );

@@ -8,6 +8,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { LONG_PRESS_NUDGE_STEPS, NUDGE_STEPS, type NudgeAxis } from '@/domain/positioning/nudge';
 import { useFormatter } from '@/hooks/useSettings';
 
+import { MAX_OVERLAY_TEXT_SCALE } from './overlayTextScale';
+
 const KEYS = {
   north: { axis: 'dNorthM', sign: 1, icon: 'chevron-up' },
   south: { axis: 'dNorthM', sign: -1, icon: 'chevron-down' },
@@ -19,8 +21,6 @@ const KEYS = {
   right: { axis: 'rotDeg', sign: 1, icon: 'arrow-redo-outline' },
 } satisfies Record<string, { axis: NudgeAxis; sign: number; icon: IconName }>;
 
-/** The pad is five keys wide, so its captions cannot grow as far as other text. */
-const MAX_CAPTION_SCALE = 1.2;
 /** On a shorter screen, three rows of keys would hide most of the ground. */
 const THREE_ROW_MIN_HEIGHT_PX = 740;
 
@@ -33,7 +33,7 @@ function PadCaption({ text }: { text: string }): ReactElement {
     <Text
       variant="caption"
       color="text-muted"
-      maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+      maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
       className="w-14 text-center"
     >
       {text}
@@ -61,7 +61,7 @@ export function NudgePad({ onStep }: NudgePadProps): ReactElement {
           <Text
             variant="captionBold"
             color="on-secondary"
-            maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+            maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
             className="-mt-1"
           >
             {t(`positioning.nudge.keyCaptions.${name}`)}

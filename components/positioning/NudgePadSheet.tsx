@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { LiveText } from '@/components/ui/LiveText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import {
@@ -21,6 +22,7 @@ import { formatDirection } from '@/lib/measurement/formatMeasurement';
 import { describeNudge } from '@/lib/positioning/describeFix';
 
 import { NudgePad } from './NudgePad';
+import { MAX_OVERLAY_TEXT_SCALE } from './overlayTextScale';
 
 interface NudgePadSheetProps {
   nudge: Nudge;
@@ -38,11 +40,16 @@ function NudgeTitle(): ReactElement {
   );
   return (
     <>
-      <Text role="heading" variant="title">
+      <Text maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE} role="heading" variant="title">
         {t('positioning.nudge.title')}
       </Text>
       {direction !== null && (
-        <Text variant="caption" color="text-muted" className="-mt-1">
+        <Text
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          variant="caption"
+          color="text-muted"
+          className="-mt-1"
+        >
           {t('positioning.nudge.facing', { direction })}
         </Text>
       )}
@@ -85,9 +92,7 @@ export function NudgePadSheet({
       title={<NudgeTitle />}
       onClose={onClose}
       headerAction={
-        <View className="max-w-[56%]">
-          <Chip icon="locate-outline" label={t('positioning.nudge.align')} onPress={onAlign} />
-        </View>
+        <Chip icon="locate-outline" label={t('positioning.nudge.align')} onPress={onAlign} />
       }
       footer={
         <>
@@ -102,10 +107,14 @@ export function NudgePadSheet({
       }
     >
       {/* Above the keys, so that they do not move when long values wrap. */}
-      <View aria-live="polite" className="rounded-control bg-background px-2 py-1.5">
-        <Text variant="mono" className="text-center tracking-tighter">
+      <View className="rounded-control bg-background px-2 py-1.5">
+        <LiveText
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          variant="mono"
+          className="text-center tracking-tighter"
+        >
           {describeNudge(nudge, formatter)}
-        </Text>
+        </LiveText>
       </View>
       <NudgePad onStep={applyStep} />
     </Sheet>

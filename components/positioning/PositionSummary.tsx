@@ -13,6 +13,8 @@ import {
   describeHeadingAccuracy,
 } from '@/lib/positioning/describeFix';
 
+import { MAX_OVERLAY_TEXT_SCALE } from './overlayTextScale';
+
 /** The source, fix quality and accuracies, in white for a dark background. */
 export function PositionSummary(): ReactElement {
   const { t } = useTranslation();
@@ -37,10 +39,10 @@ export function PositionSummary(): ReactElement {
     <View accessible className="flex-row items-center gap-2 py-1">
       <View className={`h-2.5 w-2.5 rounded-full ${dotClass}`} />
       <View className="shrink">
-        <Text variant="bodyBold" color="on-overlay">
+        <Text maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE} variant="bodyBold" color="on-overlay">
           {title}
         </Text>
-        <Text variant="caption" color="on-overlay">
+        <Text maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE} variant="caption" color="on-overlay">
           {detail}
         </Text>
       </View>

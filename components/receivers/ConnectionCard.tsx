@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import type { GnssDevice } from '@/domain/positioning/gnssDevice';
 import { useIsScreenVisible } from '@/hooks/useDevice';
@@ -78,9 +79,9 @@ export function ConnectionCard({ connection, savedReceiver }: ConnectionCardProp
         <ReceiverReadings readings={state} />
       )}
       {state.status !== 'fix' && (
-        <Text variant="caption" color="text-muted" aria-live="polite">
+        <LiveText variant="caption" color="text-muted">
           {t(`positioning.receivers.stateHints.${state.status}`)}
-        </Text>
+        </LiveText>
       )}
       <View className="flex-row flex-wrap gap-x-3">
         <Button

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useSettings';
 import type { DiscoveredReceiver } from '@/services/receiver/receiverTransport';
 
@@ -45,13 +45,17 @@ export function NearbyReceiverCard({ receiver }: { receiver: DiscoveredReceiver 
           rssi: formatNumber(rssiDbm),
         });
   return (
-    <Card>
-      <ListRow
-        leading={<SignalBars barCount={barCount} />}
-        title={name}
-        subtitle={subtitle}
-        trailing={<ConnectButton receiver={receiver} />}
-      />
+    <Card className="flex-row items-center gap-3">
+      <SignalBars barCount={barCount} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+        <View className="max-w-full">
+          <Text variant="bodyBold">{name}</Text>
+          <Text variant="caption" color="text-muted">
+            {subtitle}
+          </Text>
+        </View>
+        <ConnectButton receiver={receiver} />
+      </View>
     </Card>
   );
 }

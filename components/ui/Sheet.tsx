@@ -95,7 +95,7 @@ export function Sheet({
             <View className="mt-2 h-[5px] w-11 self-center rounded-full bg-header" />
             <View className="flex-row items-center">
               <View className="flex-1 flex-row flex-wrap items-center">
-                <View className="grow basis-36 pr-2">
+                <View className="grow basis-32 pr-2">
                   {typeof title === 'string' ? (
                     <Text role="heading" variant="title">
                       {title}
