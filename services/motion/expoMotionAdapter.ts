@@ -5,22 +5,15 @@ import { Platform } from 'react-native';
 import type { MotionSample } from '@/domain/positioning/motionSample';
 
 import type { Unsubscribe } from '../subscription';
+import { createScreenRotationResolver, type ScreenRotationResolver } from './iosScreenRotation';
 import type { MotionService } from './motionService';
 
 /** Just under one frame: Android sends on a frame only when more than this has elapsed. */
 const UPDATE_INTERVAL_MS = 15;
 
-/** These are UIInterfaceOrientation values: in `LANDSCAPE_RIGHT` the top edge points left. */
-const IOS_ROTATION_BY_ORIENTATION_DEG: Partial<Record<ScreenOrientation.Orientation, number>> = {
-  [ScreenOrientation.Orientation.PORTRAIT_UP]: 0,
-  [ScreenOrientation.Orientation.LANDSCAPE_RIGHT]: 90,
-  [ScreenOrientation.Orientation.PORTRAIT_DOWN]: 180,
-  [ScreenOrientation.Orientation.LANDSCAPE_LEFT]: -90,
-};
-
 function watchSamples(
   platform: MotionSample['platform'],
-  getScreenRotationDeg: (measurement: DeviceMotionMeasurement) => number,
+  getScreenRotationDeg: (measurement: DeviceMotionMeasurement) => number | null,
   onSample: (sample: MotionSample) => void,
 ): Unsubscribe {
   let previousTimestampS: number | undefined;
@@ -30,10 +23,12 @@ function watchSamples(
     // Android's first events have no rotation, and later ones repeat the latest sample.
     if (!rotation || rotation.timestamp === previousTimestampS) return;
     previousTimestampS = rotation.timestamp;
+    const screenRotationDeg = getScreenRotationDeg(measurement);
+    if (screenRotationDeg === null) return;
     onSample({
       platform,
       rotation,
-      screenRotationDeg: getScreenRotationDeg(measurement),
+      screenRotationDeg,
       accelerationMps2: acceleration
         ? Math.hypot(acceleration.x, acceleration.y, acceleration.z)
         : 0,
@@ -49,17 +44,24 @@ function watchAndroidMotion(onSample: (sample: MotionSample) => void): Unsubscri
 }
 
 /** The event's `orientation` is how the device is held, which ignores the orientation lock. */
-function watchIosMotion(onSample: (sample: MotionSample) => void): Unsubscribe {
-  let screenRotationDeg = 0;
-  function updateRotation(orientation: ScreenOrientation.Orientation): void {
-    screenRotationDeg = IOS_ROTATION_BY_ORIENTATION_DEG[orientation] ?? screenRotationDeg;
+function watchIosMotion(
+  resolveRotationDeg: ScreenRotationResolver,
+  onSample: (sample: MotionSample) => void,
+): Unsubscribe {
+  let orientation = ScreenOrientation.Orientation.UNKNOWN;
+  function updateOrientation(reportedOrientation: ScreenOrientation.Orientation): void {
+    orientation = reportedOrientation;
   }
 
-  void ScreenOrientation.getOrientationAsync().then(updateRotation);
+  void ScreenOrientation.getOrientationAsync().then(updateOrientation);
   const subscription = ScreenOrientation.addOrientationChangeListener(({ orientationInfo }) =>
-    updateRotation(orientationInfo.orientation),
+    updateOrientation(orientationInfo.orientation),
   );
-  const stopSamples = watchSamples('ios', () => screenRotationDeg, onSample);
+  const stopSamples = watchSamples(
+    'ios',
+    ({ rotation }) => resolveRotationDeg(orientation, rotation),
+    onSample,
+  );
   return () => {
     subscription.remove();
     stopSamples();
@@ -67,8 +69,12 @@ function watchIosMotion(onSample: (sample: MotionSample) => void): Unsubscribe {
 }
 
 export function createExpoMotion(): MotionService {
+  const resolveRotationDeg = createScreenRotationResolver();
   return {
     isAvailable: () => DeviceMotion.isAvailableAsync(),
-    watchMotion: Platform.OS === 'ios' ? watchIosMotion : watchAndroidMotion,
+    watchMotion: (onSample) =>
+      Platform.OS === 'ios'
+        ? watchIosMotion(resolveRotationDeg, onSample)
+        : watchAndroidMotion(onSample),
   };
 }
