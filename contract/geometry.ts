@@ -24,3 +24,26 @@ export type Extent = z.infer<typeof extentSchema>;
 export function formatBbox(extent: Extent): string {
   return [extent.xmin, extent.ymin, extent.xmax, extent.ymax].join(',');
 }
+
+/** Returns every line or ring of `geometry`. A point is a path of one vertex. */
+export function listPaths(geometry: Geometry): Position[][] {
+  switch (geometry.type) {
+    case 'Point':
+      return [[geometry.coordinates]];
+    case 'MultiPoint':
+      return geometry.coordinates.map((position) => [position]);
+    case 'LineString':
+      return [geometry.coordinates];
+    case 'MultiLineString':
+    case 'Polygon':
+      return geometry.coordinates;
+    case 'MultiPolygon':
+      return geometry.coordinates.flat();
+  }
+}
+
+/** Returns the rings of each part of a polygon, and nothing for another geometry. */
+export function listPolygons(geometry: Geometry): Position[][][] {
+  if (geometry.type === 'Polygon') return [geometry.coordinates];
+  return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
+}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { StatTile } from '@/components/ui/StatTile';
 import { describeDepth } from '@/domain/depth/describeDepth';
+import { getFirstVertex } from '@/domain/geometry/geometryPoints';
+import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
-import { getFirstVertex } from '@/domain/measurement/geometryPaths';
-import { findNearestPoint } from '@/domain/measurement/nearestPoint';
 import { useObservation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatDepthTitle, formatDepthValue } from '@/lib/depth/formatDepth';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
-import { findNearestPoint } from '@/domain/measurement/nearestPoint';
 import { computePositionUncertaintyM } from '@/domain/positioning/uncertainty';
 import { usePositionStatus } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';

@@ -1,8 +1,7 @@
 import type { Feature } from '@/contract/features';
-import type { Position } from '@/contract/geometry';
+import { listPaths, type Position } from '@/contract/geometry';
 import { computeBearingDeg } from '@/domain/geodesy/angles';
 import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
-import { listPaths } from '@/domain/measurement/geometryPaths';
 
 import { getGeometryType } from './content/inferLayer';
 import type { Viewpoint } from './content/portalMap';

@@ -1,7 +1,7 @@
+import { listPaths } from '@/contract/geometry';
 import { webMapSchema } from '@/contract/maps';
 import { FALLBACK_SYMBOL } from '@/contract/renderer';
 import { computeDistanceM } from '@/domain/geodesy/groundOffsets';
-import { listPaths } from '@/domain/measurement/geometryPaths';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 

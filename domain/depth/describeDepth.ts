@@ -1,6 +1,6 @@
 import type { Feature } from '@/contract/features';
 import { computeDistanceM } from '@/domain/geodesy/groundOffsets';
-import type { LatLon } from '@/domain/geodesy/localFrame';
+import type { GeometryPoint } from '@/domain/geometry/geometryPoints';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
@@ -32,11 +32,11 @@ export interface FeatureDepth {
 /** The ground is modelled as level, which supports a depth figure only this near the receiver. */
 const MAX_GROUND_POINT_DISTANCE_M = 10;
 
-/** `point` is a position on `feature`, with its z in the layer's `zUnit`. */
+/** Describes the depth of a feature at `point`, which lies on its geometry. */
 export function describeDepth(
   layer: MapLayer,
   { attributes }: Feature,
-  point: LatLon & { z: number | null },
+  point: GeometryPoint,
   groundPoint: GroundPoint | null,
 ): FeatureDepth {
   const fieldDepthM = createLengthReader(layer, layer.depthField, DEPTH_RANGE_M)(attributes);

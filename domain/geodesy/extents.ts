@@ -1,5 +1,4 @@
-import type { Extent, Geometry } from '@/contract/geometry';
-import { listPaths } from '@/domain/measurement/geometryPaths';
+import { listPaths, type Extent, type Geometry } from '@/contract/geometry';
 
 import { normalizeSignedDeg, RADIANS_PER_DEGREE } from './angles';
 import { translatePosition } from './groundOffsets';

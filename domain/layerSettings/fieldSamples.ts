@@ -5,8 +5,8 @@ import {
   DEPTH_RANGE_M,
   DIAMETER_RANGE_M,
 } from '@/domain/depth/readLengthAttribute';
+import { getFirstVertex } from '@/domain/geometry/geometryPoints';
 import type { LengthFieldMapping, MapLayer } from '@/domain/layers/mapLayer';
-import { getFirstVertex } from '@/domain/measurement/geometryPaths';
 
 import type { FieldRole } from './fieldNames';
 

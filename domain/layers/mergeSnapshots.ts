@@ -1,10 +1,9 @@
 import { bboxClip } from '@turf/bbox-clip';
 
 import type { Feature } from '@/contract/features';
-import type { Extent, Position } from '@/contract/geometry';
+import { listPaths, listPolygons, type Extent, type Position } from '@/contract/geometry';
 import { computeExtentCenter } from '@/domain/geodesy/extents';
-import { listPaths, listPolygons } from '@/domain/measurement/geometryPaths';
-import { findNearestPoint } from '@/domain/measurement/nearestPoint';
+import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import {
   computeFeatureRange,
   convertToExtent,

@@ -2,6 +2,7 @@ import { isElevationNearGround, type DepthReference } from '@/domain/depth/depth
 import { describeDepth } from '@/domain/depth/describeDepth';
 import { normalizeBearingDeg } from '@/domain/geodesy/angles';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import { findNearestPoint, type NearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 import {
@@ -10,7 +11,6 @@ import {
 } from '@/domain/positioning/uncertainty';
 
 import type { AveragedFix } from './fixAveraging';
-import { findNearestPoint, type NearestPoint } from './nearestPoint';
 import { getDatumAllowanceM } from './viewpoint';
 
 export interface HeightOffset {

@@ -1,9 +1,9 @@
 import type { Geometry } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import { findNearestPoint, type NearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
 
 import { findNearestFeatures } from './nearestFeatures';
-import { findNearestPoint, type NearestPoint } from './nearestPoint';
 import type { Viewpoint } from './viewpoint';
 
 export interface BoundaryCheck {

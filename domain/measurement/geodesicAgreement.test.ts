@@ -3,6 +3,7 @@ import { Geodesic } from 'geographiclib-geodesic';
 
 import type { Geometry } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import { buildAsset, buildLayerOf, buildViewpoint } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
@@ -13,7 +14,6 @@ import { averageFixes } from './fixAveraging';
 import { createProjectedPoint, measureGroundDistance } from './groundDistance';
 import { computeGuidance } from './guidance';
 import { findNearestFeatures } from './nearestFeatures';
-import { findNearestPoint } from './nearestPoint';
 import { createSectionLine } from './sectionLine';
 
 const TOLERANCE_M = 0.005;

@@ -1,7 +1,7 @@
 import { normalizeSignedDeg } from '@/domain/geodesy/angles';
+import { findNearestPoint, type NearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
 
-import { findNearestPoint, type NearestPoint } from './nearestPoint';
 import type { Viewpoint } from './viewpoint';
 
 const MIN_ARRIVAL_RADIUS_M = 1;

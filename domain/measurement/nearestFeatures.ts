@@ -1,8 +1,11 @@
 import { createLocalFrame, type LatLon } from '@/domain/geodesy/localFrame';
+import { visitFeaturesNear } from '@/domain/geometry/featureBounds';
+import {
+  computeProximityM,
+  findNearestPoint,
+  type NearestPoint,
+} from '@/domain/geometry/nearestPoint';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
-
-import { visitFeaturesNear } from './featureBounds';
-import { computeProximityM, findNearestPoint, type NearestPoint } from './nearestPoint';
 
 export interface NearestFeature extends LayerFeature {
   nearestPoint: NearestPoint;

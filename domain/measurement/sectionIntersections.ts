@@ -1,8 +1,8 @@
-import type { Geometry, Position } from '@/contract/geometry';
+import { listPaths, type Geometry, type Position } from '@/contract/geometry';
 import { RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 import { createLocalFrame } from '@/domain/geodesy/localFrame';
+import { interpolateZ } from '@/domain/geometry/geometryPoints';
 
-import { interpolateZ, listPaths } from './geometryPaths';
 import type { SectionLine } from './sectionLine';
 
 /** An asset this near to the section is named even if it does not cross it. */

@@ -5,11 +5,11 @@ import {
 } from '@/domain/geodesy/angles';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import { findNearestSegmentBearingDeg } from '@/domain/geometry/nearestPoint';
 import type { LayerData } from '@/domain/layers/layerData';
 
 import { filterLayersByType } from './layerFilters';
 import { findNearestFeatures, type NearestFeature } from './nearestFeatures';
-import { findNearestSegmentBearingDeg } from './nearestPoint';
 import { computeHeadingErrorM, type Viewpoint } from './viewpoint';
 
 /** Far enough for the line to show above the sheet when the phone is held normally. */

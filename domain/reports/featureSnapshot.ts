@@ -1,10 +1,10 @@
 import { describeFeature } from '@/domain/attributes/describeFeature';
 import { describeDepth } from '@/domain/depth/describeDepth';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import { getFirstVertex } from '@/domain/geometry/geometryPoints';
+import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { createAssetRef, getFeatureKey } from '@/domain/measurement/assetRef';
-import { getFirstVertex } from '@/domain/measurement/geometryPaths';
-import { findNearestPoint } from '@/domain/measurement/nearestPoint';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 

@@ -1,10 +1,15 @@
 import { bboxClip } from '@turf/bbox-clip';
 import simplify from 'simplify-js';
 
-import type { Extent, Geometry, Position } from '@/contract/geometry';
+import {
+  listPaths,
+  listPolygons,
+  type Extent,
+  type Geometry,
+  type Position,
+} from '@/contract/geometry';
 import type { MapSymbol } from '@/contract/renderer';
 import { splitAtAntimeridian } from '@/domain/geodesy/extents';
-import { listPaths, listPolygons } from '@/domain/measurement/geometryPaths';
 import { getDisplayColor, getOutlineColor } from '@/domain/symbology/colors';
 
 import type { LoadArea } from './loadArea';

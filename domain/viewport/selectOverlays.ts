@@ -2,8 +2,8 @@ import type { Feature } from '@/contract/features';
 import type { Renderer } from '@/contract/renderer';
 import { computeDistanceM } from '@/domain/geodesy/groundOffsets';
 import { createLocalFrame } from '@/domain/geodesy/localFrame';
-import { visitFeaturesNear } from '@/domain/measurement/featureBounds';
-import { computeProximityM } from '@/domain/measurement/nearestPoint';
+import { visitFeaturesNear } from '@/domain/geometry/featureBounds';
+import { computeProximityM } from '@/domain/geometry/nearestPoint';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
 import { createOverlays } from './createOverlays';

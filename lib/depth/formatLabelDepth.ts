@@ -1,7 +1,7 @@
+import { listPolygons } from '@/contract/geometry';
 import { describeDepth } from '@/domain/depth/describeDepth';
-import type { LatLon } from '@/domain/geodesy/localFrame';
+import type { GeometryPoint } from '@/domain/geometry/geometryPoints';
 import type { LayerFeature } from '@/domain/layers/layerData';
-import { listPolygons } from '@/domain/measurement/geometryPaths';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 
 import type { Formatter } from '../format/formatter';
@@ -10,7 +10,7 @@ import { formatShortDepth } from './formatDepth';
 /** Returns the depth line of a label that stands at `point`, or null for a polygon. */
 export function formatLabelDepth(
   { layer, feature }: LayerFeature,
-  point: LatLon & { z: number | null },
+  point: GeometryPoint,
   groundPoint: GroundPoint | null,
   formatter: Formatter,
 ): string | null {

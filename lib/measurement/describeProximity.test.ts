@@ -1,4 +1,4 @@
-import type { NearestPoint } from '@/domain/measurement/nearestPoint';
+import type { NearestPoint } from '@/domain/geometry/nearestPoint';
 import { buildMapLayer, TEST_ORIGIN } from '@/test/builders/layerBuilders';
 
 import { createFormatter } from '../format/formatter';

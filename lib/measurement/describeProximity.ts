@@ -1,5 +1,5 @@
+import type { NearestPoint } from '@/domain/geometry/nearestPoint';
 import type { MapLayer } from '@/domain/layers/mapLayer';
-import type { NearestPoint } from '@/domain/measurement/nearestPoint';
 
 import type { Formatter } from '../format/formatter';
 import { i18n } from '../i18n/i18n';

@@ -1,9 +1,8 @@
 import { ShapeUtils, Vector2 } from 'three';
 
 import type { Feature } from '@/contract/features';
-import type { Position } from '@/contract/geometry';
+import { listPolygons, type Position } from '@/contract/geometry';
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
-import { listPolygons } from '@/domain/measurement/geometryPaths';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
 import type { BuildSettings } from './buildSettings';

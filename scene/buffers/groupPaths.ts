@@ -1,6 +1,5 @@
 import type { Feature } from '@/contract/features';
-import type { Geometry, Position } from '@/contract/geometry';
-import { listPaths } from '@/domain/measurement/geometryPaths';
+import { listPaths, type Geometry, type Position } from '@/contract/geometry';
 
 /** Paths of one kind. `featureIndices` gives the feature of each path. */
 export interface PathGroup {

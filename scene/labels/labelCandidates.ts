@@ -1,12 +1,12 @@
 import { Line3, Vector3 } from 'three';
 
-import type { Position } from '@/contract/geometry';
+import { listPaths, listPolygons, type Position } from '@/contract/geometry';
 import type { Color } from '@/contract/renderer';
 import { describeDepth } from '@/domain/depth/describeDepth';
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
+import { interpolateZ } from '@/domain/geometry/geometryPoints';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
 import { getFeatureKey } from '@/domain/measurement/assetRef';
-import { interpolateZ, listPaths, listPolygons } from '@/domain/measurement/geometryPaths';
 import { findNearestFeatures } from '@/domain/measurement/nearestFeatures';
 import { getDisplayColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';

@@ -1,7 +1,8 @@
 import { TABLET_MIN_WIDTH_PX } from '@/constants/theme';
 import type { Feature } from '@/contract/features';
 import type { Color } from '@/contract/renderer';
-import type { LatLon, LocalFrame } from '@/domain/geodesy/localFrame';
+import type { LocalFrame } from '@/domain/geodesy/localFrame';
+import type { GeometryPoint } from '@/domain/geometry/geometryPoints';
 import type { LayerFeature } from '@/domain/layers/layerData';
 
 import { PIN_SIZE_RANGE_PX, PIN_STEM_LENGTH_PX } from '../shaders/markerShaders';
@@ -31,7 +32,7 @@ export interface LabelOptions {
   insets: ViewInsets;
   fontScale: number;
   /** Returns null for a feature that has no depth. */
-  formatDepthAt(asset: LayerFeature, point: LatLon & { z: number | null }): string | null;
+  formatDepthAt(asset: LayerFeature, point: GeometryPoint): string | null;
 }
 
 export const LABEL_LINE_HEIGHT_PX = 18;

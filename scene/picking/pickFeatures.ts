@@ -2,10 +2,10 @@ import { Plane, Vector3, type Ray } from 'three';
 
 import type { Feature } from '@/contract/features';
 import { isElevationNearGround } from '@/domain/depth/depthRules';
+import { visitFeaturesNear } from '@/domain/geometry/featureBounds';
+import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import type { MapLayer } from '@/domain/layers/mapLayer';
-import { visitFeaturesNear } from '@/domain/measurement/featureBounds';
-import { findNearestPoint } from '@/domain/measurement/nearestPoint';
 
 import type { PathRecords } from '../buffers/buildPathRecords';
 import { FIELD_OFFSETS, HEIGHT_KIND, PATH_STRIDE } from '../buffers/vertexLayouts';

@@ -1,10 +1,9 @@
 import type { AttributeValue, Feature } from '@/contract/features';
-import type { Geometry } from '@/contract/geometry';
+import { listPaths, type Geometry } from '@/contract/geometry';
 import type { Field, GeometryType } from '@/contract/layers';
 import type { Color, MapSymbol } from '@/contract/renderer';
 import { defineLayer } from '@/domain/demo/sampleLayers';
 import { createSimpleRenderer, createSymbol } from '@/domain/demo/sampleRenderers';
-import { listPaths } from '@/domain/measurement/geometryPaths';
 
 import type { PortalLayer } from './portalMap';
 

@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 
 import type { Feature } from '@/contract/features';
+import { listPaths } from '@/contract/geometry';
 import type { GeometryType } from '@/contract/layers';
 import type { MapSymbol } from '@/contract/renderer';
 import { computeOffset } from '@/domain/geodesy/groundOffsets';
 import { createLocalFrame, type Enu } from '@/domain/geodesy/localFrame';
-import { listPaths } from '@/domain/measurement/geometryPaths';
 import { formatCssColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 

@@ -1,6 +1,6 @@
+import { listPaths } from '@/contract/geometry';
 import type { Popup } from '@/contract/layers';
 import { computeGeometryExtent } from '@/domain/geodesy/extents';
-import { listPaths } from '@/domain/measurement/geometryPaths';
 
 import { createItemId, type PortalLayer, type PortalMap } from '../content/portalMap';
 

@@ -1,4 +1,4 @@
-import type { Extent, Geometry, Position } from '@/contract/geometry';
+import { listPaths, type Extent, type Geometry } from '@/contract/geometry';
 
 import { MAX_PAGE_SIZE } from '../../limits';
 import type { ResolvedLayer } from '../layers/resolveLayer';
@@ -6,24 +6,9 @@ import type { RecordPage } from './cursor';
 import { parseFeatureSet } from './featureSet';
 import { assignUniqueIds, type IdentifiedRecord } from './uniqueIds';
 
-function listPositions(geometry: Geometry): Position[] {
-  switch (geometry.type) {
-    case 'Point':
-      return [geometry.coordinates];
-    case 'MultiPoint':
-    case 'LineString':
-      return geometry.coordinates;
-    case 'MultiLineString':
-    case 'Polygon':
-      return geometry.coordinates.flat();
-    case 'MultiPolygon':
-      return geometry.coordinates.flat(2);
-  }
-}
-
 /** Compares envelopes, so a main that crosses `bbox` without a vertex in it is included. */
 function intersectsEnvelope(geometry: Geometry, bbox: Extent): boolean {
-  const positions = listPositions(geometry);
+  const positions = listPaths(geometry).flat();
   return (
     positions.some(([lon]) => lon >= bbox.xmin) &&
     positions.some(([lon]) => lon <= bbox.xmax) &&

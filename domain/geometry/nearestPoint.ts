@@ -1,4 +1,4 @@
-import type { Geometry, Position } from '@/contract/geometry';
+import { listPaths, listPolygons, type Geometry, type Position } from '@/contract/geometry';
 import { computeBearingDeg } from '@/domain/geodesy/angles';
 import {
   createLocalFrame,
@@ -6,13 +6,10 @@ import {
   type LatLon,
   type LocalFrame,
 } from '@/domain/geodesy/localFrame';
-
-import { interpolateZ, listPaths, listPolygons } from './geometryPaths';
+import { interpolateZ, type GeometryPoint } from './geometryPoints';
 
 /** For a polygon this is the nearest point of its boundary, also from the inside. */
-export interface NearestPoint extends LatLon {
-  /** The interpolated raw z, in the layer's `zUnit`. */
-  z: number | null;
+export interface NearestPoint extends GeometryPoint {
   /** Horizontal distance. It is `Infinity` for a geometry without vertices. */
   distanceM: number;
   /** Direction to the point, clockwise from true north. */

@@ -1,9 +1,8 @@
 import type { Feature } from '@/contract/features';
 import type { Geometry } from '@/contract/geometry';
 import { RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
+import { computeGeometryExtent } from '@/domain/geodesy/extents';
 import type { LatLon } from '@/domain/geodesy/localFrame';
-
-import { listPaths } from './geometryPaths';
 
 /** Below the length of any degree of latitude, so that distances to bounds are never too large. */
 const MIN_METERS_PER_DEGREE = 110_000;
@@ -14,27 +13,13 @@ const BOUNDS_STRIDE = 4;
 const boundsByFeatures = new WeakMap<readonly Feature[], Float64Array>();
 
 function writeBounds(geometry: Geometry, bounds: Float64Array, offset: number): void {
-  let west = 180;
-  let east = -180;
-  let south = 90;
-  let north = -90;
-  for (const path of listPaths(geometry)) {
-    for (let index = 0; index < path.length; index++) {
-      const lon = path[index][0];
-      const lat = path[index][1];
-      if (lon < west) west = lon;
-      if (lon > east) east = lon;
-      if (lat < south) south = lat;
-      if (lat > north) north = lat;
-    }
-  }
-  const crossesAntimeridian = east - west > 180;
-  const halfWidthDeg = crossesAntimeridian ? 180 : (east - west) / 2;
+  const { xmin, ymin, xmax, ymax } = computeGeometryExtent(geometry);
+  const halfWidthDeg = (xmax - xmin) / 2;
   // A geodesic passes poleward of its end points by at most this angle.
   const marginDeg = (halfWidthDeg * halfWidthDeg * RADIANS_PER_DEGREE) / 4;
-  bounds[offset] = south - marginDeg;
-  bounds[offset + 1] = north + marginDeg;
-  bounds[offset + 2] = (west + east) / 2;
+  bounds[offset] = ymin - marginDeg;
+  bounds[offset + 1] = ymax + marginDeg;
+  bounds[offset + 2] = (xmin + xmax) / 2;
   bounds[offset + 3] = halfWidthDeg;
 }
 
