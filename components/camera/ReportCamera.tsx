@@ -6,6 +6,7 @@ import { PositionSummary } from '@/components/positioning/PositionSummary';
 import { ArViewport, type ArViewportHandle } from '@/components/scene/ArViewport';
 import { MissingLayersBanner } from '@/components/tools/ToolNotices';
 import { Badge } from '@/components/ui/Badge';
+import { DarkScreen } from '@/components/ui/DarkScreen';
 import { DemoBadge } from '@/components/ui/DemoBadge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import type { LayerData } from '@/domain/layers/layerData';
@@ -16,7 +17,6 @@ import { useSettings } from '@/hooks/useSettings';
 
 import { CameraBanner } from './CameraBanner';
 import { CameraControls } from './CameraControls';
-import { DarkScreen } from './DarkScreen';
 import { PhotoCompositionView } from './PhotoCompositionView';
 import { ViewfinderFrame } from './ViewfinderFrame';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { SheetHeading } from '@/components/ui/SheetHeading';
 import { getFeatureTitle } from '@/domain/attributes/describeFeature';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { FeatureSwatch } from './FeatureSwatch';
-import { SheetHeading } from './SheetHeading';
 
 export function AssetHeading({
   asset,

@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { PropertyRow } from '@/components/ui/PropertyRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useSheetHeightRatio } from '@/components/ui/useSheetHeightRatio';
 import { describeFeature } from '@/domain/attributes/describeFeature';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import type { AssetTool } from '@/domain/measurement/toolAssets';
@@ -18,7 +19,6 @@ import { useFormatter } from '@/hooks/useSettings';
 import { AddToReportButton } from './AddToReportButton';
 import { AssetHeading } from './AssetHeading';
 import { FeatureFigures } from './FeatureFigures';
-import { useSheetHeightRatio } from './useSheetHeightRatio';
 
 interface FeatureSheetProps {
   asset: LayerFeature;

@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SheetHeading } from '@/components/feature/SheetHeading';
 import { LayerSwatch } from '@/components/symbology/LayerSwatch';
 import { Button } from '@/components/ui/Button';
 import { LengthField } from '@/components/ui/LengthField';
 import { ListRow } from '@/components/ui/ListRow';
+import { OptionChips } from '@/components/ui/OptionChips';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetHeading } from '@/components/ui/SheetHeading';
 import { Spinner } from '@/components/ui/Spinner';
 import type { LayerOverrides, MapLayer } from '@/domain/layers/mapLayer';
 import type { FieldRole } from '@/domain/layerSettings/fieldNames';
@@ -17,7 +18,6 @@ import { useSampleFeatures } from '@/hooks/useSampleFeatures';
 import { useUpdateLayer } from '@/hooks/useWebMap';
 
 import { FieldMappingEditor } from './FieldMappingEditor';
-import { OptionChips } from './OptionChips';
 import { ZValuesSection } from './ZValuesSection';
 
 const FIELD_ROLES: FieldRole[] = ['depthField', 'diameterField'];

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OptionChips } from '@/components/ui/OptionChips';
 import type { LengthUnit } from '@/contract/layers';
-
-import { OptionChips } from './OptionChips';
 
 interface UnitControlProps {
   label: string;

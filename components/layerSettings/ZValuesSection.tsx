@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OptionChips } from '@/components/ui/OptionChips';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { LengthUnit } from '@/contract/layers';
@@ -9,7 +10,6 @@ import { listZSamples, type LayerSample } from '@/domain/layerSettings/fieldSamp
 import { useFormatter } from '@/hooks/useSettings';
 
 import { SHOWN_SAMPLE_COUNT } from './FieldSampleList';
-import { OptionChips } from './OptionChips';
 import { UnitControl } from './UnitControl';
 
 const Z_MODES = [null, 'relative', 'elevation'] as const;

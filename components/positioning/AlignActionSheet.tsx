@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Crosshair, CROSSHAIR_SHEET_HEIGHT_RATIO } from '@/components/ui/Crosshair';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getFeatureTitle } from '@/domain/attributes/describeFeature';
@@ -21,11 +22,6 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeAlignmentRefusal } from '@/lib/positioning/describeAlignmentRefusal';
-
-import { Crosshair } from './Crosshair';
-
-/** Keeps the sheet below the crosshair. */
-const MAX_HEIGHT_RATIO = 0.45;
 
 interface AlignActionSheetProps {
   target: NearestFeature;
@@ -88,7 +84,7 @@ export function AlignActionSheet({
           </>
         }
         onClose={onClose}
-        maxHeightRatio={MAX_HEIGHT_RATIO}
+        maxHeightRatio={CROSSHAIR_SHEET_HEIGHT_RATIO}
         headerAction={
           <Chip
             label={t('positioning.align.change')}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { OptionChips } from '@/components/ui/OptionChips';
 import { Section } from '@/components/ui/Section';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { REPORT_CATEGORIES, type ReportFields } from '@/domain/reports/report';
@@ -41,20 +40,16 @@ export function DraftFields({ fields, onChange }: DraftFieldsProps): ReactElemen
         onChangeText={(title) => onChange({ title })}
       />
       <Section title={t('reports.editor.category')}>
-        <View
-          role="radiogroup"
-          aria-label={t('reports.editor.category')}
-          className="-mb-1 -mt-2 flex-row flex-wrap gap-x-2"
-        >
-          {REPORT_CATEGORIES.map((category) => (
-            <Chip
-              key={category}
-              label={t(`reports.categories.${category}`)}
-              isSelected={category === fields.category}
-              onPress={() => onChange({ category })}
-            />
-          ))}
-        </View>
+        <OptionChips
+          label={t('reports.editor.category')}
+          options={REPORT_CATEGORIES.map((value) => ({
+            value,
+            label: t(`reports.categories.${value}`),
+          }))}
+          value={fields.category}
+          onChange={(category) => onChange({ category })}
+          className="-mb-1 -mt-2"
+        />
       </Section>
       <LimitedTextField
         label={t('reports.editor.notes')}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DarkScreen } from '@/components/camera/DarkScreen';
+import { DarkScreen } from '@/components/ui/DarkScreen';
 import { DemoBadge } from '@/components/ui/DemoBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';

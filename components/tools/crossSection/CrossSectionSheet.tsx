@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
-import { useSheetHeightRatio } from '@/components/feature/useSheetHeightRatio';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
+import { useSheetHeightRatio } from '@/components/ui/useSheetHeightRatio';
 import { computeCrossSection } from '@/domain/measurement/crossSection';
 import { filterLayersByType, listMissingLayerNames } from '@/domain/measurement/layerFilters';
 import {

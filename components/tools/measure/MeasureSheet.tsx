@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
-import { Crosshair } from '@/components/positioning/Crosshair';
 import { Button } from '@/components/ui/Button';
+import { Crosshair, CROSSHAIR_SHEET_HEIGHT_RATIO } from '@/components/ui/Crosshair';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/Switch';
@@ -21,9 +21,6 @@ import { useAnnotations } from '../useAnnotations';
 import { AimStatus } from './AimStatus';
 import { LengthTile } from './LengthTile';
 import { useAim, type ValidAim } from './useAim';
-
-/** Keeps the sheet below the crosshair at the centre of the screen. */
-const MAX_HEIGHT_RATIO = 0.45;
 
 export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps): ReactElement {
   const { t } = useTranslation();
@@ -73,7 +70,7 @@ export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps):
       <Sheet
         title={t('tools.names.distance')}
         onClose={onClose}
-        maxHeightRatio={MAX_HEIGHT_RATIO}
+        maxHeightRatio={CROSSHAIR_SHEET_HEIGHT_RATIO}
         headerAction={
           <IconButton
             icon="arrow-undo-outline"

@@ -4,6 +4,9 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
 
+/** The share of the screen that a sheet can cover while it stays below the crosshair. */
+export const CROSSHAIR_SHEET_HEIGHT_RATIO = 0.45;
+
 const SIZE_PX = 56;
 const RETICLE_PATH = 'M28 3v14M28 39v14M3 28h14M39 28h14M11 28a17 17 0 1 0 34 0a17 17 0 1 0-34 0';
 

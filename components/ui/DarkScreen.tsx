@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from './IconButton';
 
 interface DarkScreenProps {
   /** Shown beside the back button. */

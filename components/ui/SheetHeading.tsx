@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from './Text';
 
 interface SheetHeadingProps {
   swatch: ReactNode;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import { Chip } from './Chip';
+import { Text } from './Text';
 
 interface OptionChipsProps<Value> {
   /** The accessible name of the group. */
@@ -12,6 +12,7 @@ interface OptionChipsProps<Value> {
   /** Explains the selected option. */
   hint?: string;
   onChange(value: Value): void;
+  className?: string;
 }
 
 /** A choice among words, which wraps with large text where a segmented control would split them. */
@@ -21,9 +22,10 @@ export function OptionChips<Value>({
   value,
   hint,
   onChange,
+  className = '-mt-1',
 }: OptionChipsProps<Value>): ReactElement {
   return (
-    <View className="-mt-1 gap-1">
+    <View className={`gap-1 ${className}`}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
         {options.map((option) => (
           <Chip
