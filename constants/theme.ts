@@ -45,6 +45,12 @@ export const FONT_FAMILIES = {
   'mono-bold': 'SpaceMono_700Bold',
 } as const;
 
+/** The largest multiple of the normal size to which the system's text setting scales text. */
+export const MAX_FONT_SCALE = 2;
+
+/** Larger text over the camera would cover the ground that the user is aligning. */
+export const MAX_OVERLAY_FONT_SCALE = 1.25;
+
 export const SHADOWS = {
   card: { boxShadow: '0 2px 6px rgba(122, 79, 46, 0.14)' },
   floating: { boxShadow: '0 2px 16px rgba(34, 37, 30, 0.24)' },

@@ -5,10 +5,8 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
-import { COLORS } from '@/constants/theme';
+import { COLORS, MAX_OVERLAY_FONT_SCALE } from '@/constants/theme';
 import { usePositionValue } from '@/hooks/usePosition';
-
-import { MAX_OVERLAY_TEXT_SCALE } from './overlayTextScale';
 
 function FigureEightIllustration(): ReactElement {
   return (
@@ -41,11 +39,11 @@ export function CalibrationPrompt(): ReactElement | null {
     <View accessible className="flex-row items-center gap-1 rounded-control bg-overlay px-2.5 py-2">
       <FigureEightIllustration />
       <View className="flex-1">
-        <Text maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE} variant="bodyBold" color="warning">
+        <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} variant="bodyBold" color="warning">
           {t('positioning.calibration.title')}
         </Text>
         <LiveText
-          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
           variant="caption"
           color="on-overlay"
         >

@@ -5,10 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_OVERLAY_FONT_SCALE } from '@/constants/theme';
 import { LONG_PRESS_NUDGE_STEPS, NUDGE_STEPS, type NudgeAxis } from '@/domain/positioning/nudge';
 import { useFormatter } from '@/hooks/useSettings';
-
-import { MAX_OVERLAY_TEXT_SCALE } from './overlayTextScale';
 
 const KEYS = {
   north: { axis: 'dNorthM', sign: 1, icon: 'chevron-up' },
@@ -33,7 +32,7 @@ function PadCaption({ text }: { text: string }): ReactElement {
     <Text
       variant="caption"
       color="text-muted"
-      maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
       className="w-14 text-center"
     >
       {text}
@@ -61,7 +60,7 @@ export function NudgePad({ onStep }: NudgePadProps): ReactElement {
           <Text
             variant="captionBold"
             color="on-secondary"
-            maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
             className="-mt-1"
           >
             {t(`positioning.nudge.keyCaptions.${name}`)}

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { LiveText } from '@/components/ui/LiveText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { MAX_OVERLAY_FONT_SCALE } from '@/constants/theme';
 import {
   NUDGE_LIMITS,
   stepNudge,
@@ -22,7 +23,6 @@ import { formatDirection } from '@/lib/measurement/formatMeasurement';
 import { describeNudge } from '@/lib/positioning/describeFix';
 
 import { NudgePad } from './NudgePad';
-import { MAX_OVERLAY_TEXT_SCALE } from './overlayTextScale';
 
 interface NudgePadSheetProps {
   nudge: Nudge;
@@ -40,12 +40,12 @@ function NudgeTitle(): ReactElement {
   );
   return (
     <>
-      <Text maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE} role="heading" variant="title">
+      <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} role="heading" variant="title">
         {t('positioning.nudge.title')}
       </Text>
       {direction !== null && (
         <Text
-          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
           variant="caption"
           color="text-muted"
           className="-mt-1"
@@ -109,7 +109,7 @@ export function NudgePadSheet({
       {/* Above the keys, so that they do not move when long values wrap. */}
       <View className="rounded-control bg-background px-2 py-1.5">
         <LiveText
-          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
           variant="mono"
           className="text-center tracking-tighter"
         >

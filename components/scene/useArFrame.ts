@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import type { LayerData } from '@/domain/layers/layerData';
 import { useActiveNudge } from '@/hooks/useAlignment';
 import { useAppScope } from '@/hooks/useAppScope';
@@ -10,9 +11,6 @@ import type { ViewInsets } from '@/scene/labels/labelLayout';
 import type { LabelInputs, LabelTracker } from '@/scene/labels/labelTracker';
 import type { MapScene } from '@/scene/MapScene';
 import type { ViewSize } from '@/scene/sceneCamera';
-
-/** The limit of `components/ui/Text`. */
-const MAX_FONT_SCALE = 2;
 
 interface ArFrameOptions {
   scene: MapScene;

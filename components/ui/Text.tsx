@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { COLORS, type ColorToken } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE, type ColorToken } from '@/constants/theme';
 
 const VARIANT_CLASSES = {
   display: 'font-display text-[36px] leading-[46px]',
@@ -42,7 +42,7 @@ export function Text({
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={mergedStyle}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />
   );

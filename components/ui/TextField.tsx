@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { COLORS } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { LiveText } from './LiveText';
@@ -56,7 +56,7 @@ export function TextField({
             aria-label={label}
             placeholderTextColor={COLORS['text-muted']}
             cursorColor={COLORS['primary-dark']}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             onFocus={(event) => {
               setIsFocused(true);
