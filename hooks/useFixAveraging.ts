@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
-
 import {
   addFixSample,
   EMPTY_FIX_SERIES,
   isSeriesComplete,
   type FixSeries,
-} from '@/domain/measurement/fixAveraging';
+} from '@/domain/positioning/fixAveraging';
 
 import { useAppScope } from './useAppScope';
 

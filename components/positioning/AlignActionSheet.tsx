@@ -9,7 +9,7 @@ import { Crosshair, CROSSHAIR_SHEET_HEIGHT_RATIO } from '@/components/ui/Crossha
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getFeatureTitle } from '@/domain/attributes/describeFeature';
-import type { NearestFeature } from '@/domain/measurement/nearestFeatures';
+import type { NearestFeature } from '@/domain/layers/nearestFeatures';
 import {
   alignByAiming,
   alignByStanding,

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getFeatureTitle } from '@/domain/attributes/describeFeature';
 import type { LayerData } from '@/domain/layers/layerData';
-import type { NearestFeature } from '@/domain/measurement/nearestFeatures';
+import type { NearestFeature } from '@/domain/layers/nearestFeatures';
 import { findAlignmentTargets } from '@/domain/positioning/alignmentTargets';
 import { useCoarsePosition, usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';

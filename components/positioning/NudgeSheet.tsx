@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
-import type { NearestFeature } from '@/domain/measurement/nearestFeatures';
+import type { NearestFeature } from '@/domain/layers/nearestFeatures';
 import { isZeroNudge } from '@/domain/positioning/nudge';
 import { useActiveNudge, useEditNudge, useSaveNudge } from '@/hooks/useAlignment';
 import { useServices } from '@/hooks/useAppScope';

@@ -38,3 +38,7 @@ export interface LayerFeature {
 export function isLayerComplete(state: LayerState): boolean {
   return state.status === 'complete' || state.status === 'cached';
 }
+
+export function getFeatureKey({ layer, feature }: LayerFeature): string {
+  return `${layer.id}/${feature.objectId}`;
+}

@@ -1,4 +1,5 @@
 import type { Geometry } from '@/contract/geometry';
+import { averageFixes } from '@/domain/positioning/fixAveraging';
 import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import type { PositionFix } from '@/domain/positioning/positionFix';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
@@ -6,7 +7,6 @@ import { buildAsset, buildPointGeometry } from '@/test/builders/measurementBuild
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
 import { checkAsBuilt } from './asBuiltCheck';
-import { averageFixes } from './fixAveraging';
 
 const TOLERANCE_M = 0.3;
 

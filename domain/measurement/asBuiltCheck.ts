@@ -4,13 +4,13 @@ import { normalizeBearingDeg } from '@/domain/geodesy/angles';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { findNearestPoint, type NearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
+import type { AveragedFix } from '@/domain/positioning/fixAveraging';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 import {
   computePositionUncertaintyM,
   computeVerticalUncertaintyM,
 } from '@/domain/positioning/uncertainty';
 
-import type { AveragedFix } from './fixAveraging';
 import { getDatumAllowanceM } from './viewpoint';
 
 export interface HeightOffset {

@@ -17,7 +17,3 @@ export function createAssetRef({ layer, feature }: LayerFeature, locale: string)
     title: getFeatureTitle(layer, feature, locale),
   };
 }
-
-export function getFeatureKey({ layer, feature }: LayerFeature): string {
-  return `${layer.id}/${feature.objectId}`;
-}

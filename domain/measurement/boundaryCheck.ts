@@ -2,8 +2,8 @@ import type { Geometry } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { findNearestPoint, type NearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
+import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 
-import { findNearestFeatures } from './nearestFeatures';
 import type { Viewpoint } from './viewpoint';
 
 export interface BoundaryCheck {

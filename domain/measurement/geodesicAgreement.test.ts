@@ -4,16 +4,16 @@ import { Geodesic } from 'geographiclib-geodesic';
 import type { Geometry } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
+import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
+import { averageFixes } from '@/domain/positioning/fixAveraging';
 import { buildAsset, buildLayerOf, buildViewpoint } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
 import { checkAsBuilt } from './asBuiltCheck';
 import { checkBoundary } from './boundaryCheck';
 import { computeCrossSection } from './crossSection';
-import { averageFixes } from './fixAveraging';
 import { createProjectedPoint, measureGroundDistance } from './groundDistance';
 import { computeGuidance } from './guidance';
-import { findNearestFeatures } from './nearestFeatures';
 import { createSectionLine } from './sectionLine';
 
 const TOLERANCE_M = 0.005;

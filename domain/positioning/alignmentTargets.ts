@@ -1,6 +1,6 @@
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import type { LayerData } from '@/domain/layers/layerData';
-import { findNearestFeatures, type NearestFeature } from '@/domain/measurement/nearestFeatures';
+import { findNearestFeatures, type NearestFeature } from '@/domain/layers/nearestFeatures';
 
 import { computeMinAimDistanceM } from './alignToAsset';
 

@@ -1,8 +1,8 @@
 import { computeDistanceM, computeOffset } from '@/domain/geodesy/groundOffsets';
 import type { Enu, LatLon } from '@/domain/geodesy/localFrame';
-import type { AveragedFix } from '@/domain/measurement/fixAveraging';
 import type { NumberRange } from '@/domain/settings/settings';
 
+import type { AveragedFix } from './fixAveraging';
 import {
   HORIZONTAL_DATUM_OFFSET_RANGE_M,
   VERTICAL_DATUM_OFFSET_RANGE_M,

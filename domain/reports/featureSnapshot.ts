@@ -3,8 +3,8 @@ import { describeDepth } from '@/domain/depth/describeDepth';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { getFirstVertex } from '@/domain/geometry/geometryPoints';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
-import type { LayerFeature } from '@/domain/layers/layerData';
-import { createAssetRef, getFeatureKey } from '@/domain/measurement/assetRef';
+import { getFeatureKey, type LayerFeature } from '@/domain/layers/layerData';
+import { createAssetRef } from '@/domain/measurement/assetRef';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 

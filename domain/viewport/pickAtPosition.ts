@@ -1,6 +1,6 @@
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
-import { findNearestFeatures } from '@/domain/measurement/nearestFeatures';
+import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 
 /** Half of the 48 dp touch target. */
 const TAP_RADIUS_PX = 24;

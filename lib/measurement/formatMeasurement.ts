@@ -1,5 +1,5 @@
+import { getCompassPoint } from '@/domain/geodesy/directions';
 import type { AssetRef } from '@/domain/measurement/assetRef';
-import { getCompassPoint } from '@/domain/measurement/directions';
 
 import type { Formatter } from '../format/formatter';
 import { i18n } from '../i18n/i18n';

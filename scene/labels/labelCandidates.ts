@@ -5,9 +5,8 @@ import type { Color } from '@/contract/renderer';
 import { describeDepth } from '@/domain/depth/describeDepth';
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import { interpolateZ } from '@/domain/geometry/geometryPoints';
-import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
-import { getFeatureKey } from '@/domain/measurement/assetRef';
-import { findNearestFeatures } from '@/domain/measurement/nearestFeatures';
+import { getFeatureKey, type LayerData, type LayerFeature } from '@/domain/layers/layerData';
+import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import { getDisplayColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 

@@ -1,8 +1,8 @@
 import { DEMO_WEB_MAP } from '@/domain/demo/demoMap';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import { computeNearbyExtent, NEARBY_POLICY } from '@/domain/layers/viewPolicy';
-import { findNearestFeatures } from '@/domain/measurement/nearestFeatures';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import { registerCleanup } from '@/test/support/cleanup';
 import {

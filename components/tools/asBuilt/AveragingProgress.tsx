@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import type { AsBuiltCheck } from '@/domain/measurement/asBuiltCheck';
-import { REQUIRED_FIX_COUNT } from '@/domain/measurement/fixAveraging';
+import { REQUIRED_FIX_COUNT } from '@/domain/positioning/fixAveraging';
 import { useFormatter } from '@/hooks/useSettings';
 
 interface AveragingProgressProps {

@@ -2,9 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
-import { getFeatureKey } from '@/domain/measurement/assetRef';
-import { findNearestFeatures } from '@/domain/measurement/nearestFeatures';
+import { getFeatureKey, type LayerData, type LayerFeature } from '@/domain/layers/layerData';
+import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import type { AssetListPurpose } from '@/domain/measurement/toolAssets';
 import { useObservation } from '@/hooks/useObservation';
 import { useCoarsePosition } from '@/hooks/usePosition';

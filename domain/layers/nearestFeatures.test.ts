@@ -5,8 +5,7 @@ import {
   buildPointGeometry,
   buildSquareRing,
 } from '@/test/builders/measurementBuilders';
-
-import { getFeatureKey } from './assetRef';
+import { getFeatureKey } from './layerData';
 import { findNearestFeatures } from './nearestFeatures';
 
 const valves = buildLayerOf(

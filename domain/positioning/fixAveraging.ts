@@ -1,5 +1,5 @@
 import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
-import type { GroundPoint, PositionFix } from '@/domain/positioning/positionFix';
+import type { GroundPoint, PositionFix } from './positionFix';
 
 export const REQUIRED_FIX_COUNT = 10;
 

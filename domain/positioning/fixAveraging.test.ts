@@ -1,10 +1,9 @@
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
-import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
-import type { PositionFix } from '@/domain/positioning/positionFix';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
-
 import { addFixSample, averageFixes, EMPTY_FIX_SERIES, REQUIRED_FIX_COUNT } from './fixAveraging';
+import { ZERO_DATUM_OFFSET } from './gnssDevice';
+import type { PositionFix } from './positionFix';
 
 /** Adds one fix per second. */
 function buildSeries(fixOverrides: Partial<PositionFix>[]) {

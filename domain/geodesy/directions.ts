@@ -1,4 +1,4 @@
-import { normalizeBearingDeg } from '@/domain/geodesy/angles';
+import { normalizeBearingDeg } from './angles';
 
 const COMPASS_POINTS = [
   'north',
