@@ -2,9 +2,9 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { PositionSummary } from '@/components/positioning/PositionSummary';
 import { ArViewport, type ArViewportHandle } from '@/components/scene/ArViewport';
-import { MissingLayersBanner } from '@/components/tools/ToolNotices';
 import { Badge } from '@/components/ui/Badge';
 import { DarkScreen } from '@/components/ui/DarkScreen';
 import { DemoBadge } from '@/components/ui/DemoBadge';

@@ -2,12 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LayerData } from '@/domain/layers/layerData';
+import { listMissingLayerNames } from '@/domain/measurement/layerFilters';
 
-import { IncompleteLayersBanner } from './IncompleteLayersBanner';
 import { LayerControls } from './LayerControls';
 import { LayerStateRow } from './LayerStateRow';
+import { MissingLayersBanner } from './MissingLayersBanner';
 
 interface LayersSheetProps {
   layers: LayerData[];
@@ -27,7 +29,8 @@ export function LayersSheet({
   const layersFromTop = [...layers].reverse();
   return (
     <Sheet title={t('layers.title')} onClose={onClose} maxHeightRatio={0.56}>
-      <IncompleteLayersBanner layers={layersFromTop} />
+      {layers.length === 0 && <Banner message={t('layers.none')} />}
+      <MissingLayersBanner layerNames={listMissingLayerNames(layersFromTop)} />
       {layersFromTop.map(({ layer, state }) => (
         <View key={layer.id} className="border-b border-secondary pb-2">
           <LayerControls

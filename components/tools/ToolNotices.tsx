@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import type { LayerData } from '@/domain/layers/layerData';
 import { isZeroNudge, type Nudge } from '@/domain/positioning/nudge';
@@ -48,12 +47,6 @@ export function NothingFoundCard({ layers, title, message }: NothingFoundCardPro
       message={t('tools.loading.message')}
     />
   );
-}
-
-export function MissingLayersBanner({ layerNames }: { layerNames: string[] }): ReactElement | null {
-  const { t } = useTranslation();
-  if (layerNames.length === 0) return null;
-  return <Banner message={t('tools.missingLayers', { layerNames: layerNames.join(', ') })} />;
 }
 
 export function NudgeFootnote({

@@ -27,7 +27,7 @@ function describeMissingLayers(layerNames: string[]): string {
     .map((name) => truncateText(name, MAX_LAYER_NAME_LENGTH));
   const count = layerNames.length - names.length;
   if (count > 0) names.push(i18n.t('reports.stamp.moreLayers', { count }));
-  return i18n.t('reports.stamp.missingLayers', { names: names.join(', ') });
+  return i18n.t('layers.missing', { layerNames: names.join(', ') });
 }
 
 function listOverlayWarnings(

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
 import { AssetHeading } from '@/components/feature/AssetHeading';
+import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatTile } from '@/components/ui/StatTile';
@@ -21,7 +22,7 @@ import { useFormatter } from '@/hooks/useSettings';
 import { formatDirection } from '@/lib/measurement/formatMeasurement';
 
 import { StatusCard, type StatusAppearance } from '../StatusCard';
-import { DatumFootnote, MissingLayersBanner, NoPositionCard, NudgeFootnote } from '../ToolNotices';
+import { DatumFootnote, NoPositionCard, NudgeFootnote } from '../ToolNotices';
 import type { AssetToolProps } from '../toolPanel';
 import { createLeaderAnnotations, useAnnotations } from '../useAnnotations';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
+import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
@@ -19,12 +20,7 @@ import { useAddToReport } from '@/hooks/useAddToReport';
 import { useObservation, type Observation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 
-import {
-  MissingLayersBanner,
-  NoPositionCard,
-  NothingFoundCard,
-  NudgeFootnote,
-} from '../ToolNotices';
+import { NoPositionCard, NothingFoundCard, NudgeFootnote } from '../ToolNotices';
 import type { ToolProps } from '../toolPanel';
 import { useAnnotations } from '../useAnnotations';
 import { CrossingList } from './CrossingList';

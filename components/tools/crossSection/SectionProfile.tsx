@@ -10,7 +10,8 @@ import { useFormatter } from '@/hooks/useSettings';
 import { formatShortDepth } from '@/lib/depth/formatDepth';
 import { formatPlacement, summarizeCrossSection } from '@/lib/measurement/describeCrossSection';
 
-import { Footnote, MissingLayersBanner } from '../ToolNotices';
+import { MissingLayersBanner } from '../../layers/MissingLayersBanner';
+import { Footnote } from '../ToolNotices';
 import { ProfileGrid } from './ProfileGrid';
 import { ProfileMarkers } from './ProfileMarkers';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
+import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { Button } from '@/components/ui/Button';
 import { Crosshair, CROSSHAIR_SHEET_HEIGHT_RATIO } from '@/components/ui/Crosshair';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,7 +16,7 @@ import { useAddToReport } from '@/hooks/useAddToReport';
 import { useServices } from '@/hooks/useAppScope';
 import { useFormatter, useSettings } from '@/hooks/useSettings';
 
-import { Footnote, MissingLayersBanner, NudgeFootnote } from '../ToolNotices';
+import { Footnote, NudgeFootnote } from '../ToolNotices';
 import type { ToolProps } from '../toolPanel';
 import { useAnnotations } from '../useAnnotations';
 import { AimStatus } from './AimStatus';

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,6 @@ import type { LayerData } from '@/domain/layers/layerData';
 import { filterLayersByType, listMissingLayerNames } from '@/domain/measurement/layerFilters';
 import { GEOMETRY_TYPES_BY_PURPOSE } from '@/domain/measurement/toolAssets';
 
-import { MissingLayersBanner } from '../ToolNotices';
 import { NearbyAssetList, type NearbyAssetListProps } from './NearbyAssetList';
 
 interface LayerFilterProps {

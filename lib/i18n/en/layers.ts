@@ -1,6 +1,7 @@
 export const layers = {
   title: 'Layers',
   none: 'This map has no layers besides its basemap, so there are no assets to show.',
+  missing: 'Missing or incomplete: {{layerNames}}',
   show: 'Show {{name}}',
   opacity: 'Opacity',
   opacityOf: '{{name}} opacity',

@@ -152,7 +152,6 @@ export const reports = {
     heading: 'Heading {{heading}}',
     headingValue: '{{degrees}}° true',
     headingUnknown: 'unknown',
-    missingLayers: 'Missing or incomplete: {{names}}',
     moreLayers: '{{count}} more',
     nudge: 'Overlay nudged: {{nudge}}',
   },

@@ -31,7 +31,6 @@ export const tools = {
     title: 'Waiting for position',
     message: 'Move into the open, check that location is allowed, or connect a receiver.',
   },
-  missingLayers: 'Missing or incomplete: {{layerNames}}',
   loading: { title: 'Loading assets', message: 'The records around you are on their way.' },
   followsNudge: 'Follows the nudged overlay.',
   ignoresNudge: 'Measured without the nudge.',
