@@ -1,8 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { StatTile } from '@/components/ui/StatTile';
+import { StatRow, StatTile } from '@/components/ui/StatTile';
 import { describeDepth } from '@/domain/depth/describeDepth';
 import { getFirstVertex } from '@/domain/geometry/geometryPoints';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
@@ -27,7 +26,7 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
   const proximity =
     observation && nearestPoint
       ? describeProximity(nearestPoint, layer, observation.viewpoint.accuracyM, formatter)
-      : { value: '–', detail: t('feature.noFix') };
+      : { value: null, detail: t('feature.noFix') };
   const depthPoint = nearestPoint ?? getFirstVertex(feature.geometry);
   const depth = describeDepth(layer, feature, depthPoint, observation?.groundPoint ?? null);
   const variesAlongLine = layer.geometryType === 'polyline' && depthPoint.z !== null;
@@ -36,7 +35,7 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
   const reference = depth.depthReference && t(`scene.depth.reference.${depth.depthReference}`);
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <StatRow>
       <StatTile label={t('feature.distance')} {...proximity} className={TILE_CLASS} />
       {layer.geometryType !== 'polygon' && (
         <StatTile
@@ -61,6 +60,6 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
           className={TILE_CLASS}
         />
       )}
-    </View>
+    </StatRow>
   );
 }

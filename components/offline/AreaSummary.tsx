@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { StatTile } from '@/components/ui/StatTile';
+import { StatRow, StatTile } from '@/components/ui/StatTile';
 import { MAX_PACKAGE_AREA_KM2 } from '@/domain/offline/packageLimits';
 import type { PackageEstimateResult } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
@@ -19,15 +18,15 @@ export function AreaSummary({ estimate }: { estimate: PackageEstimateResult }): 
             formattedCount: formatNumber(estimate.featureCount),
           }),
         }
-      : { value: t('offline.area.unknown'), detail: t(`offline.area.estimate.${estimate.status}`) };
+      : { value: null, detail: t(`offline.area.estimate.${estimate.status}`) };
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <StatRow>
       <StatTile
         label={t('offline.area.area')}
         value={formatArea(estimate.areaKm2)}
         detail={t('offline.area.areaLimit', { area: formatArea(MAX_PACKAGE_AREA_KM2) })}
       />
       <StatTile label={t('offline.area.size')} {...size} />
-    </View>
+    </StatRow>
   );
 }

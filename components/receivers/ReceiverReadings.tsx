@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { StatTile } from '@/components/ui/StatTile';
+import { StatRow, StatTile } from '@/components/ui/StatTile';
 import type { PositionFix } from '@/domain/positioning/positionFix';
 import { useFormatter } from '@/hooks/useSettings';
-
-const NO_VALUE = '–';
 
 interface ReceiverReadingsProps {
   readings: { fix?: PositionFix; satellites?: number; hdop?: number };
@@ -17,20 +14,20 @@ export function ReceiverReadings({ readings }: ReceiverReadingsProps): ReactElem
   const { formatAccuracy, formatNumber } = useFormatter();
   const { fix, satellites, hdop } = readings;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <StatRow>
       <StatTile
         label={t('positioning.receivers.accuracy')}
-        value={fix ? formatAccuracy(fix.hAccM) : NO_VALUE}
+        value={fix ? formatAccuracy(fix.hAccM) : null}
         detail={fix?.isAccuracyEstimated ? t('positioning.receivers.estimated') : undefined}
       />
       <StatTile
         label={t('positioning.receivers.satellites')}
-        value={satellites === undefined ? NO_VALUE : formatNumber(satellites)}
+        value={satellites === undefined ? null : formatNumber(satellites)}
       />
       <StatTile
         label={t('positioning.receivers.hdop')}
-        value={hdop === undefined ? NO_VALUE : formatNumber(hdop, 1)}
+        value={hdop === undefined ? null : formatNumber(hdop, 1)}
       />
-    </View>
+    </StatRow>
   );
 }

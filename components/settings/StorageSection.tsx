@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { StatTile } from '@/components/ui/StatTile';
+import { StatRow, StatTile } from '@/components/ui/StatTile';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useOfflineStorage } from '@/hooks/useOfflinePackages';
 import { useReportStorageBytes } from '@/hooks/useReports';
@@ -33,10 +32,10 @@ export function StorageSection(): ReactElement {
   return (
     <Section title={t('settings.storage.title')}>
       <Card className="gap-2">
-        <View className="flex-row flex-wrap gap-2">
+        <StatRow>
           <StatTile label={t('settings.storage.maps')} value={formatBytes(byteCount)} />
           <StatTile label={t('settings.storage.reports')} value={formatBytes(reportByteCount)} />
-        </View>
+        </StatRow>
         <Button
           label={t('settings.storage.deleteAll')}
           variant="dangerText"

@@ -1,23 +1,24 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
 
 interface StatTileProps {
   label: string;
-  value: string;
+  /** Null is shown as a dash. */
+  value: string | null;
   detail?: string;
   className?: string;
 }
 
-/** A labelled measurement. Tiles share the width of a `flex-row flex-wrap gap-2` parent. */
+/** A labelled measurement. */
 export function StatTile({ label, value, detail, className = '' }: StatTileProps): ReactElement {
   return (
     <View accessible className={`shrink grow rounded-control bg-background px-3 py-2 ${className}`}>
       <Text variant="caption" color="text-muted">
         {label}
       </Text>
-      <Text variant="figure">{value}</Text>
+      <Text variant="figure">{value ?? '–'}</Text>
       {detail !== undefined && (
         <Text variant="caption" color="text-muted">
           {detail}
@@ -25,4 +26,9 @@ export function StatTile({ label, value, detail, className = '' }: StatTileProps
       )}
     </View>
   );
+}
+
+/** Its tiles share the width, and wrap when they do not fit. */
+export function StatRow({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { PropertyRow } from '@/components/ui/PropertyRow';
-import { StatTile } from '@/components/ui/StatTile';
+import { StatRow, StatTile } from '@/components/ui/StatTile';
 import type { AsBuiltCheck } from '@/domain/measurement/asBuiltCheck';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatHeightOffset } from '@/lib/measurement/describeAssetChecks';
@@ -30,7 +29,7 @@ export function AsBuiltResult({ check }: { check: AsBuiltCheck }): ReactElement 
         title={t(`tools.asBuilt.verdict.${verdict}`)}
         message={t('tools.asBuilt.verdictDetail', { tolerance })}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <StatRow>
         <StatTile
           label={t('tools.asBuilt.offset')}
           value={formatter.formatDistance(offsetM, accuracyM)}
@@ -45,7 +44,7 @@ export function AsBuiltResult({ check }: { check: AsBuiltCheck }): ReactElement 
             spread: formatter.formatLength(check.spreadM, 2),
           })}
         />
-      </View>
+      </StatRow>
       {height && (
         <PropertyRow
           label={t('tools.asBuilt.height')}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { StatTile } from '@/components/ui/StatTile';
+import { StatRow, StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import type { AsBuiltCheck } from '@/domain/measurement/asBuiltCheck';
 import { REQUIRED_FIX_COUNT } from '@/domain/positioning/fixAveraging';
@@ -28,16 +28,16 @@ export function AveragingProgress({ check, hasRestarted }: AveragingProgressProp
         <Text variant="bodyBold">{label}</Text>
         <ProgressBar label={label} progress={fixCount / REQUIRED_FIX_COUNT} />
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <StatRow>
         <StatTile
           label={t('tools.asBuilt.spread')}
-          value={check ? formatLength(check.spreadM, 2) : '–'}
+          value={check && formatLength(check.spreadM, 2)}
         />
         <StatTile
           label={t('tools.record.accuracy')}
-          value={check ? formatAccuracy(check.accuracyM) : '–'}
+          value={check && formatAccuracy(check.accuracyM)}
         />
-      </View>
+      </StatRow>
     </>
   );
 }

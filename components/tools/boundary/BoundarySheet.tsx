@@ -1,13 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
 import { AssetHeading } from '@/components/feature/AssetHeading';
 import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
-import { StatTile } from '@/components/ui/StatTile';
+import { StatRow, StatTile } from '@/components/ui/StatTile';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { createAssetRef } from '@/domain/measurement/assetRef';
 import {
@@ -48,14 +47,14 @@ function BoundaryResult({ check }: { check: BoundaryCheck }): ReactElement {
         title={t(`tools.boundary.verdict.${verdict}`)}
         message={t(`tools.boundary.verdictDetail.${verdict}`)}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <StatRow>
         <StatTile
           label={t('tools.boundary.edge')}
           value={formatDistance(edge.distanceM, accuracyM)}
           detail={verdict === 'inconclusive' ? undefined : formatDirection(edge.bearingDeg)}
         />
         <StatTile label={t('tools.record.accuracy')} value={formatAccuracy(accuracyM)} />
-      </View>
+      </StatRow>
       <DatumFootnote allowanceM={datumAllowanceM} />
     </>
   );

@@ -15,7 +15,7 @@ export function LengthTile({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  if (points.length < 2) return <StatTile label={label} value="–" className="basis-0" />;
+  if (points.length < 2) return <StatTile label={label} value={null} className="basis-0" />;
 
   const distance = measureGroundDistance(points);
   const accuracy = formatter.formatAccuracy(distance.accuracyM);

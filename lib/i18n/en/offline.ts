@@ -53,7 +53,6 @@ export const offline = {
     area: 'Area',
     areaLimit: 'Limit {{area}}',
     size: 'Estimated size',
-    unknown: '–',
     featureCount_one: '1 asset',
     featureCount_other: '{{formattedCount}} assets',
     estimate: {
