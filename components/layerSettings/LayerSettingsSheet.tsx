@@ -13,7 +13,8 @@ import { SheetHeading } from '@/components/ui/SheetHeading';
 import { Spinner } from '@/components/ui/Spinner';
 import type { LayerOverrides, MapLayer } from '@/domain/layers/mapLayer';
 import type { FieldRole } from '@/domain/layerSettings/fieldNames';
-import { DEPTH_OFFSET_RANGE_M, type NumberRange } from '@/domain/settings/settings';
+import type { NumberRange } from '@/domain/math/numberRange';
+import { DEPTH_OFFSET_RANGE_M } from '@/domain/settings/settings';
 import { useSampleFeatures } from '@/hooks/useSampleFeatures';
 import { useUpdateLayer } from '@/hooks/useWebMap';
 

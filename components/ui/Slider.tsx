@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-
-import type { NumberRange } from '@/domain/settings/settings';
+import type { NumberRange } from '@/domain/math/numberRange';
 
 const THUMB_SIZE_PX = 28;
 /** A drag must be this far sideways before it takes the touch from a scrolling parent. */

@@ -1,5 +1,6 @@
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
+import { clamp } from '@/domain/math/numberRange';
 import type { Unsubscribe } from '@/services/subscription';
 
 import type { SimulatorStore } from './simulatorStore';
@@ -29,7 +30,7 @@ export function startKeyboardMovement(simulator: SimulatorStore): Unsubscribe {
     simulator.setState({
       ...(forwardM || rightM ? translatePosition(state, eastM, northM) : null),
       headingDeg: normalizeBearingDeg(state.headingDeg + turnDeg),
-      pitchDeg: Math.max(-MAX_PITCH_DEG, Math.min(MAX_PITCH_DEG, state.pitchDeg + tiltDeg)),
+      pitchDeg: clamp(state.pitchDeg + tiltDeg, -MAX_PITCH_DEG, MAX_PITCH_DEG),
     });
   }
 

@@ -1,4 +1,5 @@
 import type { Field, Popup } from '@/contract/layers';
+import { clamp } from '@/domain/math/numberRange';
 
 import { roundHalfUp } from '../units/roundHalfUp';
 
@@ -34,8 +35,7 @@ export function formatNumber(
   { decimalPlaces, hasDigitSeparator }: Omit<FieldFormat, 'isTimeVisible'>,
   locale: string,
 ): string {
-  const digitCount =
-    decimalPlaces === null ? null : Math.min(Math.max(decimalPlaces, 0), MAX_DECIMAL_PLACES);
+  const digitCount = decimalPlaces === null ? null : clamp(decimalPlaces, 0, MAX_DECIMAL_PLACES);
   return getNumberFormatter(locale, {
     useGrouping: hasDigitSeparator,
     minimumFractionDigits: digitCount ?? 0,

@@ -1,7 +1,7 @@
 import type { Attributes, AttributeValue } from '@/contract/features';
 import type { LengthUnit } from '@/contract/layers';
 import type { LengthFieldMapping, MapLayer } from '@/domain/layers/mapLayer';
-import type { NumberRange } from '@/domain/settings/settings';
+import type { NumberRange } from '@/domain/math/numberRange';
 import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
 import { parseLength } from '@/domain/units/parseLength';
 

@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/math/numberRange';
 import type { Crossing, CrossSection } from './crossSection';
 import { createProfileAxes, type Axis, type Rectangle } from './profileAxes';
 
@@ -98,7 +99,7 @@ function positionLabels(
 function spreadPositions(positions: number[], minX: number, maxX: number): number[] {
   const lastIndex = positions.length - 1;
   const clamped = positions.map((x, index) =>
-    Math.min(Math.max(x, minX + index * TAG_PITCH_PX), maxX - (lastIndex - index) * TAG_PITCH_PX),
+    clamp(x, minX + index * TAG_PITCH_PX, maxX - (lastIndex - index) * TAG_PITCH_PX),
   );
   const pushedRight = [...clamped];
   const pushedLeft = [...clamped];

@@ -1,6 +1,6 @@
 import { computeDistanceM, computeOffset } from '@/domain/geodesy/groundOffsets';
 import type { Enu, LatLon } from '@/domain/geodesy/localFrame';
-import type { NumberRange } from '@/domain/settings/settings';
+import type { NumberRange } from '@/domain/math/numberRange';
 
 import type { AveragedFix } from './fixAveraging';
 import {

@@ -1,6 +1,7 @@
 import { magvar, MODEL_EPOCH, MODEL_VALID_UNTIL } from 'magvar';
 
 import type { GeodeticPoint } from '@/domain/geodesy/localFrame';
+import { clamp } from '@/domain/math/numberRange';
 
 const MS_PER_YEAR = 365.2425 * 24 * 3600 * 1000;
 const LAST_MODEL_YEAR = MODEL_VALID_UNTIL - 0.001;
@@ -14,6 +15,6 @@ export function computeDeclinationDeg(
   timeMs: number,
 ): number {
   const decimalYear = 1970 + timeMs / MS_PER_YEAR;
-  const modelYear = Math.min(Math.max(decimalYear, MODEL_EPOCH), LAST_MODEL_YEAR);
+  const modelYear = clamp(decimalYear, MODEL_EPOCH, LAST_MODEL_YEAR);
   return magvar(lat, lon, altM / 1000, modelYear);
 }

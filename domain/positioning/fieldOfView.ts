@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
-import type { NumberRange, Settings } from '@/domain/settings/settings';
+import { isInRange, type NumberRange } from '@/domain/math/numberRange';
+import type { Settings } from '@/domain/settings/settings';
 
 export type LensSettings = Pick<Settings, 'focalLength35Mm' | 'fieldOfViewAdjustmentDeg'>;
 
@@ -12,8 +13,7 @@ const HALF_FRAME_LENGTH_MM = 17.31;
 const FRAME_ASPECT_RATIO = 4 / 3;
 
 export function isPlausibleFocalLength(focalLength35Mm: number): boolean {
-  const { min, max } = MAIN_CAMERA_FOCAL_LENGTH_RANGE_35_MM;
-  return focalLength35Mm >= min && focalLength35Mm <= max;
+  return isInRange(focalLength35Mm, MAIN_CAMERA_FOCAL_LENGTH_RANGE_35_MM);
 }
 
 /** Returns the angle across the long side of the uncropped frame, with the user's adjustment. */

@@ -1,4 +1,5 @@
 import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
+import { computeMean, computeStandardDeviation } from '@/domain/math/statistics';
 import type { GroundPoint, PositionFix } from './positionFix';
 
 export const REQUIRED_FIX_COUNT = 10;
@@ -43,15 +44,6 @@ export function addFixSample(series: FixSeries, sample: FixSample): FixSeries {
   }
   const earlierSamples = series.samples.filter(({ fix }) => fix.time !== sample.fix.time);
   return { ...series, samples: [...earlierSamples, sample] };
-}
-
-function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-function computeStandardDeviation(values: number[]): number {
-  const mean = computeMean(values);
-  return Math.sqrt(computeMean(values.map((value) => (value - mean) ** 2)));
 }
 
 function averageElevations(samples: FixSample[]): Omit<GroundPoint, 'lat' | 'lon'> | null {

@@ -1,6 +1,6 @@
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { Enu } from '@/domain/geodesy/localFrame';
-import type { NumberRange } from '@/domain/settings/settings';
+import type { NumberRange } from '@/domain/math/numberRange';
 
 import type { GroundPoint, PositionFix } from './positionFix';
 

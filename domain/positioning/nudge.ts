@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/math/numberRange';
+
 /**
  * Moves the overlay east, north and up, and turns it clockwise (seen from above) about the user.
  * It is applied to the pose: the camera moves by the opposite shift and its heading decreases
@@ -31,6 +33,6 @@ export function roundNudgeValue(value: number): number {
 /** Adds `amount` to one value, which stops at its limit. */
 export function stepNudge(nudge: Nudge, axis: NudgeAxis, amount: number): Nudge {
   const limit = NUDGE_LIMITS[axis];
-  const value = Math.max(-limit, Math.min(limit, nudge[axis] + amount));
+  const value = clamp(nudge[axis] + amount, -limit, limit);
   return { ...nudge, [axis]: roundNudgeValue(value) };
 }

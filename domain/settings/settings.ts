@@ -1,9 +1,5 @@
 import { z } from 'zod';
-
-export interface NumberRange {
-  min: number;
-  max: number;
-}
+import type { NumberRange } from '@/domain/math/numberRange';
 
 export const DEPTH_OFFSET_RANGE_M: NumberRange = { min: 0, max: 10 };
 export const CAMERA_HEIGHT_RANGE_M: NumberRange = { min: 0.5, max: 3 };

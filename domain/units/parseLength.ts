@@ -1,5 +1,5 @@
 import type { LengthUnit } from '@/contract/layers';
-import type { NumberRange } from '@/domain/settings/settings';
+import { isInRange, type NumberRange } from '@/domain/math/numberRange';
 
 import { convertToLatinDigits } from './latinDigits';
 import { METERS_PER_UNIT } from './lengthUnits';
@@ -82,7 +82,7 @@ export function parseLength(
 
   const lengthsM = candidatesM
     .map((lengthM) => (isNegative ? 0 - lengthM : lengthM))
-    .filter((lengthM) => lengthM >= rangeM.min && lengthM <= rangeM.max);
+    .filter((lengthM) => isInRange(lengthM, rangeM));
   if (lengthsM.length === 0) return { status: 'outOfRange' };
   return lengthsM.length === 1
     ? { status: 'valid', lengthM: lengthsM[0] }

@@ -7,6 +7,7 @@ import {
 import { computeExtentCenter } from '@/domain/geodesy/extents';
 import { computeDistanceM, computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import { clamp } from '@/domain/math/numberRange';
 
 /** What a north-up map shows. Pixels are density-independent and metres are true ground metres. */
 export interface Viewport {
@@ -37,10 +38,10 @@ const WORLD_WIDTH_AT_ZOOM_0_PX = 256;
 export function clampViewport({ center, metersPerPx }: Viewport): Viewport {
   return {
     center: {
-      lat: Math.min(MAX_LATITUDE_DEG, Math.max(-MAX_LATITUDE_DEG, center.lat)),
+      lat: clamp(center.lat, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG),
       lon: center.lon,
     },
-    metersPerPx: Math.min(MAX_METERS_PER_PX, Math.max(MIN_METERS_PER_PX, metersPerPx)),
+    metersPerPx: clamp(metersPerPx, MIN_METERS_PER_PX, MAX_METERS_PER_PX),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Color, MapSymbol } from '@/contract/renderer';
+import { clamp } from '@/domain/math/numberRange';
 import { getDisplayColor, getOutlineColor } from '@/domain/symbology/colors';
 import { DASH_PATTERNS } from '@/domain/symbology/dashPatterns';
 
@@ -31,7 +32,7 @@ export interface PackedStroke {
 }
 
 function clampByte(value: number): number {
-  return Math.min(255, Math.max(0, Math.round(value)));
+  return clamp(Math.round(value), 0, 255);
 }
 
 /** Three bytes fit exactly in a float32. `unpackBytes` in the shaders reverses this. */
@@ -57,7 +58,7 @@ export function packLine(symbol: MapSymbol): PackedStroke {
   return {
     color: packColor(getDisplayColor(symbol)),
     style: packStrokeStyle(symbol.color, symbol.sizePx, symbol),
-    defaultRadiusM: Math.min(MAX_TUBE_RADIUS_M, Math.max(MIN_TUBE_RADIUS_M, radiusM)),
+    defaultRadiusM: clamp(radiusM, MIN_TUBE_RADIUS_M, MAX_TUBE_RADIUS_M),
   };
 }
 

@@ -1,4 +1,5 @@
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
+import { clamp } from '@/domain/math/numberRange';
 import { addHeading } from '@/domain/positioning/quaternion';
 import type { Viewport } from '@/domain/viewport/viewport';
 
@@ -27,7 +28,7 @@ export function dragOrbit(orbit: Orbit, deltaXPx: number, deltaYPx: number): Orb
   const depressionDeg = orbit.depressionDeg + deltaYPx * DRAG_DEGREES_PER_PX;
   return {
     headingDeg: normalizeBearingDeg(orbit.headingDeg + deltaXPx * DRAG_DEGREES_PER_PX),
-    depressionDeg: Math.min(MAX_DEPRESSION_DEG, Math.max(MIN_DEPRESSION_DEG, depressionDeg)),
+    depressionDeg: clamp(depressionDeg, MIN_DEPRESSION_DEG, MAX_DEPRESSION_DEG),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Vector3 } from 'three';
+import { clamp } from '@/domain/math/numberRange';
 
 import type { ScreenPoint } from '../sceneCamera';
 import type { ViewCamera } from '../ViewCamera';
@@ -57,12 +58,9 @@ export function moveLabelBox(
 
   const { xPx, yPx } = anchorPoint;
   const viewWidthPx = camera.viewSizePx.x;
-  const leanRatio = Math.min(1, Math.max(0, 1.5 - (2 * xPx) / viewWidthPx));
+  const leanRatio = clamp(1.5 - (2 * xPx) / viewWidthPx, 0, 1);
   const preferredLeft = xPx - CORNER_MARGIN_PX - (widthPx - 2 * CORNER_MARGIN_PX) * leanRatio;
-  bounds.left = Math.min(
-    viewWidthPx - insets.right - widthPx,
-    Math.max(insets.left, preferredLeft),
-  );
+  bounds.left = clamp(preferredLeft, insets.left, viewWidthPx - insets.right - widthPx);
   bounds.right = bounds.left + widthPx;
   bounds.bottom = yPx - box.liftPx;
   bounds.top = bounds.bottom - box.heightPx;
