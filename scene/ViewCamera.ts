@@ -69,7 +69,7 @@ export class ViewCamera extends Camera {
   }
 
   /** Returns 0 or less for a point that is behind the eye. */
-  getMetersPerPixel(point: Vector3): number {
+  getMetersPerPx(point: Vector3): number {
     const viewZ = scratchVector.copy(point).applyMatrix4(this.matrixWorldInverse).z;
     return this.pixelScale.x - this.pixelScale.y * viewZ;
   }
@@ -77,10 +77,10 @@ export class ViewCamera extends Camera {
   /** Returns false, and leaves `target` unchanged, for a point that is behind the eye. */
   projectToScreen(point: Vector3, target: ScreenPoint): boolean {
     const { x, y, z } = scratchVector.copy(point).applyMatrix4(this.matrixWorldInverse);
-    const metersPerPixel = this.pixelScale.x - this.pixelScale.y * z;
-    if (metersPerPixel <= 0) return false;
-    target.xPx = this.viewSizePx.x / 2 + x / metersPerPixel;
-    target.yPx = this.viewSizePx.y / 2 - y / metersPerPixel;
+    const metersPerPx = this.pixelScale.x - this.pixelScale.y * z;
+    if (metersPerPx <= 0) return false;
+    target.xPx = this.viewSizePx.x / 2 + x / metersPerPx;
+    target.yPx = this.viewSizePx.y / 2 - y / metersPerPx;
     return true;
   }
 
@@ -106,7 +106,7 @@ export class ViewCamera extends Camera {
   }
 
   private setLens(lens: CameraLens, { widthPx, heightPx }: ViewSize): boolean {
-    const baseScale = lens.type === 'orthographic' ? lens.metersPerPixel : 0;
+    const baseScale = lens.type === 'orthographic' ? lens.metersPerPx : 0;
     const depthScale = lens.type === 'perspective' ? 1 / lens.focalLengthPx : 0;
     const { pixelScale, viewSizePx, projectionMatrix } = this;
     const isSameScale = pixelScale.x === baseScale && pixelScale.y === depthScale;

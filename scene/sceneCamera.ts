@@ -14,7 +14,7 @@ export interface ScreenPoint {
 }
 
 export type CameraLens =
-  { type: 'perspective'; focalLengthPx: number } | { type: 'orthographic'; metersPerPixel: number };
+  { type: 'perspective'; focalLengthPx: number } | { type: 'orthographic'; metersPerPx: number };
 
 /** A camera in map coordinates, so that callers need not know the scene's local origin. */
 export interface SceneCamera {

@@ -12,6 +12,6 @@ export function createPlanCamera({ center, metersPerPx }: Viewport): SceneCamera
     anchor: center,
     offset: EYE_OFFSET,
     orientation: STRAIGHT_DOWN,
-    lens: { type: 'orthographic', metersPerPixel: metersPerPx },
+    lens: { type: 'orthographic', metersPerPx: metersPerPx },
   };
 }

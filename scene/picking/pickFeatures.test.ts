@@ -109,7 +109,7 @@ describe('a polygon', () => {
 it('measures the tolerance in pixels under an orthographic camera', () => {
   const { scene } = createSceneFixture({ layers: [buildLayerData()] }, 'plan');
   const offset = { eastM: 0, northM: 0, upM: 100 };
-  const lens = { type: 'orthographic', metersPerPixel: 2 } as const;
+  const lens = { type: 'orthographic', metersPerPx: 2 } as const;
   const orientation = { x: 0, y: 0, z: 0, w: 1 };
 
   scene.setCamera({ anchor: TEST_ORIGIN, offset, orientation, lens }, VIEW_SIZE);

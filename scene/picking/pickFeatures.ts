@@ -65,10 +65,10 @@ function createHeightReader(
 /** Ranks the capsule from `start` to `end`: lower is better, and `Infinity` is a miss. */
 function rankCapsule(ray: Ray, camera: ViewCamera, radiusM: number): number {
   const squaredDistance = ray.distanceSqToSegment(start, end, undefined, nearestPoint);
-  const metersPerPixel = camera.getMetersPerPixel(nearestPoint);
+  const metersPerPx = camera.getMetersPerPx(nearestPoint);
   const gapM = Math.max(Math.sqrt(Math.abs(squaredDistance)) - radiusM, 0);
-  if (gapM >= PICK_TOLERANCE_PX * metersPerPixel) return Infinity;
-  return gapM / metersPerPixel + RANK_PER_METER * nearestPoint.distanceTo(ray.origin);
+  if (gapM >= PICK_TOLERANCE_PX * metersPerPx) return Infinity;
+  return gapM / metersPerPx + RANK_PER_METER * nearestPoint.distanceTo(ray.origin);
 }
 
 /** Whatever is on the positive side appears above the finger, as most of the distant ground does. */

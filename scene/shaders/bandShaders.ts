@@ -94,9 +94,9 @@ export const BAND_COMPOSITE_SHADER = createShaderSource({
 
     float getStippleCoverage() {
       vec2 dotOffset = mod(groundPosition, DOT_SPACING_M) - 0.5 * DOT_SPACING_M;
-      float metersPerPixel = length(vec2(getChangePerPixel(groundPosition.x), getChangePerPixel(groundPosition.y)));
-      float resolution = 1.0 - smoothstep(DOT_RADIUS_M, 5.0 * DOT_RADIUS_M, metersPerPixel);
-      return getCoverage((length(dotOffset) - DOT_RADIUS_M) / metersPerPixel) * resolution;
+      float metersPerPx = length(vec2(getChangePerPixel(groundPosition.x), getChangePerPixel(groundPosition.y)));
+      float resolution = 1.0 - smoothstep(DOT_RADIUS_M, 5.0 * DOT_RADIUS_M, metersPerPx);
+      return getCoverage((length(dotOffset) - DOT_RADIUS_M) / metersPerPx) * resolution;
     }
 
     void main() {

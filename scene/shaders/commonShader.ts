@@ -24,7 +24,7 @@ const COMMON_SOURCE = /* glsl */ `
   const float DROP_LINE_SPACING_M = 3.0;
   const float MIN_DISTANCE_FADE = 0.45;
 
-  float getMetersPerPixel(float viewZ) {
+  float getMetersPerPx(float viewZ) {
     return pixelScale.x - pixelScale.y * viewZ;
   }
 

@@ -44,9 +44,9 @@ export const GRID_SHADER = createShaderSource({
   `,
   fragment: /* glsl */ `
     float getLineCoverage(float positionM, float spacingM) {
-      float metersPerPixel = getChangePerPixel(positionM);
-      float distancePx = getMarkDistance(positionM + 0.5 * spacingM, spacingM) / metersPerPixel;
-      return getCoverage(distancePx - 0.5) * smoothstep(4.0, 14.0, spacingM / metersPerPixel);
+      float metersPerPx = getChangePerPixel(positionM);
+      float distancePx = getMarkDistance(positionM + 0.5 * spacingM, spacingM) / metersPerPx;
+      return getCoverage(distancePx - 0.5) * smoothstep(4.0, 14.0, spacingM / metersPerPx);
     }
 
     float getGridCoverage(float spacingM) {

@@ -69,7 +69,7 @@ const VERTEX_MAIN = /* glsl */ `
     vec3 end = position.x < 0.0
       ? clipEnd(startInView, endInView, maxZ)
       : clipEnd(endInView, startInView, maxZ);
-    float extentM = radiusM + (minRadiusPx + haloWidthPx + 1.5) * abs(getMetersPerPixel(end.z));
+    float extentM = radiusM + (minRadiusPx + haloWidthPx + 1.5) * abs(getMetersPerPx(end.z));
     vec3 corner = end + createSegmentBasis(endInView - startInView) * position * extentM;
     gl_Position = projectionMatrix * vec4(corner, 1.0);
   }
@@ -83,9 +83,9 @@ const FRAGMENT_FUNCTIONS = /* glsl */ `
     vec3 axisAcross = end - start - ray * dot(end - start, ray);
     float ratio = -dot(startAcross, axisAcross) / max(dot(axisAcross, axisAcross), 1e-12);
     ratio = clamp(ratio, 0.0, 1.0);
-    float metersPerPixel = getMetersPerPixel(mix(start.z, end.z, ratio));
-    if (metersPerPixel <= 0.0) return vec4(vec3(1e3), ratio);
-    float drawnRadiusM = max(radiusM, minRadiusPx * metersPerPixel);
+    float metersPerPx = getMetersPerPx(mix(start.z, end.z, ratio));
+    if (metersPerPx <= 0.0) return vec4(vec3(1e3), ratio);
+    float drawnRadiusM = max(radiusM, minRadiusPx * metersPerPx);
     return vec4(-(startAcross + axisAcross * ratio) / drawnRadiusM, ratio);
   }
 
@@ -94,8 +94,8 @@ const FRAGMENT_FUNCTIONS = /* glsl */ `
   }
 
   float getPixelSizeM(vec4 approach) {
-    float metersPerPixel = getMetersPerPixel(getViewZ(approach));
-    return metersPerPixel > 0.0 ? metersPerPixel : 1.0;
+    float metersPerPx = getMetersPerPx(getViewZ(approach));
+    return metersPerPx > 0.0 ? metersPerPx : 1.0;
   }
 
   float getRadiusPx(vec4 approach) {

@@ -67,9 +67,9 @@ export const RIM_SHADER = createShaderSource({
   fragment: /* glsl */ `
     void main() {
       float distanceM = length(centerOffset);
-      float metersPerPixel = getChangePerPixel(distanceM);
-      float outsideDistancePx = (distanceM - radiusM) / metersPerPixel;
-      float ringWidthPx = max(0.06 * radiusM / metersPerPixel, 2.0);
+      float metersPerPx = getChangePerPixel(distanceM);
+      float outsideDistancePx = (distanceM - radiusM) / metersPerPx;
+      float ringWidthPx = max(0.06 * radiusM / metersPerPx, 2.0);
       vec4 cover = premultiply(0.25 * rimColor.rgb, 0.4);
       vec4 body = mix(vec4(rimColor.rgb, 1.0), cover, getCoverage(outsideDistancePx + ringWidthPx));
       fragmentColor = applyEdge(body, outsideDistancePx, haloWidthPx) * rimColor.a * opacity;

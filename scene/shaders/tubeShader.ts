@@ -29,10 +29,10 @@ export const TUBE_SHADER = createSegmentShader({
     }
 
     float getRingCoverage(float alongM, float spacingM, float halfWidthM) {
-      float metersPerPixel = getChangePerPixel(alongM);
-      float coverage = getCoverage((getMarkDistance(alongM, spacingM) - halfWidthM) / metersPerPixel);
+      float metersPerPx = getChangePerPixel(alongM);
+      float coverage = getCoverage((getMarkDistance(alongM, spacingM) - halfWidthM) / metersPerPx);
       float meanCoverage = 2.0 * halfWidthM / spacingM;
-      return mix(coverage, meanCoverage, smoothstep(halfWidthM, 3.0 * halfWidthM, metersPerPixel));
+      return mix(coverage, meanCoverage, smoothstep(halfWidthM, 3.0 * halfWidthM, metersPerPx));
     }
 
     vec4 shadeStroke(vec4 approach, vec3 ray) {
