@@ -12,8 +12,8 @@ import { Text } from '@/components/ui/Text';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 import { useFormatter } from '@/hooks/useSettings';
 import { useUpdateLayer } from '@/hooks/useWebMap';
+import { describeLayer } from '@/lib/layers/describeLayer';
 
-import { describeLayer } from './describeLayer';
 import { OpacitySlider } from './OpacitySlider';
 
 interface LayerControlsProps {

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 
-import { getStatusBadge } from './describeLayer';
 import { LayerControls } from './LayerControls';
 import { LayerStateRow } from './LayerStateRow';
+import { LayerStatusBadge } from './LayerStatusBadge';
 
 interface LayerListProps {
   layers: MapLayer[];
@@ -24,7 +23,7 @@ export function LayerList({ layers, onOpenSettings, onRetry }: LayerListProps): 
   function renderStatus({ name, status }: MapLayer): ReactElement | null {
     if (status === 'available') return null;
     if (status !== 'failed')
-      return <Badge {...getStatusBadge(status)} className="mt-1 self-start" />;
+      return <LayerStatusBadge status={status} className="mt-1 self-start" />;
     return <LayerStateRow layerName={name} state={{ status, fetchedAt: null }} onRetry={onRetry} />;
   }
 

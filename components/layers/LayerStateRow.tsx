@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import type { LayerState } from '@/domain/layers/layerData';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useSettings';
+import { describeStateCause } from '@/lib/layers/describeLayer';
 
-import { describeStateCause, getStatusBadge } from './describeLayer';
+import { LayerStatusBadge } from './LayerStatusBadge';
 
 interface LayerStateRowProps {
   layerName: string;
@@ -29,7 +29,7 @@ export function LayerStateRow({ layerName, state, onRetry }: LayerStateRowProps)
   return (
     <View className="mt-1 flex-row items-center gap-2">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Badge {...getStatusBadge(state.status)} />
+        <LayerStatusBadge status={state.status} />
         <Text variant="caption" color="text-muted" className="max-w-full">
           {details.filter(Boolean).join(' ')}
         </Text>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { usePackageActions, type PackageEstimateResult } from '@/hooks/useOfflinePackages';
 import type { MapContent } from '@/hooks/useMapContent';
+import { usePackageActions, type PackageEstimateResult } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
+import { describeFailure } from '@/lib/offline/describePackage';
 
-import { describeFailure } from './describePackage';
 import { ExcludeLayerButton } from './ExcludeLayerButton';
 
 /** Leaves the shrunken area clear of the limit despite the basemap's rounding of its zoom. */

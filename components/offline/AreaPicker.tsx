@@ -16,10 +16,10 @@ import { useAreaDownload } from '@/hooks/useAreaDownload';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useMapContent } from '@/hooks/useMapContent';
 import { useFormatter } from '@/hooks/useSettings';
+import { describeFailure } from '@/lib/offline/describePackage';
 
 import { AreaNotice } from './AreaNotice';
 import { AreaSummary } from './AreaSummary';
-import { describeFailure } from './describePackage';
 import { SelectionFrame } from './SelectionFrame';
 
 /** A day's work on foot. */

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import type { LibraryMap } from '@/domain/offline/libraryMap';
 import type { PackageStatus } from '@/domain/offline/offlinePackage';
+import { convertToPercent } from '@/lib/offline/describePackage';
 
-import { convertToPercent } from './describePackage';
 import { APPEARANCE_BY_STATUS } from './statusAppearance';
 
 /** The state of a map's downloads on its library card. */

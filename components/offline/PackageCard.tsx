@@ -15,8 +15,12 @@ import { useDevice } from '@/hooks/useDevice';
 import { useFeedback } from '@/hooks/useFeedback';
 import { usePackageActions } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
+import {
+  convertToPercent,
+  describeContents,
+  listPackageNotes,
+} from '@/lib/offline/describePackage';
 
-import { convertToPercent, describeContents, listPackageNotes } from './describePackage';
 import { ExcludeLayerButton } from './ExcludeLayerButton';
 import { APPEARANCE_BY_STATUS } from './statusAppearance';
 

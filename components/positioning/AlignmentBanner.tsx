@@ -9,7 +9,7 @@ import { MAX_OFFSET_AGE_HOURS, MAX_OFFSET_DISTANCE_M } from '@/domain/positionin
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 import { useAlignment, useSaveNudge } from '@/hooks/useAlignment';
 import { useFormatter } from '@/hooks/useSettings';
-import { summarizeNudge } from '@/lib/positioning/describeFix';
+import { summarizeNudge } from '@/lib/positioning/describeOffsets';
 
 interface AlignmentBannerProps {
   webMapId: string;

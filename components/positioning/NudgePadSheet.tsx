@@ -20,7 +20,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatDirection } from '@/lib/measurement/formatMeasurement';
-import { describeNudge } from '@/lib/positioning/describeFix';
+import { describeNudge } from '@/lib/positioning/describeOffsets';
 
 import { NudgePad } from './NudgePad';
 

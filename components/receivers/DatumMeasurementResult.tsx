@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import type { Enu } from '@/domain/geodesy/localFrame';
 import type { DatumMeasurement } from '@/domain/positioning/controlPoint';
 import { useFormatter } from '@/hooks/useSettings';
-import { describeDatumOffset } from '@/lib/positioning/describeFix';
+import { describeDatumOffset } from '@/lib/positioning/describeOffsets';
 
 interface DatumMeasurementResultProps {
   measurement: DatumMeasurement;

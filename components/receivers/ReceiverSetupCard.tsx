@@ -8,7 +8,7 @@ import type { Enu } from '@/domain/geodesy/localFrame';
 import { ANTENNA_HEIGHT_RANGE_M, type GnssDevice } from '@/domain/positioning/gnssDevice';
 import { useSavedReceivers } from '@/hooks/useReceivers';
 import { useFormatter } from '@/hooks/useSettings';
-import { describeDatumOffset } from '@/lib/positioning/describeFix';
+import { describeDatumOffset } from '@/lib/positioning/describeOffsets';
 
 interface ReceiverSetupCardProps {
   receiver: GnssDevice;

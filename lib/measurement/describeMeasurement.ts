@@ -7,12 +7,8 @@ import { isZeroNudge } from '@/domain/positioning/nudge';
 
 import { formatCoordinates, type Formatter } from '../format/formatter';
 import { i18n } from '../i18n/i18n';
-import {
-  describeDatumOffset,
-  describeFixAccuracy,
-  describeFixSource,
-  describeNudge,
-} from '../positioning/describeFix';
+import { describeFixAccuracy, describeFixSource } from '../positioning/describeFix';
+import { describeDatumOffset, describeNudge } from '../positioning/describeOffsets';
 import {
   describeAsBuiltCheck,
   describeBoundaryCheck,

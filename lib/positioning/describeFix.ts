@@ -1,5 +1,3 @@
-import type { Enu } from '@/domain/geodesy/localFrame';
-import type { Nudge } from '@/domain/positioning/nudge';
 import type { FixQuality, PositionFix } from '@/domain/positioning/positionFix';
 
 import type { Formatter } from '../format/formatter';
@@ -29,36 +27,4 @@ export function describeFixAccuracy(
 export function describeHeadingAccuracy(headingAccDeg: number | null): string {
   if (headingAccDeg === null) return i18n.t('positioning.headingUnknown');
   return i18n.t('positioning.headingAccuracy', { degrees: Math.round(headingAccDeg) });
-}
-
-function describeShift(shift: Enu, decimalPlaces: number, formatter: Formatter): string {
-  return i18n.t('positioning.shift', {
-    east: formatter.formatSignedLength(shift.eastM, decimalPlaces),
-    north: formatter.formatSignedLength(shift.northM, decimalPlaces),
-    up: formatter.formatSignedLength(shift.upM, decimalPlaces),
-  });
-}
-
-/** `E −1.35 m · N +0.51 m · Up 0.00 m`. */
-export function describeDatumOffset(datumOffset: Enu, formatter: Formatter): string {
-  return describeShift(datumOffset, 2, formatter);
-}
-
-function formatRotation(rotDeg: number, formatter: Formatter): string {
-  return `${rotDeg > 0 ? '+' : ''}${formatter.formatNumber(rotDeg, 1)}°`;
-}
-
-/** `E +0.5 m · N 0.0 m · Up 0.0 m · −1.5°`. */
-export function describeNudge(nudge: Nudge, formatter: Formatter): string {
-  const shift = { eastM: nudge.dEastM, northM: nudge.dNorthM, upM: nudge.dUpM };
-  return `${describeShift(shift, 1, formatter)} · ${formatRotation(nudge.rotDeg, formatter)}`;
-}
-
-/** `0.5 m · −1.5°`: the length of the shift and the rotation, each only when it is not zero. */
-export function summarizeNudge(nudge: Nudge, formatter: Formatter): string {
-  const shiftM = Math.hypot(nudge.dEastM, nudge.dNorthM, nudge.dUpM);
-  const parts = [];
-  if (shiftM !== 0) parts.push(formatter.formatLength(shiftM));
-  if (nudge.rotDeg !== 0) parts.push(formatRotation(nudge.rotDeg, formatter));
-  return parts.join(' · ');
 }

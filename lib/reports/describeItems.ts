@@ -17,12 +17,8 @@ import {
   describeMeasurement,
   type MeasurementDescription,
 } from '../measurement/describeMeasurement';
-import {
-  describeDatumOffset,
-  describeFixAccuracy,
-  describeFixSource,
-  describeNudge,
-} from '../positioning/describeFix';
+import { describeFixAccuracy, describeFixSource } from '../positioning/describeFix';
+import { describeDatumOffset, describeNudge } from '../positioning/describeOffsets';
 
 /** One line about an item, which the editor and the email show alike. */
 export interface ItemRow {

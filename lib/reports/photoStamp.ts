@@ -5,7 +5,8 @@ import { formatZonedTime } from '@/domain/reports/zonedTime';
 
 import { formatCoordinates, type Formatter } from '../format/formatter';
 import { i18n } from '../i18n/i18n';
-import { describeFixAccuracy, describeFixSource, describeNudge } from '../positioning/describeFix';
+import { describeFixAccuracy, describeFixSource } from '../positioning/describeFix';
+import { describeNudge } from '../positioning/describeOffsets';
 import { describeHeading } from './describeItems';
 import { truncateText } from './describeReport';
 

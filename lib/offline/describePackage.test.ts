@@ -1,7 +1,7 @@
 import type { OfflinePackage, PackageCopy } from '@/domain/offline/offlinePackage';
-import { ApiError } from '@/lib/api/apiError';
-import { createFormatter } from '@/lib/format/formatter';
 
+import { ApiError } from '../api/apiError';
+import { createFormatter } from '../format/formatter';
 import { listPackageNotes } from './describePackage';
 
 const COPY: PackageCopy = {

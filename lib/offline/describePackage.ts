@@ -1,8 +1,9 @@
 import { computeAreaKm2 } from '@/domain/geodesy/extents';
 import type { OfflinePackage, PackageFailure } from '@/domain/offline/offlinePackage';
-import { describeError } from '@/lib/describeError';
-import type { Formatter } from '@/lib/format/formatter';
-import { i18n } from '@/lib/i18n/i18n';
+
+import { describeError } from '../describeError';
+import type { Formatter } from '../format/formatter';
+import { i18n } from '../i18n/i18n';
 
 /** Rounded down, so that an unfinished download never reads 100%. */
 export function convertToPercent(progress: number): number {

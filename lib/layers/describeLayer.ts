@@ -1,26 +1,8 @@
-import type { BadgeProps } from '@/components/ui/Badge';
 import type { LayerState } from '@/domain/layers/layerData';
 import type { MapLayer } from '@/domain/layers/mapLayer';
-import type { Formatter } from '@/lib/format/formatter';
-import { i18n } from '@/lib/i18n/i18n';
 
-type LayerStatus = LayerState['status'];
-
-const BADGE_STYLES: Record<LayerStatus, Pick<BadgeProps, 'tone' | 'icon'>> = {
-  loading: { tone: 'warning', icon: 'hourglass-outline' },
-  complete: { tone: 'positive', icon: 'checkmark' },
-  cached: { tone: 'neutral', icon: 'time-outline' },
-  partial: { tone: 'warning', icon: 'warning-outline' },
-  failed: { tone: 'danger', icon: 'alert-circle-outline' },
-  notDownloaded: { tone: 'warning', icon: 'cloud-offline-outline' },
-  hidden: { tone: 'warning', icon: 'eye-off-outline' },
-  noAccess: { tone: 'warning', icon: 'lock-closed-outline' },
-  unsupported: { tone: 'warning', icon: 'ban-outline' },
-};
-
-export function getStatusBadge(status: LayerStatus): BadgeProps {
-  return { label: i18n.t(`layers.status.${status}`), ...BADGE_STYLES[status] };
-}
+import type { Formatter } from '../format/formatter';
+import { i18n } from '../i18n/i18n';
 
 function describeLayerDepth(layer: MapLayer, formatter: Formatter): string {
   if (layer.depthField || (layer.hasZ && layer.zMode === 'relative')) {
