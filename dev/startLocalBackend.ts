@@ -1,12 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
-import { z } from 'zod';
-
 import { parseServerConfig } from '@/server/config';
 import { createApp } from '@/server/createApp';
 
 import { startFakePortal, type FakePortal } from './portal/startFakePortal';
+import { startHttpServer } from './startHttpServer';
 
 export interface LocalBackendOptions {
   /** Both ports default to an ephemeral one. */
@@ -30,8 +26,8 @@ export interface LocalBackend {
 /** Starts the fake portal, and the real backend configured with it. */
 export async function startLocalBackend({
   portalPort,
-  backendPort = 0,
-  host = '127.0.0.1',
+  backendPort,
+  host,
   corsOrigins = [],
   dataDirectory,
 }: LocalBackendOptions = {}): Promise<LocalBackend> {
@@ -43,23 +39,19 @@ export async function startLocalBackend({
     // Benchmarks and simulated working days send far more requests than any crew.
     RATE_LIMIT_PER_MINUTE: String(Number.MAX_SAFE_INTEGER),
   });
-  const server = createServer(createApp(config)).listen(backendPort, host);
-  try {
-    await once(server, 'listening');
-  } catch (error) {
-    await portal.close();
-    throw error;
-  }
-  const { port } = z.object({ port: z.number() }).parse(server.address());
+  const backend = await startHttpServer(createApp(config), { port: backendPort, host }).catch(
+    async (error: unknown) => {
+      await portal.close();
+      throw error;
+    },
+  );
 
   return {
-    backendUrl: `http://${host}:${port}`,
+    backendUrl: backend.origin,
     portalUrl: portal.portalUrl,
     portal,
     async close() {
-      const closed = once(server.close(), 'close');
-      server.closeAllConnections();
-      await Promise.all([closed, portal.close()]);
+      await Promise.all([backend.close(), portal.close()]);
     },
   };
 }

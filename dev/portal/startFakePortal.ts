@@ -1,7 +1,5 @@
 import express, { type Express } from 'express';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { z } from 'zod';
+import { startHttpServer, type ListenOptions } from '../startHttpServer';
 
 import { DISTRICT_CENTER } from './content/district';
 import { createItemId, type PortalMap, type Viewpoint } from './content/portalMap';
@@ -16,11 +14,7 @@ import { createPortalRoutes } from './routes/portalRoutes';
 import { createServerRoutes } from './routes/serverRoutes';
 import { TokenRegistry } from './tokenRegistry';
 
-export interface FakePortalOptions {
-  /** Defaults to an ephemeral port. */
-  port?: number;
-  /** The address to listen on, which also appears in the portal's URLs. Defaults to 127.0.0.1. */
-  host?: string;
+export interface FakePortalOptions extends ListenOptions {
   /** A directory of GeoJSON files to publish as one more web map for `crew`. */
   dataDirectory?: string;
 }
@@ -71,29 +65,24 @@ function createPortalApp(state: PortalState): Express {
 /** Starts a stand-in for an ArcGIS Enterprise portal and its federated server. */
 export async function startFakePortal(options: FakePortalOptions = {}): Promise<FakePortal> {
   const { maps, startPosition } = loadContent(options.dataDirectory);
-  const host = options.host ?? '127.0.0.1';
-  const server = createServer().listen(options.port ?? 0, host);
-  await once(server, 'listening');
-  const { port } = z.object({ port: z.number() }).parse(server.address());
+  // The routes are mounted afterwards, because their replies contain the origin.
+  const app = express();
+  const { origin, close } = await startHttpServer(app, options);
 
   const state: PortalState = {
-    origin: `http://${host}:${port}`,
+    origin,
     tokens: new TokenRegistry(),
     maps,
     faultsByLayerName: new Map(),
     requests: [],
   };
-  server.on('request', createPortalApp(state));
+  app.use(createPortalApp(state));
 
   return {
     ...createPortalControls(state),
-    portalUrl: state.origin + PORTAL_PATH,
+    portalUrl: origin + PORTAL_PATH,
     clientId: CLIENT_ID,
     startPosition,
-    async close() {
-      const closed = once(server.close(), 'close');
-      server.closeAllConnections();
-      await closed;
-    },
+    close,
   };
 }

@@ -1,7 +1,7 @@
 import Koop from '@koopjs/koop-core';
 
 import type { Feature } from '@/contract/features';
-import { listenOnLoopback } from '@/test/server/mockHost';
+import { startHttpServer } from '@/dev/startHttpServer';
 import { startTestBackend } from '@/test/server/testBackend';
 
 import { createCountReporter, listArcgisFixtures } from './arcgisFixtures';
@@ -41,7 +41,7 @@ function startKoop() {
   );
   const koop = new Koop({ logger });
   koop.register({ type: 'provider', name: 'penticton', version: '1.0.0', Model: PentictonModel });
-  return listenOnLoopback((request, response) => {
+  return startHttpServer((request, response) => {
     if (request.url?.includes('/query')) addCount('queries');
     koop.server(request, response);
   });

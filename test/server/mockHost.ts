@@ -1,8 +1,5 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
-
 import express, { type Response } from 'express';
+import { startHttpServer } from '@/dev/startHttpServer';
 
 export interface MockRequest {
   method: string;
@@ -13,22 +10,6 @@ export interface MockRequest {
 
 /** Returns the JSON reply, or undefined after answering through `response` or to never answer. */
 export type MockHandler = (request: MockRequest, response: Response) => unknown;
-
-export async function listenOnLoopback(listener: RequestListener) {
-  const server = createServer(listener).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  return {
-    server,
-    port,
-    origin: `http://127.0.0.1:${port}`,
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
-}
 
 /** A loopback server that records each connection and request, and answers from its routes. */
 export async function startMockHost() {
@@ -45,7 +26,7 @@ export async function startMockHost() {
     const json = typeof reply === 'function' ? await reply(mockRequest, response) : reply;
     if (json !== undefined && !response.headersSent) response.json(json);
   });
-  const { server, ...host } = await listenOnLoopback(app);
+  const { server, ...host } = await startHttpServer(app);
   server.on('connection', () => connectionCount++);
 
   return {

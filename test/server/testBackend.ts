@@ -1,5 +1,6 @@
 import type { FeaturePage } from '@/contract/features';
 import { webMapSchema } from '@/contract/maps';
+import { startHttpServer } from '@/dev/startHttpServer';
 import { parseServerConfig, type ServerConfig } from '@/server/config';
 import { createApp, type AppDependencies } from '@/server/createApp';
 
@@ -10,7 +11,7 @@ import {
   createQueryHandler,
   WEB_MAP_ID,
 } from './arcgisBuilders';
-import { listenOnLoopback, startMockHost, type MockHost } from './mockHost';
+import { startMockHost, type MockHost } from './mockHost';
 
 export const USER_TOKEN = 'user-token';
 export const REST_PATH = '/portal/sharing/rest';
@@ -98,7 +99,7 @@ export async function startTestBackend({
     LOG_LEVEL: 'silent',
     ...environment,
   });
-  const server = await listenOnLoopback(createApp({ ...baseConfig, ...config }, dependencies));
+  const server = await startHttpServer(createApp({ ...baseConfig, ...config }, dependencies));
   openServers.push(server);
   return { ...createClient(server.origin), portal, portalUrl, layerUrl, setLayers };
 }

@@ -1,11 +1,9 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-
 import express from 'express';
 import type { Page, ViewportSize } from 'playwright-core';
 
 import type { FakePortal } from '@/dev/portal/startFakePortal';
 import type { SimulatorState } from '@/dev/simulator/simulatorStore';
+import { startHttpServer } from '@/dev/startHttpServer';
 import { startLocalBackend } from '@/dev/startLocalBackend';
 
 import { PREVIEW_EXPORT_DIRECTORY } from './exportPreview';
@@ -31,17 +29,13 @@ export interface Preview {
   close(): Promise<void>;
 }
 
-async function serveExportedPreview() {
-  const server = express().use(express.static(PREVIEW_EXPORT_DIRECTORY)).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return { server, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
-}
-
 /** Opens a fresh install of the dev entry in Chromium, with its own backend and fake portal. */
 export async function openPreview(options: PreviewOptions = {}): Promise<Preview> {
   const { viewport = { width: 390, height: 844 }, deviceScaleFactor, dataDirectory } = options;
-  const exportedPreview = await serveExportedPreview();
-  const previewUrl = process.env.PREVIEW_URL ?? exportedPreview.url;
+  const exportedPreview = await startHttpServer(
+    express().use(express.static(PREVIEW_EXPORT_DIRECTORY)),
+  );
+  const previewUrl = process.env.PREVIEW_URL ?? exportedPreview.origin;
   const backend = await startLocalBackend({ corsOrigins: [previewUrl], dataDirectory });
   const { backendUrl, portal } = backend;
   const browser = await launchChromium();
@@ -49,7 +43,7 @@ export async function openPreview(options: PreviewOptions = {}): Promise<Preview
   async function close() {
     await browser.close();
     await backend.close();
-    exportedPreview.server.close();
+    await exportedPreview.close();
   }
 
   const context = await browser.newContext({

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorCode } from '@/contract/errors';
+import { startHttpServer } from '@/dev/startHttpServer';
 
 /** An `ErrorCode` answers as the backend does for that error. */
 export type Fault = 'disconnect' | 'truncate' | 'captivePortal' | ErrorCode;
@@ -59,20 +59,15 @@ export async function startFaultProxy(backendUrl: string): Promise<FaultProxy> {
     }
   }
 
-  const server = http.createServer((request, response) => {
+  const { origin, close } = await startHttpServer((request, response) => {
     handleRequest(request, response).catch(() => response.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: origin,
     backendUrl,
     requestUrls,
     setFaultSelector: (selector) => void (selectFault = selector),
-    async close() {
-      const closed = once(server.close(), 'close');
-      server.closeAllConnections();
-      await closed;
-    },
+    close,
   };
 }
