@@ -9,10 +9,10 @@ import { DRAWING_JPEG_TARGET } from '@/domain/reports/reportLimits';
 import { describeItemLimit, getDisplayTitle } from '@/lib/reports/describeReport';
 import type { AddItemResult } from '@/repositories/reportItemRepository';
 
+import { useAccountScope } from './useAccountScope';
 import { useAppScope, useServices } from './useAppScope';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import { useFeedback } from './useFeedback';
-import { useAccountScope } from './useSession';
 
 export interface AddToReportActions {
   addFeature(hit: LayerFeature): void;

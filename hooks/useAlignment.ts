@@ -10,10 +10,10 @@ import {
 } from '@/domain/positioning/alignmentOffset';
 import { isZeroNudge, ZERO_NUDGE, type Nudge } from '@/domain/positioning/nudge';
 
+import { useAccountScope } from './useAccountScope';
 import { useAppScope, useServices } from './useAppScope';
 import { useFeedback } from './useFeedback';
 import { usePositionValue } from './usePosition';
-import { useAccountScope } from './useSession';
 
 export type Alignment =
   | { status: 'none' }

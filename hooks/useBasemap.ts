@@ -6,9 +6,9 @@ import type { LoadArea } from '@/domain/viewport/loadArea';
 import { selectOverlays, type OverlaySelection } from '@/domain/viewport/selectOverlays';
 import type { BasemapProps } from '@/services/basemap/basemapService';
 
+import { useIsDemo } from './useAccountScope';
 import { useServices } from './useAppScope';
 import { useDevice } from './useDevice';
-import { useIsDemo } from './useSession';
 
 export interface AvailableBasemap extends OverlaySelection {
   status: 'available';

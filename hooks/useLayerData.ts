@@ -5,9 +5,9 @@ import type { Extent } from '@/contract/geometry';
 import { computeNearbyExtent, EXTENT_POLICY, NEARBY_STEP_M } from '@/domain/layers/viewPolicy';
 import type { LayerViewState, LayerViewStore } from '@/stores/maps/layerViewStore';
 
+import { useAccountScope } from './useAccountScope';
 import { useDemoAnchor } from './useDemoAnchor';
 import { useCoarsePosition } from './usePosition';
-import { useAccountScope } from './useSession';
 
 export type LayerDataResult = Omit<LayerViewState, 'openView' | 'setExtent'>;
 

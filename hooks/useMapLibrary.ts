@@ -12,10 +12,10 @@ import type { MapPage } from '@/contract/maps';
 import { createLibraryMaps, selectListedMaps, type LibraryMap } from '@/domain/offline/libraryMap';
 import { MAP_QUERY_KEY } from '@/stores/maps/mapQueries';
 
+import { useAccountScope } from './useAccountScope';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useDevice } from './useDevice';
 import { useFeedback } from './useFeedback';
-import { useAccountScope } from './useSession';
 
 const TYPING_DELAY_MS = 300;
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { WebMapRef } from '@/contract/maps';
 import { MAP_QUERY_KEY } from '@/stores/maps/mapQueries';
 
-import { useAccountScope } from './useSession';
+import { useAccountScope } from './useAccountScope';
 
 /** Scrolling through thousands of maps must not keep all of their images in memory. */
 const UNUSED_THUMBNAIL_TIMEOUT_MS = 30_000;

@@ -14,9 +14,9 @@ import { unwrapLayerError } from '@/stores/maps/layerError';
 import { MAP_QUERY_KEY } from '@/stores/maps/mapQueries';
 import type { PackageActions } from '@/stores/maps/packageStore';
 
+import { useAccountScope } from './useAccountScope';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useDevice, useIsScreenVisible } from './useDevice';
-import { useAccountScope } from './useSession';
 
 const ESTIMATE_DELAY_MS = 400;
 

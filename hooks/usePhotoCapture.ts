@@ -5,12 +5,12 @@ import { MIN_FREE_BYTES_FOR_PHOTO } from '@/domain/reports/reportLimits';
 import { createZonedTime } from '@/domain/reports/zonedTime';
 import { createPhotoStamp } from '@/lib/reports/photoStamp';
 
+import { useAccountScope } from './useAccountScope';
 import { useShowAddResult } from './useAddToReport';
 import { useAppScope } from './useAppScope';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import { useFeedback } from './useFeedback';
 import { usePhotoComposer, type PhotoComposition } from './usePhotoComposer';
-import { useAccountScope } from './useSession';
 import { useFormatter } from './useSettings';
 
 interface ImageSize {

@@ -5,9 +5,9 @@ import type { LatLon } from '@/domain/geodesy/localFrame';
 import { parseCoordinates, type CoordinateProblem } from '@/domain/places/parseCoordinates';
 import { fetchPlaces } from '@/repositories/placeRepository';
 
+import { useAccountScope } from './useAccountScope';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useDevice } from './useDevice';
-import { useAccountScope } from './useSession';
 
 const TYPING_DELAY_MS = 400;
 

@@ -6,10 +6,10 @@ import { describeError } from '@/lib/describeError';
 import { describeSendBlocker, getDisplayTitle } from '@/lib/reports/describeReport';
 import type { SendResult } from '@/stores/reports/sendReport';
 
+import { useAccountScope } from './useAccountScope';
 import { useDevice } from './useDevice';
 import { useExclusiveMutation, type ExclusiveMutation } from './useExclusiveMutation';
 import { useFeedback } from './useFeedback';
-import { useAccountScope } from './useSession';
 
 type DeletedReport = Pick<ReportSummary, 'id' | 'title' | 'status' | 'photoCount'>;
 

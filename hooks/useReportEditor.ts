@@ -6,7 +6,7 @@ import { findSendBlocker, type MessageSize, type SendBlocker } from '@/domain/re
 import { buildEmail } from '@/lib/reports/email';
 import type { DraftEdit } from '@/stores/reports/draftEditStore';
 
-import { useAccountScope } from './useSession';
+import { useAccountScope } from './useAccountScope';
 import { useFormatter } from './useSettings';
 
 export interface ReportEditorState extends Pick<DraftEdit, 'saveFailure'> {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { Report, ReportSummary } from '@/domain/reports/report';
 import { reportQueryKeys } from '@/stores/reports/reportQueryKeys';
 
-import { useAccountScope } from './useSession';
+import { useAccountScope } from './useAccountScope';
 
 export function useReports(): UseQueryResult<ReportSummary[]> {
   const { reports } = useAccountScope();

@@ -4,7 +4,7 @@ import type { Feature } from '@/contract/features';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 import { MAP_QUERY_KEY } from '@/stores/maps/mapQueries';
 
-import { useAccountScope } from './useSession';
+import { useAccountScope } from './useAccountScope';
 
 const NO_FEATURES: Feature[] = [];
 

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { LayerOverrides } from '@/domain/layers/mapLayer';
 import type { WebMapResult as StoreResult } from '@/stores/maps/webMapStore';
 
-import { useAccountScope } from './useSession';
+import { useAccountScope } from './useAccountScope';
 
 export type WebMapResult = StoreResult & { isRefreshing: boolean; refresh(): Promise<void> };
 

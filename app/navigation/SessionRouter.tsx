@@ -1,8 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { AccountScopeContext } from '@/hooks/useAccountScope';
 import { useFeedback } from '@/hooks/useFeedback';
-import { AccountScopeContext, useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useSession';
 
 import { SignInScreen } from '../auth/SignInScreen';
 import { StorageFailureScreen } from '../auth/StorageFailureScreen';

@@ -6,8 +6,8 @@ import { WebMapUnavailable } from '@/components/maps/WebMapUnavailable';
 import { PermissionPrompt } from '@/components/permissions/PermissionPrompt';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { useIsDemo } from '@/hooks/useAccountScope';
 import { useDevice } from '@/hooks/useDevice';
-import { useIsDemo } from '@/hooks/useSession';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 import { useWebMap } from '@/hooks/useWebMap';
 

@@ -10,9 +10,9 @@ import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useIsDemo } from '@/hooks/useAccountScope';
 import type { BasemapState } from '@/hooks/useBasemap';
 import type { MapContent } from '@/hooks/useMapContent';
-import { useIsDemo } from '@/hooks/useSession';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
 import { ANNOTATION_SYMBOL } from './highlights';

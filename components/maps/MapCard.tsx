@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { LibraryMap } from '@/domain/offline/libraryMap';
+import { useIsDemo } from '@/hooks/useAccountScope';
 import { useIsTablet } from '@/hooks/useDevice';
-import { useIsDemo } from '@/hooks/useSession';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { MapThumbnail } from './MapThumbnail';

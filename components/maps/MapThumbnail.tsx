@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import type { WebMapRef } from '@/contract/maps';
+import { useIsDemo } from '@/hooks/useAccountScope';
 import { useMapThumbnail } from '@/hooks/useMapThumbnail';
-import { useIsDemo } from '@/hooks/useSession';
 
 import { DemoThumbnail } from './DemoThumbnail';
 

@@ -8,9 +8,9 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Extent } from '@/contract/geometry';
+import { useIsDemo } from '@/hooks/useAccountScope';
 import { useDevice } from '@/hooks/useDevice';
 import { useOfflinePackages } from '@/hooks/useOfflinePackages';
-import { useIsDemo } from '@/hooks/useSession';
 
 import { PackageCard } from './PackageCard';
 

@@ -6,8 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useAccountScope } from '@/hooks/useAccountScope';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useAccountScope, useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useSession';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
+import { AccountScopeContext } from '@/hooks/useAccountScope';
 import { AppScopeContext } from '@/hooks/useAppScope';
-import { AccountScopeContext } from '@/hooks/useSession';
 
 import { registerCleanup } from './cleanup';
 import { createTestDevice, getAccountScope, openTestAppScope } from './createTestDevice';
