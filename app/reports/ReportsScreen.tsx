@@ -39,7 +39,7 @@ export function ReportsScreen({ navigation }: TabScreenProps): ReactElement {
   const openReport = (reportId: string): void => navigation.navigate('ReportEditor', { reportId });
   const createDraft = useCreateDraft(openReport);
   return (
-    <Screen title={t('reports.title')}>
+    <Screen title={t('common.tabs.Reports')}>
       <ReportsContent onOpen={openReport} />
       <View className="w-full max-w-md self-center px-4 pb-4 pt-2">
         <Button label={t('reports.newReport')} icon="add" onPress={createDraft.run} />

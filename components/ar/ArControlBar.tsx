@@ -21,7 +21,7 @@ export function ArControlBar(props: ArControlBarProps): ReactElement {
     <View className="w-full max-w-lg flex-row items-center rounded-sheet bg-overlay px-1 py-2.5">
       <OverlayButton
         icon="refresh-outline"
-        label={t('ar.refresh')}
+        label={t('common.refresh')}
         isBusy={props.isRefreshing}
         onPress={props.onRefresh}
         className="flex-1"
@@ -33,7 +33,7 @@ export function ArControlBar(props: ArControlBarProps): ReactElement {
         className="flex-1"
       />
       <Touchable
-        aria-label={t('ar.camera')}
+        aria-label={t('reports.camera.title')}
         onPress={() => props.onOpenCamera()}
         className="mx-1 h-16 w-16 items-center justify-center rounded-full bg-background"
       >
@@ -41,7 +41,7 @@ export function ArControlBar(props: ArControlBarProps): ReactElement {
       </Touchable>
       <OverlayButton
         icon="move-outline"
-        label={t('ar.nudge')}
+        label={t('positioning.nudge.title')}
         onPress={props.onOpenNudge}
         className="flex-1"
       />

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OfflineBanners } from '@/components/offline/OfflineBanners';
 import { AlignmentBanner } from '@/components/positioning/AlignmentBanner';
 import { CalibrationPrompt } from '@/components/positioning/CalibrationPrompt';
-import { Badge } from '@/components/ui/Badge';
 import { DemoBadge } from '@/components/ui/DemoBadge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import type { LayerDataResult } from '@/hooks/useLayerData';
 
+import { Disclaimer } from './Disclaimer';
 import { PositionBanner } from './PositionBanner';
 
 interface ArNoticesProps {
@@ -16,11 +15,6 @@ interface ArNoticesProps {
   layerData: LayerDataResult;
   /** A sheet leaves little of the overlay visible, so only the safety warnings stay. */
   isSheetOpen: boolean;
-}
-
-export function Disclaimer({ className }: { className?: string }): ReactElement {
-  const { t } = useTranslation();
-  return <Badge label={t('ar.disclaimer')} tone="overlay" className={className} />;
 }
 
 export function ArNotices({ webMapId, layerData, isSheetOpen }: ArNoticesProps): ReactElement {

@@ -17,8 +17,9 @@ import { useIsScreenVisible } from '@/hooks/useDevice';
 import { useNearbyLayerData } from '@/hooks/useLayerData';
 
 import { ArControlBar } from './ArControlBar';
-import { ArNotices, Disclaimer } from './ArNotices';
+import { ArNotices } from './ArNotices';
 import { ArStatusBar } from './ArStatusBar';
+import { Disclaimer } from './Disclaimer';
 import { OverlayOptions } from './OverlayOptions';
 import { useLabelInsets } from './useLabelInsets';
 
@@ -82,12 +83,12 @@ export function ArWorkspace({
             <View className="rounded-tile bg-overlay p-1">
               <OverlayButton
                 icon="construct-outline"
-                label={t('ar.tools')}
+                label={t('tools.title')}
                 onPress={tools.showToolMenu}
               />
               <OverlayButton
                 icon="list-outline"
-                label={t('ar.nearby')}
+                label={t('tools.names.nearby')}
                 onPress={tools.showNearby}
               />
             </View>

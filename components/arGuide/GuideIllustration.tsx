@@ -74,7 +74,7 @@ function DepthDrawing(): ReactElement {
       <Path d="M88 82v84" stroke={water} strokeWidth={2} strokeDasharray="3 5" />
       <Path d="M232 82v48" stroke={gas} strokeWidth={2} strokeDasharray="3 5" />
       <DepthLabel x={88} color={water} text={t('ar.guide.depth.recordedLabel', { depth })} />
-      <DepthLabel x={232} color={gas} text={t('ar.guide.depth.assumedLabel')} />
+      <DepthLabel x={232} color={gas} text={t('scene.depth.short.assumed')} />
     </>
   );
 }

@@ -2,10 +2,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { Disclaimer } from '@/components/ar/Disclaimer';
 import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { PositionSummary } from '@/components/positioning/PositionSummary';
 import { ArViewport, type ArViewportHandle } from '@/components/scene/ArViewport';
-import { Badge } from '@/components/ui/Badge';
 import { DarkScreen } from '@/components/ui/DarkScreen';
 import { DemoBadge } from '@/components/ui/DemoBadge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
@@ -63,7 +63,7 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
               {drawnMap && <MissingLayersBanner layerNames={drawnMap.overlay.missingLayerNames} />}
               <View className="mt-auto flex-row flex-wrap justify-center gap-1">
                 <DemoBadge />
-                {drawnMap && <Badge label={t('ar.disclaimer')} tone="overlay" />}
+                {drawnMap && <Disclaimer />}
               </View>
             </PassThroughView>
           </ViewfinderFrame>

@@ -26,7 +26,7 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
   const proximity =
     observation && nearestPoint
       ? describeProximity(nearestPoint, layer, observation.viewpoint.accuracyM, formatter)
-      : { value: null, detail: t('feature.noFix') };
+      : { value: null, detail: t('positioning.summary.waiting') };
   const depthPoint = nearestPoint ?? getFirstVertex(feature.geometry);
   const depth = describeDepth(layer, feature, depthPoint, observation?.groundPoint ?? null);
   const variesAlongLine = layer.geometryType === 'polyline' && depthPoint.z !== null;

@@ -50,7 +50,7 @@ export function MapActionBar({
       <IconButton
         variant="floating"
         icon="construct-outline"
-        label={t('map2d.tools')}
+        label={t('tools.title')}
         onPress={onOpenTools}
       />
       {isArSupported && (

@@ -89,7 +89,7 @@ export function MapOptionsSheet({
       variant="text"
       isCompact
       icon="refresh-outline"
-      label={t('map2d.options.refresh')}
+      label={t('common.refresh')}
       isBusy={content.isRefreshing}
       onPress={content.refresh}
     />

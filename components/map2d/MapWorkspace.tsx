@@ -95,7 +95,7 @@ export function MapWorkspace({
               <IconButton
                 variant="floating"
                 icon="layers-outline"
-                label={t('map2d.layers')}
+                label={t('layers.title')}
                 onPress={() => openSheet('layers')}
               />
             </MapControls>

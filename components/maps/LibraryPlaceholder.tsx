@@ -59,7 +59,7 @@ export function LibraryPlaceholder({
       icon="map-outline"
       title={t('maps.empty.title')}
       message={t('maps.empty.message')}
-      action={{ label: t('maps.refresh'), ...refreshAction }}
+      action={{ label: t('common.refresh'), ...refreshAction }}
     >
       <Text variant="caption" color="text-muted" className="text-center">
         {t('maps.empty.hint')}

@@ -29,7 +29,7 @@ export function PositionSummary(): ReactElement {
         : {
             dotClass: position ? 'bg-warning' : 'bg-overlay-negative',
             title: t(position ? 'positioning.summary.demo' : 'positioning.summary.waiting'),
-            detail: t('positioning.summary.waitingDetail'),
+            detail: t('positioning.quality.none'),
           },
     ),
   );

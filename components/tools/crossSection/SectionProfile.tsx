@@ -55,6 +55,7 @@ export function SectionProfile({ section, pictureRef }: SectionProfileProps): Re
         {t('tools.crossSection.caption', {
           placement: formatPlacement(section.line, formatter),
           accuracy: formatter.formatAccuracy(section.accuracyM),
+          disclaimer: t('ar.disclaimer'),
         })}
       </Footnote>
     </View>

@@ -49,9 +49,7 @@ export function NearbyAssetList({ purpose, layers, onSelect }: NearbyAssetListPr
           />
         ))}
       </View>
-      {assets.length === MAX_ASSET_COUNT && (
-        <Footnote>{t('tools.picker.hint', { assetCount: MAX_ASSET_COUNT })}</Footnote>
-      )}
+      {assets.length === MAX_ASSET_COUNT && <Footnote>{t('tools.picker.hint')}</Footnote>}
     </>
   );
 }

@@ -6,12 +6,7 @@ export const ar = {
   noHeading: 'Assets are hidden until the compass responds. If this lasts, use 2D.',
   unknownDatum: 'Datum offset not set – may be {{distance}} off',
   continueWithoutLocation: 'Continue without location',
-  refresh: 'Refresh',
-  camera: 'Camera',
-  nudge: 'Nudge',
   map2d: '2D',
-  tools: 'Tools',
-  nearby: 'Nearby',
   display: {
     title: 'Overlay',
     trace: 'Ground trace',
@@ -39,7 +34,6 @@ export const ar = {
       message:
         'Recorded depths come from the asset record. Estimated ones are worked out from its height. A hollow tube with hoops is only assumed: nobody recorded its depth.',
       recordedLabel: 'Water · {{depth}}',
-      assumedLabel: 'depth assumed',
     },
     align: {
       title: 'Align to something you can see',

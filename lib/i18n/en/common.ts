@@ -8,6 +8,7 @@ export const common = {
   demo: 'Demo',
   done: 'Done',
   loading: 'Loading',
+  refresh: 'Refresh',
   retry: 'Retry',
   save: 'Save',
   tryAgain: 'Try again',

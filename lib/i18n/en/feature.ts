@@ -6,7 +6,6 @@ export const feature = {
   nearEdge: 'Near edge',
   edgeDistance: 'Edge {{distance}} {{accuracy}}',
   farAway: 'Far away',
-  noFix: 'Waiting for position',
   depthLocation: { nearest: 'nearest you', start: 'at its start' },
   elevation: 'Elevation',
   diameter: 'Diameter',

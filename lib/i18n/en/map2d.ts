@@ -8,8 +8,6 @@ export const map2d = {
   turnView: 'Turn the 3D view',
   ar: 'AR',
   switchToAr: 'Switch to AR',
-  tools: 'Tools',
-  layers: 'Layers',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   recenter: 'Show my location',
@@ -28,7 +26,6 @@ export const map2d = {
     legend: 'Legend',
     emptyLegend: 'Every layer is hidden. Turn one on under Layers.',
     downloadedArea: 'Edge of a downloaded area',
-    refresh: 'Refresh',
     download: 'Download this area',
   },
   basemap: {

@@ -5,7 +5,6 @@ export const maps = {
   offlineBanner: 'You are offline. Showing downloaded maps.',
   unreachableBanner: 'No answer from the server. Showing downloaded maps.',
   loadFailed: 'Cannot load your maps',
-  refresh: 'Refresh',
   empty: {
     title: 'No maps yet',
     message: 'No web maps shared with you.',

@@ -13,7 +13,6 @@ export const positioning = {
   shift: 'E {{east}} · N {{north}} · Up {{up}}',
   summary: {
     waiting: 'Waiting for position',
-    waitingDetail: 'no fix',
     demo: 'Demo position',
   },
   alerts: {

@@ -1,7 +1,6 @@
 import { reportEmail } from './reportEmail';
 
 export const reports = {
-  title: 'Reports',
   untitled: 'Untitled report',
   newReport: 'New report',
   sections: { draft: 'Drafts', sent: 'Sent' },

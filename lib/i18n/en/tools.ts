@@ -121,7 +121,7 @@ export const tools = {
       ahead: '{{distance}} ahead, looking {{facing}}',
       nearestLine: 'Across the nearest line ({{vector}} from you), looking {{facing}}',
     },
-    caption: '{{placement}}. Offsets {{accuracy}}.\nRecords only – not a locate.',
+    caption: '{{placement}}. Offsets {{accuracy}}.\n{{disclaimer}}.',
     crossing: '{{number}}. {{asset}}',
     offset: { left: '{{distance}} left', right: '{{distance}} right', center: 'at the centre' },
     depth: 'depth {{depth}}',
