@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Logo } from '@/components/ui/Logo';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { Text } from '@/components/ui/Text';
@@ -65,9 +66,7 @@ export function SignInScreen(): ReactElement {
             isDisabled={attempt.status === 'pending'}
             onPress={() => startDemo().catch(showError)}
           />
-          <Text variant="caption" color="text-muted" className="text-center">
-            {t('auth.demoNote')}
-          </Text>
+          <Caption className="text-center">{t('auth.demoNote')}</Caption>
         </View>
       </MessageScreen>
     </KeyboardAvoidingView>

@@ -6,9 +6,9 @@ import { CameraSection } from '@/components/settings/CameraSection';
 import { MeasurementSection } from '@/components/settings/MeasurementSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';
 import { StorageSection } from '@/components/settings/StorageSection';
+import { Caption } from '@/components/ui/Caption';
 import { Columns } from '@/components/ui/Columns';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useAppScope';
 
 import type { TabScreenProps } from '../navigation/routes';
@@ -34,9 +34,7 @@ export function SettingsScreen({ navigation }: TabScreenProps): ReactElement {
             </>
           }
         />
-        <Text variant="caption" color="text-muted" className="text-center">
-          {t('settings.version', { version: appVersion })}
-        </Text>
+        <Caption className="text-center">{t('settings.version', { version: appVersion })}</Caption>
       </ScreenBody>
     </Screen>
   );

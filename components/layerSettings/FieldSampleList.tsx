@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { FieldRole } from '@/domain/layerSettings/fieldNames';
@@ -29,9 +30,7 @@ export function FieldSampleList({ fieldRole, samples }: FieldSampleListProps): R
   if (samples.length === 0) return <Banner message={t('layerSettings.field.noSamples')} />;
   return (
     <View className="gap-1">
-      <Text variant="caption" color="text-muted">
-        {t('layerSettings.field.samples')}
-      </Text>
+      <Caption>{t('layerSettings.field.samples')}</Caption>
       {samples.slice(0, SHOWN_SAMPLE_COUNT).map((sample) => (
         <View key={sample.text} accessible className="flex-row items-center gap-3">
           <Text variant="mono" numberOfLines={1} className="flex-1">

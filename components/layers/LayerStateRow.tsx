@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
 import type { LayerState } from '@/domain/layers/layerData';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useSettings';
@@ -30,9 +30,7 @@ export function LayerStateRow({ layerName, state, onRetry }: LayerStateRowProps)
     <View className="mt-1 flex-row items-center gap-2">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <LayerStatusBadge status={state.status} />
-        <Text variant="caption" color="text-muted" className="max-w-full">
-          {details.filter(Boolean).join(' ')}
-        </Text>
+        <Caption className="max-w-full">{details.filter(Boolean).join(' ')}</Caption>
       </View>
       {(state.status === 'failed' || cause !== null) && (
         <Chip

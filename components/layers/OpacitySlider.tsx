@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import type { MapLayer } from '@/domain/layers/mapLayer';
@@ -20,9 +21,7 @@ export function OpacitySlider({ layer, onChange }: OpacitySliderProps): ReactEle
   const valueText = t('layers.percent', { percent });
   return (
     <View className="flex-1 flex-row items-center gap-1">
-      <Text variant="caption" color="text-muted">
-        {t('layers.opacity')}
-      </Text>
+      <Caption>{t('layers.opacity')}</Caption>
       <Slider
         label={t('layers.opacityOf', { name: layer.name })}
         value={percent}

@@ -6,6 +6,7 @@ import { LayerLegend } from '@/components/symbology/LayerLegend';
 import { LayerSwatch } from '@/components/symbology/LayerSwatch';
 import { SymbolSwatch } from '@/components/symbology/SymbolSwatch';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -28,11 +29,7 @@ function BasemapChoice({ status }: Pick<BasemapState, 'status'>): ReactElement {
   const { basemapType } = useSettings();
   const updateSettings = useUpdateSettings();
   if (status !== 'available') {
-    return (
-      <Text variant="caption" color="text-muted">
-        {t(`map2d.basemap.${status}`)}
-      </Text>
-    );
+    return <Caption>{t(`map2d.basemap.${status}`)}</Caption>;
   }
   return (
     <SegmentedControl

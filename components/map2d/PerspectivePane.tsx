@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Caption } from '@/components/ui/Caption';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { computePerspectiveRadiusPx } from '@/domain/viewport/loadArea';
@@ -21,11 +22,7 @@ function RangeCaption({ store }: { store: ViewportStore }): ReactElement {
   const distance = useStore(store, ({ viewport, size }) =>
     formatLength(computePerspectiveRadiusPx(size) * viewport.metersPerPx, 0),
   );
-  return (
-    <Text variant="caption" color="text-muted">
-      {t('map2d.perspectiveRange', { distance })}
-    </Text>
-  );
+  return <Caption>{t('map2d.perspectiveRange', { distance })}</Caption>;
 }
 
 /** The 3D half of the split: the pitched basemap, or the below-ground view, which needs none. */

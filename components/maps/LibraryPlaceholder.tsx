@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Caption } from '@/components/ui/Caption';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
-import { Text } from '@/components/ui/Text';
 import type { MapLibrary } from '@/hooks/useMapLibrary';
 
 interface LibraryPlaceholderProps {
@@ -61,9 +61,7 @@ export function LibraryPlaceholder({
       message={t('maps.empty.message')}
       action={{ label: t('common.refresh'), ...refreshAction }}
     >
-      <Text variant="caption" color="text-muted" className="text-center">
-        {t('maps.empty.hint')}
-      </Text>
+      <Caption className="text-center">{t('maps.empty.hint')}</Caption>
     </EmptyState>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OfflineBadge } from '@/components/offline/OfflineBadge';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -27,11 +28,11 @@ export function MapCard({ map, onPress }: { map: LibraryMap; onPress(): void }):
           <Text variant="heading" numberOfLines={3}>
             {map.title}
           </Text>
-          <Text variant="caption" color="text-muted">
+          <Caption>
             {isDemo
               ? t('maps.demoSubtitle')
               : t('maps.modified', { date: formatDate(map.modified) })}
-          </Text>
+          </Caption>
           <OfflineBadge map={map} />
         </View>
         <Icon name="chevron-forward" size={20} color="heading" />

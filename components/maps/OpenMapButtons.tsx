@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 import { useDevice } from '@/hooks/useDevice';
 
 interface OpenMapButtonsProps {
@@ -33,11 +33,7 @@ export function OpenMapButtons({ onOpenAr, onOpen2d }: OpenMapButtonsProps): Rea
           className="flex-1"
         />
       </View>
-      {!isArSupported && (
-        <Text variant="caption" color="text-muted">
-          {t('maps.arUnsupported')}
-        </Text>
-      )}
+      {!isArSupported && <Caption>{t('maps.arUnsupported')}</Caption>}
     </View>
   );
 }

@@ -7,8 +7,8 @@ import { MapControls } from '@/components/map2d/MapControls';
 import { PlaceSearch } from '@/components/map2d/PlaceSearch';
 import { PlanPane } from '@/components/map2d/PlanPane';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { ScreenFooter } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
 import type { PackageRefusal } from '@/domain/offline/packageLimits';
@@ -65,9 +65,9 @@ export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps)
           <View className="h-[116px]">
             <ScrollView persistentScrollbar>
               <AreaSummary estimate={estimate} />
-              <Text variant="caption" color="text-muted" className="mt-2 text-center">
+              <Caption className="mt-2 text-center">
                 {t(outlines.length > 0 ? 'offline.area.existingHint' : 'offline.area.hint')}
-              </Text>
+              </Caption>
             </ScrollView>
           </View>
           <Button

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import type { Extent } from '@/contract/geometry';
 import { useIsDemo } from '@/hooks/useAccountScope';
 import { useDevice } from '@/hooks/useDevice';
@@ -58,11 +58,7 @@ export function OfflineSection({
         isDisabled={!isOnline}
         onPress={onDownload}
       />
-      {!isOnline && (
-        <Text variant="caption" color="text-muted" className="text-center">
-          {t('offline.needsConnection')}
-        </Text>
-      )}
+      {!isOnline && <Caption className="text-center">{t('offline.needsConnection')}</Caption>}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Chip } from '@/components/ui/Chip';
 import { Crosshair, CROSSHAIR_SHEET_HEIGHT_RATIO } from '@/components/ui/Crosshair';
 import { Sheet } from '@/components/ui/Sheet';
@@ -94,11 +95,11 @@ export function AlignActionSheet({
         }
       >
         {refusalMessage === null ? (
-          <Text variant="caption" color="text-muted">
+          <Caption>
             {t('positioning.align.instructions', {
               distance: formatter.formatLength(computeMinAimDistanceM(hAccM), 0),
             })}
-          </Text>
+          </Caption>
         ) : (
           <Banner message={refusalMessage} />
         )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { LiveText } from '@/components/ui/LiveText';
@@ -55,11 +56,11 @@ export function ConnectionCard({ connection, savedReceiver }: ConnectionCardProp
           <View className="max-w-full">
             <Text variant="heading">{name}</Text>
             {savedReceiver && (
-              <Text variant="caption" color="text-muted">
+              <Caption>
                 {t('positioning.receivers.antenna', {
                   height: formatLength(savedReceiver.antennaHeightM, 2),
                 })}
-              </Text>
+              </Caption>
             )}
           </View>
           {state.status === 'fix' ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { PropertyRow } from '@/components/ui/PropertyRow';
 import { Text } from '@/components/ui/Text';
@@ -33,9 +34,7 @@ export function ControlPointForm({ onSave }: { onSave(datumOffset: Enu): void })
   if (state.status === 'idle' || !controlPoint) {
     return (
       <>
-        <Text variant="caption" color="text-muted">
-          {t('positioning.datum.measureHint')}
-        </Text>
+        <Caption>{t('positioning.datum.measureHint')}</Caption>
         {fixWarning}
         <ControlPointFields
           texts={texts}

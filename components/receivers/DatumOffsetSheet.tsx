@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { LengthField } from '@/components/ui/LengthField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import type { Enu } from '@/domain/geodesy/localFrame';
 import {
   HORIZONTAL_DATUM_OFFSET_RANGE_M,
@@ -67,9 +67,7 @@ export function DatumOffsetSheet({ receiver, onClose }: DatumOffsetSheetProps): 
         <ControlPointForm onSave={(datumOffset) => void saveOffset(datumOffset)} />
       ) : (
         <>
-          <Text variant="caption" color="text-muted">
-            {t('positioning.datum.typeHint')}
-          </Text>
+          <Caption>{t('positioning.datum.typeHint')}</Caption>
           {AXES.map((axis) => (
             <LengthField
               key={axis}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useSettings';
@@ -50,9 +51,7 @@ export function NearbyReceiverCard({ receiver }: { receiver: DiscoveredReceiver 
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
         <View className="max-w-full">
           <Text variant="bodyBold">{name}</Text>
-          <Text variant="caption" color="text-muted">
-            {subtitle}
-          </Text>
+          <Caption>{subtitle}</Caption>
         </View>
         <ConnectButton receiver={receiver} />
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -53,9 +54,7 @@ export function NearbySection({ hiddenIds }: { hiddenIds: string[] }): ReactElem
       )}
       <View className="pt-1">
         <Text variant="bodyBold">{t('positioning.receivers.unlistedTitle')}</Text>
-        <Text variant="caption" color="text-muted">
-          {t('positioning.receivers.unlistedMessage')}
-        </Text>
+        <Caption>{t('positioning.receivers.unlistedMessage')}</Caption>
       </View>
     </Section>
   );

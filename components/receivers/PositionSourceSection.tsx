@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Caption } from '@/components/ui/Caption';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
 const SOURCES = ['receiver', 'device'] as const;
@@ -23,9 +23,7 @@ export function PositionSourceSection(): ReactElement {
         value={preferredPositionSource}
         onChange={(source) => void updateSettings({ preferredPositionSource: source })}
       />
-      <Text variant="caption" color="text-muted">
-        {t(`positioning.receivers.sourceHints.${preferredPositionSource}`)}
-      </Text>
+      <Caption>{t(`positioning.receivers.sourceHints.${preferredPositionSource}`)}</Caption>
     </Section>
   );
 }

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { SymbolSwatch } from '@/components/symbology/SymbolSwatch';
 import { TOOL_ICONS } from '@/components/tools/toolIcons';
+import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import type { FeatureItem, MeasurementItem, Report, ReportItem } from '@/domain/reports/report';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeMeasurementItem, listLocationRows } from '@/lib/reports/describeItems';
@@ -66,9 +66,7 @@ export const ItemSections = memo(function ItemSections({
       {(features.length > 0 || onRemove) && (
         <Section title={t('reports.editor.assets')}>
           {features.length === 0 && (
-            <Text variant="caption" color="text-muted" className="-mt-1">
-              {t('reports.editor.noAssets')}
-            </Text>
+            <Caption className="-mt-1">{t('reports.editor.noAssets')}</Caption>
           )}
           {features.map((item) => (
             <FeatureCard key={item.id} item={item} onRemove={onRemove} />

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
@@ -105,11 +106,7 @@ export const PhotoSection = memo(function PhotoSection({
         ))}
         {onTakePhoto && !isFull && <TakePhotoTile onPress={onTakePhoto} />}
       </View>
-      {onTakePhoto && isFull && (
-        <Text variant="caption" color="text-muted">
-          {describeItemLimit('photo')}
-        </Text>
-      )}
+      {onTakePhoto && isFull && <Caption>{describeItemLimit('photo')}</Caption>}
     </Section>
   );
 });

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { Chip } from '@/components/ui/Chip';
 import { LiveText } from '@/components/ui/LiveText';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import {
   changeRecipientText,
@@ -78,9 +78,7 @@ export function RecipientsField({ fields, onChange }: RecipientsFieldProps): Rea
       />
       {suggestions.length > 0 && (
         <View className="flex-row flex-wrap items-center gap-x-2 pt-1">
-          <Text variant="caption" color="text-muted">
-            {t('reports.recipients.recent')}
-          </Text>
+          <Caption>{t('reports.recipients.recent')}</Caption>
           {suggestions.map((address) => (
             <Chip
               key={address}

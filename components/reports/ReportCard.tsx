@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Caption } from '@/components/ui/Caption';
 import { DemoBadge } from '@/components/ui/DemoBadge';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -61,9 +62,7 @@ export function ReportCard({ report, nowMs, onOpen, onDelete }: ReportCardProps)
             <Text variant="heading" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" color="text-muted">
-              {summary}
-            </Text>
+            <Caption>{summary}</Caption>
           </View>
           <View className="items-start gap-1">
             <Badge label={badgeLabel} tone={BADGE_TONES[badge]} />

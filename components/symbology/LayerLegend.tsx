@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import type { Layer } from '@/contract/layers';
 import { formatNumber } from '@/domain/attributes/formatAttribute';
 import { createLegend, hasIdenticalSymbols, type LegendLabel } from '@/domain/symbology/legend';
@@ -44,9 +44,7 @@ function LegendNote({ text }: { text: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name="information-circle-outline" color="text-muted" />
-      <Text variant="caption" color="text-muted" className="shrink">
-        {text}
-      </Text>
+      <Caption className="shrink">{text}</Caption>
     </View>
   );
 }
@@ -77,9 +75,7 @@ export function LayerLegend({ layer }: LayerLegendProps): ReactElement | null {
           {visibleEntries.map(({ symbol, label }, index) => (
             <View key={index} role="listitem" className="max-w-full flex-row items-center gap-1.5">
               <SymbolSwatch symbol={symbol} geometryType={geometryType} sizePx={SWATCH_SIZE_PX} />
-              <Text variant="caption" color="text-muted" className="shrink">
-                {formatLabel(label, t, locale)}
-              </Text>
+              <Caption className="shrink">{formatLabel(label, t, locale)}</Caption>
             </View>
           ))}
         </View>

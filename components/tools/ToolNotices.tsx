@@ -1,20 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/ui/Text';
+import { Caption } from '@/components/ui/Caption';
 import type { LayerData } from '@/domain/layers/layerData';
 import { isZeroNudge, type Nudge } from '@/domain/positioning/nudge';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { StatusCard } from './StatusCard';
-
-export function Footnote({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Text variant="caption" color="text-muted">
-      {children}
-    </Text>
-  );
-}
 
 export function NoPositionCard(): ReactElement {
   const { t } = useTranslation();
@@ -58,14 +50,12 @@ export function NudgeFootnote({
 }): ReactElement | null {
   const { t } = useTranslation();
   if (isZeroNudge(nudge)) return null;
-  return <Footnote>{t(isApplied ? 'tools.followsNudge' : 'tools.ignoresNudge')}</Footnote>;
+  return <Caption>{t(isApplied ? 'tools.followsNudge' : 'tools.ignoresNudge')}</Caption>;
 }
 
 export function DatumFootnote({ allowanceM }: { allowanceM: number }): ReactElement | null {
   const { t } = useTranslation();
   const { formatLength } = useFormatter();
   if (allowanceM === 0) return null;
-  return (
-    <Footnote>{t('tools.record.datumNote', { allowance: formatLength(allowanceM) })}</Footnote>
-  );
+  return <Caption>{t('tools.record.datumNote', { allowance: formatLength(allowanceM) })}</Caption>;
 }

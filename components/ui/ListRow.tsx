@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,11 +30,7 @@ export function ListRow({
       {leading}
       <View className="flex-1">
         <Text variant="bodyBold">{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="text-muted">
-            {subtitle}
-          </Text>
-        )}
+        {subtitle !== undefined && <Caption>{subtitle}</Caption>}
       </View>
       {trailing}
     </>

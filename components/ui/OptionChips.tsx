@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Caption } from './Caption';
 import { Chip } from './Chip';
-import { Text } from './Text';
 
 interface OptionChipsProps<Value> {
   /** The accessible name of the group. */
@@ -36,11 +36,7 @@ export function OptionChips<Value>({
           />
         ))}
       </View>
-      {hint !== undefined && (
-        <Text variant="caption" color="text-muted">
-          {hint}
-        </Text>
-      )}
+      {hint !== undefined && <Caption>{hint}</Caption>}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Caption } from './Caption';
 import { Text } from './Text';
 
 interface SectionProps {
@@ -18,11 +19,7 @@ export function Section({ title, detail, children, className = '' }: SectionProp
         <Text role="heading" variant="label" color="heading">
           {title}
         </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="text-muted">
-            {detail}
-          </Text>
-        )}
+        {detail !== undefined && <Caption>{detail}</Caption>}
       </View>
       {children}
     </View>

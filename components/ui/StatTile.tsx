@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Caption } from './Caption';
 import { Text } from './Text';
 
 interface StatTileProps {
@@ -15,15 +16,9 @@ interface StatTileProps {
 export function StatTile({ label, value, detail, className = '' }: StatTileProps): ReactElement {
   return (
     <View accessible className={`shrink grow rounded-control bg-background px-3 py-2 ${className}`}>
-      <Text variant="caption" color="text-muted">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Text variant="figure">{value ?? '–'}</Text>
-      {detail !== undefined && (
-        <Text variant="caption" color="text-muted">
-          {detail}
-        </Text>
-      )}
+      {detail !== undefined && <Caption>{detail}</Caption>}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
 
+import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
 import { LiveText } from './LiveText';
 import { Text } from './Text';
@@ -79,11 +80,7 @@ export function TextField({
           {error}
         </LiveText>
       ) : null}
-      {!error && hint !== undefined && (
-        <Text variant="caption" color="text-muted">
-          {hint}
-        </Text>
-      )}
+      {!error && hint !== undefined && <Caption>{hint}</Caption>}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Caption } from '@/components/ui/Caption';
 import { ListRow } from '@/components/ui/ListRow';
 import { PropertyRow } from '@/components/ui/PropertyRow';
 import { Text } from '@/components/ui/Text';
@@ -15,8 +16,6 @@ import {
   formatCrossing,
 } from '@/lib/measurement/describeCrossSection';
 import { formatAsset, type MeasurementRow } from '@/lib/measurement/formatMeasurement';
-
-import { Footnote } from '../ToolNotices';
 
 /** The list is rendered again with every position update. */
 const MAX_LISTED_COUNT = 40;
@@ -38,7 +37,7 @@ function SpacingRow({ label, value }: MeasurementRow): ReactElement {
       accessible
       className="flex-row flex-wrap items-center justify-between gap-x-2 rounded-control bg-background px-3 py-1"
     >
-      <Footnote>{label}</Footnote>
+      <Caption>{label}</Caption>
       <Text variant="monoBold">{value}</Text>
     </View>
   );
@@ -64,13 +63,13 @@ export function CrossingList({ section }: { section: CrossSection }): ReactEleme
         </Fragment>
       ))}
       {unlistedCount > 0 && (
-        <Footnote>{t('tools.crossSection.moreCrossings', { count: unlistedCount })}</Footnote>
+        <Caption>{t('tools.crossSection.moreCrossings', { count: unlistedCount })}</Caption>
       )}
       {adjacentAssets.length > 0 && (
         <PropertyRow {...createAdjacentAssetsRow(adjacentAssets, formatter)} />
       )}
       {crossings.some(({ depth }) => depth.diameterM === null) && (
-        <Footnote>{t('tools.crossSection.unknownDiameter')}</Footnote>
+        <Caption>{t('tools.crossSection.unknownDiameter')}</Caption>
       )}
     </View>
   );

@@ -11,7 +11,7 @@ import { formatShortDepth } from '@/lib/depth/formatDepth';
 import { formatPlacement, summarizeCrossSection } from '@/lib/measurement/describeCrossSection';
 
 import { MissingLayersBanner } from '../../layers/MissingLayersBanner';
-import { Footnote } from '../ToolNotices';
+import { Caption } from '../../ui/Caption';
 import { ProfileGrid } from './ProfileGrid';
 import { ProfileMarkers } from './ProfileMarkers';
 
@@ -51,13 +51,13 @@ export function SectionProfile({ section, pictureRef }: SectionProfileProps): Re
           <ProfileMarkers layout={layout} />
         </Svg>
       </View>
-      <Footnote>
+      <Caption>
         {t('tools.crossSection.caption', {
           placement: formatPlacement(section.line, formatter),
           accuracy: formatter.formatAccuracy(section.accuracyM),
           disclaimer: t('ar.disclaimer'),
         })}
-      </Footnote>
+      </Caption>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
 import { AssetHeading } from '@/components/feature/AssetHeading';
+import { Caption } from '@/components/ui/Caption';
 import { LiveText } from '@/components/ui/LiveText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +17,7 @@ import { useObservation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatDirection } from '@/lib/measurement/formatMeasurement';
 
-import { Footnote, NoPositionCard, NudgeFootnote } from '../ToolNotices';
+import { NoPositionCard, NudgeFootnote } from '../ToolNotices';
 import type { AssetToolProps } from '../toolPanel';
 import { createLeaderAnnotations, useAnnotations } from '../useAnnotations';
 import { GuidanceDial } from './GuidanceDial';
@@ -41,14 +42,14 @@ function GuidanceReadout({ guidance }: { guidance: Guidance }): ReactElement {
         <LiveText variant="heading" color={hasArrived ? 'primary-dark' : 'text'}>
           {hasArrived ? t('tools.guidance.arrived') : instruction}
         </LiveText>
-        <Footnote>
+        <Caption>
           {hasArrived
             ? t('tools.guidance.arrivedDetail', { accuracy })
             : t('tools.guidance.detail', {
                 bearingDeg: Math.round(target.bearingDeg) % 360,
                 accuracy,
               })}
-        </Footnote>
+        </Caption>
       </View>
     </View>
   );
@@ -95,9 +96,9 @@ export function GuidanceSheet({
     >
       {guidance ? <GuidanceReadout guidance={guidance} /> : <NoPositionCard />}
       {datumAllowanceM > 0 && (
-        <Footnote>
+        <Caption>
           {t('tools.guidance.datumNote', { allowance: formatLength(datumAllowanceM) })}
-        </Footnote>
+        </Caption>
       )}
       <NudgeFootnote nudge={nudge} isApplied={isViewNudged} />
     </Sheet>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AddToReportButton } from '@/components/feature/AddToReportButton';
 import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Crosshair, CROSSHAIR_SHEET_HEIGHT_RATIO } from '@/components/ui/Crosshair';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
@@ -16,7 +17,7 @@ import { useAddToReport } from '@/hooks/useAddToReport';
 import { useServices } from '@/hooks/useAppScope';
 import { useFormatter, useSettings } from '@/hooks/useSettings';
 
-import { Footnote, NudgeFootnote } from '../ToolNotices';
+import { NudgeFootnote } from '../ToolNotices';
 import type { ToolProps } from '../toolPanel';
 import { useAnnotations } from '../useAnnotations';
 import { AimStatus } from './AimStatus';
@@ -117,9 +118,9 @@ export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps):
           isOn={isSnapEnabled}
           onChange={setIsSnapEnabled}
         />
-        <Footnote>
+        <Caption>
           {t('tools.distance.assumptions', { height: formatLength(cameraHeightM) })}
-        </Footnote>
+        </Caption>
         <NudgeFootnote nudge={nudge} isApplied />
       </Sheet>
     </>

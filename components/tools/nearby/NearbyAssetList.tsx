@@ -8,7 +8,8 @@ import type { AssetListPurpose } from '@/domain/measurement/toolAssets';
 import { useObservation } from '@/hooks/useObservation';
 import { useCoarsePosition } from '@/hooks/usePosition';
 
-import { Footnote, NoPositionCard, NothingFoundCard } from '../ToolNotices';
+import { Caption } from '../../ui/Caption';
+import { NoPositionCard, NothingFoundCard } from '../ToolNotices';
 import { NearbyAssetRow } from './NearbyAssetRow';
 
 const MAX_ASSET_COUNT = 20;
@@ -49,7 +50,7 @@ export function NearbyAssetList({ purpose, layers, onSelect }: NearbyAssetListPr
           />
         ))}
       </View>
-      {assets.length === MAX_ASSET_COUNT && <Footnote>{t('tools.picker.hint')}</Footnote>}
+      {assets.length === MAX_ASSET_COUNT && <Caption>{t('tools.picker.hint')}</Caption>}
     </>
   );
 }

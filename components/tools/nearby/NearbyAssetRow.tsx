@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FeatureSwatch } from '@/components/feature/FeatureSwatch';
+import { Caption } from '@/components/ui/Caption';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getFeatureTitle } from '@/domain/attributes/describeFeature';
@@ -32,9 +33,7 @@ export function NearbyAssetRow({ asset, viewpoint, onPress }: NearbyAssetRowProp
           <Text variant="monoBold" className="text-right">
             {proximity.value}
           </Text>
-          <Text variant="caption" color="text-muted" className="text-right">
-            {proximity.detail}
-          </Text>
+          <Caption className="text-right">{proximity.detail}</Caption>
         </View>
       }
       onPress={onPress}
