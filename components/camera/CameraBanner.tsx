@@ -3,30 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { MAX_ITEM_COUNTS } from '@/domain/reports/reportLimits';
-import { useServices } from '@/hooks/useAppScope';
 import { useDevice } from '@/hooks/useDevice';
-import { useFeedback } from '@/hooks/useFeedback';
+import { usePermissionAction } from '@/hooks/usePermissionAction';
 import { usePositionValue } from '@/hooks/usePosition';
 import { describeItemLimit } from '@/lib/reports/describeReport';
 
 function NoPositionBanner(): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
-  const { permissions, requestPermission } = useDevice();
-  const { showError } = useFeedback();
+  const { permissions } = useDevice();
+  const action = usePermissionAction('location');
   if (permissions.location === 'granted') {
     return <Banner icon="locate-outline" message={t('reports.camera.noPosition')} />;
   }
-  const action =
-    permissions.location === 'undetermined'
-      ? { label: t('permissions.continue'), run: () => requestPermission('location') }
-      : { label: t('permissions.openSettings'), run: () => services.permissions.openSettings() };
+
   return (
-    <Banner
-      icon="locate-outline"
-      message={t('reports.camera.noLocationAccess')}
-      action={{ label: action.label, onPress: () => void action.run().catch(showError) }}
-    />
+    <Banner icon="locate-outline" message={t('reports.camera.noLocationAccess')} action={action} />
   );
 }
 
