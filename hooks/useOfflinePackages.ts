@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -20,13 +20,16 @@ import { useDevice, useIsScreenVisible } from './useDevice';
 
 const ESTIMATE_DELAY_MS = 400;
 
-export type PackageEstimateResult = { areaKm2: number; refusal: PackageRefusal | null } &
-  /** `idle`: there is no extent, or it is too large. */
-  (
-    | { status: 'idle' | 'offline' | 'loading' }
-    | ({ status: 'error'; retryEstimate(): void } & DownloadError)
-    | ({ status: 'ready'; excludedLayerNames: string[]; retryEstimate(): void } & PackageSize)
-  );
+/** `idle` means that the area is too large to estimate. */
+type SizeEstimate =
+  | { status: 'idle' | 'offline' | 'loading' }
+  | ({ status: 'error'; retryEstimate(): void } & DownloadError)
+  | ({ status: 'ready'; excludedLayerNames: string[]; retryEstimate(): void } & PackageSize);
+
+export type PackageEstimateResult = SizeEstimate & {
+  areaKm2: number;
+  refusal: PackageRefusal | null;
+};
 
 export interface OfflineStorage {
   /** The size of all packages and of the browsing cache. */
@@ -49,26 +52,23 @@ export function usePackageActions(): PackageActions {
 }
 
 /** The area follows `extent` at once, and the size once `extent` has stopped changing. */
-export function usePackageEstimate(webMapId: string, extent: Extent | null): PackageEstimateResult {
+export function usePackageEstimate(webMapId: string, extent: Extent): PackageEstimateResult {
   const { maps } = useAccountScope();
   const { isOnline } = useDevice();
-  const bbox = extent && formatBbox(extent);
+  const bbox = formatBbox(extent);
   const isMoving = useDebouncedValue(bbox, ESTIMATE_DELAY_MS) !== bbox;
-  const area = {
-    areaKm2: extent ? computeAreaKm2(extent) : 0,
-    refusal: extent && checkPackageArea(extent),
-  };
+  const area = { areaKm2: computeAreaKm2(extent), refusal: checkPackageArea(extent) };
 
   const query = useQuery({
     queryKey: [MAP_QUERY_KEY, 'estimate', webMapId, bbox],
-    queryFn: extent ? ({ signal }) => maps.estimatePackage(webMapId, extent, signal) : skipToken,
+    queryFn: ({ signal }) => maps.estimatePackage(webMapId, extent, signal),
     enabled: isOnline && !isMoving && area.refusal === null,
     gcTime: 0,
   });
 
   const retryEstimate = (): void => void query.refetch();
 
-  if (!extent || area.refusal) return { ...area, status: 'idle' };
+  if (area.refusal) return { ...area, status: 'idle' };
   if (!isOnline) return { ...area, status: 'offline' };
   if (query.error) {
     return { ...area, ...unwrapLayerError(query.error), status: 'error', retryEstimate };

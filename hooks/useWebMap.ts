@@ -2,18 +2,18 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { LayerOverrides } from '@/domain/layers/mapLayer';
-import type { WebMapResult as StoreResult } from '@/stores/maps/webMapStore';
+import type { WebMapLoadResult } from '@/stores/maps/webMapStore';
 
 import { useAccountScope } from './useAccountScope';
 
-export type WebMapResult = StoreResult & { isRefreshing: boolean; refresh(): Promise<void> };
+export type WebMapResult = WebMapLoadResult & { refresh(): Promise<void> };
 
 /** Returns the stored map at once, and the portal's when it arrives. */
 export function useWebMap(webMapId: string): WebMapResult {
   const store = useAccountScope().maps.getWebMapStore(webMapId);
-  const { result, isRefreshing, retainMap, refreshMap } = useStore(store);
+  const { result, retainMap, refreshMap } = useStore(store);
   useEffect(() => retainMap(), [retainMap]);
-  return { ...result, isRefreshing, refresh: refreshMap };
+  return { ...result, refresh: refreshMap };
 }
 
 /** The change applies at once and is then stored. An `undefined` value removes that override. */

@@ -11,7 +11,6 @@ const VARIANTS = {
   danger: { backgroundClass: 'bg-danger', color: 'on-primary' },
   text: { backgroundClass: '', color: 'primary-dark' },
   dangerText: { backgroundClass: '', color: 'danger' },
-  overlay: { backgroundClass: 'bg-overlay', color: 'on-overlay' },
 } as const;
 
 export interface ButtonProps {

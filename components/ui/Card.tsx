@@ -10,19 +10,13 @@ interface CardProps {
   className?: string;
   /** Makes the whole card one button. */
   onPress?(): void;
-  accessibilityLabel?: string;
 }
 
-export function Card({
-  children,
-  className = '',
-  onPress,
-  accessibilityLabel,
-}: CardProps): ReactElement {
+export function Card({ children, className = '', onPress }: CardProps): ReactElement {
   const props = { className: `rounded-card bg-surface p-3.5 ${className}`, style: SHADOWS.card };
   if (!onPress) return <View {...props}>{children}</View>;
   return (
-    <Touchable {...props} aria-label={accessibilityLabel} onPress={() => onPress()}>
+    <Touchable {...props} onPress={() => onPress()}>
       {children}
     </Touchable>
   );

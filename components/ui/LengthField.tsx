@@ -16,7 +16,6 @@ interface LengthFieldProps {
   rangeM: NumberRange;
   onChange(valueM: number): void;
   hint?: string;
-  className?: string;
 }
 
 interface Edit {

@@ -23,15 +23,14 @@ export interface ConfiguredWebMap extends WebMapRef {
   layers: MapLayer[];
 }
 
-export type WebMapResult =
+export type WebMapLoadResult =
   | { status: 'loading' }
   | { status: 'error'; error: unknown }
   | { status: 'unavailableOffline' }
   | { status: 'ready'; map: ConfiguredWebMap; fetchedAt: string };
 
 export interface WebMapState {
-  result: WebMapResult;
-  isRefreshing: boolean;
+  result: WebMapLoadResult;
   /** Keeps the map loaded and current until the returned function is called. */
   retainMap(): Unsubscribe;
   /** Fetches the map again. A failure is shown, and leaves the stored map in place. */
@@ -77,7 +76,6 @@ export function createWebMapStore(
 
   const store = createStore<WebMapState>(() => ({
     result: { status: 'loading' },
-    isRefreshing: false,
     retainMap,
     refreshMap,
     updateLayer(layerId, changes) {
@@ -86,7 +84,7 @@ export function createWebMapStore(
     },
   }));
 
-  function deriveResult(): WebMapResult {
+  function deriveResult(): WebMapLoadResult {
     const { record, error, confirmedAtMs } = visit;
     if (!visit.hasReadStorage) return error ? { status: 'error', error } : { status: 'loading' };
     const isDownloaded = packageStore.getState().downloadedMaps.some(({ id }) => id === webMapId);
@@ -145,9 +143,7 @@ export function createWebMapStore(
   }
 
   async function refreshMap(): Promise<void> {
-    store.setState({ isRefreshing: true });
     await loadMap();
-    store.setState({ isRefreshing: false });
     const error = isOnline() ? visit.error : new ApiError('unreachable', 'The device is offline');
     if (error) resources.showError(error);
   }
