@@ -29,6 +29,8 @@ export interface AccountResources {
   /** The account's directory, relative to the documents directory. */
   directoryPath: string;
   queryClient: QueryClient;
+  /** Does nothing after sign-out. */
+  showError(error: unknown): void;
   /** Aborts at sign-out, before the database closes. */
   signal: AbortSignal;
 }

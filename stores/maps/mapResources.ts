@@ -66,16 +66,12 @@ export interface MapResources {
 }
 
 export async function createMapResources(
-  { services, deviceStore, feedbackStore }: AppResources,
-  { database, signal }: AccountResources,
+  { services, deviceStore }: AppResources,
+  { database, showError, signal }: AccountResources,
   source: MapSource,
 ): Promise<MapResources> {
   const emitter = createEmitter<MapEvents>();
   signal.addEventListener('abort', () => emitter.all.clear());
-
-  function showError(error: unknown): void {
-    if (!signal.aborted) feedbackStore.getState().showError(error);
-  }
 
   const access = await createAccessRepository(database, {
     onChange: (itemId) => emitter.emit('accessChanged', itemId),

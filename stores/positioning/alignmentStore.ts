@@ -4,7 +4,7 @@ import type { AlignmentOffset } from '@/domain/positioning/alignmentOffset';
 import type { Nudge } from '@/domain/positioning/nudge';
 import { createAlignmentRepository } from '@/repositories/alignmentRepository';
 
-import type { AccountResources, AppResources } from '../resources';
+import type { AccountResources } from '../resources';
 
 interface AlignmentState {
   /** At most one for each web map. */
@@ -20,21 +20,18 @@ interface AlignmentState {
 
 export type AlignmentStore = StoreApi<AlignmentState>;
 
-export async function createAlignmentStore(
-  app: AppResources,
-  account: AccountResources,
-): Promise<AlignmentStore> {
+export async function createAlignmentStore(account: AccountResources): Promise<AlignmentStore> {
   const repository = createAlignmentRepository(account.database);
   const offsets = await repository.listOffsets();
 
   return createStore<AlignmentState>((set) => {
-    async function reloadAfter(write: Promise<void>): Promise<boolean> {
+    async function reloadAfterWrite(write: Promise<void>): Promise<boolean> {
       try {
         await write;
         set({ offsets: await repository.listOffsets() });
         return true;
       } catch (error) {
-        if (!account.signal.aborted) app.feedbackStore.getState().showError(error);
+        account.showError(error);
         return false;
       }
     }
@@ -44,8 +41,8 @@ export async function createAlignmentStore(
       edit: null,
       editNudge: (webMapId, nudge) => set({ edit: { webMapId, nudge } }),
       discardEdit: () => set({ edit: null }),
-      saveOffset: (offset) => reloadAfter(repository.saveOffset(offset)),
-      deleteOffset: (webMapId) => reloadAfter(repository.deleteOffset(webMapId)),
+      saveOffset: (offset) => reloadAfterWrite(repository.saveOffset(offset)),
+      deleteOffset: (webMapId) => reloadAfterWrite(repository.deleteOffset(webMapId)),
     };
   });
 }

@@ -41,11 +41,14 @@ export async function openAccountScope(
     api: account.isDemo ? null : createApi(controller.signal),
     database: await openDatabase(services.database, `${storageName}.db`, ACCOUNT_MIGRATIONS),
     directoryPath: storageName,
-    queryClient: createQueryClient((error) => {
-      if (!controller.signal.aborted) feedbackStore.getState().showError(error);
-    }),
+    queryClient: createQueryClient(showError),
+    showError,
     signal: controller.signal,
   };
+
+  function showError(error: unknown): void {
+    if (!controller.signal.aborted) feedbackStore.getState().showError(error);
+  }
 
   async function close(): Promise<void> {
     controller.abort();
@@ -56,7 +59,7 @@ export async function openAccountScope(
   try {
     return {
       ...resources,
-      alignmentStore: await createAlignmentStore(app, resources),
+      alignmentStore: await createAlignmentStore(resources),
       maps: await createMapScope(app, resources),
       reports: await createReportScope(app, resources),
       close,
