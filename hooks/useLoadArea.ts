@@ -6,12 +6,12 @@ import {
   updateLoadArea,
   type LoadArea,
 } from '@/domain/viewport/loadArea';
-import type { PaneSize } from '@/domain/viewport/viewport';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import type { ViewportStore } from '@/stores/viewportStore';
 
 const SETTLE_DELAY_MS = 250;
 
-function computeViewedSize(size: PaneSize, hasPerspective: boolean): PaneSize {
+function computeViewedSize(size: ViewSize, hasPerspective: boolean): ViewSize {
   if (!hasPerspective) return size;
   const sidePx = 2 * computePerspectiveRadiusPx(size);
   return { widthPx: sidePx, heightPx: sidePx };

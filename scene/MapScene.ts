@@ -2,18 +2,19 @@ import { Scene, Uniform, Vector2, type WebGLRenderer } from 'three';
 
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
+import type { ScreenPoint, ViewSize } from '@/domain/viewport/screenGeometry';
 
 import { createAnnotationGroups, type AnnotationGroups } from './annotationGroups';
 import type { SceneAnnotation } from './annotations';
 import { createBandBuffer, type BandBuffer } from './bandBuffer';
+import type { SceneCamera } from './cameras/sceneCamera';
+import { ViewCamera } from './cameras/ViewCamera';
 import { CHANNELS, createPassMesh, type PassMesh } from './drawPasses';
 import { LayerGroup } from './LayerGroup';
 import { pickFeatures } from './picking/pickFeatures';
-import type { SceneCamera, ScreenPoint, ViewSize } from './sceneCamera';
 import { SCENE_STYLES, type SceneStyle, type SceneStyleName } from './sceneStyles';
 import { GRID_SHADER } from './shaders/groundShaders';
 import { createQuadShape } from './templateShapes';
-import { ViewCamera } from './ViewCamera';
 
 export interface SceneContent {
   /** In drawing order, bottom first. */

@@ -1,9 +1,9 @@
 import { Uniform, WebGLRenderTarget, type IUniform, type Scene, type WebGLRenderer } from 'three';
 
+import type { ViewCamera } from './cameras/ViewCamera';
 import { CHANNELS, createPassMesh, type PassMesh } from './drawPasses';
 import { BAND_COMPOSITE_SHADER } from './shaders/bandShaders';
 import { createQuadShape } from './templateShapes';
-import type { ViewCamera } from './ViewCamera';
 
 export interface BandBuffer {
   /** Shows the buffer's content on the screen. */

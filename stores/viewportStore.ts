@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Extent } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { computeFrameSize, fitExtentInFrame } from '@/domain/viewport/framing';
-import { clampViewport, type PaneSize, type Viewport } from '@/domain/viewport/viewport';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
+import { clampViewport, type Viewport } from '@/domain/viewport/viewport';
 
 /**
  * Who moves the map: the screen while `opening`, the first position while `locating`, every
@@ -14,11 +15,11 @@ export type ViewportMode = 'opening' | 'locating' | 'following' | 'manual';
 export interface ViewportState {
   viewport: Viewport;
   /** The size of the north-up pane. */
-  size: PaneSize;
+  size: ViewSize;
   /** False while `size` is only an estimate. */
   isMeasured: boolean;
   mode: ViewportMode;
-  setSize(size: PaneSize): void;
+  setSize(size: ViewSize): void;
   /** Applies a move made by the user, after which the map stays where they put it. */
   setViewport(viewport: Viewport): void;
   /** Magnifies about the centre, so that a map that follows the user goes on following. */
@@ -33,7 +34,7 @@ export type ViewportStore = StoreApi<ViewportState>;
 export function createViewportStore(
   openingExtent: Extent | null,
   focusRadiusM: number,
-  estimatedSize: PaneSize,
+  estimatedSize: ViewSize,
 ): ViewportStore {
   return createStore<ViewportState>((set, get) => ({
     viewport: fitExtentInFrame(openingExtent, estimatedSize),

@@ -5,9 +5,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { createStore } from 'zustand/vanilla';
 
 import { SceneView, type SceneViewHandle } from '@/components/scene/SceneView';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { createOrbitCamera, dragOrbit, INITIAL_ORBIT } from '@/scene/cameras/orbitCamera';
 import { projectGroundPosition } from '@/scene/cameras/projectGroundPosition';
-import type { SceneCamera, ViewSize } from '@/scene/sceneCamera';
+import type { SceneCamera } from '@/scene/cameras/sceneCamera';
 
 import { createMapGesture } from './createMapGesture';
 import { LocationDot } from './LocationDot';

@@ -5,8 +5,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { SceneView } from '@/components/scene/SceneView';
 import {
-  convertToPanePoint,
-  convertToPosition,
+  convertToScreenPoint,
+  convertToLatLon,
   panViewport,
   zoomViewport,
 } from '@/domain/viewport/viewport';
@@ -34,7 +34,7 @@ export function FallbackMap(pane: PaneProps): ReactElement {
     },
     onTap(point) {
       const { viewport, size } = store.getState();
-      pickPosition(convertToPosition(viewport, size, point));
+      pickPosition(convertToLatLon(viewport, size, point));
     },
   });
 
@@ -60,7 +60,7 @@ export function FallbackMap(pane: PaneProps): ReactElement {
           projectLocation={(location) => {
             const { viewport, size } = store.getState();
             const radiusPx = location.accuracyM / viewport.metersPerPx;
-            return { ...convertToPanePoint(viewport, size, location), radiusPx };
+            return { ...convertToScreenPoint(viewport, size, location), radiusPx };
           }}
         />
       </View>

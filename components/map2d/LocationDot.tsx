@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { COLORS } from '@/constants/theme';
 import type { UserLocation } from '@/domain/viewport/mapOverlay';
-import type { PanePoint } from '@/domain/viewport/viewport';
+import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 import { useUserLocation } from '@/hooks/useUserLocation';
 import type { Unsubscribe } from '@/services/subscription';
 
@@ -13,7 +13,7 @@ import { UserIcon } from './mapIcons';
 /** Larger than any screen, and small enough for a native view. */
 const MAX_RADIUS_PX = 1500;
 
-type AccuracyCircle = PanePoint & { radiusPx: number };
+type AccuracyCircle = ScreenPoint & { radiusPx: number };
 
 interface LocationDotProps {
   /** The stores whose changes move the pane's camera. */

@@ -1,14 +1,13 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-
-import type { PanePoint } from '@/domain/viewport/viewport';
+import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 
 /** A gloved finger slides a little during a tap. */
 const MAX_TAP_DISTANCE_PX = 12;
 
 interface MapGestureHandlers {
   onDrag(deltaXPx: number, deltaYPx: number): void;
-  onPinch(factor: number, focus: PanePoint): void;
-  onTap(point: PanePoint): void;
+  onPinch(factor: number, focus: ScreenPoint): void;
+  onTap(point: ScreenPoint): void;
 }
 
 /** Drag, pinch and tap for a GL pane. They run on the JavaScript thread, where three.js renders. */

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { Dimensions } from 'react-native';
 
 import type { LatLon } from '@/domain/geodesy/localFrame';
-import { convertToPanePoint, panViewport } from '@/domain/viewport/viewport';
+import { convertToScreenPoint, panViewport } from '@/domain/viewport/viewport';
 import { useIsTablet } from '@/hooks/useDevice';
 import type { ViewportStore } from '@/stores/viewportStore';
 
@@ -15,7 +15,7 @@ export function useMoveAboveSheet(store: ViewportStore): (position: LatLon) => v
   return useCallback(
     (position) => {
       const { viewport, size, setViewport } = store.getState();
-      const { yPx } = convertToPanePoint(viewport, size, position);
+      const { yPx } = convertToScreenPoint(viewport, size, position);
       const uncoveredYPx = UNCOVERED_OFFSET_RATIO * Dimensions.get('window').height;
       const isCovered = !hasSidePanels && yPx > uncoveredYPx && yPx <= size.heightPx;
       if (isCovered) setViewport(panViewport(viewport, 0, uncoveredYPx - yPx));

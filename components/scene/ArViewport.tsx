@@ -11,13 +11,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import type { LayerFeature } from '@/domain/layers/layerData';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { useServices } from '@/hooks/useAppScope';
 import { useIsScreenVisible } from '@/hooks/useDevice';
 import { usePositionTracking } from '@/hooks/usePosition';
 import type { ViewInsets } from '@/scene/labels/labelLayout';
 import { createLabelTracker } from '@/scene/labels/labelTracker';
 import type { SceneContent } from '@/scene/MapScene';
-import type { ViewSize } from '@/scene/sceneCamera';
 import type { CameraHandle, StillPhoto } from '@/services/camera/cameraService';
 
 import { AssetLabels } from './AssetLabels';

@@ -8,9 +8,9 @@ import {
   type Ref,
 } from 'react';
 
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { useServices } from '@/hooks/useAppScope';
 import type { MapScene } from '@/scene/MapScene';
-import type { ViewSize } from '@/scene/sceneCamera';
 import type { GlSurface } from '@/services/gl/glService';
 
 export interface SceneSurfaceHandle {

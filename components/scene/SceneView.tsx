@@ -1,9 +1,10 @@
 import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 
 import type { LayerFeature } from '@/domain/layers/layerData';
+import type { ScreenPoint, ViewSize } from '@/domain/viewport/screenGeometry';
 import { useIsScreenVisible } from '@/hooks/useDevice';
+import type { SceneCamera } from '@/scene/cameras/sceneCamera';
 import type { SceneContent } from '@/scene/MapScene';
-import type { SceneCamera, ScreenPoint, ViewSize } from '@/scene/sceneCamera';
 
 import { SceneSurface } from './SceneSurface';
 import { useMapScene } from './useMapScene';

@@ -2,15 +2,15 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import type { LayerData } from '@/domain/layers/layerData';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { useActiveNudge } from '@/hooks/useAlignment';
 import { useAppScope } from '@/hooks/useAppScope';
 import { useFormatter, useSettings } from '@/hooks/useSettings';
 import { formatLabelDepth } from '@/lib/depth/formatLabelDepth';
-import { createArCameraReader } from '@/scene/arCamera';
+import { createArCameraReader } from '@/scene/cameras/arCamera';
 import type { ViewInsets } from '@/scene/labels/labelLayout';
 import type { LabelInputs, LabelTracker } from '@/scene/labels/labelTracker';
 import type { MapScene } from '@/scene/MapScene';
-import type { ViewSize } from '@/scene/sceneCamera';
 
 interface ArFrameOptions {
   scene: MapScene;

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { computeViewShiftPx } from '@/scene/cameras/viewShift';
 import type { ViewInsets } from '@/scene/labels/labelLayout';
-import { computeViewShiftPx } from '@/scene/viewShift';
 
 interface ViewShift {
   shiftStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;

@@ -1,3 +1,4 @@
+import type { Rectangle } from '@/domain/viewport/screenGeometry';
 import type { CrossSection } from './crossSection';
 
 const MIN_DEPTH_RANGE_M = 3;
@@ -5,13 +6,6 @@ const DEPTH_PADDING_M = 0.4;
 const TICK_MULTIPLIERS = [1, 2, 5];
 const OFFSET_TICK_GAP_PX = 52;
 const DEPTH_TICK_GAP_PX = 22;
-
-export interface Rectangle {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
 
 export interface Axis {
   pxPerMeter: number;

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import type { Rectangle } from '@/domain/viewport/screenGeometry';
 import {
   buildCrossSection,
   buildLayerOf,
   buildMainGeometry,
 } from '@/test/builders/measurementBuilders';
 
-import type { Rectangle } from './profileAxes';
 import { computeProfileLayout, TAG_RADIUS_PX } from './profileLayout';
 
 const WIDTH_PX = 324;

@@ -1,6 +1,7 @@
 import { clamp } from '@/domain/math/numberRange';
+import type { Rectangle } from '@/domain/viewport/screenGeometry';
 import type { Crossing, CrossSection } from './crossSection';
-import { createProfileAxes, type Axis, type Rectangle } from './profileAxes';
+import { createProfileAxes, type Axis } from './profileAxes';
 
 export const PROFILE_HEIGHT_PX = 196;
 export const PROFILE_FONT_SIZE_PX = 12;

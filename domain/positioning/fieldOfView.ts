@@ -1,6 +1,7 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 import { isInRange, type NumberRange } from '@/domain/math/numberRange';
 import type { Settings } from '@/domain/settings/settings';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 
 export type LensSettings = Pick<Settings, 'focalLength35Mm' | 'fieldOfViewAdjustmentDeg'>;
 
@@ -25,7 +26,7 @@ export function computeFieldOfViewDeg(settings: LensSettings): number {
 
 /** Returns the focal length in the pixels of a view that the 4:3 frame is centre-cropped to fill. */
 export function computeFocalLengthPx(
-  { widthPx, heightPx }: { widthPx: number; heightPx: number },
+  { widthPx, heightPx }: ViewSize,
   settings: LensSettings,
 ): number {
   const shortSidePx = Math.min(widthPx, heightPx);

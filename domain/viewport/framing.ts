@@ -7,7 +7,8 @@ import {
 import { computeDistanceM } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 
-import { fitExtent, type PaneSize, type Viewport } from './viewport';
+import type { ViewSize } from './screenGeometry';
+import { fitExtent, type Viewport } from './viewport';
 
 const WORLD_EXTENT: Extent = { xmin: -180, ymin: -60, xmax: 180, ymax: 60 };
 const FRAME_SIDE_MARGIN_PX = 24;
@@ -15,7 +16,7 @@ const FRAME_SIDE_MARGIN_PX = 24;
 const FRAME_END_MARGIN_PX = 80;
 
 /** Returns the size of the centred rectangle that the floating controls leave clear. */
-export function computeFrameSize({ widthPx, heightPx }: PaneSize): PaneSize {
+export function computeFrameSize({ widthPx, heightPx }: ViewSize): ViewSize {
   return {
     widthPx: widthPx - 2 * FRAME_SIDE_MARGIN_PX,
     heightPx: Math.max(heightPx / 2, heightPx - 2 * FRAME_END_MARGIN_PX),
@@ -32,7 +33,7 @@ export function chooseOpeningExtent(
   return isUserOnMap ? computeExtentAround(userPosition, radiusM) : mapExtent;
 }
 
-export function fitExtentInFrame(extent: Extent | null, size: PaneSize): Viewport {
+export function fitExtentInFrame(extent: Extent | null, size: ViewSize): Viewport {
   return fitExtent(extent ?? WORLD_EXTENT, computeFrameSize(size));
 }
 

@@ -1,7 +1,8 @@
 import type { Extent } from '@/contract/geometry';
 import { computeOffset } from '@/domain/geodesy/groundOffsets';
 
-import { computeVisibleExtent, type PaneSize, type Viewport } from './viewport';
+import type { ViewSize } from './screenGeometry';
+import { computeVisibleExtent, type Viewport } from './viewport';
 
 /** The area whose features are loaded and drawn: the view, with a margin for small moves. */
 export interface LoadArea {
@@ -16,7 +17,7 @@ const MARGIN_FACTOR = 1.5;
 /** Bounds the growth of the simplification error, and ends a cap soon after zooming in. */
 const MAX_MAGNIFICATION = 1.5;
 
-export function createLoadArea(viewport: Viewport, size: PaneSize): LoadArea {
+export function createLoadArea(viewport: Viewport, size: ViewSize): LoadArea {
   const widthPx = size.widthPx * MARGIN_FACTOR;
   const heightPx = size.heightPx * MARGIN_FACTOR;
   return {
@@ -28,7 +29,7 @@ export function createLoadArea(viewport: Viewport, size: PaneSize): LoadArea {
 }
 
 /** Returns `area` itself while it contains the view at a similar scale, and a new one otherwise. */
-export function updateLoadArea(area: LoadArea, viewport: Viewport, size: PaneSize): LoadArea {
+export function updateLoadArea(area: LoadArea, viewport: Viewport, size: ViewSize): LoadArea {
   const { metersPerPx } = viewport;
   const { eastM, northM } = computeOffset(area.viewport.center, viewport.center);
   const isReusable =
@@ -39,6 +40,6 @@ export function updateLoadArea(area: LoadArea, viewport: Viewport, size: PaneSiz
 }
 
 /** A perspective pane looks past the edges of the north-up one, so it loads this far all round. */
-export function computePerspectiveRadiusPx(size: PaneSize): number {
+export function computePerspectiveRadiusPx(size: ViewSize): number {
   return Math.max(size.widthPx, size.heightPx);
 }

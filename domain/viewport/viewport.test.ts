@@ -5,8 +5,8 @@ import { createLoadArea, updateLoadArea } from './loadArea';
 import { computeScaleBar } from './scaleBar';
 import {
   computeVisibleExtent,
-  convertToPanePoint,
-  convertToPosition,
+  convertToScreenPoint,
+  convertToLatLon,
   fitExtent,
   panViewport,
   zoomViewport,
@@ -17,7 +17,7 @@ const VIEWPORT = { center: TEST_ORIGIN, metersPerPx: 0.5 };
 
 describe('viewport', () => {
   it('draws north up and east to the right', () => {
-    const point = convertToPanePoint(VIEWPORT, SIZE, translatePosition(TEST_ORIGIN, 10, 30));
+    const point = convertToScreenPoint(VIEWPORT, SIZE, translatePosition(TEST_ORIGIN, 10, 30));
 
     expect(point).toEqual({ xPx: expect.closeTo(220), yPx: expect.closeTo(340) });
   });
@@ -33,9 +33,9 @@ describe('viewport', () => {
 
   it.each([0.5, 3, 1000])('keeps the position under a pinch by %d in place', (factor) => {
     const focus = { xPx: 50, yPx: 700 };
-    const position = convertToPosition(VIEWPORT, SIZE, focus);
+    const position = convertToLatLon(VIEWPORT, SIZE, focus);
 
-    const point = convertToPanePoint(zoomViewport(VIEWPORT, SIZE, factor, focus), SIZE, position);
+    const point = convertToScreenPoint(zoomViewport(VIEWPORT, SIZE, factor, focus), SIZE, position);
 
     expect(point).toEqual({ xPx: expect.closeTo(50, 0), yPx: expect.closeTo(700, 0) });
   });

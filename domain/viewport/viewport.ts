@@ -8,22 +8,12 @@ import { computeExtentCenter } from '@/domain/geodesy/extents';
 import { computeDistanceM, computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { clamp } from '@/domain/math/numberRange';
+import type { ScreenPoint, ViewSize } from './screenGeometry';
 
 /** What a north-up map shows. Pixels are density-independent and metres are true ground metres. */
 export interface Viewport {
   center: LatLon;
   metersPerPx: number;
-}
-
-export interface PaneSize {
-  widthPx: number;
-  heightPx: number;
-}
-
-/** Measured from the pane's top left corner. */
-export interface PanePoint {
-  xPx: number;
-  yPx: number;
 }
 
 const MIN_METERS_PER_PX = 0.02;
@@ -45,17 +35,17 @@ export function clampViewport({ center, metersPerPx }: Viewport): Viewport {
   };
 }
 
-export function convertToPosition(viewport: Viewport, size: PaneSize, point: PanePoint): LatLon {
+export function convertToLatLon(viewport: Viewport, size: ViewSize, point: ScreenPoint): LatLon {
   const eastM = (point.xPx - size.widthPx / 2) * viewport.metersPerPx;
   const northM = (size.heightPx / 2 - point.yPx) * viewport.metersPerPx;
   return translatePosition(viewport.center, eastM, northM);
 }
 
-export function convertToPanePoint(
+export function convertToScreenPoint(
   viewport: Viewport,
-  size: PaneSize,
+  size: ViewSize,
   position: LatLon,
-): PanePoint {
+): ScreenPoint {
   const { eastM, northM } = computeOffset(viewport.center, position);
   return {
     xPx: size.widthPx / 2 + eastM / viewport.metersPerPx,
@@ -75,16 +65,16 @@ export function panViewport(viewport: Viewport, deltaXPx: number, deltaYPx: numb
 /** Magnifies the map by `factor`. The position under `focus` stays there. */
 export function zoomViewport(
   viewport: Viewport,
-  size: PaneSize,
+  size: ViewSize,
   factor: number,
-  focus: PanePoint,
+  focus: ScreenPoint,
 ): Viewport {
   const { metersPerPx } = clampViewport({
     ...viewport,
     metersPerPx: viewport.metersPerPx / factor,
   });
   const shiftPerPx = { ...viewport, metersPerPx: viewport.metersPerPx - metersPerPx };
-  return { center: convertToPosition(shiftPerPx, size, focus), metersPerPx };
+  return { center: convertToLatLon(shiftPerPx, size, focus), metersPerPx };
 }
 
 export function computeMetersPerDegreeLon(lat: number): number {
@@ -92,7 +82,7 @@ export function computeMetersPerDegreeLon(lat: number): number {
 }
 
 /** Returns the extent of a rectangle of `size` around the centre. It may pass ±180°. */
-export function computeVisibleExtent({ center, metersPerPx }: Viewport, size: PaneSize): Extent {
+export function computeVisibleExtent({ center, metersPerPx }: Viewport, size: ViewSize): Extent {
   const halfHeightM = (size.heightPx / 2) * metersPerPx;
   const eastEdge = translatePosition(center, (size.widthPx / 2) * metersPerPx, 0);
   const halfWidthDeg = normalizeSignedDeg(eastEdge.lon - center.lon);
@@ -105,7 +95,7 @@ export function computeVisibleExtent({ center, metersPerPx }: Viewport, size: Pa
 }
 
 /** Returns the closest viewport that shows `extent` in a rectangle of `size`. */
-export function fitExtent(extent: Extent, size: PaneSize): Viewport {
+export function fitExtent(extent: Extent, size: ViewSize): Viewport {
   const center = computeExtentCenter(extent);
   const widthDeg = 2 * normalizeBearingDeg(center.lon - extent.xmin);
   const widthM = widthDeg * computeMetersPerDegreeLon(center.lat);

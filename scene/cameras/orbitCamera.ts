@@ -1,9 +1,9 @@
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 import { clamp } from '@/domain/math/numberRange';
 import { addHeading } from '@/domain/positioning/quaternion';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import type { Viewport } from '@/domain/viewport/viewport';
-
-import type { SceneCamera, ViewSize } from '../sceneCamera';
+import type { SceneCamera } from './sceneCamera';
 
 /** The direction in which the camera looks at the map's centre. */
 export interface Orbit {

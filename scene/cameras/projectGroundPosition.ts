@@ -2,9 +2,10 @@ import { Vector3 } from 'three';
 
 import { computeOffset } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import type { ScreenPoint, ViewSize } from '@/domain/viewport/screenGeometry';
 
-import type { SceneCamera, ScreenPoint, ViewSize } from '../sceneCamera';
-import { ViewCamera } from '../ViewCamera';
+import type { SceneCamera } from './sceneCamera';
+import { ViewCamera } from './ViewCamera';
 
 /** Returns where `sceneCamera` shows `position`, or null when it is behind the eye. */
 export function projectGroundPosition(

@@ -1,15 +1,7 @@
 import type { Vector3 } from 'three';
 import { clamp } from '@/domain/math/numberRange';
-
-import type { ScreenPoint } from '../sceneCamera';
-import type { ViewCamera } from '../ViewCamera';
-
-interface Rectangle {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
+import type { Rectangle, ScreenPoint } from '@/domain/viewport/screenGeometry';
+import type { ViewCamera } from '../cameras/ViewCamera';
 
 /** The width of the strip that controls cover along each edge of the view. */
 export type ViewInsets = Rectangle;

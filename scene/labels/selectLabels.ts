@@ -5,8 +5,8 @@ import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import type { GeometryPoint } from '@/domain/geometry/geometryPoints';
 import type { LayerFeature } from '@/domain/layers/layerData';
 
+import type { ViewCamera } from '../cameras/ViewCamera';
 import { PIN_SIZE_RANGE_PX, PIN_STEM_LENGTH_PX } from '../shaders/markerShaders';
-import type { ViewCamera } from '../ViewCamera';
 import { LABEL_RANGE_M, type LabelAnchor, type LabelCandidate } from './labelCandidates';
 import {
   areBoxesColliding,

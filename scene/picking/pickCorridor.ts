@@ -5,7 +5,7 @@ import { DIAMETER_RANGE_M } from '@/domain/depth/readLengthAttribute';
 
 import type { PathRecords } from '../buffers/buildPathRecords';
 import { ALONG_OFFSET, FIELD_OFFSETS, PATH_STRIDE, POINT_STRIDE } from '../buffers/vertexLayouts';
-import type { ViewCamera } from '../ViewCamera';
+import type { ViewCamera } from '../cameras/ViewCamera';
 
 /** `eastM × x + northM × y + z` is the distance in metres outside this edge of a corridor. */
 type CorridorEdge = Vector3;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import type { Feature } from '@/contract/features';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 import {
   buildFeature,
   buildLayerData,
@@ -18,8 +19,6 @@ import {
   projectThroughPinhole,
   VIEW_SIZE,
 } from '@/test/support/sceneFixture';
-
-import type { ScreenPoint } from '../sceneCamera';
 
 function buildCrossingPipe(objectId: number, northM: number, z = -2) {
   return buildLineFeature(objectId, buildPosition(-300, northM, z), buildPosition(300, northM, z));

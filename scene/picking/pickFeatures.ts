@@ -6,13 +6,13 @@ import { visitFeaturesNear } from '@/domain/geometry/featureBounds';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 
 import type { PathRecords } from '../buffers/buildPathRecords';
 import { FIELD_OFFSETS, HEIGHT_KIND, PATH_STRIDE } from '../buffers/vertexLayouts';
+import type { ViewCamera } from '../cameras/ViewCamera';
 import type { LayerBuild } from '../LayerGroup';
-import type { ScreenPoint } from '../sceneCamera';
 import { PIN_SIZE_RANGE_PX, PIN_STEM_LENGTH_PX } from '../shaders/markerShaders';
-import type { ViewCamera } from '../ViewCamera';
 import { createPickCorridor, findPointsInCorridor, findSegmentsInCorridor } from './pickCorridor';
 
 export interface PickTarget {

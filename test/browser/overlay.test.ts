@@ -3,7 +3,7 @@ import { PNG } from 'pngjs';
 
 import type { Position } from '@/contract/geometry';
 import type { Color } from '@/contract/renderer';
-import type { ScreenPoint } from '@/scene/sceneCamera';
+import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 
 import { buildFeature, buildSimpleRenderer, TEST_ORIGIN } from '../builders/layerBuilders';
 import { openPreview, type Preview } from '../support/openPreview';

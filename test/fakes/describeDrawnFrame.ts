@@ -1,6 +1,7 @@
 import { Vector3 } from 'three';
 
 import type { Enu, LatLon } from '@/domain/geodesy/localFrame';
+import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 import { unpackBytes } from '@/scene/buffers/packSymbol';
 import {
   ALONG_OFFSET,
@@ -10,7 +11,6 @@ import {
 } from '@/scene/buffers/vertexLayouts';
 import { LayerGroup } from '@/scene/LayerGroup';
 import type { MapScene } from '@/scene/MapScene';
-import type { ScreenPoint } from '@/scene/sceneCamera';
 
 export interface DrawnLayer {
   name: string;

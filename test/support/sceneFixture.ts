@@ -5,12 +5,12 @@ import type { Position } from '@/contract/geometry';
 import { ZERO_NUDGE, type Nudge } from '@/domain/positioning/nudge';
 import type { Pose } from '@/domain/positioning/pose';
 import { settingsSchema } from '@/domain/settings/settings';
+import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 import { formatLabelDepth } from '@/lib/depth/formatLabelDepth';
 import { createFormatter } from '@/lib/format/formatter';
-import { createArCameraReader } from '@/scene/arCamera';
+import { createArCameraReader } from '@/scene/cameras/arCamera';
 import type { LabelInputs } from '@/scene/labels/labelTracker';
 import { MapScene, type SceneConditions, type SceneContent } from '@/scene/MapScene';
-import type { ScreenPoint } from '@/scene/sceneCamera';
 import type { SceneStyleName } from '@/scene/sceneStyles';
 
 import { buildFeature, buildPosition } from '../builders/layerBuilders';

@@ -1,4 +1,4 @@
-import type { ViewInsets } from './labels/labelLayout';
+import type { ViewInsets } from '../labels/labelLayout';
 
 /** Keeps the camera image behind the rounded corners of a sheet. */
 const MIN_OVERLAP_PX = 32;

@@ -3,8 +3,8 @@ import { computeFocalLengthPx, type LensSettings } from '@/domain/positioning/fi
 import type { Nudge } from '@/domain/positioning/nudge';
 import { createPose, type Pose } from '@/domain/positioning/pose';
 import type { Settings } from '@/domain/settings/settings';
-
-import type { SceneCamera, ViewSize } from './sceneCamera';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
+import type { SceneCamera } from './sceneCamera';
 
 /** Returns null for an incomplete pose. The next call overwrites the result. */
 export type ArCameraReader = (pose: Readonly<Pose>, viewSize: ViewSize) => SceneCamera | null;

@@ -1,18 +1,6 @@
 import type { Enu, LatLon } from '@/domain/geodesy/localFrame';
 import type { Quaternion } from '@/domain/positioning/pose';
 
-/** In density-independent pixels, like every `Px` value of the scene. */
-export interface ViewSize {
-  widthPx: number;
-  heightPx: number;
-}
-
-/** Measured from the top left corner of the view. */
-export interface ScreenPoint {
-  xPx: number;
-  yPx: number;
-}
-
 export type CameraLens =
   { type: 'perspective'; focalLengthPx: number } | { type: 'orthographic'; metersPerPx: number };
 
