@@ -19,3 +19,12 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** Whether the request never received an answer from the backend. */
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'unreachable', 'timeout', 'invalidReply');
+}
+
+export function isTransientError(error: unknown): boolean {
+  return isConnectionError(error) || hasErrorCode(error, 'rateLimited', 'upstreamTimeout');
+}

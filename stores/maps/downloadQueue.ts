@@ -1,9 +1,9 @@
 import createLimiter from 'p-limit';
 
 import type { OfflinePackage, PackageFailure } from '@/domain/offline/offlinePackage';
+import { isTransientError } from '@/lib/api/apiError';
 import type { PackageRecord } from '@/repositories/maps/packageRepository';
 
-import { isTransientError } from './connectionMonitor';
 import { downloadPackage } from './downloadPackage';
 import { unwrapLayerError } from './layerError';
 import type { MapResources } from './mapResources';

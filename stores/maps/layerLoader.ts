@@ -4,8 +4,8 @@ import { deriveLayerState, hasExpired, type LayerProgress } from '@/domain/layer
 import type { LayerState } from '@/domain/layers/layerData';
 import type { ViewArea, ViewPolicy } from '@/domain/layers/viewPolicy';
 import { overlapsAnyRange, WORLD_RANGE, type TileRange } from '@/domain/tiles/tileRange';
+import { isConnectionError } from '@/lib/api/apiError';
 
-import { isConnectionError } from './connectionMonitor';
 import { fetchFeatures } from './fetchFeatures';
 import { createLayerCache, type LayerContent } from './layerCache';
 import type { MapResources } from './mapResources';

@@ -5,7 +5,7 @@ import { createDemoMapSource } from '@/repositories/maps/demoMapSource';
 import { createPortalMapSource } from '@/repositories/maps/portalMapSource';
 
 import type { AccountResources, AppResources } from '../resources';
-import { startConnectionMonitor } from './connectionMonitor';
+import { startConnectivityMonitor } from './connectivityMonitor';
 import { createDemoAnchorStore, type DemoAnchorStore } from './demoAnchorStore';
 import { createLayerViewStore, type LayerViewStore } from './layerViewStore';
 import { createMapQueries, MAP_QUERY_KEY, type MapQueries } from './mapQueries';
@@ -70,7 +70,7 @@ export async function createMapScope(
 
   demoAnchorStore.subscribe(() => resources.emitEvent('demoAnchorChanged'));
   resources.watchEvent('retryDue', refetchFailedQueries);
-  if (api) startConnectionMonitor(resources, app.deviceStore);
+  if (api) startConnectivityMonitor(resources, app.deviceStore);
   // The app may have been closed during a deletion. A failure leaves the rows for the next one.
   void Promise.allSettled([resources.features.deleteOrphanedFeatures()]);
 

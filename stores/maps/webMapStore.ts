@@ -5,12 +5,11 @@ import type { Layer } from '@/contract/layers';
 import type { WebMapRef } from '@/contract/maps';
 import type { LayerOverrides, MapLayer } from '@/domain/layers/mapLayer';
 import { addRemovedLayers, hasTransientFailure } from '@/domain/layers/mergeLayerDefinitions';
-import { ApiError } from '@/lib/api/apiError';
+import { ApiError, isTransientError } from '@/lib/api/apiError';
 import type { WebMapRecord } from '@/repositories/maps/webMapRepository';
 import type { Unsubscribe } from '@/services/subscription';
 
 import type { SettingsStore } from '../settingsStore';
-import { isTransientError } from './connectionMonitor';
 import { fetchWebMap } from './fetchWebMap';
 import { createLayerSettingsCache } from './layerSettingsCache';
 import type { MapResources } from './mapResources';
