@@ -95,6 +95,8 @@ describe('elevation', () => {
       { sourceSpatialReference: { wkt } },
       { zMode: null, zUnit: 'ft' },
     ],
+    ['the id of a system in feet', { sourceSpatialReference: { wkid: 2229 } }, { zUnit: 'usFt' }],
+    ['the id of a system in metres', { sourceSpatialReference: { wkid: 26911 } }, { zUnit: 'm' }],
     ['absolute heights', { elevationInfo: { mode: 'absoluteHeight' } }, { zMode: 'elevation' }],
     ['relative heights', { heightModelInfo, elevationInfo: relativeMode }, { zMode: 'relative' }],
     [

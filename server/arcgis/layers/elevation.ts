@@ -1,7 +1,9 @@
+import { lookup as findCoordinateSystem } from '@esri/proj-codes';
 import { z } from 'zod';
 
 import type { Layer, LengthUnit, ZMode } from '@/contract/layers';
 
+import type { SpatialReference } from '../features/spatialReference';
 import { ignoreInvalid, optionalNumber, optionalText } from '../replySchemas';
 import type { LayerDefinition } from './layerDefinition';
 
@@ -47,13 +49,19 @@ function readZMode(elevationInfo: ElevationInfo, definition: LayerDefinition): Z
   return definition.hasZ && definition.heightModelInfo?.heightModel ? 'elevation' : null;
 }
 
+/** Most services name their system only by its id, including the State Plane zones in feet. */
+function readWkt({ wkt, latestWkid, wkid = latestWkid }: SpatialReference = {}): string {
+  if (wkt !== undefined || wkid === undefined) return wkt ?? '';
+  return findCoordinateSystem(wkid)?.wkt ?? '';
+}
+
 /** Without a vertical system, ArcGIS takes z to be in the unit of the horizontal one. */
 function readZUnit({
   heightModelInfo,
   sourceSpatialReference,
   extent,
 }: LayerDefinition): LengthUnit {
-  const wkt = (sourceSpatialReference ?? extent?.spatialReference)?.wkt ?? '';
+  const wkt = readWkt(sourceSpatialReference ?? extent?.spatialReference);
   const wktUnitName = [...wkt.matchAll(/UNIT\["(\w+)"/g)].at(-1)?.[1];
   return findUnit(heightModelInfo?.heightUnit ?? wktUnitName)?.unit ?? 'm';
 }
