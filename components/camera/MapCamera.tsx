@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { listMissingLayerNames } from '@/domain/measurement/layerFilters';
+import { listMissingLayerNames } from '@/domain/layers/layerFilters';
 import { useActiveNudge } from '@/hooks/useAlignment';
 import { useNearbyLayerData } from '@/hooks/useLayerData';
 import { usePositionValue } from '@/hooks/usePosition';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LayerData } from '@/domain/layers/layerData';
-import { listMissingLayerNames } from '@/domain/measurement/layerFilters';
+import { listMissingLayerNames } from '@/domain/layers/layerFilters';
 
 import { LayerControls } from './LayerControls';
 import { LayerStateRow } from './LayerStateRow';

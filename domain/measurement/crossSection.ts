@@ -2,12 +2,12 @@ import type { Color } from '@/contract/renderer';
 import { describeDepth, type FeatureDepth } from '@/domain/depth/describeDepth';
 import { visitFeaturesNear } from '@/domain/geometry/featureBounds';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
+import { filterLayersByType, listMissingLayerNames } from '@/domain/layers/layerFilters';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 import { getDisplayColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
 import { createAssetRef, type AssetRef } from './assetRef';
-import { filterLayersByType, listMissingLayerNames } from './layerFilters';
 import { ADJACENT_DISTANCE_M, createSectionIntersector } from './sectionIntersections';
 import { getSectionPoint, type SectionLine } from './sectionLine';
 

@@ -2,11 +2,11 @@ import { RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 import { computeDistanceM } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import type { LayerData } from '@/domain/layers/layerData';
+import { filterLayersByType } from '@/domain/layers/layerFilters';
 import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import type { CrosshairGroundPoint } from '@/domain/positioning/crosshair';
 
 import { createAssetRef, type AssetRef } from './assetRef';
-import { filterLayersByType } from './layerFilters';
 import { computeHeadingErrorM, type Viewpoint } from './viewpoint';
 
 /** Beyond this range the pitch error alone exceeds a third of the distance. */

@@ -7,9 +7,9 @@ import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { findNearestSegmentBearingDeg } from '@/domain/geometry/nearestPoint';
 import type { LayerData } from '@/domain/layers/layerData';
+import { filterLayersByType } from '@/domain/layers/layerFilters';
 import { findNearestFeatures, type NearestFeature } from '@/domain/layers/nearestFeatures';
 
-import { filterLayersByType } from './layerFilters';
 import { computeHeadingErrorM, type Viewpoint } from './viewpoint';
 
 /** Far enough for the line to show above the sheet when the phone is held normally. */

@@ -8,13 +8,13 @@ import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatRow, StatTile } from '@/components/ui/StatTile';
 import type { LayerFeature } from '@/domain/layers/layerData';
+import { filterLayersByType, listMissingLayerNames } from '@/domain/layers/layerFilters';
 import { createAssetRef } from '@/domain/measurement/assetRef';
 import {
   checkBoundary,
   findContainingArea,
   type BoundaryCheck,
 } from '@/domain/measurement/boundaryCheck';
-import { filterLayersByType, listMissingLayerNames } from '@/domain/measurement/layerFilters';
 import { useAddToReport } from '@/hooks/useAddToReport';
 import { useObservation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSheetHeightRatio } from '@/components/ui/useSheetHeightRatio';
+import { filterLayersByType, listMissingLayerNames } from '@/domain/layers/layerFilters';
 import { computeCrossSection } from '@/domain/measurement/crossSection';
-import { filterLayersByType, listMissingLayerNames } from '@/domain/measurement/layerFilters';
 import {
   createSectionLine,
   getSectionEnds,

@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { LayerData } from '@/domain/layers/layerData';
-import { filterLayersByType, listMissingLayerNames } from '@/domain/measurement/layerFilters';
+import { filterLayersByType, listMissingLayerNames } from '@/domain/layers/layerFilters';
 import { GEOMETRY_TYPES_BY_PURPOSE } from '@/domain/measurement/toolAssets';
 
 import { NearbyAssetList, type NearbyAssetListProps } from './NearbyAssetList';

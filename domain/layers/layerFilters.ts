@@ -1,5 +1,5 @@
 import type { GeometryType } from '@/contract/layers';
-import { isLayerComplete, type LayerData } from '@/domain/layers/layerData';
+import { isLayerComplete, type LayerData } from './layerData';
 
 /** Includes layers whose definition could not be read, since they may be of any type. */
 export function filterLayersByType(
