@@ -15,7 +15,7 @@ import type { PackageEstimator } from './packageEstimator';
  */
 export interface DownloadQueue {
   reloadRecords(): Promise<void>;
-  /** Stops the downloads of `packageIds`, forgets their failures, runs `change` and continues. */
+  /** Stops the downloads of `packageIds`, clears their failures, runs `change` and continues. */
   changePackages(packageIds: number[], change?: () => Promise<void>): Promise<void>;
 }
 
@@ -34,10 +34,10 @@ export function createDownloadQueue(
   const enqueueChange = createLimiter(1);
   let records: PackageRecord[] = [];
   let activeDownload: ActiveDownload | null = null;
-  let downloadEnd = Promise.resolve();
+  let downloadPromise = Promise.resolve();
   let isPaused = false;
 
-  function describePackage({
+  function convertRecord({
     id,
     webMapId,
     extent,
@@ -54,7 +54,7 @@ export function createDownloadQueue(
   }
 
   function publishPackages(): void {
-    onChange(records.map(describePackage), records);
+    onChange(records.map(convertRecord), records);
   }
 
   async function reloadRecords(): Promise<void> {
@@ -94,11 +94,13 @@ export function createDownloadQueue(
     if (canStart && record?.pendingCopyId) {
       activeDownload = { packageId: record.id, progress: 0, controller: new AbortController() };
       const { signal } = activeDownload.controller;
-      downloadEnd = runDownload(record, record.pendingCopyId, activeDownload).then((failure) => {
-        if (failure && !signal.aborted) failuresByPackageId.set(record.id, failure);
-        activeDownload = null;
-        startNextDownload();
-      });
+      downloadPromise = runDownload(record, record.pendingCopyId, activeDownload).then(
+        (failure) => {
+          if (failure && !signal.aborted) failuresByPackageId.set(record.id, failure);
+          activeDownload = null;
+          startNextDownload();
+        },
+      );
     }
     publishPackages();
   }
@@ -108,7 +110,7 @@ export function createDownloadQueue(
     try {
       if (activeDownload && packageIds.includes(activeDownload.packageId)) {
         activeDownload.controller.abort();
-        await downloadEnd;
+        await downloadPromise;
       }
       await change?.();
       await reloadRecords();

@@ -40,7 +40,7 @@ export interface WebMapState {
 export type WebMapStore = StoreApi<WebMapState>;
 
 /** What is known about the map from its first `retainMap` to its last release. */
-interface Visit {
+interface LoadState {
   subscriptions: Unsubscribe[];
   hasReadStorage: boolean;
   record: WebMapRecord | null;
@@ -51,7 +51,7 @@ interface Visit {
   error: unknown;
 }
 
-function createVisit(): Visit {
+function createLoadState(): LoadState {
   return {
     subscriptions: [],
     hasReadStorage: false,
@@ -70,7 +70,7 @@ export function createWebMapStore(
 ): WebMapStore {
   const { access, packages, webMaps, isOnline, watchEvent } = resources;
   const layerSettings = createLayerSettingsCache(resources, settingsStore, webMapId);
-  let visit = createVisit();
+  let loadState = createLoadState();
   let referenceCount = 0;
 
   const store = createStore<WebMapState>(() => ({
@@ -84,8 +84,9 @@ export function createWebMapStore(
   }));
 
   function deriveResult(): WebMapLoadResult {
-    const { record, error, confirmedAtMs } = visit;
-    if (!visit.hasReadStorage) return error ? { status: 'error', error } : { status: 'loading' };
+    const { record, error, confirmedAtMs } = loadState;
+    if (!loadState.hasReadStorage)
+      return error ? { status: 'error', error } : { status: 'loading' };
     const isDownloaded = packageStore.getState().downloadedMaps.some(({ id }) => id === webMapId);
     // A map that is already open keeps working from the browsing cache when the network drops.
     const canOpen = isOnline() || isDownloaded || confirmedAtMs !== null;
@@ -93,7 +94,7 @@ export function createWebMapStore(
       if (!isOnline()) return { status: 'unavailableOffline' };
       return error ? { status: 'error', error } : { status: 'loading' };
     }
-    const removedLayers = isOnline() && !error ? [] : visit.removedLayers;
+    const removedLayers = isOnline() && !error ? [] : loadState.removedLayers;
     const layers = addRemovedLayers(record.map.layers, removedLayers).map(
       layerSettings.applyOverrides,
     );
@@ -105,7 +106,7 @@ export function createWebMapStore(
     store.setState(({ result }) => ({ result: replaceEqualDeep(result, deriveResult()) }));
   }
 
-  async function readStorage(target: Visit): Promise<void> {
+  async function readStorage(target: LoadState): Promise<void> {
     const [record] = await Promise.all([
       webMaps.readWebMap(webMapId),
       layerSettings.loadOverrides(),
@@ -116,13 +117,13 @@ export function createWebMapStore(
     publishResult();
   }
 
-  async function readRemovedLayers(target: Visit): Promise<void> {
+  async function readRemovedLayers(target: LoadState): Promise<void> {
     const layers = target.record?.map.layers ?? [];
     const layerIds = layers.filter(({ status }) => status !== 'failed').map(({ id }) => id);
     target.removedLayers = await packages.readRemovedLayers(webMapId, layerIds);
   }
 
-  async function loadVisit(target: Visit, signal: AbortSignal): Promise<void> {
+  async function loadDefinition(target: LoadState, signal: AbortSignal): Promise<void> {
     if (!target.hasReadStorage) await readStorage(target);
     if (isOnline()) await fetchWebMap(resources, webMapId, signal);
     await readRemovedLayers(target);
@@ -130,11 +131,11 @@ export function createWebMapStore(
 
   /** Cancels an earlier load, which may be waiting on a network that has since changed. */
   async function loadMap(): Promise<void> {
-    const target = visit;
+    const target = loadState;
     target.activeLoad?.abort();
     target.activeLoad = new AbortController();
     const { signal } = target.activeLoad;
-    const [outcome] = await Promise.allSettled([loadVisit(target, signal)]);
+    const [outcome] = await Promise.allSettled([loadDefinition(target, signal)]);
     if (signal.aborted) return;
     target.activeLoad = null;
     target.error = outcome.status === 'rejected' ? outcome.reason : null;
@@ -143,23 +144,26 @@ export function createWebMapStore(
 
   async function refreshMap(): Promise<void> {
     await loadMap();
-    const error = isOnline() ? visit.error : new ApiError('unreachable', 'The device is offline');
+    const error = isOnline()
+      ? loadState.error
+      : new ApiError('unreachable', 'The device is offline');
     if (error) resources.showError(error);
   }
 
   function acceptRecord(record: WebMapRecord): void {
     if (record.map.id !== webMapId) return;
-    Object.assign(visit, { record, error: null, confirmedAtMs: resources.getMonotonicMs() });
+    Object.assign(loadState, { record, error: null, confirmedAtMs: resources.getMonotonicMs() });
     publishResult();
   }
 
   function retryAfterFailure(): void {
-    const hasFailedLayer = visit.record?.map.layers.some(hasTransientFailure);
-    if (!visit.activeLoad && (hasFailedLayer || isTransientError(visit.error))) void loadMap();
+    const hasFailedLayer = loadState.record?.map.layers.some(hasTransientFailure);
+    if (!loadState.activeLoad && (hasFailedLayer || isTransientError(loadState.error)))
+      void loadMap();
   }
 
-  function startVisit(): void {
-    visit.subscriptions = [
+  function startSubscriptions(): void {
+    loadState.subscriptions = [
       settingsStore.subscribe(publishResult),
       watchEvent('accessChanged', publishResult),
       watchEvent('packagesChanged', publishResult),
@@ -171,14 +175,14 @@ export function createWebMapStore(
   }
 
   function retainMap(): Unsubscribe {
-    if (referenceCount++ === 0) startVisit();
-    const ageMs = resources.getMonotonicMs() - (visit.confirmedAtMs ?? -Infinity);
-    if (!visit.activeLoad && ageMs > FRESH_DURATION_MS) void loadMap();
+    if (referenceCount++ === 0) startSubscriptions();
+    const ageMs = resources.getMonotonicMs() - (loadState.confirmedAtMs ?? -Infinity);
+    if (!loadState.activeLoad && ageMs > FRESH_DURATION_MS) void loadMap();
     return () => {
       if (--referenceCount > 0) return;
-      visit.subscriptions.forEach((unsubscribe) => unsubscribe());
-      visit.activeLoad?.abort();
-      visit = createVisit();
+      loadState.subscriptions.forEach((unsubscribe) => unsubscribe());
+      loadState.activeLoad?.abort();
+      loadState = createLoadState();
       publishResult();
     };
   }

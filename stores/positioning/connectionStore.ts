@@ -35,7 +35,7 @@ export function createConnectionStore(
   { services, deviceStore, feedbackStore, signal }: AppResources,
   { bluetoothStore, savedReceiverStore, onData }: ConnectionDependencies,
 ): ConnectionStore {
-  const { rememberReceiver, updateReceiver } = savedReceiverStore.getState();
+  const { recordConnection, updateReceiver } = savedReceiverStore.getState();
   let closeConnection: Unsubscribe | undefined;
 
   const store = createStore<ConnectionState>((_set, get) => ({
@@ -76,7 +76,7 @@ export function createConnectionStore(
     closeConnection = maintainConnection(services.receiverTransport, receiver.id, {
       onOpen() {
         store.setState({ connection: { receiver, status: 'connected' } });
-        void rememberReceiver(receiver);
+        void recordConnection(receiver);
       },
       onData,
       onClose: (reason) => handleClose(receiver, reason),

@@ -47,7 +47,7 @@ export async function createPositioningScope(app: AppResources): Promise<Positio
   const { bluetoothStore, connectionStore, savedReceiverStore } = receiverSource;
   const tracker = createPoseTracker(app, receiverSource);
   const compass = createCompassMonitor(app.services);
-  const announceChanges = createReceiverAlerts(app, connectionStore);
+  const showReceiverAlerts = createReceiverAlerts(app, connectionStore);
   const poseStore = createStore(() => readPositionStatus(tracker, compass, undefined));
   const receiverStatusStore = createStore<ReceiverStatus | null>(() => null);
   const fallbackPositions = new Set<LatLon>();
@@ -58,7 +58,7 @@ export async function createPositioningScope(app: AppResources): Promise<Positio
     const receiver = receiverSource.getConnectedReceiver();
     replaceState(poseStore, readPositionStatus(tracker, compass, receiver));
     replaceState(receiverStatusStore, receiverStatus);
-    announceChanges(receiverStatus);
+    showReceiverAlerts(receiverStatus);
   }
 
   function handleSourceData(): void {

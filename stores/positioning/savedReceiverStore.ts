@@ -11,8 +11,8 @@ export type ReceiverIdentity = Pick<GnssDevice, 'id' | 'name'>;
 /** Each action applies once it is stored, and resolves to false after it has shown a failure. */
 export interface SavedReceiverState {
   receivers: GnssDevice[];
-  /** Records a successful connection, and makes the receiver the preferred one. */
-  rememberReceiver(receiver: ReceiverIdentity): Promise<boolean>;
+  /** Saves the receiver as the preferred one, with the current time. */
+  recordConnection(receiver: ReceiverIdentity): Promise<boolean>;
   updateReceiver(receiverId: string, changes: Partial<GnssDevice>): Promise<boolean>;
   deleteReceiver(receiverId: string): Promise<boolean>;
 }
@@ -43,7 +43,7 @@ export async function createSavedReceiverStore(app: AppResources): Promise<Saved
 
     return {
       receivers,
-      rememberReceiver: ({ id, name }) =>
+      recordConnection: ({ id, name }) =>
         enqueue(runWrite, () =>
           repository.saveReceiver({
             antennaHeightM: DEFAULT_ANTENNA_HEIGHT_M,

@@ -32,8 +32,8 @@ const LAYERS = [
 
 async function storeDeviceData({ settingsStore, positioning }: AppScope): Promise<void> {
   await settingsStore.getState().updateSettings({ units: 'imperial', cameraHeightM: 1.65 });
-  const { rememberReceiver, updateReceiver } = positioning.savedReceiverStore.getState();
-  await rememberReceiver({ id: 'receiver-1', name: 'Survey pole' });
+  const { recordConnection, updateReceiver } = positioning.savedReceiverStore.getState();
+  await recordConnection({ id: 'receiver-1', name: 'Survey pole' });
   const datumOffset = { eastM: 1.2, northM: -0.4, upM: 0.3 };
   await updateReceiver('receiver-1', { antennaHeightM: 1.8, datumOffset });
 }
