@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { ELEVATION_RANGE_M, type ControlPoint } from '@/domain/positioning/controlPoint';
-import { parseCoordinate } from '@/domain/positioning/parseCoordinate';
+import { parseSurveyedAngle } from '@/domain/positioning/parseSurveyedAngle';
 import { BASE_UNIT_BY_SYSTEM } from '@/domain/units/lengthUnits';
 import { parseLength } from '@/domain/units/parseLength';
 import { useFormatter } from '@/hooks/useSettings';
@@ -32,8 +32,8 @@ export function ControlPointFields({
   const unit = BASE_UNIT_BY_SYSTEM[useFormatter().units];
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const values = {
-    lat: parseCoordinate(texts.lat, 'lat'),
-    lon: parseCoordinate(texts.lon, 'lon'),
+    lat: parseSurveyedAngle(texts.lat, 'lat'),
+    lon: parseSurveyedAngle(texts.lon, 'lon'),
     elevation: texts.elevation.trim()
       ? parseLength(texts.elevation, unit, ELEVATION_RANGE_M)
       : NO_ELEVATION,

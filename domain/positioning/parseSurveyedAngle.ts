@@ -1,6 +1,8 @@
+import { convertToLatinDigits } from '@/domain/units/latinDigits';
+
 export type CoordinateAxis = 'lat' | 'lon';
 
-export type ParsedCoordinate =
+export type SurveyedAngle =
   { status: 'valid'; angleDeg: number } | { status: 'notACoordinate' | 'outOfRange' | 'imprecise' };
 
 const AXES = {
@@ -15,7 +17,7 @@ const COORDINATE = /^([NSEW+-]?) ?((?:\d+ ){0,2}\d+(?:\.(\d+))?) ?([NSEW]?)$/;
 const MAX_RESOLUTION_DEG = 3e-7;
 
 function normalizeText(text: string): string {
-  return text
+  return convertToLatinDigits(text)
     .toUpperCase()
     .replace(/[−–]/g, '-')
     .replace(',', '.')
@@ -24,7 +26,7 @@ function normalizeText(text: string): string {
 }
 
 /** Reads a surveyed coordinate: `49.8880012`, `-119,4960034` or `119°29'45.612"W`. */
-export function parseCoordinate(text: string, axis: CoordinateAxis): ParsedCoordinate {
+export function parseSurveyedAngle(text: string, axis: CoordinateAxis): SurveyedAngle {
   const match = text.trim().length <= MAX_TEXT_LENGTH && COORDINATE.exec(normalizeText(text));
   if (!match) return { status: 'notACoordinate' };
   const [, prefix, numbersText, decimals = '', suffix] = match;
