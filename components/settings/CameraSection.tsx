@@ -18,11 +18,11 @@ import { useFormatter, useSettings, useUpdateSettings } from '@/hooks/useSetting
 
 export function CameraSection({ onOpenGuide }: { onOpenGuide(): void }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatSignedAngle } = useFormatter();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const adjustmentDeg = settings.fieldOfViewAdjustmentDeg;
-  const adjustmentText = `${adjustmentDeg > 0 ? '+' : ''}${formatNumber(adjustmentDeg)}°`;
+  const adjustmentText = formatSignedAngle(adjustmentDeg, 0);
 
   return (
     <Section title={t('settings.camera.title')}>

@@ -15,6 +15,8 @@ export interface Formatter {
   formatLength(lengthM: number, decimalPlaces?: number): string;
   /** `+0.5 m`, `0.0 m` or `−0.5 m`. */
   formatSignedLength(lengthM: number, decimalPlaces?: number): string;
+  /** `+1.5°`, `0.0°` or `−1.5°`. */
+  formatSignedAngle(angleDeg: number, decimalPlaces?: number): string;
   /** A distance rounded to the last digit that `accuracyM` supports. */
   formatDistance(distanceM: number, accuracyM: number): string;
   /** `±0.02 m`, rounded up so that it never claims better accuracy. */
@@ -101,6 +103,8 @@ export function createFormatter(units: UnitSystem, locale: string): Formatter {
       const isPositive = Number((lengthM / unitLengthM).toFixed(decimalPlaces)) > 0;
       return (isPositive ? '+' : '') + formatLength(lengthM, decimalPlaces);
     },
+    formatSignedAngle: (angleDeg, decimalPlaces = 1) =>
+      `${angleDeg > 0 ? '+' : ''}${formatNumber(angleDeg, decimalPlaces)}°`,
     formatDistance(distanceM, accuracyM) {
       if (distanceM >= longUnit.lengthM) {
         return `${formatNumber(distanceM / longUnit.lengthM, 1)} ${longUnit.name}`;

@@ -9,6 +9,7 @@ import type { SectionLine } from '@/domain/measurement/sectionLine';
 
 import { formatDepth } from '../depth/formatDepth';
 import type { Formatter } from '../format/formatter';
+import type { LabeledValue } from '../format/labeledValue';
 import { i18n } from '../i18n/i18n';
 import {
   createAccuracyRow,
@@ -16,7 +17,6 @@ import {
   formatDirection,
   formatVector,
   formatWithAccuracy,
-  type MeasurementRow,
   type ResultDescription,
 } from './formatMeasurement';
 
@@ -59,7 +59,7 @@ export function createSpacingRow(
   crossings: Crossing[],
   rightIndex: number,
   formatter: Formatter,
-): MeasurementRow {
+): LabeledValue {
   const { type, distanceM, accuracyM } = computeSpacing(
     crossings[rightIndex - 1],
     crossings[rightIndex],
@@ -74,7 +74,7 @@ export function createSpacingRow(
 export function createAdjacentAssetsRow(
   adjacentAssets: AssetRef[],
   formatter: Formatter,
-): MeasurementRow {
+): LabeledValue {
   const distance = formatter.formatLength(ADJACENT_DISTANCE_M, 0);
   const assets = adjacentAssets.slice(0, MAX_NAMED_ASSET_COUNT).map(formatAsset).join(', ');
   const count = adjacentAssets.length - MAX_NAMED_ASSET_COUNT;
@@ -96,7 +96,7 @@ export function describeCrossSection(
   formatter: Formatter,
 ): ResultDescription {
   const { line, crossings, adjacentAssets, missingLayerNames, accuracyM } = section;
-  const rows: MeasurementRow[] = [
+  const rows: LabeledValue[] = [
     { label: i18n.t('tools.crossSection.section'), value: formatPlacement(line, formatter) },
   ];
   if (missingLayerNames.length > 0) {

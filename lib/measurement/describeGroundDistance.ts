@@ -5,16 +5,16 @@ import {
 } from '@/domain/measurement/groundDistance';
 
 import { formatCoordinates, type Formatter } from '../format/formatter';
+import type { LabeledValue } from '../format/labeledValue';
 import { i18n } from '../i18n/i18n';
 import {
   createAccuracyRow,
   formatAsset,
   formatWithAccuracy,
-  type MeasurementRow,
   type ResultDescription,
 } from './formatMeasurement';
 
-function createPointRow(point: MeasuredPoint, index: number): MeasurementRow {
+function createPointRow(point: MeasuredPoint, index: number): LabeledValue {
   const label = i18n.t('tools.distance.point', { number: index + 1 });
   const coordinates = formatCoordinates(point);
   if (point.type === 'projected') return { label, value: coordinates };

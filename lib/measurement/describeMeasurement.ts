@@ -6,6 +6,7 @@ import type {
 import { isZeroNudge } from '@/domain/positioning/nudge';
 
 import { formatCoordinates, type Formatter } from '../format/formatter';
+import type { LabeledValue } from '../format/labeledValue';
 import { i18n } from '../i18n/i18n';
 import { describeFixAccuracy, describeFixSource } from '../positioning/describeFix';
 import { describeDatumOffset, describeNudge } from '../positioning/describeOffsets';
@@ -16,7 +17,7 @@ import {
 } from './describeAssetChecks';
 import { describeCrossSection } from './describeCrossSection';
 import { describeGroundDistance } from './describeGroundDistance';
-import type { MeasurementRow, ResultDescription } from './formatMeasurement';
+import type { ResultDescription } from './formatMeasurement';
 
 export interface MeasurementDescription extends ResultDescription {
   title: string;
@@ -40,11 +41,11 @@ function describeResult(result: MeasurementResult, formatter: Formatter): Result
 function listContextRows(
   { position, fix, nudge, isNudgeApplied }: MeasurementContext,
   formatter: Formatter,
-): MeasurementRow[] {
+): LabeledValue[] {
   const source = fix
     ? `${describeFixSource(fix)}, ${describeFixAccuracy(fix, formatter)}`
     : i18n.t('tools.record.fallbackSource');
-  const rows: MeasurementRow[] = [
+  const rows: LabeledValue[] = [
     { label: i18n.t('tools.record.position'), value: formatCoordinates(position) },
     { label: i18n.t('tools.record.source'), value: source },
   ];

@@ -2,16 +2,12 @@ import { getCompassPoint } from '@/domain/geodesy/directions';
 import type { AssetRef } from '@/domain/measurement/assetRef';
 
 import type { Formatter } from '../format/formatter';
+import type { LabeledValue } from '../format/labeledValue';
 import { i18n } from '../i18n/i18n';
-
-export interface MeasurementRow {
-  label: string;
-  value: string;
-}
 
 export interface ResultDescription {
   summary: string;
-  rows: MeasurementRow[];
+  rows: LabeledValue[];
 }
 
 /** `WM-20417 (Water mains)`. */
@@ -47,7 +43,7 @@ export function formatWithAccuracy(
 export function createAccuracyRow(
   { accuracyM, datumAllowanceM }: { accuracyM: number; datumAllowanceM?: number },
   formatter: Formatter,
-): MeasurementRow {
+): LabeledValue {
   const label = i18n.t('tools.record.accuracy');
   const accuracy = formatter.formatAccuracy(accuracyM);
   if (!datumAllowanceM) return { label, value: accuracy };

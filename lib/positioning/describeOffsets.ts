@@ -17,14 +17,10 @@ export function describeDatumOffset(datumOffset: Enu, formatter: Formatter): str
   return describeShift(datumOffset, 2, formatter);
 }
 
-function formatRotation(rotDeg: number, formatter: Formatter): string {
-  return `${rotDeg > 0 ? '+' : ''}${formatter.formatNumber(rotDeg, 1)}°`;
-}
-
 /** `E +0.5 m · N 0.0 m · Up 0.0 m · −1.5°`. */
 export function describeNudge(nudge: Nudge, formatter: Formatter): string {
   const shift = { eastM: nudge.dEastM, northM: nudge.dNorthM, upM: nudge.dUpM };
-  return `${describeShift(shift, 1, formatter)} · ${formatRotation(nudge.rotDeg, formatter)}`;
+  return `${describeShift(shift, 1, formatter)} · ${formatter.formatSignedAngle(nudge.rotDeg)}`;
 }
 
 /** `0.5 m · −1.5°`: the length of the shift and the rotation, each only when it is not zero. */
@@ -32,6 +28,6 @@ export function summarizeNudge(nudge: Nudge, formatter: Formatter): string {
   const shiftM = Math.hypot(nudge.dEastM, nudge.dNorthM, nudge.dUpM);
   const parts = [];
   if (shiftM !== 0) parts.push(formatter.formatLength(shiftM));
-  if (nudge.rotDeg !== 0) parts.push(formatRotation(nudge.rotDeg, formatter));
+  if (nudge.rotDeg !== 0) parts.push(formatter.formatSignedAngle(nudge.rotDeg));
   return parts.join(' · ');
 }

@@ -11,6 +11,7 @@ import { formatZonedTime } from '@/domain/reports/zonedTime';
 
 import { formatDepth } from '../depth/formatDepth';
 import { formatCoordinates, type Formatter } from '../format/formatter';
+import type { LabeledValue } from '../format/labeledValue';
 import type { reportEmail } from '../i18n/en/reportEmail';
 import { i18n } from '../i18n/i18n';
 import {
@@ -20,13 +21,7 @@ import {
 import { describeFixAccuracy, describeFixSource } from '../positioning/describeFix';
 import { describeDatumOffset, describeNudge } from '../positioning/describeOffsets';
 
-/** One line about an item, which the editor and the email show alike. */
-export interface ItemRow {
-  label: string;
-  value: string;
-}
-
-function createRow(labelKey: keyof typeof reportEmail, value: string): ItemRow {
+function createRow(labelKey: keyof typeof reportEmail, value: string): LabeledValue {
   return { label: i18n.t(`reports.email.${labelKey}`), value };
 }
 
@@ -40,7 +35,7 @@ export function describeHeading(headingDeg: number | null): string {
 export function listLocationRows(
   { position, depth }: FeatureItem,
   formatter: Formatter,
-): ItemRow[] {
+): LabeledValue[] {
   const rows = [createRow('coordinates', formatCoordinates(position))];
   if (depth) rows.push(createRow('depth', formatDepth(depth, formatter)));
   if (depth && depth.elevationM !== null) {
@@ -58,7 +53,7 @@ export function describeMeasurementItem(
   return { ...description, rows: [...description.rows, timeRow] };
 }
 
-function listFixRows(fix: PositionFix | null, formatter: Formatter): ItemRow[] {
+function listFixRows(fix: PositionFix | null, formatter: Formatter): LabeledValue[] {
   if (!fix) return [createRow('coordinates', i18n.t('reports.email.noPosition'))];
   const rows = [
     createRow('coordinates', formatCoordinates(fix)),
@@ -77,7 +72,7 @@ function listFixRows(fix: PositionFix | null, formatter: Formatter): ItemRow[] {
 function listOverlayRows(
   { missingLayerNames, nudge }: PhotoOverlay,
   formatter: Formatter,
-): ItemRow[] {
+): LabeledValue[] {
   const rows = [createRow('overlay', i18n.t('reports.email.overlayDrawn'))];
   if (missingLayerNames.length > 0)
     rows.push(createRow('missingLayers', missingLayerNames.join(', ')));
@@ -85,7 +80,7 @@ function listOverlayRows(
   return rows;
 }
 
-export function listPhotoRows(photo: PhotoItem, formatter: Formatter): ItemRow[] {
+export function listPhotoRows(photo: PhotoItem, formatter: Formatter): LabeledValue[] {
   return [
     createRow('time', formatZonedTime(photo.takenAt)),
     ...listFixRows(photo.fix, formatter),

@@ -3,13 +3,9 @@ import { formatZonedTime } from '@/domain/reports/zonedTime';
 import type { Account } from '@/domain/session/account';
 
 import type { Formatter } from '../format/formatter';
+import type { LabeledValue } from '../format/labeledValue';
 import { i18n } from '../i18n/i18n';
-import {
-  describeMeasurementItem,
-  listLocationRows,
-  listPhotoRows,
-  type ItemRow,
-} from './describeItems';
+import { describeMeasurementItem, listLocationRows, listPhotoRows } from './describeItems';
 
 const INDENT = '    ';
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
@@ -25,7 +21,7 @@ function indentText(text: string, indent: string): string {
   return lines.join(`\n${indent}`);
 }
 
-function formatRows(rows: ItemRow[], indent: string): string {
+function formatRows(rows: LabeledValue[], indent: string): string {
   const lines = rows.map(
     ({ label, value }) =>
       `${indent}${convertToSingleLine(label)}: ${indentText(value, indent + INDENT)}`,
@@ -33,7 +29,7 @@ function formatRows(rows: ItemRow[], indent: string): string {
   return lines.join('\n');
 }
 
-function formatEntry(label: string, name: string, rows: ItemRow[]): string {
+function formatEntry(label: string, name: string, rows: LabeledValue[]): string {
   return `${label}: ${convertToSingleLine(name)}\n${formatRows(rows, INDENT)}`;
 }
 

@@ -10,12 +10,13 @@ import type { Color } from '@/contract/renderer';
 import type { CrossSection } from '@/domain/measurement/crossSection';
 import { formatCssColor } from '@/domain/symbology/colors';
 import { useFormatter } from '@/hooks/useSettings';
+import type { LabeledValue } from '@/lib/format/labeledValue';
 import {
   createAdjacentAssetsRow,
   createSpacingRow,
   formatCrossing,
 } from '@/lib/measurement/describeCrossSection';
-import { formatAsset, type MeasurementRow } from '@/lib/measurement/formatMeasurement';
+import { formatAsset } from '@/lib/measurement/formatMeasurement';
 
 /** The list is rendered again with every position update. */
 const MAX_LISTED_COUNT = 40;
@@ -31,7 +32,7 @@ function CrossingNumber({ number, color }: { number: number; color: Color }): Re
   );
 }
 
-function SpacingRow({ label, value }: MeasurementRow): ReactElement {
+function SpacingRow({ label, value }: LabeledValue): ReactElement {
   return (
     <View
       accessible
