@@ -23,9 +23,15 @@ const COMMON_SOURCE = /* glsl */ `
   const float HALO_WIDTH_PX = 3.0;
   const float DROP_LINE_SPACING_M = 3.0;
   const float MIN_DISTANCE_FADE = 0.45;
+  const float MIN_OVERVIEW_SCALE = 0.35;
 
   float getMetersPerPx(float viewZ) {
     return pixelScale.x - pixelScale.y * viewZ;
+  }
+
+  // Shrinks the symbols of a zoomed-out plan, where they would cover each other.
+  float getOverviewScale() {
+    return mix(1.0, MIN_OVERVIEW_SCALE, smoothstep(0.5, 2.5, pixelScale.x));
   }
 
   // Dims an asset with distance, but never hides it. groundOffset is measured from the anchor.

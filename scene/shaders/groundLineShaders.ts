@@ -59,7 +59,7 @@ export const PLAN_LINE_SHADER = createSegmentShader({
 
     void setStrokeSize(float widthPx) {
       radiusM = 0.0;
-      minRadiusPx = max(0.5 * widthPx, 0.6);
+      minRadiusPx = max(0.5 * widthPx * getOverviewScale(), 0.6);
     }
   `,
   fragment: /* glsl */ `

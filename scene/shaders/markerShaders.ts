@@ -111,10 +111,11 @@ function createMarkerShader(placement: string): ShaderSource {
   });
 }
 
-/** The map's marker, centred on its ground position at its own size. */
+/** The map's marker, centred on its ground position. */
 export const FLAT_MARKER_SHADER = createMarkerShader(/* glsl */ `
   vec4 placeMarker(vec4 vertex, float sizePx, float fade) {
-    radiusPx = max(0.5 * sizePx, 2.5);
+    radiusPx = max(0.5 * sizePx * getOverviewScale(), 2.5);
+    outlineWidthPx *= getOverviewScale();
     stemLengthPx = 0.0;
     return convertToClip(vec3(vertex.xy, 0.0));
   }
@@ -124,6 +125,9 @@ export const FLAT_MARKER_SHADER = createMarkerShader(/* glsl */ `
 export const PIN_SHADER = createMarkerShader(/* glsl */ `
   vec4 placeMarker(vec4 vertex, float sizePx, float fade) {
     radiusPx = 0.5 * fade * clamp(sizePx, float(${PIN_SIZE_RANGE_PX.min}), float(${PIN_SIZE_RANGE_PX.max}));
+    // Distant pins crowd along the horizon, so they shrink to dots.
+    float rangeRatio = distance(vertex.xy, anchorPosition) / detailRangeM;
+    radiusPx = mix(radiusPx, 2.0, smoothstep(1.25, 3.0, rangeRatio));
     stemLengthPx = fade * fade * float(${PIN_STEM_LENGTH_PX});
     return convertToClip(vec3(vertex.xy, max(getHeightM(vertex), 0.0)));
   }
