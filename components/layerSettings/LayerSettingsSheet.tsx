@@ -1,108 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LayerSwatch } from '@/components/symbology/LayerSwatch';
 import { Button } from '@/components/ui/Button';
 import { LengthField } from '@/components/ui/LengthField';
-import { ListRow } from '@/components/ui/ListRow';
-import { OptionChips } from '@/components/ui/OptionChips';
-import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetHeading } from '@/components/ui/SheetHeading';
-import { Spinner } from '@/components/ui/Spinner';
 import type { LayerOverrides, MapLayer } from '@/domain/layers/mapLayer';
-import type { FieldRole } from '@/domain/layerSettings/fieldNames';
 import type { NumberRange } from '@/domain/math/numberRange';
-import { DEPTH_OFFSET_RANGE_M } from '@/domain/settings/settings';
-import { useSampleFeatures } from '@/hooks/useSampleFeatures';
 import { useUpdateLayer } from '@/hooks/useWebMap';
 
-import { FieldMappingEditor } from './FieldMappingEditor';
-import { ZValuesSection } from './ZValuesSection';
+import { DepthSections } from './DepthSections';
 
-const FIELD_ROLES: FieldRole[] = ['depthField', 'diameterField'];
-const DEPTH_REFERENCES = [null, 'top', 'center', 'invert'] as const;
 const RECORD_ACCURACY_RANGE_M: NumberRange = { min: 0.01, max: 30 };
-
-interface SettingsProps {
-  layer: MapLayer;
-  onChange(changes: LayerOverrides): void;
-}
-
-function DepthReferenceSection({ layer, onChange }: SettingsProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Section title={t('layerSettings.reference.title')}>
-      <OptionChips
-        label={t('layerSettings.reference.title')}
-        options={DEPTH_REFERENCES.map((value) => ({
-          value,
-          label: t(`layerSettings.reference.${value ?? 'unknown'}`),
-        }))}
-        value={layer.depthReference}
-        onChange={(depthReference) => onChange({ depthReference })}
-        hint={t(`layerSettings.reference.hint.${layer.depthReference ?? 'unknown'}`)}
-      />
-    </Section>
-  );
-}
-
-function DepthOffsetSection({ layer, onChange }: SettingsProps): ReactElement {
-  const { t } = useTranslation();
-  // A new key discards the text that is being typed.
-  const [resetCount, setResetCount] = useState(0);
-
-  function restoreDefault(): void {
-    onChange({ depthOffsetM: undefined });
-    setResetCount(resetCount + 1);
-  }
-
-  return (
-    <View className="gap-2.5">
-      <LengthField
-        key={resetCount}
-        label={t('layerSettings.depthOffset.label')}
-        hint={t('layerSettings.depthOffset.hint')}
-        valueM={layer.depthOffsetM}
-        rangeM={DEPTH_OFFSET_RANGE_M}
-        onChange={(depthOffsetM) => onChange({ depthOffsetM })}
-      />
-      <Button
-        label={t('layerSettings.depthOffset.useDefault')}
-        variant="secondary"
-        isCompact
-        onPress={restoreDefault}
-      />
-    </View>
-  );
-}
-
-function DepthSections({ layer, onChange }: SettingsProps): ReactElement {
-  const { t } = useTranslation();
-  const { features, isLoading } = useSampleFeatures(layer);
-  const sample = { layer, features };
-  return (
-    <>
-      {layer.hasZ && <ZValuesSection sample={sample} onChange={onChange} />}
-      {FIELD_ROLES.map((role) => (
-        <Section key={role} title={t(`layerSettings.${role}.title`)}>
-          {isLoading ? (
-            <ListRow leading={<Spinner />} title={t('layerSettings.field.loadingSamples')} />
-          ) : (
-            <FieldMappingEditor
-              sample={sample}
-              fieldRole={role}
-              onChange={(mapping) => onChange({ [role]: mapping })}
-            />
-          )}
-        </Section>
-      ))}
-      <DepthReferenceSection layer={layer} onChange={onChange} />
-      <DepthOffsetSection layer={layer} onChange={onChange} />
-    </>
-  );
-}
 
 /** Changes apply at once. Areas lie on the ground, so they have no depth settings. */
 export function LayerSettingsSheet({

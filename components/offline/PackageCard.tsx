@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -22,6 +21,7 @@ import {
 } from '@/lib/offline/describePackage';
 
 import { ExcludeLayerButton } from './ExcludeLayerButton';
+import { PackageButtons } from './PackageButtons';
 import { APPEARANCE_BY_STATUS } from './statusAppearance';
 
 interface PackageProps {
@@ -59,62 +59,6 @@ function DeleteButton({
       className="-mx-2"
     />
   );
-}
-
-function PackageButtons({
-  offlinePackage,
-  onShow,
-}: PackageProps & { onShow(): void }): ReactElement {
-  const { t } = useTranslation();
-  const { cancelDownload, retryDownload, updatePackage } = usePackageActions();
-  const { id, status } = offlinePackage;
-  const layout = { isCompact: true, variant: 'secondary', className: 'grow' } as const;
-
-  switch (status) {
-    case 'queued':
-    case 'downloading':
-      return (
-        <Button
-          {...layout}
-          label={t('common.cancel')}
-          accessibilityLabel={t('offline.card.cancel')}
-          onPress={() => cancelDownload(id)}
-        />
-      );
-    case 'failed':
-      return (
-        <>
-          <Button
-            {...layout}
-            label={t('offline.card.discard')}
-            onPress={() => cancelDownload(id)}
-          />
-          <Button
-            {...layout}
-            variant="primary"
-            icon="refresh-outline"
-            label={t('common.retry')}
-            accessibilityLabel={t('offline.card.retry')}
-            onPress={() => retryDownload(id)}
-          />
-        </>
-      );
-    case 'ready':
-    case 'stale':
-      return (
-        <>
-          <Button {...layout} icon="map-outline" label={t('offline.card.show')} onPress={onShow} />
-          <Button
-            {...layout}
-            variant={status === 'stale' ? 'primary' : 'secondary'}
-            icon="refresh-outline"
-            label={t('offline.card.update')}
-            accessibilityLabel={t('offline.card.updateCopy')}
-            onPress={() => updatePackage(id)}
-          />
-        </>
-      );
-  }
 }
 
 export function PackageCard({
