@@ -27,3 +27,7 @@ export interface FeaturePage extends z.infer<typeof featurePageEnvelopeSchema> {
 
 export const featureCountSchema = z.object({ featureCount: z.number().int() });
 export type FeatureCount = z.infer<typeof featureCountSchema>;
+
+export function isAttributeValue(value: unknown): value is AttributeValue {
+  return typeof value === 'string' || typeof value === 'number' || value === null;
+}

@@ -94,3 +94,11 @@ export const FALLBACK_SYMBOL: MapSymbol = {
   shape: 'circle',
   imageUri: null,
 };
+
+export function scaleAlpha(color: Color, opacity: number): Color {
+  return [color[0], color[1], color[2], Math.round(color[3] * opacity)];
+}
+
+export function createSimpleRenderer(symbol: MapSymbol): Renderer {
+  return { type: 'simple', symbol, label: '', isSimplified: false, visualVariables: [] };
+}

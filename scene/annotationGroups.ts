@@ -1,7 +1,7 @@
 import { Uniform, type IUniform } from 'three';
 
 import type { Feature } from '@/contract/features';
-import { FALLBACK_SYMBOL, type MapSymbol } from '@/contract/renderer';
+import { createSimpleRenderer, FALLBACK_SYMBOL, type MapSymbol } from '@/contract/renderer';
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
 
 import type { SceneAnnotation } from './annotations';
@@ -30,7 +30,7 @@ function createSettings(overrides: Partial<MapSymbol>, style: SceneStyle): Build
   };
   return {
     name: '',
-    renderer: { type: 'simple', symbol, label: '', isSimplified: false, visualVariables: [] },
+    renderer: createSimpleRenderer(symbol),
     fields: [],
     subtypes: [],
     subtypeField: null,

@@ -1,4 +1,4 @@
-import type { Feature } from '@/contract/features';
+import { isAttributeValue, type Feature } from '@/contract/features';
 
 /** The number of array levels above a position, for each geometry type. */
 const NESTING_DEPTH_BY_TYPE = new Map<unknown, number>([
@@ -32,10 +32,6 @@ function isGeometry(value: unknown): boolean {
   if (!isRecord(value)) return false;
   const nestingDepth = NESTING_DEPTH_BY_TYPE.get(value.type);
   return nestingDepth !== undefined && areCoordinates(value.coordinates, nestingDepth);
-}
-
-function isAttributeValue(value: unknown): boolean {
-  return value === null || typeof value === 'string' || typeof value === 'number';
 }
 
 /** Checks a feature once, at download. A zod schema costs about 25 times as much. */

@@ -1,5 +1,5 @@
 import type { Attributes } from '@/contract/features';
-import type { Color, MapSymbol, VisualVariable } from '@/contract/renderer';
+import { scaleAlpha, type Color, type MapSymbol, type VisualVariable } from '@/contract/renderer';
 
 import { readNumericValue } from './readNumericValue';
 
@@ -17,10 +17,6 @@ function interpolateColor(start: Color, end: Color, fraction: number): Color {
     Math.round(interpolate(start[2], end[2], fraction)),
     Math.round(interpolate(start[3], end[3], fraction)),
   ];
-}
-
-function scaleAlpha(color: Color, opacity: number): Color {
-  return [color[0], color[1], color[2], Math.round(color[3] * opacity)];
 }
 
 /** Finds the stops on each side of `value`, which is clamped to their range. */

@@ -1,7 +1,7 @@
 import type { Feature } from '@/contract/features';
 import type { Position } from '@/contract/geometry';
 import type { Field, Layer } from '@/contract/layers';
-import type { MapSymbol, Renderer } from '@/contract/renderer';
+import { createSimpleRenderer, type MapSymbol, type Renderer } from '@/contract/renderer';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LayerData } from '@/domain/layers/layerData';
 import { applyLayerOverrides, type MapLayer } from '@/domain/layers/mapLayer';
@@ -29,8 +29,7 @@ export function buildSymbol(overrides: Partial<MapSymbol> = {}): MapSymbol {
 }
 
 export function buildSimpleRenderer(symbolOverrides: Partial<MapSymbol> = {}): Renderer {
-  const symbol = buildSymbol(symbolOverrides);
-  return { type: 'simple', symbol, label: '', isSimplified: false, visualVariables: [] };
+  return createSimpleRenderer(buildSymbol(symbolOverrides));
 }
 
 export function buildField(name: string, overrides: Partial<Field> = {}): Field {

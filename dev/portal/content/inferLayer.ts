@@ -1,9 +1,9 @@
 import type { AttributeValue, Feature } from '@/contract/features';
 import { listPaths, type Geometry } from '@/contract/geometry';
 import type { Field, GeometryType } from '@/contract/layers';
-import type { Color, MapSymbol } from '@/contract/renderer';
+import { createSimpleRenderer, type Color, type MapSymbol } from '@/contract/renderer';
 import { defineLayer } from '@/domain/demo/sampleLayers';
-import { createSimpleRenderer, createSymbol } from '@/domain/demo/sampleRenderers';
+import { createSymbol } from '@/domain/demo/sampleRenderers';
 
 import type { PortalLayer } from './portalMap';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Attributes, AttributeValue } from '@/contract/features';
+import { isAttributeValue, type Attributes } from '@/contract/features';
 import type { Geometry } from '@/contract/geometry';
 
 import { hasEllipsoidalHeights } from '../layers/elevation';
@@ -32,10 +32,6 @@ export interface FeatureSet {
   records: FeatureRecord[];
   /** Null when the reply does not say. */
   exceededTransferLimit: boolean | null;
-}
-
-function isAttributeValue(value: unknown): value is AttributeValue {
-  return typeof value === 'string' || typeof value === 'number' || value === null;
 }
 
 function areAttributesValid(

@@ -1,11 +1,11 @@
-import createLimiter from 'p-limit';
+import pLimit from 'p-limit';
 
 import type { GeometryType } from '@/contract/layers';
-import { FALLBACK_SYMBOL, type MapSymbol, type Renderer } from '@/contract/renderer';
+import { FALLBACK_SYMBOL, scaleAlpha, type MapSymbol, type Renderer } from '@/contract/renderer';
 
 import { convertPicture, type Picture } from './convertPicture';
 import { listSymbols, mapSymbols } from './rendererSymbols';
-import { PATTERN_FILL_OPACITY, scaleAlpha } from './symbolProperties';
+import { PATTERN_FILL_OPACITY } from './symbolProperties';
 
 /** Receives a symbol's `url` unchanged, which may be relative to `LAYER_URL/images/`. */
 export type ImageLoader = (url: string) => Promise<Buffer>;
@@ -27,7 +27,7 @@ async function loadPicture(uri: string, loadImage: ImageLoader): Promise<Picture
 /** The result omits each picture that failed, came too late or exceeds `MAX_PICTURE_COUNT`. */
 async function loadPictures(uris: string[], loadImage: ImageLoader): Promise<Map<string, Picture>> {
   const pictures = new Map<string, Picture>();
-  const limit = createLimiter(MAX_CONCURRENT_PICTURE_COUNT);
+  const limit = pLimit(MAX_CONCURRENT_PICTURE_COUNT);
   const loads = uris
     .slice(0, MAX_PICTURE_COUNT)
     .map((uri) => limit(async () => pictures.set(uri, await loadPicture(uri, loadImage))));

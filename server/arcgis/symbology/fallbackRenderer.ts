@@ -1,12 +1,6 @@
-import { FALLBACK_SYMBOL, type Renderer } from '@/contract/renderer';
+import { createSimpleRenderer, FALLBACK_SYMBOL, type Renderer } from '@/contract/renderer';
 
 /** Draws every feature in grey, and makes the app show the "simplified symbol" note. */
 export function createFallbackRenderer(): Renderer {
-  return {
-    type: 'simple',
-    symbol: FALLBACK_SYMBOL,
-    label: '',
-    isSimplified: true,
-    visualVariables: [],
-  };
+  return { ...createSimpleRenderer(FALLBACK_SYMBOL), isSimplified: true };
 }

@@ -1,7 +1,7 @@
-import type { Color, MapSymbol } from '@/contract/renderer';
+import { scaleAlpha, type Color, type MapSymbol } from '@/contract/renderer';
 
 import { cimSymbolSchema, flattenLayers, type CimLayer } from './cimSymbolLayers';
-import { EMPTY_SYMBOL, PATTERN_FILL_OPACITY, scaleAlpha, TRANSPARENT } from './symbolProperties';
+import { EMPTY_SYMBOL, PATTERN_FILL_OPACITY, TRANSPARENT } from './symbolProperties';
 
 const FILL = 'CIMSolidFill';
 const STROKE = 'CIMSolidStroke';

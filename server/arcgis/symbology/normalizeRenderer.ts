@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Field, GeometryType } from '@/contract/layers';
-import { FALLBACK_SYMBOL, type Renderer } from '@/contract/renderer';
+import { FALLBACK_SYMBOL, scaleAlpha, type Renderer } from '@/contract/renderer';
 
 import { cimRendererSchema } from './cimRendererSchema';
 import { esriRendererSchema, type EsriRenderer } from './esriRendererSchema';
@@ -11,7 +11,6 @@ import { normalizeClassBreaks, normalizeUniqueValues, type ClassReader } from '.
 import { normalizeSymbol } from './normalizeSymbol';
 import { normalizeVisualVariables } from './normalizeVisualVariables';
 import { listSymbols, mapSymbols } from './rendererSymbols';
-import { scaleAlpha } from './symbolProperties';
 
 export interface RendererSource {
   drawingInfo: unknown;

@@ -1,16 +1,10 @@
 import { z } from 'zod';
 
 import type { GeometryType } from '@/contract/layers';
-import type { MapSymbol } from '@/contract/renderer';
+import { scaleAlpha, type MapSymbol } from '@/contract/renderer';
 
 import { normalizeCimSymbol } from './normalizeCimSymbol';
-import {
-  colorSchema,
-  EMPTY_SYMBOL,
-  PATTERN_FILL_OPACITY,
-  scaleAlpha,
-  sizePxSchema,
-} from './symbolProperties';
+import { colorSchema, EMPTY_SYMBOL, PATTERN_FILL_OPACITY, sizePxSchema } from './symbolProperties';
 
 const DEFAULT_LINE_WIDTH_PX = 1;
 const DEFAULT_MARKER_SIZE_PX = 16;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { Field } from '@/contract/layers';
-import type { VisualVariable } from '@/contract/renderer';
+import { scaleAlpha, type VisualVariable } from '@/contract/renderer';
 
 import { resolveField, resolveInputField } from './resolveField';
-import { colorSchema, scaleAlpha, sizePxSchema } from './symbolProperties';
+import { colorSchema, sizePxSchema } from './symbolProperties';
 
 const MAX_STOP_COUNT = 64;
 const MAX_VARIABLE_COUNT = 8;

@@ -25,10 +25,6 @@ function clamp(value: number, maxValue: number): number {
   return Math.min(Math.max(value, 0), maxValue);
 }
 
-export function scaleAlpha([red, green, blue, alpha]: Color, opacity: number): Color {
-  return [red, green, blue, Math.round(alpha * opacity)];
-}
-
 function createColor(channels: number[]): Color {
   const [red, green, blue, alpha = 255] = channels.map((value) => Math.round(clamp(value, 255)));
   return [red, green, blue, alpha];
