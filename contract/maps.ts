@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { extentSchema } from './geometry';
 import { layerSchema } from './layers';
 
-export const webMapRefSchema = z.object({
+const webMapRefSchema = z.object({
   id: z.string(),
   title: z.string(),
   /** A path on the backend, which needs the same headers as any other request. */

@@ -2,6 +2,7 @@ import { Scene, Uniform, Vector2, type WebGLRenderer } from 'three';
 
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
+import { isLayerDrawn } from '@/domain/layers/mapLayer';
 import type { ScreenPoint, ViewSize } from '@/domain/viewport/screenGeometry';
 
 import { createAnnotationGroups, type AnnotationGroups } from './annotationGroups';
@@ -166,7 +167,7 @@ export class MapScene extends Scene {
     this.groupsByLayerId.set(layer.id, group);
     this.add(group);
     group.name = layer.name;
-    group.visible = layer.visible && layer.opacity > 0;
+    group.visible = isLayerDrawn(layer);
     group.renderOrder = this.style.isFlat ? index : 0;
     group.uniforms.opacity.value = layer.opacity;
     group.uniforms.depthOffsetM.value = layer.depthOffsetM;

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { ELEVATION_RANGE_M, type ControlPoint } from '@/domain/positioning/controlPoint';
+import { ELEVATION_RANGE_M } from '@/domain/depth/depthRules';
+import type { ControlPoint } from '@/domain/positioning/controlPoint';
 import { parseSurveyedAngle } from '@/domain/positioning/parseSurveyedAngle';
 import { BASE_UNIT_BY_SYSTEM } from '@/domain/units/lengthUnits';
 import { parseLength } from '@/domain/units/parseLength';

@@ -2,8 +2,8 @@ import type { Feature } from '@/contract/features';
 import { listPaths, type Position } from '@/contract/geometry';
 import { computeBearingDeg } from '@/domain/geodesy/angles';
 import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
+import { getGeometryType } from '@/domain/geometry/geometryType';
 
-import { getGeometryType } from './content/inferLayer';
 import type { Viewpoint } from './content/portalMap';
 
 /** About 220 m of latitude, which is close to the radius that AR loads. */

@@ -5,8 +5,9 @@ import { z } from 'zod';
 
 import type { AttributeValue, Feature } from '@/contract/features';
 import type { GeometryType } from '@/contract/layers';
+import { getGeometryType } from '@/domain/geometry/geometryType';
 
-import { getGeometryType, inferLayer, type LayerInput } from './content/inferLayer';
+import { inferLayer, type LayerInput } from './content/inferLayer';
 import type { PortalLayer } from './content/portalMap';
 
 const FILE_NAME_PATTERN = /\.(geo)?json$/i;

@@ -1,5 +1,6 @@
 import type { Field, Popup } from '@/contract/layers';
 import { clamp } from '@/domain/math/numberRange';
+import { MS_PER_DAY } from '@/domain/units/timeUnits';
 
 import { roundHalfUp } from '../units/roundHalfUp';
 
@@ -9,7 +10,6 @@ export type FieldFormat = Omit<Popup['fields'][number], 'name' | 'label'>;
 const DEFAULT_MAX_DECIMAL_PLACES = 6;
 /** `Intl.NumberFormat` throws above this value. */
 const MAX_DECIMAL_PLACES = 20;
-const MS_PER_DAY = 86_400_000;
 
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;

@@ -1,5 +1,6 @@
 import type { ZMode } from '@/contract/layers';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import type { NumberRange } from '@/domain/math/numberRange';
 
 /** The value that decides the depth of one vertex. */
 export type DepthBasis = 'relativeZ' | 'depthField' | 'inferredZ' | 'elevation' | 'depthOffset';
@@ -15,16 +16,15 @@ export const MAX_ELEVATION_DIFFERENCE_M = 15;
 /** Without a `zMode`, a z from this value to 0 is relative to the ground. */
 const MIN_INFERRED_Z_M = -10;
 
-/** Below any land: a placeholder such as -9999, in metres or feet. */
-const MIN_ELEVATION_M = -500;
-const MAX_ELEVATION_M = 9000;
+/** Includes all land, and excludes a placeholder such as -9999 in metres or feet. */
+export const ELEVATION_RANGE_M: NumberRange = { min: -500, max: 9000 };
 
 /** `zM` is 0 for a vertex without z. Returns null when z is missing. */
 export function classifyZ(
   zM: number,
   zMode: ZMode | null,
 ): 'relativeZ' | 'inferredZ' | 'elevation' | null {
-  const isPresent = zM !== 0 && zM > MIN_ELEVATION_M && zM < MAX_ELEVATION_M;
+  const isPresent = zM !== 0 && zM > ELEVATION_RANGE_M.min && zM < ELEVATION_RANGE_M.max;
   if (!isPresent) return null;
   if (zMode === 'relative' && zM >= -MAX_RELATIVE_Z_M && zM <= MAX_RELATIVE_Z_M) return 'relativeZ';
   if (zMode === null && zM >= MIN_INFERRED_Z_M && zM < 0) return 'inferredZ';

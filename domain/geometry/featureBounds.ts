@@ -5,7 +5,7 @@ import { computeGeometryExtent } from '@/domain/geodesy/extents';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 
 /** Below the length of any degree of latitude, so that distances to bounds are never too large. */
-const MIN_METERS_PER_DEGREE = 110_000;
+export const MIN_METERS_PER_DEGREE = 110_000;
 /** South, north, centre longitude and half width, in degrees. */
 const BOUNDS_STRIDE = 4;
 

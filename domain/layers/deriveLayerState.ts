@@ -1,9 +1,10 @@
+import { MS_PER_HOUR } from '@/domain/units/timeUnits';
 import type { Coverage } from './coverage';
 import type { LayerState } from './layerData';
 import type { MapLayer } from './mapLayer';
 
 /** A screen that stays open overnight must not present yesterday's result as current. */
-const MAX_COMPLETE_AGE_MS = 3_600_000;
+const MAX_COMPLETE_AGE_MS = MS_PER_HOUR;
 
 /** What is known about the features of one layer in the area being viewed. */
 export interface LayerProgress {

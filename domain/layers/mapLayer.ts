@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { lengthUnitSchema, zModeSchema, type Layer } from '@/contract/layers';
 
 /** The usual tolerance zone on each side of a marked utility. */
-export const DEFAULT_RECORD_ACCURACY_M = 0.6;
+const DEFAULT_RECORD_ACCURACY_M = 0.6;
 
 const lengthFieldSchema = z.object({
   name: z.string(),
@@ -48,4 +48,8 @@ export function applyLayerOverrides(
     recordAccuracyM: DEFAULT_RECORD_ACCURACY_M,
     ...overrides,
   };
+}
+
+export function isLayerDrawn({ visible, opacity }: MapLayer): boolean {
+  return visible && opacity > 0;
 }

@@ -1,8 +1,9 @@
 import { bboxClip } from '@turf/bbox-clip';
 
 import type { Feature } from '@/contract/features';
-import { listPaths, listPolygons, type Extent, type Position } from '@/contract/geometry';
+import { listPaths, type Extent, type Position } from '@/contract/geometry';
 import { computeExtentCenter } from '@/domain/geodesy/extents';
+import { getGeometryType } from '@/domain/geometry/geometryType';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import {
   computeFeatureRange,
@@ -53,7 +54,7 @@ function doesPathIntersect(path: Position[], { xmin, ymin, xmax, ymax }: Extent)
 function doesFeatureIntersect({ geometry }: Feature, range: TileRange): boolean {
   const interior = computeInterior(range);
   if (listPaths(geometry).some((path) => doesPathIntersect(path, interior))) return true;
-  const isPolygon = listPolygons(geometry).length > 0;
+  const isPolygon = getGeometryType(geometry) === 'polygon';
   return isPolygon && findNearestPoint(geometry, computeExtentCenter(interior)).isInside;
 }
 

@@ -1,4 +1,5 @@
 import type { PositionFix } from '@/domain/positioning/positionFix';
+import { MS_PER_DAY } from '@/domain/units/timeUnits';
 
 import { decodeSentence, type Sentence } from './decodeSentence';
 import { addSentence, convertEpochToFix, type Epoch } from './epoch';
@@ -21,8 +22,6 @@ export interface NmeaParser {
   parseChunk(bytes: Uint8Array): PositionFix[];
   getStatus(): Readonly<NmeaStatus>;
 }
-
-const MS_PER_DAY = 86_400_000;
 
 /** Returns the instant with the given time of day that is within 12 h of `referenceMs`. */
 function resolveTimeMs(timeOfDayMs: number, referenceMs: number): number {

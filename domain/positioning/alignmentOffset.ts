@@ -1,5 +1,6 @@
 import { computeDistanceM } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
+import { MS_PER_HOUR } from '@/domain/units/timeUnits';
 
 import type { Nudge } from './nudge';
 import { getSourceKey, type PositionFix } from './positionFix';
@@ -54,6 +55,6 @@ export function findSuspensionReason(
     if (getContextSourceKey(context) !== offset.sourceKey) return 'source';
   }
   // The absolute value keeps a clock that was set back from extending the offset for ever.
-  const ageHours = Math.abs(timeMs - Date.parse(offset.savedAt)) / 3_600_000;
+  const ageHours = Math.abs(timeMs - Date.parse(offset.savedAt)) / MS_PER_HOUR;
   return ageHours > MAX_OFFSET_AGE_HOURS ? 'age' : null;
 }

@@ -1,6 +1,5 @@
 import { computeDistanceM, computeOffset } from '@/domain/geodesy/groundOffsets';
 import type { Enu, LatLon } from '@/domain/geodesy/localFrame';
-import type { NumberRange } from '@/domain/math/numberRange';
 
 import type { AveragedFix } from './fixAveraging';
 import {
@@ -19,7 +18,6 @@ export type DatumMeasurement =
   | { status: 'notFixed' | 'moved' | 'noAltitude' | 'wrongElevation' }
   | { status: 'tooFar'; distanceM: number };
 
-export const ELEVATION_RANGE_M: NumberRange = { min: -500, max: 9000 };
 const MAX_SPREAD_M = 0.05;
 
 /**

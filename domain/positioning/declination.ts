@@ -2,8 +2,9 @@ import { magvar, MODEL_EPOCH, MODEL_VALID_UNTIL } from 'magvar';
 
 import type { GeodeticPoint } from '@/domain/geodesy/localFrame';
 import { clamp } from '@/domain/math/numberRange';
+import { MS_PER_DAY } from '@/domain/units/timeUnits';
 
-const MS_PER_YEAR = 365.2425 * 24 * 3600 * 1000;
+const MS_PER_YEAR = 365.2425 * MS_PER_DAY;
 const LAST_MODEL_YEAR = MODEL_VALID_UNTIL - 0.001;
 
 /**

@@ -1,10 +1,10 @@
+import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/units/timeUnits';
+
 /**
  * ISO 8601 local time with its UTC offset, such as `2027-01-08T10:22:33-08:00`. It keeps the time
  * at the site, also when the report is sent later from another time zone.
  */
 export type ZonedTime = string;
-
-const MS_PER_MINUTE = 60_000;
 
 export function createZonedTime(
   timeMs: number,
@@ -32,7 +32,5 @@ export function formatCompactTime(time: ZonedTime): string {
 }
 
 export function countCalendarDays(from: ZonedTime, to: ZonedTime): number {
-  return (
-    (Date.parse(getLocalDate(to)) - Date.parse(getLocalDate(from))) / (24 * 60 * MS_PER_MINUTE)
-  );
+  return (Date.parse(getLocalDate(to)) - Date.parse(getLocalDate(from))) / MS_PER_DAY;
 }

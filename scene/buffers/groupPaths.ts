@@ -1,5 +1,6 @@
 import type { Feature } from '@/contract/features';
 import { listPaths, type Geometry, type Position } from '@/contract/geometry';
+import { getGeometryType } from '@/domain/geometry/geometryType';
 
 /** Paths of one kind. `featureIndices` gives the feature of each path. */
 export interface PathGroup {
@@ -28,12 +29,11 @@ function closePath(path: Position[]): Position[] {
 }
 
 function addGeometry(groups: PathGroups, geometry: Geometry, featureIndex: number): void {
-  const isPoint = geometry.type === 'Point' || geometry.type === 'MultiPoint';
-  const isPolygon = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
+  const geometryType = getGeometryType(geometry);
   for (const path of listPaths(geometry)) {
     if (path.length === 0) continue;
-    if (isPoint) addPath(groups.points, path, featureIndex);
-    else if (isPolygon) addPath(groups.rings, closePath(path), featureIndex);
+    if (geometryType === 'point') addPath(groups.points, path, featureIndex);
+    else if (geometryType === 'polygon') addPath(groups.rings, closePath(path), featureIndex);
     else addPath(groups.lines, path.length > 1 ? path : closePath(path), featureIndex);
   }
 }

@@ -1,11 +1,14 @@
 import { Line3, Vector3 } from 'three';
 
-import { listPaths, listPolygons, type Position } from '@/contract/geometry';
+import { listPaths, type Position } from '@/contract/geometry';
 import type { Color } from '@/contract/renderer';
 import { describeDepth } from '@/domain/depth/describeDepth';
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
+import { MIN_METERS_PER_DEGREE } from '@/domain/geometry/featureBounds';
 import { interpolateZ } from '@/domain/geometry/geometryPoints';
+import { getGeometryType } from '@/domain/geometry/geometryType';
 import { getFeatureKey, type LayerData, type LayerFeature } from '@/domain/layers/layerData';
+import { isLayerDrawn } from '@/domain/layers/mapLayer';
 import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import { getDisplayColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
@@ -28,8 +31,7 @@ export interface LabelCandidate extends LayerFeature {
 }
 
 export const LABEL_RANGE_M = 20;
-/** No degree of latitude is shorter than 110 km. */
-const LABEL_RANGE_DEG = LABEL_RANGE_M / 110_000;
+const LABEL_RANGE_DEG = LABEL_RANGE_M / MIN_METERS_PER_DEGREE;
 const CANDIDATE_COUNT = 16;
 /** The ground that the user works on, where the pipes are furthest apart on the screen. */
 const PREFERRED_DISTANCE_M = 3;
@@ -83,7 +85,7 @@ export function findLabelCandidates(
   frame: LocalFrame,
   user: Vector3,
 ): LabelCandidate[] {
-  const drawnLayers = layers.filter(({ layer }) => layer.visible && layer.opacity > 0);
+  const drawnLayers = layers.filter(({ layer }) => isLayerDrawn(layer));
   const userPosition = frame.convertToGeodetic({ eastM: user.x, northM: user.y, upM: 0 });
   // The search ranks a polygon around the user first, however far away its boundary is.
   const nearestFeatures = findNearestFeatures(drawnLayers, userPosition, CANDIDATE_COUNT).sort(
@@ -93,7 +95,7 @@ export function findLabelCandidates(
   return nearestFeatures.map((nearestFeature) => {
     const { layer, feature, nearestPoint } = nearestFeature;
     const { lat, lon, z, distanceM } = nearestPoint;
-    const isPolygon = listPolygons(feature.geometry).length > 0;
+    const isPolygon = getGeometryType(feature.geometry) === 'polygon';
     const anchors = listPaths(feature.geometry)
       .filter((path) => path.length > 1)
       .flatMap((path) => samplePath(path, frame, user, userPosition.lat))

@@ -3,6 +3,7 @@ import type { Feature } from '@/contract/features';
 import type { Color } from '@/contract/renderer';
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import type { GeometryPoint } from '@/domain/geometry/geometryPoints';
+import { getGeometryType } from '@/domain/geometry/geometryType';
 import type { LayerFeature } from '@/domain/layers/layerData';
 
 import type { ViewCamera } from '../cameras/ViewCamera';
@@ -69,7 +70,7 @@ function createLabel(
     Math.min(TITLE_WIDTH_RANGE_PX.max, estimateTextWidthPx(layer.name)),
     estimateTextWidthPx(depthText ?? ''),
   );
-  const hasStem = !feature.geometry.type.endsWith('Point');
+  const hasStem = getGeometryType(feature.geometry) !== 'point';
   const box = createLabelBox(
     textWidthPx * fontScale + PADDING_PX.horizontal,
     (depthText === null ? 1 : 2) * LABEL_LINE_HEIGHT_PX * fontScale + PADDING_PX.vertical,

@@ -1,9 +1,10 @@
 import type { AttributeValue, Feature } from '@/contract/features';
-import { listPaths, type Geometry } from '@/contract/geometry';
+import { listPaths } from '@/contract/geometry';
 import type { Field, GeometryType } from '@/contract/layers';
 import { createSimpleRenderer, type Color, type MapSymbol } from '@/contract/renderer';
 import { defineLayer } from '@/domain/demo/sampleLayers';
 import { createSymbol } from '@/domain/demo/sampleRenderers';
+import { getGeometryType } from '@/domain/geometry/geometryType';
 
 import type { PortalLayer } from './portalMap';
 
@@ -21,11 +22,6 @@ const LAYER_COLORS: Color[] = [
   [165, 105, 60, 255],
   [13, 60, 160, 255],
 ];
-
-export function getGeometryType({ type }: Geometry): GeometryType {
-  if (type.endsWith('Point')) return 'point';
-  return type.endsWith('Polygon') ? 'polygon' : 'polyline';
-}
 
 function inferFieldType(values: AttributeValue[]): Field['type'] {
   if (values.length === 0 || values.some((value) => typeof value === 'string')) return 'string';
