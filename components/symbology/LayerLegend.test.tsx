@@ -30,10 +30,15 @@ async function renderLegend(renderer: Renderer) {
   );
 }
 
-it('shows eight of 500 classes, and the entry for other features', async () => {
+it('shows eight of 500 classes', async () => {
   await renderLegend(LARGE_RENDERER);
 
   expect(screen.getAllByText(/^Zone/)).toHaveLength(8);
+});
+
+it('shows the entry for other features while classes are collapsed', async () => {
+  await renderLegend(LARGE_RENDERER);
+
   expect(screen.getByText('Other')).toBeOnTheScreen();
 });
 

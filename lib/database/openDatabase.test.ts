@@ -18,54 +18,54 @@ function createDatabaseFile() {
   registerCleanup(service.closeConnections);
   return {
     filePath: path.join(directoryPath, 'test.db'),
-    openWith: (...migrations) => openDatabase(service, 'test.db', migrations),
+    openWithMigrations: (...migrations) => openDatabase(service, 'test.db', migrations),
   };
 }
 
 it('runs only the migrations that a file lacks', async () => {
-  const { openWith } = createDatabaseFile();
-  await openWith(VERSION_1);
+  const { openWithMigrations } = createDatabaseFile();
+  await openWithMigrations(VERSION_1);
 
-  const database = await openWith(VERSION_1, VERSION_2);
+  const database = await openWithMigrations(VERSION_1, VERSION_2);
 
   expect(await database.selectRows('SELECT * FROM notes')).toEqual([{ text: 'first', rank: 7 }]);
 });
 
 it('keeps the previous version when a migration fails', async () => {
-  const { openWith } = createDatabaseFile();
-  await openWith(VERSION_1);
-  await expect(openWith(VERSION_1, 'DELETE FROM notes; NOT SQL')).rejects.toBeDefined();
+  const { openWithMigrations } = createDatabaseFile();
+  await openWithMigrations(VERSION_1);
+  await expect(openWithMigrations(VERSION_1, 'DELETE FROM notes; NOT SQL')).rejects.toBeDefined();
 
-  const database = await openWith(VERSION_1);
+  const database = await openWithMigrations(VERSION_1);
 
   expect(await database.selectRows('SELECT * FROM notes')).toEqual([{ text: 'first' }]);
 });
 
 it('refuses a file from a newer version without changing it', async () => {
-  const { openWith, filePath } = createDatabaseFile();
-  await openWith(VERSION_1, VERSION_2);
+  const { openWithMigrations, filePath } = createDatabaseFile();
+  await openWithMigrations(VERSION_1, VERSION_2);
   const originalBytes = readFileSync(filePath);
 
-  expect(await openWith(VERSION_1).catch(classifyStorageError)).toBe('newerVersion');
+  expect(await openWithMigrations(VERSION_1).catch(classifyStorageError)).toBe('newerVersion');
   expect(readFileSync(filePath).equals(originalBytes)).toBe(true);
 });
 
 it('classifies a file that is not a database as corrupt', async () => {
-  const { openWith, filePath } = createDatabaseFile();
+  const { openWithMigrations, filePath } = createDatabaseFile();
   writeFileSync(filePath, Buffer.alloc(8192, 'x'));
 
-  expect(await openWith(VERSION_1).catch(classifyStorageError)).toBe('corrupt');
+  expect(await openWithMigrations(VERSION_1).catch(classifyStorageError)).toBe('corrupt');
 });
 
 it('classifies a file that has tables but no version as corrupt', async () => {
-  const { openWith } = createDatabaseFile();
-  await (await openWith(VERSION_1)).runStatement('PRAGMA user_version = 0');
+  const { openWithMigrations } = createDatabaseFile();
+  await (await openWithMigrations(VERSION_1)).runStatement('PRAGMA user_version = 0');
 
-  expect(await openWith(VERSION_1).catch(classifyStorageError)).toBe('corrupt');
+  expect(await openWithMigrations(VERSION_1).catch(classifyStorageError)).toBe('corrupt');
 });
 
 it('keeps a write that was queued during a transaction that rolls back', async () => {
-  const database = await createDatabaseFile().openWith(VERSION_1);
+  const database = await createDatabaseFile().openWithMigrations(VERSION_1);
 
   await Promise.allSettled([
     database.runTransaction(async (transaction) => {

@@ -132,8 +132,9 @@ describe('the attachments', () => {
   it('count at no less than their size in base64 with line breaks', () => {
     const encodedPhoto = Buffer.alloc(500_000).toString('base64').replace(/.{76}/g, '$&\r\n');
 
-    const withPhoto = buildReportEmail({ photos: [buildPhotoItem()] }).size.encodedByteCount;
-    const addedByteCount = withPhoto - buildReportEmail().size.encodedByteCount;
+    const byteCountWithPhoto = buildReportEmail({ photos: [buildPhotoItem()] }).size
+      .encodedByteCount;
+    const addedByteCount = byteCountWithPhoto - buildReportEmail().size.encodedByteCount;
 
     expect(addedByteCount / encodedPhoto.length).toBeGreaterThanOrEqual(1);
     expect(addedByteCount / encodedPhoto.length).toBeLessThan(1.01);

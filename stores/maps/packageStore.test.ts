@@ -98,7 +98,7 @@ describe('content', () => {
     expect(uri).toMatch(/^data:image\//);
   });
 
-  it('names the layers that it lacks for want of access', async () => {
+  it('names the layers that the account cannot read', async () => {
     const fixture = await createMapFixture([VALVES, { ...HYDRANTS, isRestricted: true }]);
 
     expect(await fixture.downloadPackage()).toMatchObject({
@@ -144,6 +144,16 @@ describe('queue', () => {
     expect([...progressValues]).toEqual([0, 3 / 6, 4 / 6, 0.99, 1]);
   });
 
+  it('queues a download while another one runs', async () => {
+    const { getPackageState, proxy, webMapId } = await createEstimatedFixture();
+    proxy.setFaultSelector((url) => (url.includes('cursor=') ? new Promise(() => {}) : null));
+    await getPackageState().startDownload(webMapId, PACKAGE_EXTENT);
+    await getPackageState().startDownload(webMapId, buildNearbyExtent());
+    const [running, queued] = getPackageState().packages;
+
+    expect([running.status, queued.status]).toEqual(['downloading', 'queued']);
+  });
+
   it('starts the next download when the running one is cancelled', async () => {
     const { getPackageState, proxy, webMapId } = await createEstimatedFixture();
     proxy.setFaultSelector((url) => (url.includes('cursor=') ? new Promise(() => {}) : null));
@@ -153,7 +163,6 @@ describe('queue', () => {
 
     await getPackageState().cancelDownload(running.id);
 
-    expect([running.status, queued.status]).toEqual(['downloading', 'queued']);
     expect(getPackageState().packages).toMatchObject([{ id: queued.id, status: 'downloading' }]);
   });
 
@@ -168,7 +177,19 @@ describe('queue', () => {
     expect(fixture.getPackageState().packages).toEqual([readyPackage]);
   });
 
-  it('is not ready while a layer fails, and is after Retry', async () => {
+  it('fails without a copy when a layer fails', async () => {
+    const fixture = await createEstimatedFixture();
+    fixture.proxy.setFaultSelector((url) => (url.includes('cursor=') ? 'upstreamFailed' : null));
+    const failedPackage = await fixture.downloadPackage();
+
+    expect(failedPackage).toMatchObject({
+      status: 'failed',
+      copy: null,
+      failure: { layerName: 'Valves' },
+    });
+  });
+
+  it('is ready after Retry once the failed layer has recovered', async () => {
     const fixture = await createEstimatedFixture();
     fixture.proxy.setFaultSelector((url) => (url.includes('cursor=') ? 'upstreamFailed' : null));
     const failedPackage = await fixture.downloadPackage();
@@ -176,11 +197,6 @@ describe('queue', () => {
 
     await fixture.getPackageState().retryDownload(failedPackage.id);
 
-    expect(failedPackage).toMatchObject({
-      status: 'failed',
-      copy: null,
-      failure: { layerName: 'Valves' },
-    });
     expect((await fixture.waitForPackage()).status).toBe('ready');
   });
 

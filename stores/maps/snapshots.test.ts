@@ -221,7 +221,7 @@ describe('a package under newer browsing data', () => {
     expect(assets.state).toMatchObject({ status: 'partial', cause: 'incompleteCoverage' });
   });
 
-  it('loses to data that was fetched after the clock jumped back', async () => {
+  it('is superseded by data that was fetched after the clock jumped back', async () => {
     const assets = await loadAfterEdit([buildValve(1, 100)], [buildValve(2, 100)], -YEAR_MS);
 
     expect(listObjectIds(assets)).toEqual([2]);

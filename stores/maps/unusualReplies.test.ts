@@ -100,13 +100,21 @@ it('names the layer whose definition prevents a download', async () => {
   await expect(estimate).rejects.toMatchObject({ layerName: 'Valves' });
 });
 
-it('leaves a deleted service out of a package, by name, and keeps it failed offline', async () => {
+it('names a deleted service that a package lacks', async () => {
   const fixture = await createMapFixture();
   setLayerStatus(fixture, 'failed', 'notFound');
 
   const { copy } = await fixture.downloadPackage();
-  fixture.setAirplaneMode(true);
 
   expect(copy).toMatchObject({ unavailableLayerNames: ['Valves'], deniedLayerNames: [] });
+});
+
+it('keeps a deleted service failed offline', async () => {
+  const fixture = await createMapFixture();
+  setLayerStatus(fixture, 'failed', 'notFound');
+
+  await fixture.downloadPackage();
+  fixture.setAirplaneMode(true);
+
   expect(await fixture.loadLayers()).toMatchObject([{ state: { status: 'failed' } }]);
 });

@@ -20,7 +20,7 @@ async function readConnectionAfterRestart(device: TestDevice) {
 }
 
 describe('connection', () => {
-  it('leaves Bluetooth alone when no receiver is saved', async () => {
+  it('does not use Bluetooth when no receiver is saved', async () => {
     const { bluetoothStore } = await startPositioning();
 
     await jest.advanceTimersByTimeAsync(1000);

@@ -100,12 +100,20 @@ describe('the GIS file of a sent report', () => {
   });
 });
 
-it('lists no real report in the demo, and leaves its files alone', async () => {
-  const { device, app } = await createStoredDraft(1);
+it('lists no real report in the demo', async () => {
+  const { app } = await createStoredDraft(1);
 
   await app.sessionStore.getState().signOut();
   await app.sessionStore.getState().startDemo();
 
   expect(await getAccountScope(app).reports.listReports()).toEqual([]);
+});
+
+it('keeps the files of real reports when the demo starts', async () => {
+  const { device, app } = await createStoredDraft(1);
+
+  await app.sessionStore.getState().signOut();
+  await app.sessionStore.getState().startDemo();
+
   expect(listFileNames(device.directories.documents)).toHaveLength(1);
 });

@@ -61,12 +61,21 @@ it('sends on a full disk and says that the report is not marked', async () => {
 });
 
 describe('a sent report', () => {
-  it('ignores edits and removals', async () => {
+  it('ignores an edit', async () => {
     const { reports, reportId } = await createStoredDraft(1);
     await reports.sendReport(reportId);
     const [sentReport] = await readAllReports(reports);
 
     await reports.editDraft(reportId, { title: 'Changed' });
+
+    expect(await reports.readReport(reportId)).toEqual(sentReport);
+  });
+
+  it('ignores a removal', async () => {
+    const { reports, reportId } = await createStoredDraft(1);
+    await reports.sendReport(reportId);
+    const [sentReport] = await readAllReports(reports);
+
     await reports.removeItem(reportId, sentReport.photos[0]);
 
     expect(await reports.readReport(reportId)).toEqual(sentReport);

@@ -91,14 +91,21 @@ describe('sign-out', () => {
     await expect(fetchMaps()).rejects.toMatchObject({ code: 'cancelled' });
   });
 
-  it('clears the query and image caches', async () => {
-    const { app, device, signOut } = await signIn();
+  it('clears the query cache', async () => {
+    const { app, signOut } = await signIn();
     const { queryClient } = getAccountScope(app);
     queryClient.setQueryData(['maps'], ['Downtown utilities']);
 
     await signOut();
 
     expect(queryClient.getQueryData(['maps'])).toBeUndefined();
+  });
+
+  it('clears the image cache', async () => {
+    const { device, signOut } = await signIn();
+
+    await signOut();
+
     expect(device.services.system.imageCacheClearCount).toBe(1);
   });
 });
