@@ -9,6 +9,7 @@ import { NudgeSheet } from '@/components/positioning/NudgeSheet';
 import { ArViewport } from '@/components/scene/ArViewport';
 import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
 import { useFieldTools } from '@/components/tools/useFieldTools';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { OverlayButton } from '@/components/ui/OverlayButton';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { SheetLayoutContext } from '@/components/ui/Sheet';
@@ -45,6 +46,8 @@ export function ArWorkspace({
   const [sheet, setSheet] = useState<'layers' | 'nudge' | null>(null);
   const [alignmentTarget, setAlignmentTarget] = useState<LayerFeature | null>(null);
   const isSheetOpen = sheet !== null || tools.isOpen;
+  const hasCrosshair =
+    tools.panel.type === 'distance' || (sheet === 'nudge' && alignmentTarget !== null);
   const { labelInsets, onTopLayout, onBottomLayout } = useLabelInsets(isSheetOpen);
 
   function openSheet(name: 'layers' | 'nudge'): void {
@@ -68,7 +71,7 @@ export function ArWorkspace({
         selection={sheet === 'nudge' ? alignmentTarget : tools.selection}
         annotations={tools.annotations}
         labelInsets={labelInsets}
-        isShifted={tools.panel.type === 'feature'}
+        isShifted={isSheetOpen && !hasCrosshair}
         onPick={handlePick}
       />
       <PassThroughView
@@ -76,24 +79,26 @@ export function ArWorkspace({
         style={{ paddingTop: insets.top + 10 }}
         onLayout={onTopLayout}
       >
-        <ArStatusBar layers={layers} onBack={onBack} onOpenLayers={() => openSheet('layers')} />
-        <PassThroughView className="flex-row items-start justify-between gap-1.5">
-          <ArNotices webMapId={webMapId} layerData={layerData} isSheetOpen={isSheetOpen} />
-          {!isSheetOpen && (
-            <View className="rounded-tile bg-overlay p-1">
-              <OverlayButton
-                icon="construct-outline"
-                label={t('tools.title')}
-                onPress={tools.showToolMenu}
-              />
-              <OverlayButton
-                icon="list-outline"
-                label={t('tools.names.nearby')}
-                onPress={tools.showNearby}
-              />
-            </View>
-          )}
-        </PassThroughView>
+        <FontScaleLimit>
+          <ArStatusBar layers={layers} onBack={onBack} onOpenLayers={() => openSheet('layers')} />
+          <PassThroughView className="flex-row items-start justify-between gap-1.5">
+            <ArNotices webMapId={webMapId} layerData={layerData} isSheetOpen={isSheetOpen} />
+            {!isSheetOpen && (
+              <View className="rounded-tile bg-overlay p-1">
+                <OverlayButton
+                  icon="construct-outline"
+                  label={t('tools.title')}
+                  onPress={tools.showToolMenu}
+                />
+                <OverlayButton
+                  icon="list-outline"
+                  label={t('tools.names.nearby')}
+                  onPress={tools.showNearby}
+                />
+              </View>
+            )}
+          </PassThroughView>
+        </FontScaleLimit>
       </PassThroughView>
       {!isSheetOpen && (
         <PassThroughView
@@ -101,14 +106,16 @@ export function ArWorkspace({
           style={{ paddingBottom: insets.bottom + 10 }}
           onLayout={onBottomLayout}
         >
-          <Disclaimer />
-          <ArControlBar
-            isRefreshing={layerData.isRefreshing}
-            onRefresh={layerData.refresh}
-            onOpenLayers={() => openSheet('layers')}
-            onOpenNudge={() => openSheet('nudge')}
-            {...navigationProps}
-          />
+          <FontScaleLimit>
+            <Disclaimer />
+            <ArControlBar
+              isRefreshing={layerData.isRefreshing}
+              onRefresh={layerData.refresh}
+              onOpenLayers={() => openSheet('layers')}
+              onOpenNudge={() => openSheet('nudge')}
+              {...navigationProps}
+            />
+          </FontScaleLimit>
         </PassThroughView>
       )}
       <SheetLayoutContext value={onBottomLayout}>

@@ -6,6 +6,7 @@ import { CompletenessBadge } from '@/components/layers/CompletenessBadge';
 import { LayersSheet } from '@/components/layers/LayersSheet';
 import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
 import { useFieldTools } from '@/components/tools/useFieldTools';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
@@ -86,48 +87,50 @@ export function MapWorkspace({
 
   return (
     <View className="flex-1">
-      <View className={`flex-1 gap-1 bg-header ${isTablet ? 'flex-row' : 'flex-col'}`}>
-        <PlanPane
-          {...pane}
-          bottomInsetPx={isSplit && !isTablet ? 0 : barInsetPx}
-          controls={
-            <MapControls store={store}>
-              <IconButton
-                variant="floating"
-                icon="layers-outline"
-                label={t('layers.title')}
-                onPress={() => openSheet('layers')}
-              />
-            </MapControls>
-          }
-        />
-        {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}
-      </View>
-      <MapActionBar
-        isSplit={isSplit}
-        onSplitChange={setIsSplit}
-        onOpenTools={tools.showToolMenu}
-        onOpenAr={onOpenAr}
-        onHeightChange={setBarInsetPx}
-      />
-      <PlaceSearch
-        store={store}
-        isHalfWidth={isSplit && isTablet}
-        onPlaceChange={setPlace}
-        action={
-          <IconButton
-            variant="floating"
-            icon="list-outline"
-            label={t('map2d.options.open')}
-            onPress={() => openSheet('options')}
+      <FontScaleLimit>
+        <View className={`flex-1 gap-1 bg-header ${isTablet ? 'flex-row' : 'flex-col'}`}>
+          <PlanPane
+            {...pane}
+            bottomInsetPx={isSplit && !isTablet ? 0 : barInsetPx}
+            controls={
+              <MapControls store={store}>
+                <IconButton
+                  variant="floating"
+                  icon="layers-outline"
+                  label={t('layers.title')}
+                  onPress={() => openSheet('layers')}
+                />
+              </MapControls>
+            }
           />
-        }
-      >
-        <MapBanners webMapId={map.id} content={content} />
-        <View className="-my-3 self-start">
-          <CompletenessBadge layers={layers} onPress={() => openSheet('layers')} />
+          {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}
         </View>
-      </PlaceSearch>
+        <MapActionBar
+          isSplit={isSplit}
+          onSplitChange={setIsSplit}
+          onOpenTools={tools.showToolMenu}
+          onOpenAr={onOpenAr}
+          onHeightChange={setBarInsetPx}
+        />
+        <PlaceSearch
+          store={store}
+          isHalfWidth={isSplit && isTablet}
+          onPlaceChange={setPlace}
+          action={
+            <IconButton
+              variant="floating"
+              icon="list-outline"
+              label={t('map2d.options.open')}
+              onPress={() => openSheet('options')}
+            />
+          }
+        >
+          <MapBanners webMapId={map.id} content={content} />
+          <View className="-my-3 self-start">
+            <CompletenessBadge layers={layers} onPress={() => openSheet('layers')} />
+          </View>
+        </PlaceSearch>
+      </FontScaleLimit>
       {sheet === 'layers' && (
         <LayersSheet
           layers={layers}

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { MAX_OFFSET_AGE_HOURS, MAX_OFFSET_DISTANCE_M } from '@/domain/positioning/alignmentOffset';
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 import { useAlignment, useSaveNudge } from '@/hooks/useAlignment';
@@ -41,16 +43,18 @@ export function AlignmentBanner({
     return <Badge tone="warning" icon="move-outline" label={message} className="self-start" />;
   }
   return (
-    <View className="flex-row items-center rounded-control bg-warning">
-      <Banner
-        icon="move-outline"
-        message={message}
-        action={{
-          label: t('positioning.offset.apply'),
-          onPress: () => void saveNudge(alignment.offset.nudge),
-        }}
-        className="-mr-3 flex-1"
-      />
+    <View className="flex-row items-center rounded-control bg-warning pl-3">
+      <LiveText variant="captionBold" color="on-warning" className="flex-1 py-1.5">
+        {message}
+      </LiveText>
+      <Touchable
+        onPress={() => void saveNudge(alignment.offset.nudge)}
+        className="min-h-14 min-w-14 items-end justify-center"
+      >
+        <Text variant="bodyBold" color="on-warning" className="underline">
+          {t('positioning.offset.apply')}
+        </Text>
+      </Touchable>
       <IconButton
         icon="close"
         color="on-warning"

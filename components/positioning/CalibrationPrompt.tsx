@@ -5,7 +5,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
-import { COLORS, MAX_OVERLAY_FONT_SCALE } from '@/constants/theme';
+import { COLORS } from '@/constants/theme';
 import { usePositionValue } from '@/hooks/usePosition';
 
 function FigureEightIllustration(): ReactElement {
@@ -39,14 +39,10 @@ export function CalibrationPrompt(): ReactElement | null {
     <View accessible className="flex-row items-center gap-1 rounded-control bg-overlay px-2.5 py-2">
       <FigureEightIllustration />
       <View className="flex-1">
-        <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} variant="bodyBold" color="warning">
+        <Text variant="bodyBold" color="warning">
           {t('positioning.calibration.title')}
         </Text>
-        <LiveText
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          variant="caption"
-          color="on-overlay"
-        >
+        <LiveText variant="caption" color="on-overlay">
           {t('positioning.calibration.message')}
         </LiveText>
       </View>

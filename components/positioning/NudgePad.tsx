@@ -5,7 +5,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_OVERLAY_FONT_SCALE } from '@/constants/theme';
 import { LONG_PRESS_NUDGE_STEPS, NUDGE_STEPS, type NudgeAxis } from '@/domain/positioning/nudge';
 import { useFormatter } from '@/hooks/useSettings';
 
@@ -29,12 +28,7 @@ interface NudgePadProps {
 
 function PadCaption({ text }: { text: string }): ReactElement {
   return (
-    <Text
-      variant="caption"
-      color="text-muted"
-      maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-      className="w-14 text-center"
-    >
+    <Text variant="caption" color="text-muted" className="w-14 text-center">
       {text}
     </Text>
   );
@@ -57,12 +51,7 @@ export function NudgePad({ onStep }: NudgePadProps): ReactElement {
       >
         <Icon name={icon} />
         {hasCaption && (
-          <Text
-            variant="captionBold"
-            color="on-secondary"
-            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-            className="-mt-1"
-          >
+          <Text variant="captionBold" color="on-secondary" className="-mt-1">
             {t(`positioning.nudge.keyCaptions.${name}`)}
           </Text>
         )}

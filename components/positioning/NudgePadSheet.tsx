@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { LiveText } from '@/components/ui/LiveText';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { MAX_OVERLAY_FONT_SCALE } from '@/constants/theme';
 import {
   NUDGE_LIMITS,
   stepNudge,
@@ -40,16 +40,11 @@ function NudgeTitle(): ReactElement {
   );
   return (
     <>
-      <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} role="heading" variant="title">
+      <Text role="heading" variant="title">
         {t('positioning.nudge.title')}
       </Text>
       {direction !== null && (
-        <Text
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          variant="caption"
-          color="text-muted"
-          className="-mt-1"
-        >
+        <Text variant="caption" color="text-muted" className="-mt-1">
           {t('positioning.nudge.facing', { direction })}
         </Text>
       )}
@@ -106,17 +101,15 @@ export function NudgePadSheet({
         </>
       }
     >
-      {/* Above the keys, so that they do not move when long values wrap. */}
-      <View className="rounded-control bg-background px-2 py-1.5">
-        <LiveText
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          variant="mono"
-          className="text-center tracking-tighter"
-        >
-          {describeNudge(nudge, formatter)}
-        </LiveText>
-      </View>
-      <NudgePad onStep={applyStep} />
+      <FontScaleLimit>
+        {/* Above the keys, so that they do not move when long values wrap. */}
+        <View className="rounded-control bg-background px-2 py-1.5">
+          <LiveText variant="mono" className="text-center tracking-tighter">
+            {describeNudge(nudge, formatter)}
+          </LiveText>
+        </View>
+        <NudgePad onStep={applyStep} />
+      </FontScaleLimit>
     </Sheet>
   );
 }

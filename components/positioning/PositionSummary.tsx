@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Text } from '@/components/ui/Text';
-import { MAX_OVERLAY_FONT_SCALE } from '@/constants/theme';
 import { isAccuracyLow } from '@/domain/positioning/uncertainty';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
@@ -38,10 +37,10 @@ export function PositionSummary(): ReactElement {
     <View accessible className="flex-row items-center gap-2 py-1">
       <View className={`h-2.5 w-2.5 rounded-full ${dotClass}`} />
       <View className="shrink">
-        <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} variant="bodyBold" color="on-overlay">
+        <Text variant="bodyBold" color="on-overlay">
           {title}
         </Text>
-        <Text maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} variant="caption" color="on-overlay">
+        <Text variant="caption" color="on-overlay">
           {detail}
         </Text>
       </View>

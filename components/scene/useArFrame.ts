@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/constants/theme';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/theme';
 import type { LayerData } from '@/domain/layers/layerData';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { useActiveNudge } from '@/hooks/useAlignment';
@@ -30,7 +30,7 @@ export function useArFrame(options: ArFrameOptions): (viewSize: ViewSize) => voi
   const labelInputs: LabelInputs = {
     layers,
     insets,
-    fontScale: Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE),
+    fontScale: Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE),
     areLabelsVisible: settings.areLabelsVisible,
     formatDepthAt: (asset, point) =>
       formatLabelDepth(asset, point, positioning.poseStore.getState().groundPoint, formatter),

@@ -26,7 +26,7 @@ export function Banner({
   className = '',
 }: BannerProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
-  const shapeClass = isFullWidth ? 'px-4' : 'rounded-control px-3';
+  const shapeClass = isFullWidth ? 'px-4 py-1' : 'rounded-control px-3';
   return (
     <View
       className={`flex-row flex-wrap items-center justify-end gap-x-2 ${shapeClass} ${backgroundClass} ${className}`}
@@ -34,7 +34,7 @@ export function Banner({
       {/* With large text the action wraps below the message. */}
       <View className={`grow flex-row items-center gap-2 ${action ? 'basis-44' : 'shrink'}`}>
         <Icon name={icon} size={20} color={color} />
-        <LiveText variant="captionBold" color={color} className="shrink grow py-2.5">
+        <LiveText variant="captionBold" color={color} className="shrink grow py-1.5">
           {message}
         </LiveText>
       </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 
 interface DarkScreenProps {
@@ -29,17 +30,19 @@ export function DarkScreen({
       style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
     >
       <StatusBar style="light" />
-      <View className="flex-row items-center gap-3 px-3 py-2">
-        <IconButton
-          icon="arrow-back"
-          label={t('common.back')}
-          variant="overlay"
-          isDisabled={isBackDisabled}
-          onPress={onBack}
-        />
-        <View className="flex-1">{header}</View>
-      </View>
-      {children}
+      <FontScaleLimit>
+        <View className="flex-row items-center gap-3 px-3 py-2">
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            variant="overlay"
+            isDisabled={isBackDisabled}
+            onPress={onBack}
+          />
+          <View className="flex-1">{header}</View>
+        </View>
+        {children}
+      </FontScaleLimit>
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="w-full max-w-md grow items-center justify-center gap-3 self-center px-4 py-8">
+    <View className="w-full max-w-md grow items-center justify-center gap-3 self-center p-4">
       <View className="mb-2 h-28 w-28 items-center justify-center rounded-[38px] bg-panel">
         <Icon name={icon} size={52} color="heading" />
       </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
+import { FontScaleLimit } from './FontScaleLimit';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** Returns the height of the home bar, or 0 where the tab bar already covers it. */
@@ -60,9 +61,11 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   const paddingBottom = useBottomInsetPx();
   return (
     <View className="border-t border-secondary bg-surface" style={{ paddingBottom }}>
-      <View className="w-full max-w-2xl flex-row items-center gap-3 self-center px-4 py-3">
-        {children}
-      </View>
+      <FontScaleLimit>
+        <View className="w-full max-w-2xl flex-row items-center gap-3 self-center px-4 py-3">
+          {children}
+        </View>
+      </FontScaleLimit>
     </View>
   );
 }

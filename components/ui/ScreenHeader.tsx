@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DemoBadge } from './DemoBadge';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -28,10 +29,12 @@ export function ScreenHeader({ title, onBack }: ScreenHeaderProps): ReactElement
             className="-ml-3 -mr-2"
           />
         )}
-        <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
-          {title}
-        </Text>
-        <DemoBadge />
+        <FontScaleLimit>
+          <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+            {title}
+          </Text>
+          <DemoBadge />
+        </FontScaleLimit>
         <Logo size={42} />
       </View>
     </View>

@@ -18,6 +18,7 @@ import { useServices } from '@/hooks/useAppScope';
 import { useIsScreenVisible, useIsTablet } from '@/hooks/useDevice';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useSheetDrag } from './useSheetDrag';
@@ -94,18 +95,20 @@ export function Sheet({
           <View className="pl-[18px] pr-1.5">
             <View className="mt-2 h-[5px] w-11 self-center rounded-full bg-header" />
             <View className="flex-row items-center">
-              <View className="flex-1 flex-row flex-wrap items-center">
-                <View className="grow basis-32 pr-2">
-                  {typeof title === 'string' ? (
-                    <Text role="heading" variant="title">
-                      {title}
-                    </Text>
-                  ) : (
-                    title
-                  )}
+              <FontScaleLimit>
+                <View className="flex-1 flex-row flex-wrap items-center">
+                  <View className="grow basis-24 pr-2">
+                    {typeof title === 'string' ? (
+                      <Text role="heading" variant="title">
+                        {title}
+                      </Text>
+                    ) : (
+                      title
+                    )}
+                  </View>
+                  {headerAction}
                 </View>
-                {headerAction}
-              </View>
+              </FontScaleLimit>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
           </View>
@@ -115,7 +118,13 @@ export function Sheet({
             {children}
           </View>
         </ScrollView>
-        {footer ? <View className="flex-row gap-3 px-[18px] pb-3 pt-1">{footer}</View> : null}
+        {footer ? (
+          <FontScaleLimit>
+            <View className="flex-row gap-3 border-t border-secondary px-[18px] py-2.5">
+              {footer}
+            </View>
+          </FontScaleLimit>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );

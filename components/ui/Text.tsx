@@ -1,7 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { COLORS, MAX_FONT_SCALE, type ColorToken } from '@/constants/theme';
+import { COLORS, type ColorToken } from '@/constants/theme';
+
+import { useMaxFontScale } from './FontScaleLimit';
 
 const VARIANT_CLASSES = {
   display: 'font-display text-[36px] leading-[46px]',
@@ -33,6 +35,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const maxFontScale = useMaxFontScale();
   // On a phone, NativeWind resolves every class again and renders twice for each new `style`.
   const mergedStyle = useMemo(
     () => [{ color: COLORS[color] }, props.adjustsFontSizeToFit && AUTO_FIT_STYLE, style],
@@ -42,7 +45,7 @@ export function Text({
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={mergedStyle}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
     />
   );

@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
+import { COLORS } from '@/constants/theme';
 
 import { Caption } from './Caption';
+import { useMaxFontScale } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { LiveText } from './LiveText';
 import { Text } from './Text';
@@ -39,6 +40,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -57,7 +59,7 @@ export function TextField({
             aria-label={label}
             placeholderTextColor={COLORS['text-muted']}
             cursorColor={COLORS['primary-dark']}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             onFocus={(event) => {
               setIsFocused(true);
