@@ -14,7 +14,7 @@ import { useAppScope, useServices } from './useAppScope';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import { useFeedback } from './useFeedback';
 
-export interface AddToReportActions {
+interface AddToReportActions {
   addFeature(hit: LayerFeature): void;
   /** `pictureRef` is an opaque view with `collapsable={false}`, which is attached as a JPEG. */
   addMeasurement(record: MeasurementRecord, pictureRef?: RefObject<View | null>): void;

@@ -15,7 +15,7 @@ import { useAppScope, useServices } from './useAppScope';
 import { useFeedback } from './useFeedback';
 import { usePositionValue } from './usePosition';
 
-export type Alignment =
+type Alignment =
   | { status: 'none' }
   | { status: 'editing' | 'active'; nudge: Nudge }
   | { status: 'suspended'; offset: AlignmentOffset; reason: SuspensionReason };

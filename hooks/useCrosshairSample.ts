@@ -13,7 +13,7 @@ import { useSettings } from './useSettings';
 
 const SAMPLE_INTERVAL_MS = 200;
 
-export interface CrosshairSample {
+interface CrosshairSample {
   target: CrosshairGroundPoint;
   /** The filtered position from which `target` was projected. */
   origin: LatLon;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import {
   addFixSample,
   EMPTY_FIX_SERIES,
@@ -8,7 +9,7 @@ import {
 
 import { useAppScope } from './useAppScope';
 
-export type AveragingState =
+type AveragingState =
   | { status: 'idle' }
   | { status: 'averaging'; series: FixSeries }
   | { status: 'complete'; series: FixSeries; completedAt: string };

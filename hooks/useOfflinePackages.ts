@@ -31,7 +31,7 @@ export type PackageEstimateResult = SizeEstimate & {
   refusal: PackageRefusal | null;
 };
 
-export interface OfflineStorage {
+interface OfflineStorage {
   /** The size of all packages and of the browsing cache. */
   byteCount: number;
   isDeleting: boolean;

@@ -31,7 +31,7 @@ interface PhotoRequest {
   overlay: PhotoOverlay | null;
 }
 
-export interface PhotoCapture {
+interface PhotoCapture {
   takePhoto(request: PhotoRequest): void;
   isCapturing: boolean;
   composition: PhotoComposition | null;

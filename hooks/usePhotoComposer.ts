@@ -6,7 +6,7 @@ import type { PhotoStamp } from '@/lib/reports/photoStamp';
 
 import { useServices } from './useAppScope';
 
-export interface PhotoContent {
+interface PhotoContent {
   /** From the bottom up. Each image is cropped to `aspectRatio` about its centre. */
   imageUris: string[];
   /** Width over height. */

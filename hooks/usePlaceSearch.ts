@@ -11,7 +11,7 @@ import { useDevice } from './useDevice';
 
 const TYPING_DELAY_MS = 400;
 
-export type PlaceSearch =
+type PlaceSearch =
   | { status: 'loading' | 'offline' | 'demo' }
   | { status: 'coordinates'; position: LatLon }
   | { status: 'invalidCoordinates'; problem: CoordinateProblem }

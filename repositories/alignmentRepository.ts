@@ -3,7 +3,7 @@ import type { AlignmentOffset } from '@/domain/positioning/alignmentOffset';
 import type { Nudge } from '@/domain/positioning/nudge';
 import type { Database } from '@/lib/database/database';
 
-export interface AlignmentRepository {
+interface AlignmentRepository {
   listOffsets(): Promise<AlignmentOffset[]>;
   saveOffset(offset: AlignmentOffset): Promise<void>;
   deleteOffset(webMapId: string): Promise<void>;

@@ -12,7 +12,7 @@ import {
 } from '@/contract/auth';
 import { parseReply, sendRequest } from '@/lib/api/sendRequest';
 
-export interface AuthRepository {
+interface AuthRepository {
   /** `organizationUrl` is the text that the user typed; blank selects the default portal. */
   fetchAuthConfig(organizationUrl: string): Promise<AuthConfig>;
   exchangeCode(portalUrl: string, exchange: CodeExchange): Promise<SignInReply>;

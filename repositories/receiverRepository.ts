@@ -1,7 +1,7 @@
 import type { GnssDevice } from '@/domain/positioning/gnssDevice';
 import type { Database } from '@/lib/database/database';
 
-export interface ReceiverRepository {
+interface ReceiverRepository {
   /** Returns the most recently connected receiver first. */
   listReceivers(): Promise<GnssDevice[]>;
   /** Saving a preferred receiver makes it the only preferred one. */

@@ -8,7 +8,7 @@ import type { SecureStorage } from '@/services/secureStorage/secureStorage';
 /** One key per token, because some iOS releases refuse values over 2 KB. */
 const TOKEN_KEYS = ['refreshToken', 'accessToken', 'expiresAt'] as const;
 
-export interface SessionRepository {
+interface SessionRepository {
   readAccount(): Promise<Account | null>;
   saveAccount(account: Account): Promise<void>;
   deleteAccount(): Promise<void>;

@@ -10,7 +10,7 @@ import { clampViewport, type Viewport } from '@/domain/viewport/viewport';
  * Who moves the map: the screen while `opening`, the first position while `locating`, every
  * position while `following`, and otherwise only the user.
  */
-export type ViewportMode = 'opening' | 'locating' | 'following' | 'manual';
+type ViewportMode = 'opening' | 'locating' | 'following' | 'manual';
 
 export interface ViewportState {
   viewport: Viewport;

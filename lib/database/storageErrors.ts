@@ -1,4 +1,4 @@
-export type StorageFailure = 'newerVersion' | 'corrupt' | 'diskFull' | 'unknown';
+type StorageFailure = 'newerVersion' | 'corrupt' | 'diskFull' | 'unknown';
 
 export class NewerDatabaseError extends Error {}
 

@@ -10,7 +10,7 @@ import { i18n } from '../i18n/i18n';
 import { buildEmailBody, convertToSingleLine } from './emailBody';
 import { buildGeoJson } from './geoJson';
 
-export interface ReportEmail {
+interface ReportEmail {
   recipients: string[];
   subject: string;
   body: string;

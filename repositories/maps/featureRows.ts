@@ -18,7 +18,7 @@ const SEGMENT_ROW_COUNT = 20_000;
 /** Two index entries and the unused end of a table page, less the numbers in the JSON row. */
 const ROW_OVERHEAD_BYTES = 60;
 
-export interface EncodedFeatures {
+interface EncodedFeatures {
   json: string;
   /** The approximate size of the rows on disk. */
   byteCount: number;

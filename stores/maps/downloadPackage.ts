@@ -14,7 +14,7 @@ import type { PackageEstimator, PackagePart } from './packageEstimator';
 /** Progress reaches 1 only when the copy is complete, even if more features arrive than counted. */
 const MAX_PROGRESS = 0.99;
 
-export interface DownloadJob {
+interface DownloadJob {
   webMapId: string;
   extent: Extent;
   copyId: number;

@@ -13,7 +13,7 @@ import type { PackageEstimator } from './packageEstimator';
  * Downloads the pending copies one at a time, whenever the device is online. Failures are not
  * stored, so every unfinished download resumes after a restart.
  */
-export interface DownloadQueue {
+interface DownloadQueue {
   reloadRecords(): Promise<void>;
   /** Stops the downloads of `packageIds`, clears their failures, runs `change` and continues. */
   changePackages(packageIds: number[], change?: () => Promise<void>): Promise<void>;

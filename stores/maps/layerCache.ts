@@ -31,7 +31,7 @@ export interface LayerContent extends MergedFeatures {
 }
 
 /** One view's features of one layer. Each stored tile is parsed once while it stays in view. */
-export interface LayerCache {
+interface LayerCache {
   readContent(viewRanges: TileRange[]): Promise<LayerContent>;
   /** A `result` that has a `nextCursor` is drawn, but is not stored and covers no tile. */
   addResult(header: SnapshotHeader, result: FeaturePage): Promise<void>;

@@ -32,7 +32,7 @@ export interface LayerLoader {
   close(): void;
 }
 
-export interface LayerLoaderOptions {
+interface LayerLoaderOptions {
   webMapId: string;
   layerId: string;
   policy: ViewPolicy;

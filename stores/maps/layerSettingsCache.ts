@@ -7,7 +7,7 @@ import type { SettingsStore } from '../settingsStore';
 import type { MapResources } from './mapResources';
 
 /** The user's overrides for the layers of one map. */
-export interface LayerSettingsCache {
+interface LayerSettingsCache {
   loadOverrides(): Promise<void>;
   applyOverrides(layer: Layer): MapLayer;
   /** Applies at once and is stored afterwards. An `undefined` value removes that override. */

@@ -10,7 +10,7 @@ export interface ParsedTiles {
 
 export const NO_TILES: ParsedTiles = { ranges: [], features: [] };
 
-export interface TileRequest {
+interface TileRequest {
   snapshotId: number;
   ranges: TileRange[];
   maxCount: number;
