@@ -9,11 +9,8 @@ import { buildFeature, buildLayerData, TEST_ORIGIN } from '@/test/builders/layer
 import { buildPose } from '@/test/builders/positioningBuilders';
 import { describeDrawnFrame } from '@/test/fakes/describeDrawnFrame';
 import { createFakeGlContext, createFakeRenderer } from '@/test/fakes/fakeGlContext';
-import {
-  createSceneFixture,
-  DEFAULT_CONDITIONS,
-  projectThroughPinhole,
-} from '@/test/support/sceneFixture';
+import { projectThroughPinhole } from '@/test/support/projectThroughPinhole';
+import { createSceneFixture, DEFAULT_CONDITIONS } from '@/test/support/sceneFixture';
 
 /** Lines, polygons, shape markers and picture markers. */
 const DEMO_LAYERS = DEMO_WEB_MAP.layers.map((layer) =>

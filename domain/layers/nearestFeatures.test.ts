@@ -1,10 +1,10 @@
-import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import {
-  buildLayerOf,
   buildLineGeometry,
   buildPointGeometry,
   buildSquareRing,
-} from '@/test/builders/measurementBuilders';
+} from '@/test/builders/geometryBuilders';
+import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
+import { buildLayerOf } from '@/test/builders/measurementBuilders';
 import { getFeatureKey } from './layerData';
 import { findNearestFeatures } from './nearestFeatures';
 

@@ -2,8 +2,9 @@ import type { Geometry } from '@/contract/geometry';
 import { averageFixes } from '@/domain/positioning/fixAveraging';
 import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import type { PositionFix } from '@/domain/positioning/positionFix';
+import { buildPointGeometry } from '@/test/builders/geometryBuilders';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
-import { buildAsset, buildPointGeometry } from '@/test/builders/measurementBuilders';
+import { buildAsset } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
 import { checkAsBuilt } from './asBuiltCheck';

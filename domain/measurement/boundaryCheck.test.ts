@@ -1,8 +1,9 @@
 import type { Geometry } from '@/contract/geometry';
 import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import type { PositionFix } from '@/domain/positioning/positionFix';
+import { buildSquareRing } from '@/test/builders/geometryBuilders';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
-import { buildLayerOf, buildSquareRing } from '@/test/builders/measurementBuilders';
+import { buildLayerOf } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
 
 import { checkBoundary, findContainingArea } from './boundaryCheck';

@@ -1,11 +1,13 @@
 import type { LayerData } from '@/domain/layers/layerData';
+import {
+  buildLineGeometry,
+  buildMainGeometry,
+  buildPointGeometry,
+} from '@/test/builders/geometryBuilders';
 import { buildLayerData, buildMapLayer } from '@/test/builders/layerBuilders';
 import {
   buildCrossSection,
   buildLayerOf,
-  buildLineGeometry,
-  buildMainGeometry,
-  buildPointGeometry,
   buildViewpoint,
 } from '@/test/builders/measurementBuilders';
 

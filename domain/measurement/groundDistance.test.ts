@@ -1,12 +1,11 @@
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
-import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import {
-  buildLayerOf,
   buildMainGeometry,
   buildPointGeometry,
   buildSquareRing,
-  buildViewpoint,
-} from '@/test/builders/measurementBuilders';
+} from '@/test/builders/geometryBuilders';
+import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
+import { buildLayerOf, buildViewpoint } from '@/test/builders/measurementBuilders';
 
 import { createProjectedPoint, measureGroundDistance, snapToAsset } from './groundDistance';
 import type { Viewpoint } from './viewpoint';

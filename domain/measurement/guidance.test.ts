@@ -1,9 +1,6 @@
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
-import {
-  buildAsset,
-  buildPointGeometry,
-  buildViewpoint,
-} from '@/test/builders/measurementBuilders';
+import { buildPointGeometry } from '@/test/builders/geometryBuilders';
+import { buildAsset, buildViewpoint } from '@/test/builders/measurementBuilders';
 
 import { computeGuidance } from './guidance';
 import { nudgeViewpoint } from './viewpoint';

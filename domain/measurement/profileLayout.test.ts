@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 
 import type { Rectangle } from '@/domain/viewport/screenGeometry';
-import {
-  buildCrossSection,
-  buildLayerOf,
-  buildMainGeometry,
-} from '@/test/builders/measurementBuilders';
+import { buildMainGeometry } from '@/test/builders/geometryBuilders';
+import { buildCrossSection, buildLayerOf } from '@/test/builders/measurementBuilders';
 
 import { computeProfileLayout, TAG_RADIUS_PX } from './profileLayout';
 

@@ -1,3 +1,4 @@
+import { buildLineGeometry, buildSquareRing } from '@/test/builders/geometryBuilders';
 import {
   buildFeature,
   buildField,
@@ -5,7 +6,6 @@ import {
   buildPosition,
   TEST_ORIGIN,
 } from '@/test/builders/layerBuilders';
-import { buildLineGeometry, buildSquareRing } from '@/test/builders/measurementBuilders';
 
 import { createFeatureSnapshot } from './featureSnapshot';
 

@@ -1,4 +1,5 @@
 import type { Feature } from '@/contract/features';
+import { buildMainGeometry } from '@/test/builders/geometryBuilders';
 import {
   buildFeature,
   buildLayerData,
@@ -9,8 +10,7 @@ import {
 import { MAX_HIT_COUNT, pickAtPosition } from './pickAtPosition';
 
 function buildMain(objectId: number, eastM: number): Feature {
-  const coordinates = [buildPosition(eastM, -50), buildPosition(eastM, 50)];
-  return buildFeature({ objectId, geometry: { type: 'LineString', coordinates } });
+  return buildFeature({ objectId, geometry: buildMainGeometry(eastM) });
 }
 
 function pickObjectIds(features: Feature[], metersPerPx = 0.1) {

@@ -1,6 +1,7 @@
 import type { Feature } from '@/contract/features';
 import type { Position } from '@/contract/geometry';
 import type { MapSymbol } from '@/contract/renderer';
+import { buildLineFeature } from '@/test/builders/geometryBuilders';
 import {
   buildFeature,
   buildPosition,
@@ -19,10 +20,6 @@ const AREA = createLoadArea(
 
 function buildPoint(eastM: number, northM: number): Feature {
   return buildFeature({ geometry: { type: 'Point', coordinates: buildPosition(eastM, northM) } });
-}
-
-function buildLine(...coordinates: Position[]): Feature {
-  return buildFeature({ geometry: { type: 'LineString', coordinates } });
 }
 
 function buildRing(radiusM: number): Position[] {
@@ -53,7 +50,7 @@ describe('selectOverlays', () => {
 
   it('keeps the part of a main that crosses the area without a vertex in it', () => {
     const overlays = selectLayerOverlays(
-      buildLine(buildPosition(0, -5000), buildPosition(0, 5000)),
+      buildLineFeature(1, buildPosition(0, -5000), buildPosition(0, 5000)),
     );
 
     const lon = expect.closeTo(TEST_ORIGIN.lon, 9);
@@ -71,7 +68,12 @@ describe('selectOverlays', () => {
     [0.2, 2],
     [0.3, 3],
   ])('draws a bend of %d m at 0.5 m/px with %d vertices', (bendM, vertexCount) => {
-    const line = buildLine(buildPosition(0, -50), buildPosition(bendM, 0), buildPosition(0, 50));
+    const line = buildLineFeature(
+      1,
+      buildPosition(0, -50),
+      buildPosition(bendM, 0),
+      buildPosition(0, 50),
+    );
 
     expect(selectLayerOverlays(line)).toHaveProperty('0.path.length', vertexCount);
   });

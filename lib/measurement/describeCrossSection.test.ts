@@ -1,9 +1,6 @@
+import { buildMainGeometry } from '@/test/builders/geometryBuilders';
 import { buildLayerData } from '@/test/builders/layerBuilders';
-import {
-  buildCrossSection,
-  buildLayerOf,
-  buildMainGeometry,
-} from '@/test/builders/measurementBuilders';
+import { buildCrossSection, buildLayerOf } from '@/test/builders/measurementBuilders';
 
 import { createFormatter } from '../format/formatter';
 import { describeCrossSection } from './describeCrossSection';

@@ -5,6 +5,7 @@ import type { Feature } from '@/contract/features';
 import type { Geometry } from '@/contract/geometry';
 import { createLocalFrame } from '@/domain/geodesy/localFrame';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import { buildLineFeature, buildSquareRing } from '@/test/builders/geometryBuilders';
 import {
   buildFeature,
   buildMapLayer,
@@ -13,7 +14,6 @@ import {
   TEST_ORIGIN,
 } from '@/test/builders/layerBuilders';
 import { listRecords } from '@/test/fakes/describeDrawnFrame';
-import { buildLineFeature, buildSquareRing } from '@/test/support/sceneFixture';
 
 import { buildLayerBuffers } from './buildLayerBuffers';
 import type { PathRecords } from './buildPathRecords';
@@ -106,7 +106,7 @@ describe('lines', () => {
 describe('polygons', () => {
   const geometry: Geometry = {
     type: 'Polygon',
-    coordinates: [buildSquareRing(0, 0, 10), buildSquareRing(0, 0, 2)],
+    coordinates: [buildSquareRing(5), buildSquareRing(1)],
   };
 
   it('leaves a hole unfilled', () => {
@@ -135,7 +135,7 @@ describe('polygons', () => {
   });
 
   it('closes an open ring', () => {
-    const coordinates = [buildSquareRing(0, 0, 10).slice(0, -1)];
+    const coordinates = [buildSquareRing(5).slice(0, -1)];
 
     const { boundaries } = buildBuffers({ geometry: { type: 'Polygon', coordinates } });
 

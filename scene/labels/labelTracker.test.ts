@@ -1,6 +1,7 @@
 import { createSyntheticFeatures, SYNTHETIC_LAYER } from '@/bench/syntheticFeatures';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LayerData } from '@/domain/layers/layerData';
+import { buildLineFeature, buildSquareRing } from '@/test/builders/geometryBuilders';
 import {
   buildFeature,
   buildLayerData,
@@ -9,13 +10,8 @@ import {
   TEST_ORIGIN,
 } from '@/test/builders/layerBuilders';
 import { buildPose } from '@/test/builders/positioningBuilders';
-import {
-  buildLabelInputs,
-  buildLineFeature,
-  buildSquareRing,
-  createSceneFixture,
-  projectThroughPinhole,
-} from '@/test/support/sceneFixture';
+import { projectThroughPinhole } from '@/test/support/projectThroughPinhole';
+import { buildLabelInputs, createSceneFixture } from '@/test/support/sceneFixture';
 
 import { createLabelTracker, type LabelInputs } from './labelTracker';
 
@@ -141,7 +137,7 @@ describe('the arrow to the nearest asset', () => {
   });
 
   it('points to a pipe rather than to the distant edge of the parcel around the user', () => {
-    const geometry = { type: 'Polygon' as const, coordinates: [buildSquareRing(0, 0, 300)] };
+    const geometry = { type: 'Polygon' as const, coordinates: [buildSquareRing(150)] };
     const features = [buildFeature({ geometry }), eastPipe];
 
     const state = startTracker([buildLayerData({ features })]).runFrame(

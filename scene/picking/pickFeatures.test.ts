@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import type { Feature } from '@/contract/features';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
+import { buildLineFeature, buildSquareRing } from '@/test/builders/geometryBuilders';
 import {
   buildFeature,
   buildLayerData,
@@ -11,14 +12,8 @@ import {
   TEST_ORIGIN,
 } from '@/test/builders/layerBuilders';
 import { buildPose } from '@/test/builders/positioningBuilders';
-import {
-  buildLineFeature,
-  buildSquareRing,
-  createSceneFixture,
-  DEFAULT_CONDITIONS,
-  projectThroughPinhole,
-  VIEW_SIZE,
-} from '@/test/support/sceneFixture';
+import { projectThroughPinhole } from '@/test/support/projectThroughPinhole';
+import { createSceneFixture, DEFAULT_CONDITIONS, VIEW_SIZE } from '@/test/support/sceneFixture';
 
 function buildCrossingPipe(objectId: number, northM: number, z = -2) {
   return buildLineFeature(objectId, buildPosition(-300, northM, z), buildPosition(300, northM, z));
@@ -91,7 +86,7 @@ it('picks a point by its pin', () => {
 });
 
 describe('a polygon', () => {
-  const coordinates = [buildSquareRing(0, 0, 60), buildSquareRing(0, 3, 2)];
+  const coordinates = [buildSquareRing(30), buildSquareRing(1, 0, 3)];
   const easement = buildFeature({ objectId: 5, geometry: { type: 'Polygon', coordinates } });
 
   it('follows the pipes that cross it', () => {

@@ -3,8 +3,8 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import type { LayerInput } from '@/dev/portal/content/inferLayer';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 
+import { buildMainGeometry } from '../builders/geometryBuilders';
 import { buildFeature, TEST_ORIGIN } from '../builders/layerBuilders';
-import { buildMainGeometry } from '../builders/measurementBuilders';
 import { openMap, pressButton, renderSignedInApp } from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
 import { renderMap2d, tapBasemap, waitForLayers } from '../support/mapActions';

@@ -1,10 +1,10 @@
 import type { Color } from '@/contract/renderer';
 
+import { buildLineFeature } from '../builders/geometryBuilders';
 import { buildPosition, buildSimpleRenderer } from '../builders/layerBuilders';
 import { openPreview, type Preview } from '../support/openPreview';
 import { captureOverlay, type OverlayImage } from '../support/overlayPixels';
 import { openMap, pressButton, signIn, waitForLayers } from '../support/previewActions';
-import { buildLineFeature } from '../support/sceneFixture';
 
 const BLUE: Color = [30, 136, 255, 255];
 const RED: Color = [235, 52, 52, 255];

@@ -5,6 +5,7 @@ import type { Position } from '@/contract/geometry';
 import type { Color } from '@/contract/renderer';
 import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 
+import { buildLineFeature } from '../builders/geometryBuilders';
 import { buildFeature, buildSimpleRenderer, TEST_ORIGIN } from '../builders/layerBuilders';
 import { openPreview, type Preview } from '../support/openPreview';
 import {
@@ -14,7 +15,7 @@ import {
   type OverlayImage,
 } from '../support/overlayPixels';
 import { openAr, openMap, signIn, waitForLayers, waitForText } from '../support/previewActions';
-import { buildLineFeature, projectThroughPinhole } from '../support/sceneFixture';
+import { projectThroughPinhole } from '../support/projectThroughPinhole';
 
 const TOLERANCE_PX = 2;
 const ANGLES = { headingDeg: 6, pitchDeg: -20 };

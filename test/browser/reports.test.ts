@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 
+import { buildMainGeometry } from '../builders/geometryBuilders';
 import { buildFeature, buildSimpleRenderer, TEST_ORIGIN } from '../builders/layerBuilders';
-import { buildMainGeometry } from '../builders/measurementBuilders';
 import { openPreview, type Preview } from '../support/openPreview';
 import { captureOverlay } from '../support/overlayPixels';
 import {

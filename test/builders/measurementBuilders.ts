@@ -1,5 +1,5 @@
 import type { Feature } from '@/contract/features';
-import type { Geometry, Position } from '@/contract/geometry';
+import type { Geometry } from '@/contract/geometry';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
 import type { MapLayer } from '@/domain/layers/mapLayer';
@@ -10,42 +10,10 @@ import type { Viewpoint } from '@/domain/measurement/viewpoint';
 import { ZERO_DATUM_OFFSET } from '@/domain/positioning/gnssDevice';
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 
-import {
-  buildFeature,
-  buildLayerData,
-  buildMapLayer,
-  buildPosition,
-  TEST_ORIGIN,
-} from './layerBuilders';
+import { buildFeature, buildLayerData, buildMapLayer, TEST_ORIGIN } from './layerBuilders';
 import { buildRtkFix } from './positioningBuilders';
 
-type Offset = [eastM: number, northM: number, z?: number];
 type AsBuiltRecord = Extract<MeasurementRecord, { type: 'asBuilt' }>;
-
-export function buildPointGeometry(...offset: Offset): Geometry {
-  return { type: 'Point', coordinates: buildPosition(...offset) };
-}
-
-export function buildLineGeometry(...offsets: Offset[]): Geometry {
-  return { type: 'LineString', coordinates: offsets.map((offset) => buildPosition(...offset)) };
-}
-
-/** Builds a main that runs from south to north, `eastM` east of `TEST_ORIGIN`. */
-export function buildMainGeometry(eastM: number, z?: number): Geometry {
-  return buildLineGeometry([eastM, -50, z], [eastM, 50, z]);
-}
-
-/** Builds a closed square ring whose centre is `eastM` east of `TEST_ORIGIN`. */
-export function buildSquareRing(halfSideM: number, eastM = 0): Position[] {
-  const corners = [
-    [-1, -1],
-    [1, -1],
-    [1, 1],
-    [-1, 1],
-    [-1, -1],
-  ];
-  return corners.map(([x, y]) => buildPosition(eastM + x * halfSideM, y * halfSideM));
-}
 
 /** Builds a complete layer with one feature per geometry, numbered from 1. */
 export function buildLayerOf(

@@ -8,7 +8,8 @@ import { computeNearbyExtent, NEARBY_POLICY } from '@/domain/layers/viewPolicy';
 import { openAppScope } from '@/stores/appScope';
 import type { LayerViewStore } from '@/stores/maps/layerViewStore';
 
-import { buildFeature, buildPosition, TEST_ORIGIN } from '../builders/layerBuilders';
+import { buildLineGeometry, buildPointGeometry } from '../builders/geometryBuilders';
+import { buildFeature, TEST_ORIGIN } from '../builders/layerBuilders';
 import { registerCleanup } from './cleanup';
 import { createTestDevice, getAccountScope } from './createTestDevice';
 import { waitForDownloads, waitForLoadedLayers } from './waitForState';
@@ -18,7 +19,7 @@ export const PACKAGE_EXTENT = computeExtentAround(TEST_ORIGIN, 1000);
 
 /** Builds a point at an offset from `TEST_ORIGIN`. */
 export function buildValve(objectId: number, eastM = objectId, northM = 0): Feature {
-  const geometry = { type: 'Point' as const, coordinates: buildPosition(eastM, northM) };
+  const geometry = buildPointGeometry(eastM, northM);
   return buildFeature({ objectId, geometry, attributes: { ASSET: `V-${objectId}` } });
 }
 
@@ -29,8 +30,7 @@ export function buildValves(count: number): Feature[] {
 
 /** Builds a line through `[eastM, northM]` offsets from `TEST_ORIGIN`. */
 export function buildMain(objectId: number, ...offsets: [number, number][]): Feature {
-  const coordinates = offsets.map(([eastM, northM]) => buildPosition(eastM, northM));
-  const geometry = { type: 'LineString' as const, coordinates };
+  const geometry = buildLineGeometry(...offsets);
   return buildFeature({ objectId, geometry, attributes: { ASSET: `M-${objectId}` } });
 }
 

@@ -1,11 +1,8 @@
 import type { WebGLRenderer } from 'three';
 
-import type { Feature } from '@/contract/features';
-import type { Position } from '@/contract/geometry';
 import { ZERO_NUDGE, type Nudge } from '@/domain/positioning/nudge';
 import type { Pose } from '@/domain/positioning/pose';
 import { settingsSchema } from '@/domain/settings/settings';
-import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 import { formatLabelDepth } from '@/lib/depth/formatLabelDepth';
 import { createFormatter } from '@/lib/format/formatter';
 import { createArCameraReader } from '@/scene/cameras/arCamera';
@@ -13,7 +10,6 @@ import type { LabelInputs } from '@/scene/labels/labelTracker';
 import { MapScene, type SceneConditions, type SceneContent } from '@/scene/MapScene';
 import type { SceneStyleName } from '@/scene/sceneStyles';
 
-import { buildFeature, buildPosition } from '../builders/layerBuilders';
 import { buildPose } from '../builders/positioningBuilders';
 import {
   createFakeGlContext,
@@ -74,50 +70,5 @@ export function buildLabelInputs(overrides: Partial<LabelInputs> = {}): LabelInp
     fontScale: 1,
     formatDepthAt: (asset, point) => formatLabelDepth(asset, point, null, formatter),
     ...overrides,
-  };
-}
-
-export function buildLineFeature(objectId: number, ...coordinates: Position[]): Feature {
-  return buildFeature({ objectId, geometry: { type: 'LineString', coordinates } });
-}
-
-export function buildSquareRing(
-  centerEastM: number,
-  centerNorthM: number,
-  sideM: number,
-): Position[] {
-  const eastSigns = [-1, 1, 1, -1, -1];
-  const northSigns = [-1, -1, 1, 1, -1];
-  return eastSigns.map((eastSign, index) =>
-    buildPosition(
-      centerEastM + (eastSign * sideM) / 2,
-      centerNorthM + (northSigns[index] * sideM) / 2,
-    ),
-  );
-}
-
-export interface PinholeView {
-  widthPx: number;
-  heightPx: number;
-  headingDeg: number;
-  pitchDeg: number;
-}
-
-/** A 26 mm pinhole camera 1.5 m above the origin. It shares no code with the app. */
-export function projectThroughPinhole(
-  [eastM, northM, upM]: [number, number, number],
-  view: Partial<PinholeView> = {},
-): ScreenPoint {
-  const { widthPx, heightPx, headingDeg = 0, pitchDeg = -20 } = { ...VIEW_SIZE, ...view };
-  const headingRad = (headingDeg * Math.PI) / 180;
-  const pitchRad = (pitchDeg * Math.PI) / 180;
-  const focalLengthPx = (Math.max(widthPx, heightPx) * 26) / 34.62;
-  const rightM = eastM * Math.cos(headingRad) - northM * Math.sin(headingRad);
-  const aheadM = eastM * Math.sin(headingRad) + northM * Math.cos(headingRad);
-  const depthM = aheadM * Math.cos(pitchRad) + (upM - 1.5) * Math.sin(pitchRad);
-  const aboveAxisM = (upM - 1.5) * Math.cos(pitchRad) - aheadM * Math.sin(pitchRad);
-  return {
-    xPx: widthPx / 2 + (focalLengthPx * rightM) / depthM,
-    yPx: heightPx / 2 - (focalLengthPx * aboveAxisM) / depthM,
   };
 }

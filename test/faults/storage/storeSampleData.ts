@@ -6,12 +6,9 @@ import { computeExtentAround } from '@/domain/geodesy/extents';
 import type { LayerData } from '@/domain/layers/layerData';
 import { openAppScope, type AppScope } from '@/stores/appScope';
 import type { AccountScope } from '@/stores/session/accountScope';
+import { buildMainGeometry, buildPointGeometry } from '@/test/builders/geometryBuilders';
 import { buildFeature, TEST_ORIGIN } from '@/test/builders/layerBuilders';
-import {
-  buildMainGeometry,
-  buildMeasurementRecord,
-  buildPointGeometry,
-} from '@/test/builders/measurementBuilders';
+import { buildMeasurementRecord } from '@/test/builders/measurementBuilders';
 import { buildPhotoMetadata } from '@/test/builders/reportBuilders';
 import type { TestDevice } from '@/test/support/startTestDevice';
 import { waitForDownloads } from '@/test/support/waitForState';

@@ -7,7 +7,7 @@ import {
   waitForLayers,
   waitForText,
 } from '../../support/previewActions';
-import { projectThroughPinhole } from '../../support/sceneFixture';
+import { projectThroughPinhole } from '../../support/projectThroughPinhole';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [

@@ -3,8 +3,8 @@ import type { Page } from 'playwright-core';
 import type { LayerInput } from '@/dev/portal/content/inferLayer';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 
+import { buildMainGeometry } from '../../builders/geometryBuilders';
 import { buildFeature, TEST_ORIGIN } from '../../builders/layerBuilders';
-import { buildMainGeometry } from '../../builders/measurementBuilders';
 import {
   openAr,
   openMap,
