@@ -1,14 +1,12 @@
-import { Geodesic } from 'geographiclib-geodesic';
-
 import { createSyntheticFeatures } from '@/bench/syntheticFeatures';
 import { createDemoFeatures, DEMO_WEB_MAP } from '@/domain/demo/demoMap';
-import type { LatLon } from '@/domain/geodesy/localFrame';
 import { applyLayerOverrides } from '@/domain/layers/mapLayer';
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 import { buildFeature, buildLayerData, TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import { buildPose } from '@/test/builders/positioningBuilders';
 import { describeDrawnFrame } from '@/test/fakes/describeDrawnFrame';
 import { createFakeGlContext, createFakeRenderer } from '@/test/fakes/fakeGlContext';
+import { computeGeodesicEnd } from '@/test/support/geodesics';
 import { projectThroughPinhole } from '@/test/support/projectThroughPinhole';
 import { createSceneFixture, DEFAULT_CONDITIONS } from '@/test/support/sceneFixture';
 
@@ -19,11 +17,6 @@ const DEMO_LAYERS = DEMO_WEB_MAP.layers.map((layer) =>
     features: createDemoFeatures(layer.id, TEST_ORIGIN),
   }),
 );
-
-function followGeodesic({ lat, lon }: LatLon, azimuthDeg: number, distanceM: number): LatLon {
-  const { lat2, lon2 } = Geodesic.WGS84.Direct(lat, lon, azimuthDeg, distanceM);
-  return { lat: lat2!, lon: lon2! };
-}
 
 function createDrawnFixture(layers = [buildLayerData()]) {
   const fixture = createSceneFixture({ layers });
@@ -37,7 +30,7 @@ describe('placement', () => {
     drawFrame(buildPose({ headingDeg: 80, pitchDeg: -10 }));
 
     const point = describeDrawnFrame(scene)?.projectToScreen(
-      followGeodesic(TEST_ORIGIN, 90, 10),
+      computeGeodesicEnd(TEST_ORIGIN, 90, 10),
       -2,
     );
     const { xPx, yPx } = projectThroughPinhole([10, 0, -2], { headingDeg: 80, pitchDeg: -10 });
@@ -46,19 +39,19 @@ describe('placement', () => {
 
   it('keeps true north straight ahead 490 m east of the origin', () => {
     const { scene, drawFrame } = createDrawnFixture();
-    const user = followGeodesic(TEST_ORIGIN, 90, 490);
+    const user = computeGeodesicEnd(TEST_ORIGIN, 90, 490);
 
     drawFrame(buildPose(user));
 
     // At 200 m, 0.005 px is 1.5 mm. Ignoring the convergence of the meridians gives 0.06 px.
-    const point = describeDrawnFrame(scene)?.projectToScreen(followGeodesic(user, 0, 200));
+    const point = describeDrawnFrame(scene)?.projectToScreen(computeGeodesicEnd(user, 0, 200));
     expect(point?.xPx).toBeCloseTo(195, 2);
   });
 
   it('moves the origin to a user who has travelled 80 km', () => {
     const { scene, drawFrame } = createDrawnFixture();
 
-    const { uploadedByteCount } = drawFrame(buildPose(followGeodesic(TEST_ORIGIN, 45, 80_000)));
+    const { uploadedByteCount } = drawFrame(buildPose(computeGeodesicEnd(TEST_ORIGIN, 45, 80_000)));
 
     expect(scene.camera.position.length()).toBeCloseTo(1.5, 6);
     expect(uploadedByteCount).toBeGreaterThan(0);

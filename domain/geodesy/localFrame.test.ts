@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { Geodesic } from 'geographiclib-geodesic';
+import { computeGeodesicEnd } from '@/test/support/geodesics';
 
 import { createLocalFrame } from './localFrame';
 
@@ -13,9 +13,9 @@ it('places a point within 0.1 mm of the geodesic offset up to 200 m', () => {
       buildRange(0, 360),
       buildRange(0, 200),
       (origin, azimuthDeg, distanceM) => {
-        const { lat2, lon2 } = Geodesic.WGS84.Direct(origin.lat, origin.lon, azimuthDeg, distanceM);
+        const target = computeGeodesicEnd(origin, azimuthDeg, distanceM);
 
-        const { eastM, northM } = createLocalFrame(origin).convertToEnu({ lat: lat2, lon: lon2 });
+        const { eastM, northM } = createLocalFrame(origin).convertToEnu(target);
 
         expect(eastM).toBeCloseTo(distanceM * Math.sin((azimuthDeg * Math.PI) / 180), 4);
         expect(northM).toBeCloseTo(distanceM * Math.cos((azimuthDeg * Math.PI) / 180), 4);

@@ -8,6 +8,7 @@ import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import { averageFixes } from '@/domain/positioning/fixAveraging';
 import { buildAsset, buildLayerOf, buildViewpoint } from '@/test/builders/measurementBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
+import { computeGeodesicDistanceM } from '@/test/support/geodesics';
 
 import { checkAsBuilt } from './asBuiltCheck';
 import { checkBoundary } from './boundaryCheck';
@@ -41,10 +42,6 @@ function solveDirect({ lat, lon }: LatLon, bearingDeg: number, distanceM: number
   return { lat: lat2!, lon: lon2!, bearingDeg: azi2! };
 }
 
-function solveDistanceM(start: LatLon, end: LatLon): number {
-  return Geodesic.WGS84.Inverse(start.lat, start.lon, end.lat, end.lon).s12!;
-}
-
 function buildPoint({ lat, lon }: LatLon): Geometry {
   return { type: 'Point', coordinates: [lon, lat] };
 }
@@ -74,7 +71,7 @@ describe.each(Object.entries(REGIONS))('agreement with GeographicLib %s', (_regi
         );
 
         const destination = solveDirect(position, target.bearingDeg, target.distanceM);
-        expectAgreement(solveDistanceM(destination, valve), 0);
+        expectAgreement(computeGeodesicDistanceM(destination, valve), 0);
       }),
       PARAMETERS,
     );
@@ -97,7 +94,7 @@ describe.each(Object.entries(REGIONS))('agreement with GeographicLib %s', (_regi
           );
 
           expectAgreement(nearest.distanceM, distanceM);
-          expectAgreement(solveDistanceM(nearest, foot), 0);
+          expectAgreement(computeGeodesicDistanceM(nearest, foot), 0);
         },
       ),
       PARAMETERS,

@@ -1,4 +1,4 @@
-import { Geodesic } from 'geographiclib-geodesic';
+import { computeGeodesicDistanceM, computeGeodesicEnd } from '@/test/support/geodesics';
 
 import { shiftPosition } from './shiftPosition';
 
@@ -8,15 +8,9 @@ it.each([
   { lat: -70, lon: 11 },
 ])('moves %j by 20 m on both axes to within 0.3 mm', (start) => {
   const position = { ...start };
-  const expected = Geodesic.WGS84.Direct(start.lat, start.lon, 45, 20 * Math.SQRT2);
+  const expected = computeGeodesicEnd(start, 45, 20 * Math.SQRT2);
 
   shiftPosition(position, 20, 20);
 
-  const { s12: errorM } = Geodesic.WGS84.Inverse(
-    position.lat,
-    position.lon,
-    expected.lat2!,
-    expected.lon2!,
-  );
-  expect(errorM).toBeLessThan(0.0003);
+  expect(computeGeodesicDistanceM(position, expected)).toBeLessThan(0.0003);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { Geodesic } from 'geographiclib-geodesic';
 
 import { createLocalFrame } from '@/domain/geodesy/localFrame';
+import { computeGeodesicEnd } from '@/test/support/geodesics';
 
 import { createGroundProjector } from './groundProjector';
 
@@ -15,10 +15,10 @@ it('is within 0.5 mm of the geodesic up to 3 km, at any latitude and across the 
 
   fc.assert(
     fc.property(scenario, ({ lat, lon, azimuthDeg, distanceM }) => {
-      const { lat2, lon2 } = Geodesic.WGS84.Direct(lat, lon, azimuthDeg, distanceM);
+      const target = computeGeodesicEnd({ lat, lon }, azimuthDeg, distanceM);
       const record = new Float32Array(2);
 
-      createGroundProjector(createLocalFrame({ lat, lon }))([lon2!, lat2!], record, 0);
+      createGroundProjector(createLocalFrame({ lat, lon }))([target.lon, target.lat], record, 0);
 
       const azimuthRad = (azimuthDeg * Math.PI) / 180;
       const eastErrorM = record[0] - distanceM * Math.sin(azimuthRad);

@@ -1,4 +1,3 @@
-import { Geodesic } from 'geographiclib-geodesic';
 import { PNG } from 'pngjs';
 
 import type { Position } from '@/contract/geometry';
@@ -7,6 +6,7 @@ import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 
 import { buildLineFeature } from '../builders/geometryBuilders';
 import { buildFeature, buildSimpleRenderer, TEST_ORIGIN } from '../builders/layerBuilders';
+import { computeGeodesicEnd } from '../support/geodesics';
 import { openPreview, type Preview } from '../support/openPreview';
 import {
   captureOverlay,
@@ -33,9 +33,8 @@ const POWER_JOIN_POINT: [number, number, number] = [-1, 9, -1.25];
 /** Places a vertex with an independent geodesic library. */
 function locateVertex(eastM: number, northM: number, z: number): Position {
   const azimuthDeg = (Math.atan2(eastM, northM) * 180) / Math.PI;
-  const { lat, lon } = TEST_ORIGIN;
-  const { lat2, lon2 } = Geodesic.WGS84.Direct(lat, lon, azimuthDeg, Math.hypot(eastM, northM));
-  return [lon2!, lat2!, z];
+  const { lat, lon } = computeGeodesicEnd(TEST_ORIGIN, azimuthDeg, Math.hypot(eastM, northM));
+  return [lon, lat, z];
 }
 
 function buildPipeLayer(name: string, color: Color, ...vertices: Position[]) {
