@@ -5,6 +5,7 @@ import Svg, { Image, Path, Rect, type PathProps } from 'react-native-svg';
 import { COLORS } from '@/constants/theme';
 import type { GeometryType } from '@/contract/layers';
 import type { MapSymbol } from '@/contract/renderer';
+import { clamp } from '@/domain/math/numberRange';
 import {
   formatCssColor,
   getDisplayColor,
@@ -36,10 +37,6 @@ const MARKER_PATHS: Record<MapSymbol['shape'], string> = {
 
 /** Dashes do not follow the line's width here, so that a whole pattern fits in the swatch. */
 const DASH_UNIT = 1.7;
-
-function clamp(value: number, minValue: number, maxValue: number): number {
-  return Math.min(Math.max(value, minValue), maxValue);
-}
 
 function getDashArray({ dashStyle }: MapSymbol): number[] | undefined {
   if (dashStyle === 'solid') return undefined;

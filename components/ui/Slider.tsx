@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import type { NumberRange } from '@/domain/math/numberRange';
+
+import { clamp, type NumberRange } from '@/domain/math/numberRange';
 
 const THUMB_SIZE_PX = 28;
 /** A drag must be this far sideways before it takes the touch from a scrolling parent. */
@@ -35,7 +36,7 @@ export function Slider({
   }));
 
   function selectValue(rawValue: number): void {
-    const nextValue = Math.min(range.max, Math.max(range.min, Math.round(rawValue / step) * step));
+    const nextValue = clamp(Math.round(rawValue / step) * step, range.min, range.max);
     if (nextValue !== value) onChange(nextValue);
   }
 

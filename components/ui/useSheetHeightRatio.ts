@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { clamp } from '@/domain/math/numberRange';
+
 /** Leaves the highlighted asset or the section line visible above the sheet. */
 const PREFERRED_RATIO = 0.54;
 const MAX_RATIO = 0.75;
@@ -8,5 +10,5 @@ const MIN_HEIGHT_PX = 410;
 
 export function useSheetHeightRatio(): number {
   const { height, fontScale } = useWindowDimensions();
-  return Math.max(PREFERRED_RATIO, Math.min(MAX_RATIO, (MIN_HEIGHT_PX * fontScale) / height));
+  return clamp((MIN_HEIGHT_PX * fontScale) / height, PREFERRED_RATIO, MAX_RATIO);
 }
