@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +9,6 @@ import { ArViewport } from '@/components/scene/ArViewport';
 import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
 import { useFieldTools } from '@/components/tools/useFieldTools';
 import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
-import { OverlayButton } from '@/components/ui/OverlayButton';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { SheetLayoutContext } from '@/components/ui/Sheet';
 import type { LayerFeature } from '@/domain/layers/layerData';
@@ -20,6 +18,7 @@ import { useNearbyLayerData } from '@/hooks/useLayerData';
 import { ArControlBar } from './ArControlBar';
 import { ArNotices } from './ArNotices';
 import { ArStatusBar } from './ArStatusBar';
+import { ArToolBar } from './ArToolBar';
 import { Disclaimer } from './Disclaimer';
 import { OverlayOptions } from './OverlayOptions';
 import { useLabelInsets } from './useLabelInsets';
@@ -37,7 +36,6 @@ export function ArWorkspace({
   onBack,
   ...navigationProps
 }: ArWorkspaceProps): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
   const layerData = useNearbyLayerData(webMapId);
@@ -84,18 +82,7 @@ export function ArWorkspace({
           <PassThroughView className="flex-row items-start justify-between gap-1.5">
             <ArNotices webMapId={webMapId} layerData={layerData} isSheetOpen={isSheetOpen} />
             {!isSheetOpen && (
-              <View className="rounded-tile bg-overlay p-1">
-                <OverlayButton
-                  icon="construct-outline"
-                  label={t('tools.title')}
-                  onPress={tools.showToolMenu}
-                />
-                <OverlayButton
-                  icon="list-outline"
-                  label={t('tools.names.nearby')}
-                  onPress={tools.showNearby}
-                />
-              </View>
+              <ArToolBar onOpenTools={tools.showToolMenu} onOpenNearby={tools.showNearby} />
             )}
           </PassThroughView>
         </FontScaleLimit>
