@@ -46,19 +46,19 @@ const commonProperties = {
   isSimplified: z.boolean(),
   visualVariables: z.array(visualVariableSchema),
 };
-const labelledSymbol = { symbol: symbolSchema, label: z.string() };
-const symbolClassSchema = z.object(labelledSymbol);
+const labeledSymbol = { symbol: symbolSchema, label: z.string() };
+const symbolClassSchema = z.object(labeledSymbol);
 export type SymbolClass = z.infer<typeof symbolClassSchema>;
 
 export const rendererSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('simple'), ...commonProperties, ...labelledSymbol }),
+  z.object({ type: z.literal('simple'), ...commonProperties, ...labeledSymbol }),
   z.object({
     type: z.literal('uniqueValue'),
     ...commonProperties,
     fields: z.array(z.string()),
     /** Each entry of `values` has one element per entry of `fields`. */
     classes: z.array(
-      z.object({ values: z.array(z.array(z.string().nullable())), ...labelledSymbol }),
+      z.object({ values: z.array(z.array(z.string().nullable())), ...labeledSymbol }),
     ),
     defaultClass: symbolClassSchema.nullable(),
   }),
@@ -75,7 +75,7 @@ export const rendererSchema = z.discriminatedUnion('type', [
       .nullable(),
     /** Ascending and inclusive; a shared bound belongs to the lower class. Null is unbounded. */
     classes: z.array(
-      z.object({ minValue: z.number().nullable(), maxValue: z.number(), ...labelledSymbol }),
+      z.object({ minValue: z.number().nullable(), maxValue: z.number(), ...labeledSymbol }),
     ),
     defaultClass: symbolClassSchema.nullable(),
   }),

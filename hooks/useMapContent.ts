@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
-import { chooseOpeningExtent } from '@/domain/viewport/framing';
+import { selectInitialExtent } from '@/domain/viewport/framing';
 import type { LoadArea } from '@/domain/viewport/loadArea';
 import type { ViewportStore } from '@/stores/viewportStore';
 
@@ -62,7 +62,7 @@ export function useMapContent({
   const userPosition = useCoarsePosition(focusRadiusM / 2);
   const focus = useDemoAnchor() ?? userPosition;
   const openingExtent = useMemo(
-    () => requestedExtent ?? chooseOpeningExtent(map.extent, focus, focusRadiusM),
+    () => requestedExtent ?? selectInitialExtent(map.extent, focus, focusRadiusM),
     [requestedExtent, map.extent, focus, focusRadiusM],
   );
   const isAwaitingPosition = useIsAwaitingPosition(Boolean(requestedExtent ?? focus));

@@ -4,7 +4,7 @@ import { computeBearingDeg } from '@/domain/geodesy/angles';
 import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
 import { getGeometryType } from '@/domain/geometry/geometryType';
 
-import type { Viewpoint } from './content/portalMap';
+import type { OrientedPosition } from './content/portalMap';
 
 /** About 220 m of latitude, which is close to the radius that AR loads. */
 const AREA_CELL_SIZE_DEG = 0.002;
@@ -42,7 +42,7 @@ function listApproaches(features: Feature[]): { start: Position; end: Position }
 }
 
 /** Finds a position on a line in the densest part of `features`, facing along that line. */
-export function findStartPosition(features: Feature[]): Viewpoint {
+export function findStartPosition(features: Feature[]): OrientedPosition {
   const countInArea = createCellCounter(features, AREA_CELL_SIZE_DEG);
   const countAtJunction = createCellCounter(features, JUNCTION_CELL_SIZE_DEG);
   const candidates = listApproaches(features).map(({ start, end }) => {

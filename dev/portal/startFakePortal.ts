@@ -2,7 +2,7 @@ import express, { type Express } from 'express';
 import { startHttpServer, type ListenOptions } from '../startHttpServer';
 
 import { DISTRICT_CENTER } from './content/district';
-import { createItemId, type PortalMap, type Viewpoint } from './content/portalMap';
+import { createItemId, type PortalMap, type OrientedPosition } from './content/portalMap';
 import { SAMPLE_MAPS } from './content/sampleMaps';
 import { findStartPosition } from './findStartPosition';
 import { createPortalControls, type PortalControls } from './portalControls';
@@ -23,13 +23,16 @@ export interface FakePortal extends PortalControls {
   portalUrl: string;
   clientId: string;
   /** Where the simulated user should stand to see the data. */
-  startPosition: Viewpoint;
+  startPosition: OrientedPosition;
   close(): Promise<void>;
 }
 
 const MAX_LOGGED_REQUEST_COUNT = 2000;
 
-function loadContent(dataDirectory?: string): { maps: PortalMap[]; startPosition: Viewpoint } {
+function loadContent(dataDirectory?: string): {
+  maps: PortalMap[];
+  startPosition: OrientedPosition;
+} {
   if (!dataDirectory) return { maps: [...SAMPLE_MAPS], startPosition: DISTRICT_CENTER };
   const layers = readGeoJsonDirectory(dataDirectory);
   const startPosition = findStartPosition(layers.flatMap(({ features }) => features));

@@ -36,15 +36,15 @@ function createLocationStandIn({ getState }: SimulatorStore): LocationService {
   return { watchPosition: fixes.subscribe, watchHeadingAccuracy: accuracies.subscribe };
 }
 
-function createMotionStandIn(simulatorStore: SimulatorStore): MotionService {
+function createMotionStandIn(simulator: SimulatorStore): MotionService {
   let movedAtMs = -Infinity;
-  simulatorStore.subscribe((state, previous) => {
+  simulator.subscribe((state, previous) => {
     const keys = ['lat', 'lon', 'deviceErrorEastM'] as const;
     if (keys.some((key) => state[key] !== previous[key])) movedAtMs = performance.now();
   });
 
   const samples = createPeriodicSource(() => {
-    const state = simulatorStore.getState();
+    const state = simulator.getState();
     const sensorTimeMs = performance.now();
     return buildMotionSample({
       platform: state.sensorPlatform,
@@ -58,13 +58,13 @@ function createMotionStandIn(simulatorStore: SimulatorStore): MotionService {
   }, MOTION_INTERVAL_MS);
 
   return {
-    isAvailable: async () => simulatorStore.getState().hasMotionSensors,
+    isAvailable: async () => simulator.getState().hasMotionSensors,
     watchMotion: (onSample) =>
-      samples.subscribe((sample) => simulatorStore.getState().hasMotionSensors && onSample(sample)),
+      samples.subscribe((sample) => simulator.getState().hasMotionSensors && onSample(sample)),
   };
 }
 
-function createReceiverStandIn(simulatorStore: SimulatorStore): ReceiverTransport {
+function createReceiverStandIn(simulator: SimulatorStore): ReceiverTransport {
   const transport = createFakeReceiverTransport();
 
   function applyState(state: SimulatorState): void {
@@ -85,18 +85,18 @@ function createReceiverStandIn(simulatorStore: SimulatorStore): ReceiverTranspor
     });
   }
 
-  applyState(simulatorStore.getState());
-  simulatorStore.subscribe(applyState);
+  applyState(simulator.getState());
+  simulator.subscribe(applyState);
   return transport;
 }
 
 /** Sensors and a receiver that report the simulated pose, with the simulated errors. */
 export function createPositioningStandIns(
-  simulatorStore: SimulatorStore,
+  simulator: SimulatorStore,
 ): Pick<Services, 'location' | 'motion' | 'receiverTransport'> {
   return {
-    location: createLocationStandIn(simulatorStore),
-    motion: createMotionStandIn(simulatorStore),
-    receiverTransport: createReceiverStandIn(simulatorStore),
+    location: createLocationStandIn(simulator),
+    motion: createMotionStandIn(simulator),
+    receiverTransport: createReceiverStandIn(simulator),
   };
 }

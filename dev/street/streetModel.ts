@@ -108,10 +108,10 @@ function createWall(
   return faces;
 }
 
-function createBuilding(centerX: number, centerY: number, getRandom: () => number): Building {
+function createBuilding(centerX: number, centerY: number, random: () => number): Building {
   const corners = createGroundRectangle('', [centerX, centerY], [6, 6.5]).points;
-  const colors = WALL_COLORS[Math.floor(getRandom() * WALL_COLORS.length)];
-  const storeyCount = 2 + Math.floor(getRandom() * 2);
+  const colors = WALL_COLORS[Math.floor(random() * WALL_COLORS.length)];
+  const storeyCount = 2 + Math.floor(random() * 2);
   return {
     center: [centerX, centerY, 0],
     faces: corners.flatMap((corner, index) =>
@@ -121,12 +121,12 @@ function createBuilding(centerX: number, centerY: number, getRandom: () => numbe
 }
 
 function createBuildings(): Building[] {
-  const getRandom = createSeededRandom(7);
+  const random = createSeededRandom(7);
   return BLOCK_INDICES.flatMap((columnIndex) =>
     BLOCK_INDICES.flatMap((rowIndex) =>
       [-16, 16].flatMap((x) =>
         [-32, -16, 0, 16, 32].map((y) =>
-          createBuilding(columnIndex * BLOCK_SIZE_M + x, rowIndex * BLOCK_SIZE_M + y, getRandom),
+          createBuilding(columnIndex * BLOCK_SIZE_M + x, rowIndex * BLOCK_SIZE_M + y, random),
         ),
       ),
     ),

@@ -64,7 +64,9 @@ it('adds up the segments of a path', () => {
 });
 
 it('covers a 10% error in the camera height even with a perfect pose', () => {
-  expect(measureAcrossUser({ accuracyM: 0, headingAccuracyDeg: 0 }).accuracyM).toBeGreaterThan(0.6);
+  expect(measureAcrossUser({ accuracyM: 0, headingUncertaintyDeg: 0 }).accuracyM).toBeGreaterThan(
+    0.6,
+  );
 });
 
 it('includes the position accuracy at both ends', () => {

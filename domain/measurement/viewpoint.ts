@@ -20,7 +20,7 @@ export interface Viewpoint {
   /** Added to the accuracy of a verdict while the position's datum is unconfirmed. */
   datumAllowanceM: number;
   headingDeg: number | null;
-  headingAccuracyDeg: number;
+  headingUncertaintyDeg: number;
 }
 
 interface ViewpointInput {
@@ -46,7 +46,7 @@ export function createViewpoint({
     accuracyM: fix ? computePositionUncertaintyM(fix.hAccM) : FALLBACK_ACCURACY_M,
     datumAllowanceM: fix ? getDatumAllowanceM(fix) : 0,
     headingDeg,
-    headingAccuracyDeg: computeHeadingUncertaintyDeg(headingAccDeg),
+    headingUncertaintyDeg: computeHeadingUncertaintyDeg(headingAccDeg),
   };
 }
 
@@ -61,6 +61,9 @@ export function nudgeViewpoint(viewpoint: Viewpoint, nudge: Nudge): Viewpoint {
 }
 
 /** Returns how far the heading error can move a point that is `distanceM` away. */
-export function computeHeadingErrorM({ headingAccuracyDeg }: Viewpoint, distanceM: number): number {
-  return distanceM * headingAccuracyDeg * RADIANS_PER_DEGREE;
+export function computeHeadingErrorM(
+  { headingUncertaintyDeg }: Viewpoint,
+  distanceM: number,
+): number {
+  return distanceM * headingUncertaintyDeg * RADIANS_PER_DEGREE;
 }

@@ -10,7 +10,7 @@ import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
 import type { FeatureItem } from './report';
 
-export interface UserLocation {
+export interface SnapshotContext {
   /** Without the nudge. */
   position: LatLon | null;
   groundPoint: GroundPoint | null;
@@ -19,7 +19,7 @@ export interface UserLocation {
 /** Copies everything that a report shows of a feature, so that it outlives the map's data. */
 export function createFeatureSnapshot(
   hit: LayerFeature,
-  { position, groundPoint }: UserLocation,
+  { position, groundPoint }: SnapshotContext,
   locale: string,
 ): FeatureItem {
   const { layer, feature } = hit;

@@ -24,7 +24,7 @@ export function computeFrameSize({ widthPx, heightPx }: ViewSize): ViewSize {
 }
 
 /** Returns the surroundings of `userPosition` when the map covers it, and else the whole map. */
-export function chooseOpeningExtent(
+export function selectInitialExtent(
   mapExtent: Extent | null,
   userPosition: LatLon | null,
   radiusM: number,

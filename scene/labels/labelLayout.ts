@@ -50,8 +50,8 @@ export function moveLabelBox(
 
   const { xPx, yPx } = anchorPoint;
   const viewWidthPx = camera.viewSizePx.x;
-  const leanRatio = clamp(1.5 - (2 * xPx) / viewWidthPx, 0, 1);
-  const preferredLeft = xPx - CORNER_MARGIN_PX - (widthPx - 2 * CORNER_MARGIN_PX) * leanRatio;
+  const leftShiftRatio = clamp(1.5 - (2 * xPx) / viewWidthPx, 0, 1);
+  const preferredLeft = xPx - CORNER_MARGIN_PX - (widthPx - 2 * CORNER_MARGIN_PX) * leftShiftRatio;
   bounds.left = clamp(preferredLeft, insets.left, viewWidthPx - insets.right - widthPx);
   bounds.right = bounds.left + widthPx;
   bounds.bottom = yPx - box.liftPx;

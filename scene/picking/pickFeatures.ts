@@ -104,7 +104,7 @@ function rankSegments(
   const { normal, constant } = createUpperPlane(query);
   const { x: normalX, y: normalY, z: normalZ } = normal;
 
-  function isAboveFinger(offset: number, radiusM: number): boolean {
+  function isAboveTapArea(offset: number, radiusM: number): boolean {
     const traceGapM = records[offset] * normalX + records[offset + 1] * normalY + constant;
     return traceGapM > 0 && traceGapM + readHeightM(records, offset) * normalZ > radiusM;
   }
@@ -112,7 +112,7 @@ function rankSegments(
   for (const offset of findSegmentsInCorridor(paths, corridor)) {
     const endOffset = offset + PATH_STRIDE;
     const radiusM = records[offset + FIELD_OFFSETS.radiusM];
-    if (isAboveFinger(offset, radiusM) && isAboveFinger(endOffset, radiusM)) continue;
+    if (isAboveTapArea(offset, radiusM) && isAboveTapArea(endOffset, radiusM)) continue;
     start.fromArray(records, offset).setZ(0);
     end.fromArray(records, endOffset).setZ(0);
     const traceRank = rankCapsule(ray, camera, 0);

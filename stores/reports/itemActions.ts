@@ -1,6 +1,6 @@
 import type { LayerFeature } from '@/domain/layers/layerData';
 import type { MeasurementRecord } from '@/domain/measurement/measurementRecord';
-import { createFeatureSnapshot, type UserLocation } from '@/domain/reports/featureSnapshot';
+import { createFeatureSnapshot, type SnapshotContext } from '@/domain/reports/featureSnapshot';
 import { createFileName } from '@/domain/reports/fileNames';
 import type { PhotoMetadata, ReportFile, ReportItem } from '@/domain/reports/report';
 import { createZonedTime } from '@/domain/reports/zonedTime';
@@ -14,7 +14,7 @@ import type { ReportResources } from './reportResources';
  * passed in no longer exists afterwards, whatever the result.
  */
 export interface ItemActions {
-  addFeature(hit: LayerFeature, userLocation: UserLocation): Promise<AddItemResult>;
+  addFeature(hit: LayerFeature, userLocation: SnapshotContext): Promise<AddItemResult>;
   addMeasurement(record: MeasurementRecord, drawingUri?: string): Promise<AddItemResult>;
   /** `reportId` selects another draft than the open one. */
   addPhoto(jpegUri: string, metadata: PhotoMetadata, reportId?: string): Promise<AddItemResult>;

@@ -39,7 +39,7 @@ export function buildViewpoint(overrides: Partial<Viewpoint> = {}): Viewpoint {
     accuracyM: 0.04,
     datumAllowanceM: 0,
     headingDeg: 0,
-    headingAccuracyDeg: 20,
+    headingUncertaintyDeg: 20,
     ...overrides,
   };
 }

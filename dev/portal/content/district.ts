@@ -1,10 +1,10 @@
 import { BLOCK_LENGTH_M, type StreetBlock } from '@/domain/demo/streetBlock';
 
 import { createSeededRandom } from '../../seededRandom';
-import type { Viewpoint } from './portalMap';
+import type { OrientedPosition } from './portalMap';
 
 /** The middle of Main Street, halfway between two intersections. */
-export const DISTRICT_CENTER: Viewpoint = { lat: 49.888, lon: -119.496, headingDeg: 0 };
+export const DISTRICT_CENTER: OrientedPosition = { lat: 49.888, lon: -119.496, headingDeg: 0 };
 
 const DISTRICT_SEED = 1;
 const TRUNK_AVENUE = 'Seventh Avenue';

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 
 import type { Feature } from '@/contract/features';
-import type { LayerDefinition } from '@/domain/demo/sampleLayers';
+import type { AuthoredLayer } from '@/domain/demo/sampleLayers';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 
 import type { TestUsername } from '../testAccounts';
 
-export interface PortalLayer extends LayerDefinition {
+export interface PortalLayer extends AuthoredLayer {
   features: Feature[];
   /** The page size of queries. */
   maxRecordCount?: number;
@@ -16,7 +16,7 @@ export interface PortalLayer extends LayerDefinition {
   isRestricted?: boolean;
 }
 
-export interface Viewpoint extends LatLon {
+export interface OrientedPosition extends LatLon {
   headingDeg: number;
 }
 
@@ -29,7 +29,7 @@ export interface PortalMap {
   modifiedAtMs: number;
   /** In drawing order. */
   layers: PortalLayer[];
-  thumbnailView: Viewpoint & { heightM: number };
+  thumbnailView: OrientedPosition & { heightM: number };
 }
 
 /** Derives a repeatable id in ArcGIS's format of 32 hexadecimal digits. */

@@ -24,7 +24,7 @@ function createMap(properties: Omit<PortalMap, 'id'>): PortalMap {
   return { id: createItemId(properties.title), ...properties };
 }
 
-const FIBRE_DUCTS: PortalLayer = {
+const FIBER_DUCTS: PortalLayer = {
   ...SAMPLE_LAYERS.power,
   name: 'Fibre ducts',
   features: [],
@@ -37,7 +37,7 @@ export const SAMPLE_MAPS: readonly PortalMap[] = [
     sharedWith: 'crew',
     modifiedAtMs: Date.UTC(2027, 0, 6, 12),
     layers: [
-      FIBRE_DUCTS,
+      FIBER_DUCTS,
       ...createLayers(['easements', 'manholes', 'valves', 'laterals']),
       ...createLayers(['power', 'gas', 'sewer', 'water']),
     ],

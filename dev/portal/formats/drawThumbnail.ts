@@ -38,16 +38,21 @@ function drawBasemap(view: ThumbnailView): string {
     <circle r="${view.heightM}" fill="${fill}"/>`;
 }
 
-function drawShape(parts: Enu[][], symbol: MapSymbol, type: GeometryType, pixelM: number): string {
+function drawShape(
+  parts: Enu[][],
+  symbol: MapSymbol,
+  type: GeometryType,
+  metersPerPx: number,
+): string {
   const color = formatCssColor(symbol.color);
   const outlineColor = symbol.outlineColor ? formatCssColor(symbol.outlineColor) : 'none';
   const [fill, stroke, strokeWidthPx] =
     type === 'polyline'
       ? ['none', color, symbol.sizePx]
       : [color, outlineColor, symbol.outlineWidthPx * 0.7];
-  const paint = `fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidthPx * pixelM}"`;
+  const paint = `fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidthPx * metersPerPx}"`;
   if (type === 'point') {
-    const radiusM = (Math.min(symbol.sizePx, 10) * pixelM) / 2;
+    const radiusM = (Math.min(symbol.sizePx, 10) * metersPerPx) / 2;
     return parts
       .flat()
       .map(({ eastM, northM }) => `<circle cx="${eastM}" cy="${northM}" r="${radiusM}" ${paint}/>`)
@@ -56,7 +61,7 @@ function drawShape(parts: Enu[][], symbol: MapSymbol, type: GeometryType, pixelM
   const path = parts.map(
     (part) => `M${part.map(({ eastM, northM }) => [eastM, northM]).join('L')}`,
   );
-  const dashes = symbol.dashStyle === 'solid' ? 'none' : 4 * pixelM;
+  const dashes = symbol.dashStyle === 'solid' ? 'none' : 4 * metersPerPx;
   return `<path d="${path.join('')}" ${paint} stroke-dasharray="${dashes}" fill-rule="evenodd"/>`;
 }
 
@@ -70,8 +75,8 @@ function drawLayer(layer: PortalLayer, view: ThumbnailView): string[] {
       part.map(([lon, lat]) => frame.convertToEnu({ lat, lon })),
     );
     if (parts.flat().every(({ eastM, northM }) => Math.hypot(eastM, northM) > rangeM)) return '';
-    const pixelM = view.heightM / DISPLAY_HEIGHT_PX;
-    return drawShape(parts, resolveSymbol(attributes), layer.geometryType, pixelM);
+    const metersPerPx = view.heightM / DISPLAY_HEIGHT_PX;
+    return drawShape(parts, resolveSymbol(attributes), layer.geometryType, metersPerPx);
   }
 
   const isShown = parseWhereClause(layer.definitionExpression ?? '1=1', layer);

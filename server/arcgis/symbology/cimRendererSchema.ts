@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { EsriRenderer } from './esriRendererSchema';
 
-const labelledSymbol = { symbol: z.unknown().optional(), label: z.string().optional() };
+const labeledSymbol = { symbol: z.unknown().optional(), label: z.string().optional() };
 const commonProperties = { visualVariables: z.array(z.unknown()).optional() };
 const classifiedProperties = {
   ...commonProperties,
@@ -17,14 +17,14 @@ const fieldValuesSchema = z
   .transform(({ fieldValues }) => fieldValues);
 
 const rawRendererSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('CIMSimpleRenderer'), ...commonProperties, ...labelledSymbol }),
+  z.object({ type: z.literal('CIMSimpleRenderer'), ...commonProperties, ...labeledSymbol }),
   z.object({
     type: z.literal('CIMUniqueValueRenderer'),
     ...classifiedProperties,
     fields: z.array(z.string()).default([]),
     groups: z.array(
       z.object({
-        classes: z.array(z.object({ values: z.array(fieldValuesSchema), ...labelledSymbol })),
+        classes: z.array(z.object({ values: z.array(fieldValuesSchema), ...labeledSymbol })),
       }),
     ),
   }),
@@ -37,7 +37,7 @@ const rawRendererSchema = z.discriminatedUnion('type', [
     normalizationField: z.string().optional(),
     normalizationTotal: z.number().optional(),
     // ArcGIS Pro omits a property whose value is 0.
-    breaks: z.array(z.object({ upperBound: z.number().default(0), ...labelledSymbol })),
+    breaks: z.array(z.object({ upperBound: z.number().default(0), ...labeledSymbol })),
   }),
 ]);
 

@@ -15,7 +15,7 @@ import {
 } from './embedPictures';
 import { listSymbols } from './rendererSymbols';
 
-const GREY_RESULT = { isSimplified: true, color: FALLBACK_SYMBOL.color, imageUri: null };
+const GRAY_RESULT = { isSimplified: true, color: FALLBACK_SYMBOL.color, imageUri: null };
 
 function createImage(width: number, height: number, background = '#C82828') {
   return sharp({ create: { width, height, channels: 3, background } });
@@ -82,7 +82,7 @@ it.each([
   ['is truncated', async () => (await createImage(8, 8).png().toBuffer()).subarray(0, 40)],
   ['exceeds 4 megapixels', () => createImage(2001, 2000).png().toBuffer()],
 ])('draws a simplified grey marker when the picture %s', async (_title, loadImage) => {
-  expect(await embedPicture(loadImage)).toMatchObject(GREY_RESULT);
+  expect(await embedPicture(loadImage)).toMatchObject(GRAY_RESULT);
 });
 
 it('stops waiting for a picture after the timeout', async () => {
@@ -91,7 +91,7 @@ it('stops waiting for a picture after the timeout', async () => {
   const result = embedPicture(() => new Promise(() => undefined));
   jest.advanceTimersByTime(PICTURES_TIMEOUT_MS);
 
-  expect(await result).toMatchObject(GREY_RESULT);
+  expect(await result).toMatchObject(GRAY_RESULT);
 });
 
 it('loads a picture once for all the classes that use it', async () => {

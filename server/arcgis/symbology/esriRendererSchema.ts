@@ -8,7 +8,7 @@ const unparsed = z.unknown().optional();
 const classValueSchema = z.union([z.string(), z.number(), z.null()]);
 export type ClassValue = z.infer<typeof classValueSchema>;
 
-const labelledSymbol = { symbol: unparsed, label: z.union([z.string(), z.number()]).nullish() };
+const labeledSymbol = { symbol: unparsed, label: z.union([z.string(), z.number()]).nullish() };
 const commonProperties = { visualVariables: z.array(z.unknown()).nullish() };
 const classifiedProperties = {
   ...commonProperties,
@@ -24,12 +24,12 @@ const uniqueValueRendererSchema = z.object({
   field2: text,
   field3: text,
   fieldDelimiter: text,
-  uniqueValueInfos: z.array(z.object({ value: classValueSchema, ...labelledSymbol })).nullish(),
+  uniqueValueInfos: z.array(z.object({ value: classValueSchema, ...labeledSymbol })).nullish(),
   uniqueValueGroups: z
     .array(
       z.object({
         classes: z
-          .array(z.object({ values: z.array(z.array(classValueSchema)), ...labelledSymbol }))
+          .array(z.object({ values: z.array(z.array(classValueSchema)), ...labeledSymbol }))
           .nullish(),
       }),
     )
@@ -46,13 +46,13 @@ const classBreaksRendererSchema = z.object({
   normalizationField: text,
   normalizationTotal: number,
   classBreakInfos: z.array(
-    z.object({ classMinValue: number, classMaxValue: z.number(), ...labelledSymbol }),
+    z.object({ classMinValue: number, classMaxValue: z.number(), ...labeledSymbol }),
   ),
 });
 export type EsriClassBreaksRenderer = z.infer<typeof classBreaksRendererSchema>;
 
 export const esriRendererSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('simple'), ...commonProperties, ...labelledSymbol }),
+  z.object({ type: z.literal('simple'), ...commonProperties, ...labeledSymbol }),
   uniqueValueRendererSchema,
   classBreaksRendererSchema,
 ]);

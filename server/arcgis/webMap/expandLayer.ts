@@ -4,10 +4,10 @@ import { UnsupportedLayerError } from '../layers/layerStatus';
 import { loadItem, loadItemData } from '../portal/items';
 import { normalizeServiceUrl } from '../serviceRequest';
 import type { Session } from '../session';
+import { mergeOverrides } from './authorOverrides';
 import { expandFeatureCollection } from './featureCollection';
 import { createSublayerListing, type LayerEntry } from './layerEntry';
 import { indexLayersById, parseLayerJson, parseLayerList, type LayerJson } from './layerJson';
-import { mergeOverrides } from './layerOverrides';
 import { expandMapService } from './mapService';
 import type { OperationalLayer } from './operationalLayers';
 

@@ -1,9 +1,9 @@
 import { loadItemData } from '../portal/items';
 import { optionalText } from '../replySchemas';
 import type { Session } from '../session';
+import { mergeOverrides } from './authorOverrides';
 import { createSublayerListing, type LayerEntry } from './layerEntry';
 import { indexLayersById, parseLayerJson, parseLayerList } from './layerJson';
-import { mergeOverrides } from './layerOverrides';
 import type { OperationalLayer } from './operationalLayers';
 
 /** The features are in the web map itself, or in an item for which the map holds overrides. */

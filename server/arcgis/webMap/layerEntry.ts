@@ -1,8 +1,8 @@
 import type { Layer } from '@/contract/layers';
 
 import type { UnsupportedReason } from '../layers/layerStatus';
+import type { AuthorOverrides } from './authorOverrides';
 import { createSublayerId } from './layerId';
-import type { LayerOverrides } from './layerOverrides';
 
 /** What is needed to list a layer, even one whose service cannot be read. */
 export type LayerListing = Pick<
@@ -19,18 +19,20 @@ export interface LayerEntry {
   listing: LayerListing;
   /** False when `listing.name` is only an identifier, which the definition's name replaces. */
   isTitled: boolean;
-  overrides: LayerOverrides;
+  overrides: AuthorOverrides;
   source: FeatureSource | { kind: 'unsupported'; reason: UnsupportedReason };
 }
 
-interface Sublayer extends Partial<Pick<Layer, 'name' | 'groupNames' | 'visible' | 'opacity'>> {
+interface SublayerProperties extends Partial<
+  Pick<Layer, 'name' | 'groupNames' | 'visible' | 'opacity'>
+> {
   /** The sublayer id, subtype code or index in a feature collection. */
   key: number;
 }
 
 export function createSublayerListing(
   parent: LayerListing,
-  { key, name, groupNames = [], visible = true, opacity = 1 }: Sublayer,
+  { key, name, groupNames = [], visible = true, opacity = 1 }: SublayerProperties,
 ): LayerListing {
   return {
     id: createSublayerId(parent.id, key),

@@ -10,6 +10,7 @@ import {
 } from '../replySchemas';
 import { loadServiceDocument } from '../serviceRequest';
 import type { Session } from '../session';
+import { mergeOverrides } from './authorOverrides';
 import { createSublayerListing, type LayerEntry } from './layerEntry';
 import {
   assertGroupDepth,
@@ -18,7 +19,6 @@ import {
   parseLayerList,
   type LayerJson,
 } from './layerJson';
-import { mergeOverrides } from './layerOverrides';
 import type { OperationalLayer } from './operationalLayers';
 
 const sublayerSchema = z.object({
@@ -65,7 +65,7 @@ function readName(sublayer: Sublayer): string {
   );
 }
 
-function isSwitchedOn(sublayer: Sublayer): boolean {
+function isVisible(sublayer: Sublayer): boolean {
   const visibility = findOverride(
     sublayer,
     (layer) =>
@@ -157,7 +157,7 @@ export async function expandMapService(
         groupNames: groups.map(readName),
         visible: visibleIds
           ? isListedAsVisible(sublayer, groups, visibleIds)
-          : [...groups, sublayer].every(isSwitchedOn),
+          : [...groups, sublayer].every(isVisible),
         opacity: findOverride(sublayer, (layer) => layer.opacity),
       }),
       isTitled: true,

@@ -7,7 +7,7 @@ import type { LayerListing } from './layerEntry';
 import { createLayerIdGenerator } from './layerId';
 import { assertGroupDepth, assertLayerCount, parseLayerList, type LayerJson } from './layerJson';
 
-const webMapSchema = z
+const webMapJsonSchema = z
   .object({ operationalLayers: z.array(z.unknown()).optional(), baseMap: optionalObject })
   .refine(
     ({ operationalLayers, baseMap }) => operationalLayers ?? baseMap,
@@ -27,7 +27,7 @@ export async function loadOperationalLayers(
   session: Session,
   webMapId: string,
 ): Promise<OperationalLayer[]> {
-  const webMap = parseReply(webMapSchema, await loadItemData(session, webMapId), 'web map');
+  const webMap = parseReply(webMapJsonSchema, await loadItemData(session, webMapId), 'web map');
   const generateLayerId = createLayerIdGenerator(webMapId);
   const operationalLayers: OperationalLayer[] = [];
 

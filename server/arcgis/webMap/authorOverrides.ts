@@ -11,7 +11,7 @@ const overridingDefinitionSchema = z.object({
 });
 
 /** What the web map or the layer item sets in place of the service's own values. */
-export interface LayerOverrides {
+export interface AuthorOverrides {
   renderer?: unknown;
   transparency?: number;
   definitionExpression?: string;
@@ -21,8 +21,8 @@ export interface LayerOverrides {
 }
 
 /** For each property, the first of `layers` that sets it wins. */
-export function mergeOverrides(...layers: (LayerJson | undefined)[]): LayerOverrides {
-  const overrides: LayerOverrides = {};
+export function mergeOverrides(...layers: (LayerJson | undefined)[]): AuthorOverrides {
+  const overrides: AuthorOverrides = {};
   for (const layer of layers) {
     const definition = overridingDefinitionSchema.parse(layer?.layerDefinition ?? {});
     overrides.renderer ??= definition.drawingInfo?.renderer;
