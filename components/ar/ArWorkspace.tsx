@@ -50,6 +50,7 @@ export function ArWorkspace({
 
   function openSheet(name: 'layers' | 'nudge'): void {
     tools.close();
+    setAlignmentTarget(null);
     setSheet(name);
   }
 
