@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { PhotoMetadata, PhotoOverlay } from '@/domain/reports/report';
 import { MIN_FREE_BYTES_FOR_PHOTO } from '@/domain/reports/reportLimits';
 import { createZonedTime } from '@/domain/reports/zonedTime';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { createPhotoStamp } from '@/lib/reports/photoStamp';
+import type { StillPhoto } from '@/services/camera/cameraService';
 
 import { useAccountScope } from './useAccountScope';
 import { useShowAddResult } from './useAddToReport';
@@ -13,16 +15,11 @@ import { useFeedback } from './useFeedback';
 import { usePhotoComposer, type PhotoComposition } from './usePhotoComposer';
 import { useFormatter } from './useSettings';
 
-interface ImageSize {
-  widthPx: number;
-  heightPx: number;
-}
-
 interface FrameSource {
   captureFrame(options: { withOverlay: boolean }): Promise<{
-    photo: ImageSize & { uri: string };
+    photo: StillPhoto;
     overlayUri: string | null;
-    viewSize: ImageSize;
+    viewSize: ViewSize;
   }>;
 }
 
@@ -37,7 +34,7 @@ interface PhotoCapture {
   composition: PhotoComposition | null;
 }
 
-function isLandscape({ widthPx, heightPx }: ImageSize): boolean {
+function isLandscape({ widthPx, heightPx }: ViewSize): boolean {
   return widthPx > heightPx;
 }
 

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import type { LayerData } from '@/domain/layers/layerData';
+import { MS_PER_MINUTE } from '@/domain/units/timeUnits';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useDevice } from '@/hooks/useDevice';
 import { useOfflinePackages } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
 
 /** The age of newer data is not shown while more loads, or it would flash on each move. */
-const RECENT_AGE_MS = 15 * 60_000;
+const RECENT_AGE_MS = 15 * MS_PER_MINUTE;
 
 interface OfflineBannersProps {
   webMapId: string;

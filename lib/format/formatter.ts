@@ -3,6 +3,7 @@ import type { UnitSystem } from '@/domain/settings/settings';
 import { convertToLatinDigits } from '@/domain/units/latinDigits';
 import { BASE_UNIT_BY_SYSTEM, METERS_PER_UNIT } from '@/domain/units/lengthUnits';
 import { roundHalfUp } from '@/domain/units/roundHalfUp';
+import { MS_PER_MINUTE } from '@/domain/units/timeUnits';
 
 import { i18n } from '../i18n/i18n';
 
@@ -36,7 +37,6 @@ const LONG_UNIT_BY_SYSTEM = {
   imperial: { name: 'mi', lengthM: 1609.344 },
 };
 const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-const MS_PER_MINUTE = 60_000;
 /** Keeps 0.07 × 100, which is 7.000000000000001, from being rounded up to 8. */
 const ROUNDING_EPSILON = 1e-9;
 
