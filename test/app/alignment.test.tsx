@@ -97,6 +97,21 @@ describe('Align to an asset', () => {
     );
   });
 
+  it('does not highlight an earlier target when Nudge opens again', async () => {
+    const app = await renderAr();
+    await pressButton('Nudge');
+    await pressButton('Align to an asset');
+    await pressButton(/MH-20801/);
+    await pressButton(/layers complete/);
+    await pressButton('Close');
+
+    await pressButton('Nudge');
+    await pressButton('Move east');
+
+    await expectOriginDrawnEast(app, 0.1);
+    expect(app.device.services.gl.getLayer('Manholes').selectedObjectId).toBeNull();
+  });
+
   it('says why a target is too close to aim at', async () => {
     const app = await renderAr();
     moveDevice(app, MANHOLE.eastM, MANHOLE.northM - 7, 3);
