@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { openAr, openDemoMap } from '../support/appActions';
+import { openAr, openDemoMap, pressButton } from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
 import { renderApp } from '../support/renderApp';
 import type { TestDevice } from '../support/startTestDevice';
@@ -42,4 +42,15 @@ it('draws a turning phone without a React commit for each frame', async () => {
 
   // A label that enters or leaves the view takes one commit.
   expect(onCommit.mock.calls.length).toBeLessThan(FRAME_COUNT / 4);
+});
+
+it('does not render the rows of the Nearby list while the phone only turns', async () => {
+  const { device } = await openProfiledAr();
+  await pressButton('Nearby');
+  const [row] = await screen.findAllByRole('button', { name: /Water mains/ });
+  const initialProps = row.props;
+
+  await turnPhone(device);
+
+  expect(Object.is(row.props, initialProps)).toBe(true);
 });

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { getFeatureKey, type LayerData, type LayerFeature } from '@/domain/layers/layerData';
 import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import type { AssetListPurpose } from '@/domain/measurement/toolAssets';
-import { useObservation } from '@/hooks/useObservation';
-import { useCoarsePosition } from '@/hooks/usePosition';
+import { useCoarsePosition, usePositionValue } from '@/hooks/usePosition';
 
 import { Caption } from '../../ui/Caption';
 import { NoPositionCard, NothingFoundCard } from '../ToolNotices';
@@ -24,14 +23,14 @@ export interface NearbyAssetListProps {
 
 export function NearbyAssetList({ purpose, layers, onSelect }: NearbyAssetListProps): ReactElement {
   const { t } = useTranslation();
-  const viewpoint = useObservation()?.viewpoint;
+  const hasPosition = usePositionValue(({ position }) => position !== null);
   const coarsePosition = useCoarsePosition(REORDER_STEP_M);
   const assets = useMemo(
     () => (coarsePosition ? findNearestFeatures(layers, coarsePosition, MAX_ASSET_COUNT) : []),
     [layers, coarsePosition],
   );
 
-  if (!viewpoint) return <NoPositionCard />;
+  if (!hasPosition) return <NoPositionCard />;
   if (assets.length === 0) {
     const title = t(purpose === 'boundary' ? 'tools.picker.noAreas' : 'tools.picker.noAssets');
     return (
@@ -45,7 +44,6 @@ export function NearbyAssetList({ purpose, layers, onSelect }: NearbyAssetListPr
           <NearbyAssetRow
             key={getFeatureKey(asset)}
             asset={asset}
-            viewpoint={viewpoint}
             onPress={() => onSelect(asset)}
           />
         ))}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { FeatureSwatch } from '@/components/feature/FeatureSwatch';
 import { Caption } from '@/components/ui/Caption';
@@ -8,21 +9,33 @@ import { Text } from '@/components/ui/Text';
 import { getFeatureTitle } from '@/domain/attributes/describeFeature';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
-import type { Viewpoint } from '@/domain/measurement/viewpoint';
+import { createViewpoint } from '@/domain/measurement/viewpoint';
+import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
-import { describeProximity } from '@/lib/measurement/describeProximity';
+import { describeProximity, type ProximityDescription } from '@/lib/measurement/describeProximity';
 
 interface NearbyAssetRowProps {
   asset: LayerFeature;
-  viewpoint: Viewpoint;
   onPress(): void;
 }
 
-export function NearbyAssetRow({ asset, viewpoint, onPress }: NearbyAssetRowProps): ReactElement {
+/** Renders the caller only when the text changes: twenty rows at once would delay a frame. */
+function useProximity({ layer, feature }: LayerFeature): ProximityDescription | null {
+  const formatter = useFormatter();
+  return usePositionValue(
+    useShallow(({ position, ...status }) => {
+      if (!position) return null;
+      const { accuracyM } = createViewpoint({ ...status, position });
+      const nearestPoint = findNearestPoint(feature.geometry, position);
+      return describeProximity(nearestPoint, layer, accuracyM, formatter);
+    }),
+  );
+}
+
+export function NearbyAssetRow({ asset, onPress }: NearbyAssetRowProps): ReactElement {
   const formatter = useFormatter();
   const { layer, feature } = asset;
-  const nearestPoint = findNearestPoint(feature.geometry, viewpoint.position);
-  const proximity = describeProximity(nearestPoint, layer, viewpoint.accuracyM, formatter);
+  const proximity = useProximity(asset);
   return (
     <ListRow
       title={getFeatureTitle(layer, feature, formatter.locale)}
@@ -31,9 +44,9 @@ export function NearbyAssetRow({ asset, viewpoint, onPress }: NearbyAssetRowProp
       trailing={
         <View className="max-w-40">
           <Text variant="monoBold" className="text-right">
-            {proximity.value}
+            {proximity?.value}
           </Text>
-          <Caption className="text-right">{proximity.detail}</Caption>
+          <Caption className="text-right">{proximity?.detail}</Caption>
         </View>
       }
       onPress={onPress}
