@@ -5,49 +5,44 @@ import { parseArgs } from 'node:util';
 import { auditAccessibility } from '../support/auditAccessibility';
 import exportPreview from '../support/exportPreview';
 import { openPreview } from '../support/openPreview';
+import { LARGE_TEXT_SCRIPT } from './largeText';
 import type { Scenario } from './scenario';
+import { MARK_DRAWN_CANVASES_SCRIPT, waitUntilDrawn } from './waitUntilDrawn';
 
 const SCENARIOS_DIRECTORY = path.join(__dirname, 'scenarios');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-/** A scenario continues at the last size. */
-const SCREEN_SIZES = [
-  { width: 1180, height: 820 },
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-];
-const LAYOUT_DELAY_MS = 700;
 
 const { values: options } = parseArgs({
   options: {
     filter: { type: 'string', default: '' },
     'large-text': { type: 'boolean', default: false },
+    sizes: { type: 'string', default: '1180x820,360x640,390x844' },
   },
 });
-
-/** Doubles every text size class, as a phone's largest text setting does. */
-const DOUBLE_TEXT_SIZE_SCRIPT = `
-  for (const { style, selectorText } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
-    if (selectorText?.startsWith('.text-') && style.fontSize) style.fontSize = 'calc(2 * ' + style.fontSize + ')';
-    if (selectorText?.startsWith('.leading-')) style.lineHeight = 'calc(2 * ' + style.lineHeight + ')';
-  }`;
 
 async function runScenario(areaName: string, scenario: Scenario): Promise<void> {
   const preview = await openPreview(scenario.options);
   const { page } = preview;
   const directoryName = options['large-text'] ? `${areaName}-large-text` : areaName;
-  if (options['large-text']) await page.evaluate(DOUBLE_TEXT_SIZE_SCRIPT);
+  const scenarioSize = page.viewportSize()!;
+  await page.addInitScript(MARK_DRAWN_CANVASES_SCRIPT);
+  await page.evaluate(MARK_DRAWN_CANVASES_SCRIPT);
+  if (options['large-text']) await page.evaluate(LARGE_TEXT_SCRIPT);
 
   async function captureState(stateName: string, waitUntilReady?: () => Promise<unknown>) {
-    for (const size of SCREEN_SIZES) {
-      await page.setViewportSize(size);
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
+    for (const size of options.sizes.split(',')) {
+      const [width, height] = size.split('x').map(Number);
+      await page.setViewportSize({ width, height });
+      await waitUntilDrawn(page);
       await waitUntilReady?.();
-      const fileName = `${stateName}-${size.width}x${size.height}.png`;
+      const fileName = `${stateName}-${size}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directoryName, fileName) });
     }
+    await page.setViewportSize(scenarioSize);
     console.log(`screenshots/${directoryName}/${stateName}`);
     for (const violation of await auditAccessibility(page)) {
-      console.warn(`Accessibility: ${violation}`);
+      process.exitCode = 1;
+      console.error(`Accessibility: ${violation}`);
     }
   }
 

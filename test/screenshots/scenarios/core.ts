@@ -9,6 +9,10 @@ import {
   waitForText,
 } from '../../support/previewActions';
 import type { Scenario } from '../scenario';
+import { waitForImages } from '../waitUntilDrawn';
+
+const LONG_MAP_TITLE =
+  'Bernard Avenue to Lakeshore Road watermain replacement, phases 2 and 3 (issued for construction)';
 
 const signInScenario: Scenario = {
   name: 'sign-in',
@@ -41,7 +45,7 @@ const libraryScenario: Scenario = {
     await captureState('library-no-matches');
     await pressButton(page, 'Show all maps');
     await waitForText(page, 'Downtown utilities');
-    await captureState('library');
+    await captureState('library', () => waitForImages(page, 4));
     await updateSimulator({ isOnline: false });
     await captureState('library-offline');
     await updateSimulator({ isOnline: true });
@@ -49,6 +53,35 @@ const libraryScenario: Scenario = {
     await captureState('map-detail');
     await page.getByText('No access').scrollIntoViewIfNeeded();
     await captureState('map-detail-no-access');
+  },
+};
+
+const longTitleScenario: Scenario = {
+  name: 'long-title',
+  async run({ page, portal, backendUrl, captureState }) {
+    portal.publishWebMap({ title: LONG_MAP_TITLE, layers: [], modifiedAt: new Date() });
+    await signIn(page);
+    await captureState('library-long-title', () => waitForImages(page, 5));
+    await page.route(`${backendUrl}/maps/*`, () => undefined);
+    await page.getByRole('button', { name: LONG_MAP_TITLE }).click();
+    await captureState('map-detail-loading');
+    await waitForText(page, 'Cannot open this map');
+    await captureState('map-detail-error');
+    await page.unrouteAll();
+    await pressButton(page, 'Retry');
+    await waitForText(page, 'This map has no layers');
+    await captureState('map-detail-no-layers');
+  },
+};
+
+const storageFailureScenario: Scenario = {
+  name: 'storage-failure',
+  async run({ page, captureState }) {
+    // In a browser, expo-sqlite opens its databases in a worker.
+    await page.addInitScript('delete globalThis.Worker');
+    await page.reload();
+    await waitForText(page, 'Cannot open your data');
+    await captureState('storage-failure');
   },
 };
 
@@ -128,6 +161,8 @@ const demoScenario: Scenario = {
 export const scenarios = [
   signInScenario,
   libraryScenario,
+  longTitleScenario,
+  storageFailureScenario,
   settingsScenario,
   arScenario,
   demoScenario,

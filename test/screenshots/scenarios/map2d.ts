@@ -9,7 +9,6 @@ import {
   waitForText,
 } from '../../support/previewActions';
 import type { Scenario } from '../scenario';
-import { waitForMap } from '../waitForMap';
 
 async function openMap2d(page: Page): Promise<void> {
   await signIn(page);
@@ -28,16 +27,16 @@ export const scenarios: Scenario[] = [
     name: 'map',
     async run({ page, captureState }) {
       await openMap2d(page);
-      await captureState('plan', () => waitForMap(page));
+      await captureState('plan');
       await pressButton(page, 'Legend and map options');
       await captureState('legend');
       await pressButton(page, 'Close');
       await page.getByRole('radio', { name: '2D + 3D' }).click();
       await waitForLayers(page);
-      await captureState('split', () => waitForMap(page));
+      await captureState('split');
       await page.getByRole('img', { name: 'Map of the layers' }).click();
       await waitForText(page, 'Add to report');
-      await captureState('selection', () => waitForMap(page));
+      await captureState('selection');
       await pressButton(page, 'Close');
       await page.getByRole('radio', { name: '2D', exact: true }).click();
       for (let step = 0; step < 8; step++) await pressButton(page, 'Zoom out');
@@ -61,7 +60,7 @@ export const scenarios: Scenario[] = [
       await searchPlace(page, `49°53'17"N 119°29'45"W`, /Go to these/);
       await captureState('coordinates');
       await pressButton(page, /Go to these/);
-      await captureState('place', () => waitForMap(page));
+      await captureState('place');
     },
   },
   {
@@ -75,7 +74,7 @@ export const scenarios: Scenario[] = [
       await openDemoMap(page);
       await pressButton(page, 'Open 2D');
       await waitForLayers(page);
-      await captureState('without-location', () => waitForMap(page));
+      await captureState('without-location');
     },
   },
 ];

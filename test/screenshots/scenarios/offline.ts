@@ -1,4 +1,6 @@
+import { buildLatLon } from '../../builders/positioningBuilders';
 import {
+  openAr,
   openMap,
   pressButton,
   signIn,
@@ -6,7 +8,7 @@ import {
   waitForText,
 } from '../../support/previewActions';
 import type { Scenario } from '../scenario';
-import { waitForMap } from '../waitForMap';
+import { waitForImages } from '../waitUntilDrawn';
 
 export const scenarios: Scenario[] = [
   {
@@ -47,18 +49,28 @@ export const scenarios: Scenario[] = [
       portal.touchMap('Downtown utilities');
       await page.reload();
       await waitForText(page, 'Offline copy out of date');
-      await captureState('library');
+      await captureState('library', () => waitForImages(page, 4));
       await openMap(page);
       await captureState('stale');
 
       await updateSimulator({ isOnline: false });
       await pressButton(page, 'Show area');
       await waitForLayers(page);
-      await captureState('coverage', () => waitForMap(page));
+      await captureState('coverage');
       await page.getByLabel('Search for a place').fill('49.95, -119.4');
       await pressButton(page, /Go to these/);
       await waitForText(page, 'No data downloaded here');
       await captureState('outside');
+
+      await pressButton(page, 'Back');
+      await openAr(page);
+      for (const name of ['Nudge', 'Move east', 'Save']) await pressButton(page, name);
+      await updateSimulator({ deviceAccuracyM: 9, headingAccDeg: 35, ...buildLatLon(0, 240) });
+      await waitForText(page, 'Calibrate the compass');
+      await page.getByRole('alert').waitFor({ state: 'hidden' });
+      await captureState('ar-all-warnings');
+      await pressButton(page, 'Nudge');
+      await captureState('ar-all-warnings-with-sheet');
     },
   },
 ];
