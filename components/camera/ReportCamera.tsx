@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Disclaimer } from '@/components/ar/Disclaimer';
@@ -32,7 +31,6 @@ export interface ReportCameraProps {
 }
 
 export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): ReactElement {
-  const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const viewportRef = useRef<ArViewportHandle>(null);
   const [isOverlayOn, setIsOverlayOn] = useState(useSettings().isPhotoOverlayEnabled);
