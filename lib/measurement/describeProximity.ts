@@ -8,7 +8,7 @@ import { formatDirection } from './formatMeasurement';
 /** Distances are chords, which fall 1 m short of the distance over the ground at this length. */
 const MAX_DISTANCE_M = 100_000;
 
-interface ProximityDescription {
+export interface ProximityDescription {
   value: string;
   detail?: string;
 }
