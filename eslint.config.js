@@ -5,6 +5,7 @@ const SHARED_LAYERS = ['domain', 'contract', 'constants'];
 const APP_LAYERS = ['app', 'components', 'hooks', 'stores', 'repositories', 'lib', 'services'];
 const DEV_DIRECTORIES = ['dev', 'test', 'bench'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'localStorage'];
 
 function listLayersAfter(layer) {
   return [...APP_LAYERS.slice(APP_LAYERS.indexOf(layer) + 1), ...SHARED_LAYERS];
@@ -29,6 +30,23 @@ const directionZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedDire
   ),
   message: 'See the import directions in docs/architecture.md.',
 }));
+
+/** Built-ins that TypeScript accepts, and that neither Hermes nor Expo provides on both platforms. */
+const MISSING_GLOBALS = ['crypto', 'Buffer', 'FinalizationRegistry', 'Iterator', 'WebAssembly'];
+const MISSING_METHODS = ['toSorted', 'throwIfAborted', 'formatToParts', 'formatRange', 'toBase64'];
+const MISSING_STATIC_MEMBERS = {
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+};
+
+const missingProperties = [
+  ...MISSING_METHODS.map((property) => ({ property })),
+  ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+].map((member) => ({ ...member, message: 'Phones lack it. See docs/native-runtime.md.' }));
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'screenshots/', 'ios/', 'android/', '**/*-env.d.ts'] },
@@ -57,10 +75,17 @@ module.exports = defineConfig([
     },
   },
   {
+    files: [...APP_LAYERS, ...SHARED_LAYERS, 'scene'].map((directory) => `${directory}/**`),
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS, ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...missingProperties],
+    },
+  },
+  {
     files: ['{app,components,hooks,stores,repositories,lib,scene}/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'],
       'no-restricted-imports': [
         'error',
         {
@@ -100,6 +125,14 @@ module.exports = defineConfig([
         {
           selector: 'Literal[value=/^#[0-9a-fA-F]{3,8}$/]',
           message: 'Use a colour token from constants/theme.ts.',
+        },
+        {
+          selector: 'JSXAttribute[name.name="aria-live"]',
+          message: 'Phones ignore aria-live. Use LiveText.',
+        },
+        {
+          selector: 'JSXOpeningElement[name.object.name="Animated"] > [name.name="className"]',
+          message: 'NativeWind does not style animated components. Use style.',
         },
       ],
     },
