@@ -14,7 +14,7 @@ import {
 } from './useOfflinePackages';
 
 /** Often enough for the area to look live, without a render on each frame of a drag. */
-const UPDATE_INTERVAL_MS = 150;
+const THROTTLE_INTERVAL_MS = 150;
 
 interface AreaDownload {
   estimate: PackageEstimateResult;
@@ -35,7 +35,7 @@ function useFramedExtent(store: ViewportStore): Extent {
       timer ??= setTimeout(() => {
         timer = undefined;
         setExtent(readFramedExtent(store));
-      }, UPDATE_INTERVAL_MS);
+      }, THROTTLE_INTERVAL_MS);
     }
     scheduleUpdate();
     const unsubscribe = store.subscribe(scheduleUpdate);

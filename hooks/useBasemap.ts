@@ -38,7 +38,7 @@ export function useBasemap(layers: readonly LayerData[], loadArea: LoadArea): Ba
   const isDemo = useIsDemo();
   const [hasFailed, setHasFailed] = useState(false);
   const reportFailure = useCallback(() => setHasFailed(true), []);
-  // A new connection deserves a new attempt.
+  // Going offline clears the failure, so that the basemap loads again when the network returns.
   if (hasFailed && !isOnline) setHasFailed(false);
 
   const isAvailable = Basemap !== null && !isDemo && isOnline && !hasFailed;

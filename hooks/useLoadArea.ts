@@ -9,7 +9,7 @@ import {
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import type { ViewportStore } from '@/stores/viewportStore';
 
-const SETTLE_DELAY_MS = 250;
+const DEBOUNCE_DELAY_MS = 250;
 
 function computeViewedSize(size: ViewSize, hasPerspective: boolean): ViewSize {
   if (!hasPerspective) return size;
@@ -30,11 +30,11 @@ export function useLoadArea(store: ViewportStore, hasPerspective: boolean): Load
       if (nextArea !== area) setArea(nextArea);
     }
 
-    let timer = setTimeout(updateArea, SETTLE_DELAY_MS);
+    let timer = setTimeout(updateArea, DEBOUNCE_DELAY_MS);
     const unsubscribe = store.subscribe(({ mode }) => {
       clearTimeout(timer);
       // Only the user's own moves are debounced: a map that follows a vehicle never comes to rest.
-      if (mode === 'manual') timer = setTimeout(updateArea, SETTLE_DELAY_MS);
+      if (mode === 'manual') timer = setTimeout(updateArea, DEBOUNCE_DELAY_MS);
       else updateArea();
     });
     return () => {

@@ -15,7 +15,7 @@ import { useOfflinePackages } from './useOfflinePackages';
 import { useCoarsePosition } from './usePosition';
 import { useViewportStore } from './useViewportStore';
 
-/** Spares a request for the map's whole extent, which the first position usually supersedes. */
+/** Avoids a request for the map's whole extent, which the first position usually supersedes. */
 const POSITION_TIMEOUT_MS = 2000;
 
 interface MapContentOptions {
@@ -42,6 +42,7 @@ function useIsAwaitingPosition(hasStartingPoint: boolean): boolean {
   const [isAwaiting, setIsAwaiting] = useState(canLocate && !hasStartingPoint);
   useEffect(() => {
     if (!isAwaiting) return;
+    // A delay of 0 lets the viewport move to the starting point before anything is requested.
     const timer = setTimeout(
       () => setIsAwaiting(false),
       hasStartingPoint ? 0 : POSITION_TIMEOUT_MS,

@@ -17,7 +17,7 @@ import { useDebouncedValue } from './useDebouncedValue';
 import { useDevice } from './useDevice';
 import { useFeedback } from './useFeedback';
 
-const TYPING_DELAY_MS = 300;
+const DEBOUNCE_DELAY_MS = 300;
 
 export interface MapLibrary {
   maps: LibraryMap[];
@@ -55,7 +55,7 @@ export function useMapLibrary(searchText: string): MapLibrary {
   const { packages, downloadedMaps } = useStore(mapScope.packageStore);
   const { showError } = useFeedback();
   const isOnline = useDevice().isOnline || account.isDemo;
-  const queryText = useDebouncedValue(searchText.trim(), TYPING_DELAY_MS);
+  const queryText = useDebouncedValue(searchText.trim(), DEBOUNCE_DELAY_MS);
 
   const query = useLibraryQuery(queryText, isOnline);
   const listedPages = useLibraryQuery('', false).data?.pages;

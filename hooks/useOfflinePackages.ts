@@ -18,7 +18,7 @@ import { useAccountScope } from './useAccountScope';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useDevice, useIsScreenVisible } from './useDevice';
 
-const ESTIMATE_DELAY_MS = 400;
+const DEBOUNCE_DELAY_MS = 400;
 
 /** `idle` means that the area is too large to estimate. */
 type SizeEstimate =
@@ -56,7 +56,7 @@ export function usePackageEstimate(webMapId: string, extent: Extent): PackageEst
   const { maps } = useAccountScope();
   const { isOnline } = useDevice();
   const bbox = formatBbox(extent);
-  const isMoving = useDebouncedValue(bbox, ESTIMATE_DELAY_MS) !== bbox;
+  const isMoving = useDebouncedValue(bbox, DEBOUNCE_DELAY_MS) !== bbox;
   const area = { areaKm2: computeAreaKm2(extent), refusal: checkPackageArea(extent) };
 
   const query = useQuery({

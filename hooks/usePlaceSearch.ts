@@ -9,7 +9,7 @@ import { useAccountScope } from './useAccountScope';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useDevice } from './useDevice';
 
-const TYPING_DELAY_MS = 400;
+const DEBOUNCE_DELAY_MS = 400;
 
 type PlaceSearch =
   | { status: 'loading' | 'offline' | 'demo' }
@@ -23,7 +23,7 @@ export function usePlaceSearch(text: string, getMapCenter: () => LatLon): PlaceS
   const { api } = useAccountScope();
   const { isOnline } = useDevice();
   const searchText = text.trim();
-  const isTyping = useDebouncedValue(searchText, TYPING_DELAY_MS) !== searchText;
+  const isTyping = useDebouncedValue(searchText, DEBOUNCE_DELAY_MS) !== searchText;
   const coordinates = parseCoordinates(searchText);
   const isName = searchText !== '' && coordinates.status === 'notCoordinates';
 

@@ -19,12 +19,13 @@ const MIN_RSSI_CHANGE_DB = 6;
 
 function mergeReceiver(
   receivers: DiscoveredReceiver[],
-  found: DiscoveredReceiver,
+  discoveredReceiver: DiscoveredReceiver,
 ): DiscoveredReceiver[] {
-  const listed = receivers.find(({ id }) => id === found.id);
-  if (!listed) return [...receivers, found];
-  if (Math.abs((found.rssiDbm ?? 0) - (listed.rssiDbm ?? 0)) < MIN_RSSI_CHANGE_DB) return receivers;
-  return receivers.map((receiver) => (receiver === listed ? found : receiver));
+  const listedReceiver = receivers.find(({ id }) => id === discoveredReceiver.id);
+  if (!listedReceiver) return [...receivers, discoveredReceiver];
+  const rssiChangeDb = Math.abs((discoveredReceiver.rssiDbm ?? 0) - (listedReceiver.rssiDbm ?? 0));
+  if (rssiChangeDb < MIN_RSSI_CHANGE_DB) return receivers;
+  return receivers.map((receiver) => (receiver === listedReceiver ? discoveredReceiver : receiver));
 }
 
 /** Scans for a few seconds from when the caller mounts. Bluetooth must be permitted and on. */
@@ -37,7 +38,7 @@ export function useReceiverScan(): ReceiverScan {
     if (status !== 'scanning') return;
     const timer = setTimeout(() => setStatus('finished'), SCAN_DURATION_MS);
     const stopScan = receiverTransport.scanReceivers(
-      (found) => setReceivers((listed) => mergeReceiver(listed, found)),
+      (discoveredReceiver) => setReceivers((current) => mergeReceiver(current, discoveredReceiver)),
       () => setStatus('failed'),
     );
     return () => {

@@ -25,10 +25,11 @@ export function useDeleteReport(onConfirmed?: () => void): (report: DeletedRepor
 
   async function deleteReport(report: DeletedReport): Promise<void> {
     const title = getDisplayTitle(report);
-    const loss = t('reports.deletion.message', { title, count: report.photoCount });
+    const warning = t('reports.deletion.message', { title, count: report.photoCount });
     const isConfirmed = await requestConfirmation({
       title: t('reports.deletion.title'),
-      message: report.status === 'sent' ? `${loss} ${t('reports.deletion.outboxWarning')}` : loss,
+      message:
+        report.status === 'sent' ? `${warning} ${t('reports.deletion.outboxWarning')}` : warning,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

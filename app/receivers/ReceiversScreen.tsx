@@ -23,7 +23,7 @@ export function ReceiversScreen(): ReactElement {
   const otherReceivers = receivers.filter((receiver) => receiver !== activeReceiver);
   const listedReceivers = connection ? [connection.receiver, ...otherReceivers] : otherReceivers;
 
-  const ownReceivers = (
+  const setupSections = (
     <>
       <PositionSourceSection />
       {connection && <ConnectionCard connection={connection} savedReceiver={activeReceiver} />}
@@ -49,7 +49,7 @@ export function ReceiversScreen(): ReactElement {
       <Screen title={t('common.tabs.Receivers')}>
         <ScreenBody isWide>
           <Columns
-            first={ownReceivers}
+            first={setupSections}
             second={<ReceiverFinder hiddenIds={listedReceivers.map(({ id }) => id)} />}
           />
         </ScreenBody>

@@ -7,7 +7,7 @@ import { usePositionValue } from '@/hooks/usePosition';
 
 import { ReportCamera, type ReportCameraProps } from './ReportCamera';
 
-/** The camera with the overlay of a web map on offer. */
+/** The camera with the overlay of a web map, which the user can switch off. */
 export function MapCamera({
   webMapId,
   ...cameraProps

@@ -9,7 +9,7 @@ import type { BasemapHandle } from '@/services/basemap/basemapService';
 import { createHighlights } from './highlights';
 import { SymbolIcon, UserIcon } from './mapIcons';
 import type { PaneProps } from './paneProps';
-import { usePicker } from './usePicker';
+import { usePickAtPosition } from './usePickAtPosition';
 
 /** The SDK reports no tile failure, so a map that has not loaded by then counts as failed. */
 const TILE_TIMEOUT_MS = 10_000;
@@ -32,7 +32,7 @@ export function BasemapView({
   const { store, layers, loadArea } = pane.content;
   const { basemapType } = useSettings();
   const userLocation = useUserLocation();
-  const pickPosition = usePicker(pane);
+  const pickAtPosition = usePickAtPosition(pane);
   const [initialViewport] = useState(store.getState().viewport);
   const [hasLoaded, setHasLoaded] = useState(false);
   const basemapRef = useRef<BasemapHandle>(null);
@@ -81,7 +81,7 @@ export function BasemapView({
       UserIcon={UserIcon}
       onLoad={() => setHasLoaded(true)}
       onViewportSettle={syncStore}
-      onTap={pickPosition}
+      onTap={pickAtPosition}
     />
   );
 }

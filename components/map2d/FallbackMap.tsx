@@ -15,13 +15,13 @@ import { createPlanCamera } from '@/scene/cameras/planCamera';
 import { createMapGesture } from './createMapGesture';
 import { LocationDot } from './LocationDot';
 import type { PaneProps } from './paneProps';
-import { usePicker } from './usePicker';
+import { usePickAtPosition } from './usePickAtPosition';
 
 /** The layers on grey, drawn by the AR scene from above. It needs no network. */
 export function FallbackMap(pane: PaneProps): ReactElement {
   const { t } = useTranslation();
   const { store, layers } = pane.content;
-  const pickPosition = usePicker(pane);
+  const pickAtPosition = usePickAtPosition(pane);
 
   const gesture = createMapGesture({
     onDrag(deltaXPx, deltaYPx) {
@@ -34,7 +34,7 @@ export function FallbackMap(pane: PaneProps): ReactElement {
     },
     onTap(point) {
       const { viewport, size } = store.getState();
-      pickPosition(convertToLatLon(viewport, size, point));
+      pickAtPosition(convertToLatLon(viewport, size, point));
     },
   });
 

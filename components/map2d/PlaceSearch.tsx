@@ -33,7 +33,7 @@ export function PlaceSearch({
   const [text, setText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
 
-  function searchText(newText: string): void {
+  function startSearch(newText: string): void {
     setText(newText);
     setIsSearching(newText.trim() !== '');
     onPlaceChange?.(null);
@@ -55,8 +55,8 @@ export function PlaceSearch({
           label={t('map2d.search.label')}
           accessibilityHint={t('map2d.search.hint')}
           value={text}
-          onChangeText={searchText}
-          onSubmitEditing={() => searchText(text)}
+          onChangeText={startSearch}
+          onSubmitEditing={() => startSearch(text)}
           className="flex-1"
         />
         {action}

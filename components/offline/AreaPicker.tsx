@@ -39,11 +39,11 @@ export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps)
   const { showToast } = useFeedback();
   const content = useMapContent({ map, requestedExtent, focusRadiusM: FOCUS_RADIUS_M });
   const { store, downloadedExtents } = content;
-  const { estimate, isStarting, startDownload } = useAreaDownload(map.id, store, reportResult);
+  const { estimate, isStarting, startDownload } = useAreaDownload(map.id, store, showResult);
   const outlines = useMemo(() => downloadedExtents.map(createExtentOutline), [downloadedExtents]);
   const isRefused = estimate.refusal !== null;
 
-  function reportResult(refusal: PackageRefusal | null): void {
+  function showResult(refusal: PackageRefusal | null): void {
     if (refusal) return showToast({ message: describeFailure(refusal, formatter), tone: 'error' });
     showToast({ message: t('offline.area.started'), tone: 'success' });
     onStarted();

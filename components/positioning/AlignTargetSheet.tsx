@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { getFeatureTitle } from '@/domain/attributes/describeFeature';
 import type { LayerData } from '@/domain/layers/layerData';
 import type { NearestFeature } from '@/domain/layers/nearestFeatures';
+import { getFeatureKey } from '@/domain/measurement/assetRef';
 import { findAlignmentTargets } from '@/domain/positioning/alignmentTargets';
 import { useCoarsePosition, usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
@@ -20,13 +21,13 @@ const REORDER_DISTANCE_M = 2;
 
 interface AlignTargetSheetProps {
   layers: LayerData[];
-  onChoose(target: NearestFeature): void;
+  onSelect(target: NearestFeature): void;
   onClose(): void;
 }
 
 export function AlignTargetSheet({
   layers,
-  onChoose,
+  onSelect,
   onClose,
 }: AlignTargetSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ export function AlignTargetSheet({
     const { layer, feature, nearestPoint } = target;
     return (
       <ListRow
-        key={`${layer.id}/${feature.objectId}`}
+        key={getFeatureKey(target)}
         leading={<LayerSwatch layer={layer} />}
         title={getFeatureTitle(layer, feature, locale)}
         subtitle={t('positioning.align.targetDetail', {
@@ -50,7 +51,7 @@ export function AlignTargetSheet({
           distance: formatLength(nearestPoint.distanceM, 0),
           direction: formatDirection(nearestPoint.bearingDeg),
         })}
-        onPress={() => onChoose(target)}
+        onPress={() => onSelect(target)}
         className="py-1.5"
       />
     );

@@ -65,7 +65,7 @@ export function NudgeSheet({
       return (
         <AlignTargetSheet
           layers={layers}
-          onChoose={(target) => showStep({ name: 'align', target })}
+          onSelect={(target) => showStep({ name: 'align', target })}
           onClose={() => showStep({ name: 'pad' })}
         />
       );

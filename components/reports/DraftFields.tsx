@@ -10,7 +10,7 @@ import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/domain/reports/reportLimit
 import { RecipientsField } from './RecipientsField';
 
 /** The character count appears once this share of the limit is used. */
-const COUNTER_THRESHOLD = 0.8;
+const COUNTER_THRESHOLD_RATIO = 0.8;
 
 interface DraftFieldsProps {
   fields: ReportFields;
@@ -23,7 +23,7 @@ function LimitedTextField(
   const { t } = useTranslation();
   const { value, maxLength } = props;
   const counter = t('reports.editor.characterCount', { length: value.length, maxLength });
-  const isNearLimit = value.length >= maxLength * COUNTER_THRESHOLD;
+  const isNearLimit = value.length >= maxLength * COUNTER_THRESHOLD_RATIO;
   return <TextField hint={isNearLimit ? counter : undefined} {...props} />;
 }
 

@@ -88,14 +88,14 @@ export const PhotoSection = memo(function PhotoSection({
 }: PhotoSectionProps): ReactElement {
   const { t } = useTranslation();
   const isFull = photos.length >= MAX_ITEM_COUNTS.photo;
-  const meter = t('reports.editor.meter', {
+  const usageText = t('reports.editor.usage', {
     photoCount: photos.length,
     maxPhotoCount: MAX_ITEM_COUNTS.photo,
     size: useFormatter().formatNumber(encodedByteCount / BYTES_PER_MEGABYTE, 1),
     maxSize: MAX_MESSAGE_BYTES / BYTES_PER_MEGABYTE,
   });
   return (
-    <Section title={t('reports.editor.photos')} detail={meter}>
+    <Section title={t('reports.editor.photos')} detail={usageText}>
       <ProgressBar
         label={t('reports.editor.emailSize')}
         progress={encodedByteCount / MAX_MESSAGE_BYTES}

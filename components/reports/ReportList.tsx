@@ -23,9 +23,10 @@ interface ReportSection {
 
 function createSections(reports: ReportSummary[], columnCount: number): ReportSection[] {
   const sections = (['draft', 'sent'] as const).map((key) => {
-    const members = reports.filter(({ status }) => status === key);
-    const data = Array.from({ length: Math.ceil(members.length / columnCount) }, (_, rowIndex) =>
-      members.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+    const sectionReports = reports.filter(({ status }) => status === key);
+    const data = Array.from(
+      { length: Math.ceil(sectionReports.length / columnCount) },
+      (_, rowIndex) => sectionReports.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
     );
     return { key, data };
   });

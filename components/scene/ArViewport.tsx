@@ -55,7 +55,7 @@ interface ArViewportProps extends SceneContent {
 
 const LABEL_MARGIN_PX = 6;
 /** A gloved finger slides further than a bare one during a tap. */
-const MAX_TAP_TRAVEL_PX = 24;
+const MAX_TAP_DISTANCE_PX = 24;
 
 function addLabelMargin(insets: Partial<ViewInsets> = {}): ViewInsets {
   const addMargin = (insetPx = 0): number => insetPx + LABEL_MARGIN_PX;
@@ -111,7 +111,7 @@ export function ArViewport({
   const tapGesture = Gesture.Tap()
     .withTestId('ar-tap')
     .runOnJS(true)
-    .maxDistance(MAX_TAP_TRAVEL_PX)
+    .maxDistance(MAX_TAP_DISTANCE_PX)
     .onStart(({ x, y }) => {
       const hits = scene.pickFeatures({ xPx: x, yPx: y });
       if (hits.length > 0) recordTap(y);

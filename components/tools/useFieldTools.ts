@@ -49,6 +49,7 @@ export function useFieldTools(options: FieldToolsOptions): FieldTools {
     [],
   );
 
+  // A panel that closed because its asset disappeared must not reopen when the asset returns.
   if (panel.type !== storedPanel.type) setPanel(panel);
 
   return {

@@ -13,7 +13,7 @@ import { NearbyAssetRow } from './NearbyAssetRow';
 
 const MAX_ASSET_COUNT = 20;
 /** The order changes only after this much movement, so that rows stay still under a finger. */
-const REORDER_STEP_M = 2;
+const REORDER_DISTANCE_M = 2;
 
 export interface NearbyAssetListProps {
   purpose: AssetListPurpose;
@@ -24,7 +24,7 @@ export interface NearbyAssetListProps {
 export function NearbyAssetList({ purpose, layers, onSelect }: NearbyAssetListProps): ReactElement {
   const { t } = useTranslation();
   const hasPosition = usePositionValue(({ position }) => position !== null);
-  const coarsePosition = useCoarsePosition(REORDER_STEP_M);
+  const coarsePosition = useCoarsePosition(REORDER_DISTANCE_M);
   const assets = useMemo(
     () => (coarsePosition ? findNearestFeatures(layers, coarsePosition, MAX_ASSET_COUNT) : []),
     [layers, coarsePosition],

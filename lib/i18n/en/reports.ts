@@ -48,7 +48,7 @@ export const reports = {
     noAssets: 'Tap an asset in AR or on the 2D map, then choose Add to report.',
     measurements: 'Measurements',
     photos: 'Photos',
-    meter: '{{photoCount}} of {{maxPhotoCount}} · {{size}} of {{maxSize}} MB',
+    usage: '{{photoCount}} of {{maxPhotoCount}} · {{size}} of {{maxSize}} MB',
     emailSize: 'Email size',
     addPhoto: 'Take photo',
     viewPhoto: 'View photo {{number}}',

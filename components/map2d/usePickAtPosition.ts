@@ -9,7 +9,11 @@ import type { PaneProps } from './paneProps';
 import { useMoveAboveSheet } from './useMoveAboveSheet';
 
 /** Returns the handler of a tap on the ground, which the basemap and `FallbackMap` share. */
-export function usePicker({ content, selection, onPick }: PaneProps): (position: LatLon) => void {
+export function usePickAtPosition({
+  content,
+  selection,
+  onPick,
+}: PaneProps): (position: LatLon) => void {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const { store, layers } = content;
