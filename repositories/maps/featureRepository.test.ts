@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Feature } from '@/contract/features';
 import { convertToExtent, WORLD_RANGE, type TileRange } from '@/domain/tiles/tileRange';
 import { buildFeature } from '@/test/builders/layerBuilders';
-import { getAccountScope } from '@/test/support/createTestDevice';
+import { getAccountScope } from '@/test/support/getAccountScope';
 import { buildValves, createMapFixture, listObjectIds } from '@/test/support/mapFixture';
 
 import { createFeatureRepository, type CacheLimits } from './featureRepository';

@@ -5,11 +5,8 @@ import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import { computeNearbyExtent, NEARBY_POLICY } from '@/domain/layers/viewPolicy';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import { registerCleanup } from '@/test/support/cleanup';
-import {
-  createTestDevice,
-  getAccountScope,
-  openTestAppScope,
-} from '@/test/support/createTestDevice';
+import { createTestDevice, openTestAppScope } from '@/test/support/createTestDevice';
+import { getAccountScope } from '@/test/support/getAccountScope';
 import { waitForLoadedLayers } from '@/test/support/waitForState';
 
 import { createDemoAnchorStore, DEMO_FALLBACK_POSITION } from './demoAnchorStore';

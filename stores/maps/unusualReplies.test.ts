@@ -1,7 +1,7 @@
 import type { FeaturePage } from '@/contract/features';
 import type { Layer } from '@/contract/layers';
 import type { WebMap } from '@/contract/maps';
-import { getAccountScope } from '@/test/support/createTestDevice';
+import { getAccountScope } from '@/test/support/getAccountScope';
 import {
   createMapFixture,
   listObjectIds,

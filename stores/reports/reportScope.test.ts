@@ -1,7 +1,7 @@
 import type { Report } from '@/domain/reports/report';
 import { buildMeasurementRecord } from '@/test/builders/measurementBuilders';
 import { createKillSwitch } from '@/test/support/createKillSwitch';
-import { getAccountScope } from '@/test/support/createTestDevice';
+import { getAccountScope } from '@/test/support/getAccountScope';
 import { listFileNames } from '@/test/support/listFileNames';
 import {
   addPhoto,

@@ -2,11 +2,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { mapPageSchema } from '@/contract/maps';
-import {
-  createTestDevice,
-  getAccountScope,
-  openTestAppScope,
-} from '@/test/support/createTestDevice';
+import { createTestDevice, openTestAppScope } from '@/test/support/createTestDevice';
+import { getAccountScope } from '@/test/support/getAccountScope';
 
 async function signIn() {
   const device = await createTestDevice();

@@ -3,7 +3,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { classifyStorageError } from '@/lib/database/storageErrors';
 import { openAppScope } from '@/stores/appScope';
 
-import { createTestDevice, getAccountScope, openTestAppScope } from '../support/createTestDevice';
+import { createTestDevice, openTestAppScope } from '../support/createTestDevice';
+import { getAccountScope } from '../support/getAccountScope';
 import { listFileNames } from '../support/listFileNames';
 import type { TestDevice } from '../support/startTestDevice';
 import { countPages, overwritePage } from './storage/damageDatabase';

@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 
-import { createTestDevice, getAccountScope, openTestAppScope } from '../support/createTestDevice';
+import { createTestDevice, openTestAppScope } from '../support/createTestDevice';
+import { getAccountScope } from '../support/getAccountScope';
 import type { TestDevice } from '../support/startTestDevice';
 import { readAppRecords } from './storage/readAppRecords';
 import {

@@ -1,5 +1,4 @@
 import { openAppScope, type AppScope } from '@/stores/appScope';
-import type { AccountScope } from '@/stores/session/accountScope';
 
 import { registerCleanup } from './cleanup';
 import { startTestDevice, type TestDevice } from './startTestDevice';
@@ -16,11 +15,4 @@ export async function openTestAppScope(device: TestDevice): Promise<AppScope> {
   const app = await openAppScope(device.services);
   registerCleanup(app.close);
   return app;
-}
-
-export function getAccountScope(app: AppScope): AccountScope {
-  const { session } = app.sessionStore.getState();
-  if (session.status === 'storageFailed') throw session.error;
-  if (session.status === 'signedOut') throw new Error('Expected a session, received signedOut');
-  return session.scope;
 }

@@ -11,7 +11,8 @@ import type { LayerViewStore } from '@/stores/maps/layerViewStore';
 import { buildLineGeometry, buildPointGeometry } from '../builders/geometryBuilders';
 import { buildFeature, TEST_ORIGIN } from '../builders/layerBuilders';
 import { registerCleanup } from './cleanup';
-import { createTestDevice, getAccountScope } from './createTestDevice';
+import { createTestDevice } from './createTestDevice';
+import { getAccountScope } from './getAccountScope';
 import { waitForDownloads, waitForLoadedLayers } from './waitForState';
 
 export const MAP_TITLE = 'Test site';

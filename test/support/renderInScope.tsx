@@ -8,7 +8,8 @@ import { AccountScopeContext } from '@/hooks/useAccountScope';
 import { AppScopeContext } from '@/hooks/useAppScope';
 
 import { registerCleanup } from './cleanup';
-import { createTestDevice, getAccountScope, openTestAppScope } from './createTestDevice';
+import { createTestDevice, openTestAppScope } from './createTestDevice';
+import { getAccountScope } from './getAccountScope';
 
 const Stack = createNativeStackNavigator();
 

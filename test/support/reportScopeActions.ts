@@ -2,7 +2,8 @@ import type { Report } from '@/domain/reports/report';
 import type { ReportScope } from '@/stores/reports/reportScope';
 
 import { buildPhotoMetadata } from '../builders/reportBuilders';
-import { createTestDevice, getAccountScope, openTestAppScope } from './createTestDevice';
+import { createTestDevice, openTestAppScope } from './createTestDevice';
+import { getAccountScope } from './getAccountScope';
 import type { TestDevice } from './startTestDevice';
 
 /** Starts the app's stores, without React, and signs in unless a session is stored. */
