@@ -3,8 +3,6 @@ import type { GlService } from '@/services/gl/glService';
 
 /** The real GL view. Only the snapshot differs: in a browser, expo-gl writes no file. */
 export function createGlStandIn(): GlService {
-  if (typeof HTMLCanvasElement === 'undefined') return createExpoGl();
-
   return createExpoGl(async ({ canvas }, drawFrame) => {
     if (!(canvas instanceof HTMLCanvasElement)) {
       throw new TypeError('gl.canvas must be an HTMLCanvasElement');

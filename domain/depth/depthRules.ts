@@ -7,7 +7,7 @@ export type DepthBasis = 'relativeZ' | 'depthField' | 'inferredZ' | 'elevation' 
 
 export type DepthReference = MapLayer['depthReference'];
 
-/** A larger z is an elevation whatever `zMode` says, so a wrong mode puts no pipe in the sky. */
+/** A z of greater magnitude is an elevation even when `zMode` is `relative`. */
 export const MAX_RELATIVE_Z_M = 60;
 
 /** An elevation further from the receiver's ground has another datum or unit, or is wrong. */

@@ -1,12 +1,12 @@
 import { computeBearingDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 
-import type { Quaternion } from './pose';
 import {
   addHeading,
   addRoll,
   computeScreenUpDirection,
   computeViewDirection,
   createIdentityQuaternion,
+  type Quaternion,
 } from './quaternion';
 
 export interface DeviceAttitude {
@@ -32,7 +32,7 @@ export interface CameraAttitude {
 
 /** North is the X axis of the world frame on iOS and the Y axis on Android. */
 const FRAME_HEADING_DEG = { ios: -90, android: 0 };
-/** Below this pitch the phone lies flat, and a slight tilt swings the view's heading right round. */
+/** Below this pitch the phone lies flat, and a slight tilt reverses the view's heading. */
 const FLAT_PITCH_DEG = -70;
 
 /** Writes the rotation from the camera to east/north/up axes that point at magnetic north. */

@@ -1,6 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 
-import type { Quaternion } from './pose';
 import {
   combineQuaternions,
   computeDotProduct,
@@ -8,6 +7,7 @@ import {
   copyQuaternion,
   createIdentityQuaternion,
   scaleQuaternion,
+  type Quaternion,
 } from './quaternion';
 
 export interface OrientationFilter {
@@ -42,7 +42,7 @@ export function createOrientationFilter(): OrientationFilter {
   let previousTimeMs = -Infinity;
   let isJumpPending = false;
 
-  function restartAt(sample: Readonly<Quaternion>): void {
+  function resetFilter(sample: Readonly<Quaternion>): void {
     copyQuaternion(sample, orientation);
     copyQuaternion(sample, previousSample);
     scaleQuaternion(derivative, 0);
@@ -56,14 +56,10 @@ export function createOrientationFilter(): OrientationFilter {
     return (2 * Math.sqrt(computeDotProduct(derivative, derivative))) / RADIANS_PER_DEGREE;
   }
 
-  function blendIn(sample: Readonly<Quaternion>, intervalS: number): void {
+  function blendSample(sample: Readonly<Quaternion>, intervalS: number): void {
     // q and -q are one rotation. Interpolation needs the one nearer to the previous sample.
-    combineQuaternions(
-      currentSample,
-      0,
-      sample,
-      computeDotProduct(sample, previousSample) < 0 ? -1 : 1,
-    );
+    copyQuaternion(sample, currentSample);
+    if (computeDotProduct(sample, previousSample) < 0) scaleQuaternion(currentSample, -1);
     const cutoffHz =
       MIN_CUTOFF_HZ + (measureSpeedDegPerS(intervalS) / REFERENCE_SPEED_DEG_PER_S) ** 2;
     const weight = computeSmoothingWeight(cutoffHz, intervalS);
@@ -83,8 +79,8 @@ export function createOrientationFilter(): OrientationFilter {
     // counts only once the next sample confirms it.
     isJumpPending = isJump && !isJumpPending;
     if (isJumpPending) return;
-    if (isContinuous && !isJump) blendIn(sample, intervalS);
-    else restartAt(sample);
+    if (isContinuous && !isJump) blendSample(sample, intervalS);
+    else resetFilter(sample);
     previousTimeMs = sensorTimeMs;
   }
 

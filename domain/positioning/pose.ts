@@ -1,11 +1,6 @@
 import type { LatLon } from '@/domain/geodesy/localFrame';
 
-export interface Quaternion {
-  x: number;
-  y: number;
-  z: number;
-  w: number;
-}
+import { createIdentityQuaternion, type Quaternion } from './quaternion';
 
 /** The filtered position and orientation of the phone, without the nudge. Reused every frame. */
 export interface Pose extends LatLon {
@@ -22,6 +17,6 @@ export function createPose(): Pose {
     lon: 0,
     hasPosition: false,
     hasOrientation: false,
-    orientation: { x: 0, y: 0, z: 0, w: 1 },
+    orientation: createIdentityQuaternion(),
   };
 }

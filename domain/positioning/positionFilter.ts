@@ -23,7 +23,7 @@ const MAX_PREDICTION_MS = 2000;
 /** Lets the measurement times catch up when the receiver's clock or link is slightly slow. */
 const CLOCK_RATE_TOLERANCE = 1.02;
 const MAX_RESTING_SPEED_MPS = 0.5;
-/** Gliding over a longer distance would draw the overlay in places that no fix supports. */
+/** Blending a larger correction would draw the overlay at positions that no fix supports. */
 const MAX_BLENDED_CORRECTION_M = 20;
 const MAX_BLEND_TIME_CONSTANT_MS = 600;
 

@@ -1,7 +1,12 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 import type { Enu } from '@/domain/geodesy/localFrame';
 
-import type { Quaternion } from './pose';
+export interface Quaternion {
+  x: number;
+  y: number;
+  z: number;
+  w: number;
+}
 
 // The functions that run for every frame or sensor sample modify an argument and allocate nothing.
 

@@ -8,6 +8,10 @@ function isColorVisible(color: Color): boolean {
   return color[3] >= MIN_VISIBLE_ALPHA;
 }
 
+export function areColorsEqual(first: Color, second: Color): boolean {
+  return first.every((channel, index) => channel === second[index]);
+}
+
 export function isWhite(color: Color): boolean {
   return Math.min(color[0], color[1], color[2]) >= MIN_WHITE_CHANNEL;
 }

@@ -36,7 +36,8 @@ function decodePicture(imageUri: string): Picture | null {
   try {
     const bytes = new Uint8Array(toByteArray(imageUri.slice(imageUri.indexOf(',') + 1)));
     const image = UPNG.decode(bytes.buffer);
-    if (!(Math.max(image.width, image.height) <= MAX_PICTURE_SIZE_PX)) return null;
+    const hasValidSize = Math.max(image.width, image.height) <= MAX_PICTURE_SIZE_PX;
+    if (!hasValidSize) return null;
     const pixels = new Uint8Array(UPNG.toRGBA8(image)[0]);
     return { widthPx: image.width, heightPx: image.height, pixels };
   } catch {

@@ -41,12 +41,16 @@ function splitWithinBounds(rings: Vector2[][], bounds: Box2, depth: number): Vec
   const axis = size.x > size.y ? 'x' : 'y';
   const limit = bounds.min[axis] + size[axis] / 2;
   const halves = validRings.map((ring) => splitRing(ring, axis, limit));
-  return (['max', 'min'] as const).flatMap((cutCorner, side) => {
-    const halfBounds = bounds.clone();
-    halfBounds[cutCorner][axis] = limit;
-    const halfRings = halves.map((half) => half[side]);
-    return splitWithinBounds(halfRings, halfBounds, depth + 1);
-  });
+  const lowerRings = halves.map(([lower]) => lower);
+  const upperRings = halves.map(([, upper]) => upper);
+  const lowerBounds = bounds.clone();
+  const upperBounds = bounds.clone();
+  lowerBounds.max[axis] = limit;
+  upperBounds.min[axis] = limit;
+  return [
+    ...splitWithinBounds(lowerRings, lowerBounds, depth + 1),
+    ...splitWithinBounds(upperRings, upperBounds, depth + 1),
+  ];
 }
 
 /** Returns polygons of few vertices that together cover exactly `rings`: an outline, then its holes. */

@@ -1,5 +1,5 @@
 import type { Enu, LatLon } from '@/domain/geodesy/localFrame';
-import type { Quaternion } from '@/domain/positioning/pose';
+import type { Quaternion } from '@/domain/positioning/quaternion';
 
 export type CameraLens =
   { type: 'perspective'; focalLengthPx: number } | { type: 'orthographic'; metersPerPx: number };

@@ -5,6 +5,7 @@ import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import type { GeometryPoint } from '@/domain/geometry/geometryPoints';
 import { getGeometryType } from '@/domain/geometry/geometryType';
 import type { LayerFeature } from '@/domain/layers/layerData';
+import { areColorsEqual } from '@/domain/symbology/colors';
 
 import type { ViewCamera } from '../cameras/ViewCamera';
 import { PIN_SIZE_RANGE_PX, PIN_STEM_LENGTH_PX } from '../shaders/markerShaders';
@@ -89,7 +90,8 @@ export function selectLabels(
   const labels: AssetLabel[] = [];
   const isTablet = view.camera.viewSizePx.x >= TABLET_MIN_WIDTH_PX;
 
-  function hasRoom(box: LabelBox, anchor: LabelAnchor, gapPx: number): boolean {
+  /** Moves `box` to `anchor` and returns whether it fits there. */
+  function tryMoveBox(box: LabelBox, anchor: LabelAnchor, gapPx: number): boolean {
     return (
       anchor.distanceM <= LABEL_RANGE_M &&
       moveLabelBox(box, anchor.position, view.camera, options.insets) &&
@@ -97,14 +99,14 @@ export function selectLabels(
     );
   }
 
-  function placeLabel(candidate: LabelCandidate, anchors: LabelAnchor[], gapPx: number): boolean {
+  function tryAddLabel(candidate: LabelCandidate, anchors: LabelAnchor[], gapPx: number): boolean {
     // The last size stands in for the next, so text is formatted only where it is likely to fit.
     let probeBox = createLabelBox(TITLE_WIDTH_RANGE_PX.min, LABEL_LINE_HEIGHT_PX, STEM_LENGTH_PX);
     for (const anchor of anchors) {
-      if (!hasRoom(probeBox, anchor, gapPx)) continue;
+      if (!tryMoveBox(probeBox, anchor, gapPx)) continue;
       const label = createLabel(candidate, anchor, view.frame, options);
       probeBox = label.box;
-      if (!hasRoom(label.box, anchor, gapPx)) continue;
+      if (!tryMoveBox(label.box, anchor, gapPx)) continue;
       label.box.isVisible = true;
       labels.push(label);
       return true;
@@ -115,12 +117,13 @@ export function selectLabels(
   for (const candidate of candidates) {
     if (labels.length === MAX_LABEL_COUNTS[isTablet ? 'tablet' : 'phone']) break;
     const isKindLabeled = labels.some(
-      ({ title, color }) => title === candidate.layer.name && `${color}` === `${candidate.color}`,
+      ({ title, color }) =>
+        title === candidate.layer.name && areColorsEqual(color, candidate.color),
     );
     if (isKindLabeled) continue;
     const previousLabel = previousLabels.find(({ feature }) => feature === candidate.feature);
-    if (previousLabel && placeLabel(candidate, [previousLabel.anchor], 0)) continue;
-    placeLabel(candidate, candidate.anchors, PLACEMENT_GAP_PX);
+    if (previousLabel && tryAddLabel(candidate, [previousLabel.anchor], 0)) continue;
+    tryAddLabel(candidate, candidate.anchors, PLACEMENT_GAP_PX);
   }
   return labels;
 }
