@@ -138,21 +138,25 @@ describe('updates', () => {
 describe('GL resources', () => {
   const annotations = [{ points: [TEST_ORIGIN], style: 'marker' as const }];
 
-  it.each(['ar', 'plan', 'belowGround'] as const)(
-    'draws the %s style with the calls that expo-gl implements, and deletes what it created',
-    (styleName) => {
-      const { scene, context, drawFrame } = createSceneFixture(
-        { layers: DEMO_LAYERS, annotations },
-        styleName,
-      );
-      const rendererResources = new Set(context.liveResources);
+  describe.each(['ar', 'plan', 'belowGround'] as const)('in the %s style', (styleName) => {
+    const content = { layers: DEMO_LAYERS, annotations };
+
+    it('draws with the calls that expo-gl implements', () => {
+      const { drawFrame } = createSceneFixture(content, styleName);
 
       expect(drawFrame().drawCallCount).toBeGreaterThan(DEMO_LAYERS.length);
+    });
+
+    it('deletes what it created', () => {
+      const { scene, context, drawFrame } = createSceneFixture(content, styleName);
+      const rendererResources = new Set(context.liveResources);
+      drawFrame();
+
       scene.releaseGlResources();
 
       expect(context.liveResources).toEqual(rendererResources);
-    },
-  );
+    });
+  });
 
   it('is tested on a context that lacks what expo-gl leaves unimplemented', () => {
     expect(createFakeGlContext(1, 1).gl.renderbufferStorageMultisample).toBeUndefined();

@@ -27,6 +27,15 @@ it.each(['Unknown', '', '0', '-9999', '300 x 450', null, undefined, 0, -1, 999, 
   },
 );
 
+it.each([
+  [0.009, null],
+  [0.01, 0.01],
+  [60, 60],
+  [60.1, null],
+])('reads a depth of %p m as %p', (value, expectedM) => {
+  expect(readLengthAttribute(value, 'm', DEPTH_RANGE_M)).toBe(expectedM);
+});
+
 it('reads a coded value from its label', () => {
   const layer = buildMapLayer({ fields: [buildField('SIZE', { codedValues: { 3: '12"' } })] });
 

@@ -1,8 +1,6 @@
 import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 
-import { createLoadArea, updateLoadArea } from './loadArea';
-import { computeScaleBar } from './scaleBar';
 import {
   computeVisibleExtent,
   convertToScreenPoint,
@@ -63,39 +61,6 @@ describe('viewport', () => {
     expect(viewport).toEqual({
       center: { lat: 0, lon: 0.01 },
       metersPerPx: expect.closeTo(2226.4 / 400),
-    });
-  });
-});
-
-describe('updateLoadArea', () => {
-  const area = createLoadArea(VIEWPORT, SIZE);
-
-  it('keeps the area through a pan within its margin', () => {
-    expect(updateLoadArea(area, panViewport(VIEWPORT, 99, -199), SIZE)).toBe(area);
-  });
-
-  it.each([
-    ['a pan past its side', panViewport(VIEWPORT, 101, 0)],
-    ['a pan past its top', panViewport(VIEWPORT, 0, 201)],
-    ['zooming out', { ...VIEWPORT, metersPerPx: 1 }],
-    ['zooming in', { ...VIEWPORT, metersPerPx: 0.25 }],
-  ])('replaces the area after %s', (_, viewport) => {
-    expect(updateLoadArea(area, viewport, SIZE).viewport).toBe(viewport);
-  });
-});
-
-describe('computeScaleBar', () => {
-  it.each([
-    [0.12, 'metric', 10, 'm', 83.33],
-    [3, 'metric', 200, 'm', 66.67],
-    [60, 'metric', 5, 'km', 83.33],
-    [0.12, 'imperial', 20, 'ft', 50.8],
-    [40, 'imperial', 2, 'mi', 80.47],
-  ] as const)('at %d m/px in %s units is %d %s', (metersPerPx, units, length, unit, widthPx) => {
-    expect(computeScaleBar(metersPerPx, 100, units)).toEqual({
-      length,
-      unit,
-      widthPx: expect.closeTo(widthPx),
     });
   });
 });

@@ -150,12 +150,14 @@ describe('GET /maps/:id', () => {
   });
 
   it('sends at most 16 requests at a time to one service', async () => {
-    const { portal, setLayers, getLayers } = await startTestBackend({
+    const { portal, layerUrl, setLayers, getLayers } = await startTestBackend({
       config: { layerTimeoutMs: 2000 },
     });
     const paths = listIds(40).map((id) => `/stalled/FeatureServer/${id}`);
     paths.forEach((path) => portal.setReply(path, () => undefined));
-    setLayers(...paths.map((path) => ({ id: path, url: portal.origin + path })));
+    const stalledLayers = paths.map((path) => ({ id: path, url: portal.origin + path }));
+    // `layerTimeoutMs` starts when a layer arrives.
+    setLayers(...stalledLayers, { id: 'water', url: layerUrl });
 
     await getLayers();
 
