@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderSignedInApp } from '../support/appActions';
-import { enterText, startReport } from '../support/reportActions';
+import { enterText, renderSignedInApp } from '../support/appActions';
+import { startReport } from '../support/reportActions';
 
 async function renderTitledDraft() {
   const app = await renderSignedInApp();

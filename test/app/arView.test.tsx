@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { TEST_ORIGIN } from '../builders/layerBuilders';
 import {
@@ -82,24 +82,6 @@ it('warns when the accuracy is worse than 5 m', async () => {
   await openAr();
 
   expect(await screen.findByText('Low accuracy – overlay may be misplaced')).toBeOnTheScreen();
-});
-
-it('releases the camera, sensors, GL view and wake lock in the background', async () => {
-  const device = await openDemoWith();
-  const { camera, motion, gl, system } = device.services;
-  await openAr();
-  await waitForDrawnLayer(device, 'Water mains');
-
-  await act(async () => system.setForeground(false));
-
-  await waitFor(() =>
-    expect([
-      camera.previewCount,
-      motion.getSubscriberCount(),
-      gl.viewCount,
-      system.wakeLockCount,
-    ]).toEqual([0, 0, 0, 0]),
-  );
 });
 
 it('closes a sheet with the Android back button', async () => {

@@ -5,11 +5,10 @@ import { translatePosition } from '@/domain/geodesy/groundOffsets';
 
 import { buildMainGeometry } from '../builders/geometryBuilders';
 import { buildFeature, TEST_ORIGIN } from '../builders/layerBuilders';
-import { openMap, pressButton, renderSignedInApp } from '../support/appActions';
+import { enterText, openMap, pressButton, renderSignedInApp } from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
 import { renderMap2d, tapBasemap, waitForLayers } from '../support/mapActions';
 import type { RenderedApp } from '../support/renderApp';
-import { enterText } from '../support/reportActions';
 import { tapMapPosition } from '../support/sceneActions';
 import { moveDevice, renderAr, saveEastNudge } from '../support/toolActions';
 

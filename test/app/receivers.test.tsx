@@ -1,7 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildLatLon } from '../builders/positioningBuilders';
-import { openTab, pressButton, pressDialogButton, renderSignedInApp } from '../support/appActions';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressDialogButton,
+  renderSignedInApp,
+} from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
 import { connectReceiver } from '../support/positioningActions';
 
@@ -9,10 +15,6 @@ async function renderConnectedReceiver() {
   const app = await renderSignedInApp();
   await connectReceiver();
   return { ...app, receiver: app.device.services.receiverTransport };
-}
-
-async function enterText(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 describe('finding a receiver', () => {

@@ -1,15 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMeasurementRecord } from '../builders/measurementBuilders';
-import { pressButton, pressDialogButton } from '../support/appActions';
+import { enterText, pressButton, pressDialogButton } from '../support/appActions';
 import { renderApp } from '../support/renderApp';
-import {
-  enterText,
-  openReport,
-  renderAppWithDraft,
-  sendReport,
-  startReport,
-} from '../support/reportActions';
+import { openReport, renderAppWithDraft, sendReport, startReport } from '../support/reportActions';
 import { createStoredDraft } from '../support/reportScopeActions';
 
 async function renderEditor(photoCount = 0) {
@@ -113,8 +107,8 @@ describe('sending', () => {
 
     await sendReport(app);
 
-    expect(screen.queryByLabelText('Title')).toBeNull();
-    expect(screen.queryByRole('button', { name: /^(Remove|Take photo)/ })).toBeNull();
+    expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Remove|Take photo)/ })).not.toBeOnTheScreen();
   });
 
   it.each([

@@ -58,3 +58,8 @@ export async function renderSignedInApp(device?: TestDevice): Promise<RenderedAp
   await signIn(app);
   return app;
 }
+
+/** Replaces the text of a field and leaves the field. */
+export async function enterText(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}

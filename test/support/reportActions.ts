@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ComposedMessage } from '../fakes/fakeMail';
-import { openTab, pressButton } from './appActions';
+import { enterText, openTab, pressButton } from './appActions';
 import { renderApp, type RenderedApp } from './renderApp';
 import { createStoredDraft } from './reportScopeActions';
 
@@ -32,11 +32,6 @@ export async function openReport(cardName: RegExp): Promise<void> {
   await openTab('Reports');
   await pressButton(cardName);
   await screen.findByRole('button', { name: 'Delete report' });
-}
-
-/** Replaces the text of a field and leaves the field. */
-export async function enterText(label: string, text: string): Promise<void> {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 export async function fillRequiredFields(): Promise<void> {

@@ -6,6 +6,7 @@ import { TEST_ORIGIN } from '../builders/layerBuilders';
 import type { ComposedMessage } from '../fakes/fakeMail';
 import { openAr, openMap, openTab, pressButton, renderSignedInApp } from './appActions';
 import { waitForLayers } from './mapActions';
+import { connectReceiver } from './positioningActions';
 import type { RenderedApp } from './renderApp';
 import { sendOpenDraft } from './reportActions';
 import type { TestDevice } from './startTestDevice';
@@ -26,8 +27,7 @@ export async function renderAr(device?: TestDevice, title?: string): Promise<Ren
 /** Opens AR View with an RTK receiver whose datum offset is confirmed as zero. */
 export async function renderArWithReceiver(): Promise<RenderedApp> {
   const app = await renderSignedInApp();
-  await openTab('Receivers');
-  await pressButton('Connect Rover 4F21');
+  await connectReceiver();
   await pressButton(/^Datum offset/);
   await pressButton('Save');
   await screen.findByText('Datum offset saved');
