@@ -1,4 +1,4 @@
-import { createGoogleBasemapAdapter } from './basemap/googleBasemapAdapter';
+import { createGoogleBasemap } from './basemap/googleBasemapAdapter';
 import { createExpoBrowserSignIn } from './browserSignIn/expoBrowserSignInAdapter';
 import { createExpoCamera } from './camera/expoCameraAdapter';
 import { createSystemClock } from './clock/systemClockAdapter';
@@ -21,7 +21,7 @@ export function createDeviceServices(): Services {
   return {
     // Without the variable the demo still works, and sign-in reports an unreachable server.
     backendUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
-    basemap: createGoogleBasemapAdapter(),
+    basemap: createGoogleBasemap(),
     browserSignIn: createExpoBrowserSignIn(),
     camera: createExpoCamera(motion),
     clock: createSystemClock(),

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-const SENSOR_ASPECT_RATIO = 4 / 3;
+import { SENSOR_ASPECT_RATIO } from '@/domain/positioning/fieldOfView';
 
 interface ViewfinderFrameProps {
   isLandscape: boolean;

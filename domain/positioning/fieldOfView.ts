@@ -11,7 +11,7 @@ const DEFAULT_FOCAL_LENGTH_35_MM = 26;
 const MAIN_CAMERA_FOCAL_LENGTH_RANGE_35_MM: NumberRange = { min: 18, max: 45 };
 /** Half the long side of a 4:3 frame with the diagonal of 35 mm film. */
 const HALF_FRAME_LENGTH_MM = 17.31;
-const FRAME_ASPECT_RATIO = 4 / 3;
+export const SENSOR_ASPECT_RATIO = 4 / 3;
 
 export function isPlausibleFocalLength(focalLength35Mm: number): boolean {
   return isInRange(focalLength35Mm, MAIN_CAMERA_FOCAL_LENGTH_RANGE_35_MM);
@@ -30,6 +30,6 @@ export function computeFocalLengthPx(
   settings: LensSettings,
 ): number {
   const shortSidePx = Math.min(widthPx, heightPx);
-  const frameLengthPx = Math.max(widthPx, heightPx, shortSidePx * FRAME_ASPECT_RATIO);
+  const frameLengthPx = Math.max(widthPx, heightPx, shortSidePx * SENSOR_ASPECT_RATIO);
   return frameLengthPx / 2 / Math.tan((computeFieldOfViewDeg(settings) * RADIANS_PER_DEGREE) / 2);
 }

@@ -8,7 +8,7 @@ import { buildSymbol } from '@/test/builders/layerBuilders';
 
 import type { BasemapHandle, BasemapProps } from './basemapService';
 import { GoogleBasemap } from './GoogleBasemap';
-import { createGoogleBasemapAdapter } from './googleBasemapAdapter';
+import { createGoogleBasemap } from './googleBasemapAdapter';
 
 const mockMapHandle = { getCamera: jest.fn(), setCamera: jest.fn() };
 
@@ -78,13 +78,13 @@ afterEach(() => jest.useRealTimers());
 
 describe('Maps key', () => {
   it('offers no basemap when the build has no key', () => {
-    expect(createGoogleBasemapAdapter().Basemap).toBeNull();
+    expect(createGoogleBasemap().Basemap).toBeNull();
   });
 
   it('offers the basemap only on the platform that has a key', () => {
     Constants.expoConfig!.extra = { hasGoogleMapsKey: { ios: true, android: false } };
 
-    expect(createGoogleBasemapAdapter().Basemap !== null).toBe(Platform.OS === 'ios');
+    expect(createGoogleBasemap().Basemap !== null).toBe(Platform.OS === 'ios');
   });
 });
 

@@ -5,13 +5,14 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SENSOR_ASPECT_RATIO } from '@/domain/positioning/fieldOfView';
+
 import type { MotionService } from '../motion/motionService';
 import { isScreenLandscape } from '../system/screenShape';
 import type { CameraPreviewProps, CameraService, StillPhoto } from './cameraService';
 import { createCaptureQueue } from './captureQueue';
 import { createStillRotationTracker, type StillRotationTracker } from './stillRotation';
 
-const SENSOR_ASPECT_RATIO = 4 / 3;
 const JPEG_QUALITY = 0.92;
 
 interface Size {

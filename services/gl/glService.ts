@@ -1,13 +1,14 @@
 import type { ComponentType } from 'react';
 import type { WebGLRenderer } from 'three';
 
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
+
 import type { Unsubscribe } from '../subscription';
 
 /** One GL context of a fixed size. It holds premultiplied colours and starts transparent. */
 export interface GlSurface {
   renderer: WebGLRenderer;
-  /** In density-independent pixels. */
-  viewSize: { widthPx: number; heightPx: number };
+  viewSize: ViewSize;
   /** Calls `onFrame` at the display's refresh rate. */
   watchFrames(onFrame: () => void): Unsubscribe;
   presentFrame(): void;
