@@ -84,6 +84,7 @@ const QUERY_METHODS = {
     listAttributes(program).findIndex((attribute) => attribute.name === name),
   getParameter(parameter: number) {
     if (parameter === CONSTANTS.VERSION) return 'OpenGL ES 3.0';
+    if (parameter === CONSTANTS.MAX_TEXTURE_SIZE) return 2048;
     return [CONSTANTS.VIEWPORT, CONSTANTS.SCISSOR_BOX].includes(parameter) ? [0, 0, 1, 1] : 16;
   },
   getProgramParameter(program: FakeProgram, parameter: number) {
@@ -112,8 +113,6 @@ export function createFakeGlContext(widthPx: number, heightPx: number): FakeGlCo
     ...QUERY_METHODS,
     drawingBufferWidth: widthPx,
     drawingBufferHeight: heightPx,
-    getParameter: (parameter: number) =>
-      parameter === CONSTANTS.MAX_TEXTURE_SIZE ? 2048 : QUERY_METHODS.getParameter(parameter),
     createProgram: () => addResource({ shaders: [] }),
     createShader: (type: number) => addResource({ type, source: '' }),
     deleteProgram: deleteResource,
