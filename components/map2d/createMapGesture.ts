@@ -1,4 +1,5 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+
 import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 
 /** A gloved finger slides a little during a tap. */

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { TextDecoder } from 'node:util';
+
 import { z } from 'zod';
 
 import type { AttributeValue, Feature } from '@/contract/features';

@@ -1,6 +1,6 @@
 import express, { type Express } from 'express';
-import { startHttpServer, type ListenOptions } from '../startHttpServer';
 
+import { startHttpServer, type ListenOptions } from '../startHttpServer';
 import { DISTRICT_CENTER } from './content/district';
 import { createItemId, type PortalMap, type OrientedPosition } from './content/portalMap';
 import { SAMPLE_MAPS } from './content/sampleMaps';

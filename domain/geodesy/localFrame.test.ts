@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { computeGeodesicEnd } from '@/test/support/geodesics';
 
 import { createLocalFrame } from './localFrame';

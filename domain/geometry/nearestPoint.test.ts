@@ -1,6 +1,7 @@
 import type { Geometry } from '@/contract/geometry';
 import { buildLineGeometry, buildSquareRing } from '@/test/builders/geometryBuilders';
 import { buildPosition, TEST_ORIGIN } from '@/test/builders/layerBuilders';
+
 import { findNearestPoint } from './nearestPoint';
 
 function findFromOrigin(geometry: Geometry) {

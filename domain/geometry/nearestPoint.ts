@@ -6,6 +6,7 @@ import {
   type LatLon,
   type LocalFrame,
 } from '@/domain/geodesy/localFrame';
+
 import { interpolateZ, type GeometryPoint } from './geometryPoints';
 
 /** For a polygon this is the nearest point of its boundary, also from the inside. */

@@ -1,4 +1,5 @@
 import { MS_PER_HOUR } from '@/domain/units/timeUnits';
+
 import type { Coverage } from './coverage';
 import type { LayerState } from './layerData';
 import type { MapLayer } from './mapLayer';

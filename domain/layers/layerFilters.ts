@@ -1,4 +1,5 @@
 import type { GeometryType } from '@/contract/layers';
+
 import { isLayerComplete, type LayerData } from './layerData';
 
 /** Includes layers whose definition could not be read, since they may be of any type. */

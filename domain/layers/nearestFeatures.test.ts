@@ -5,6 +5,7 @@ import {
 } from '@/test/builders/geometryBuilders';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import { buildLayerOf } from '@/test/builders/measurementBuilders';
+
 import { getFeatureKey } from './layerData';
 import { findNearestFeatures } from './nearestFeatures';
 

@@ -5,6 +5,7 @@ import {
   findNearestPoint,
   type NearestPoint,
 } from '@/domain/geometry/nearestPoint';
+
 import type { LayerData, LayerFeature } from './layerData';
 
 export interface NearestFeature extends LayerFeature {

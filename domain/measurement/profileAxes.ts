@@ -1,4 +1,5 @@
 import type { Rectangle } from '@/domain/viewport/screenGeometry';
+
 import type { CrossSection } from './crossSection';
 
 const MIN_DEPTH_RANGE_M = 3;

@@ -1,5 +1,6 @@
 import { clamp } from '@/domain/math/numberRange';
 import type { Rectangle } from '@/domain/viewport/screenGeometry';
+
 import type { Crossing, CrossSection } from './crossSection';
 import { createProfileAxes, type Axis } from './profileAxes';
 

@@ -1,6 +1,7 @@
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import { buildRtkFix } from '@/test/builders/positioningBuilders';
+
 import { addFixSample, averageFixes, EMPTY_FIX_SERIES, REQUIRED_FIX_COUNT } from './fixAveraging';
 import { ZERO_DATUM_OFFSET } from './gnssDevice';
 import type { PositionFix } from './positionFix';

@@ -1,5 +1,6 @@
 import { computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
 import { computeMean, computeStandardDeviation } from '@/domain/math/statistics';
+
 import type { GroundPoint, PositionFix } from './positionFix';
 
 export const REQUIRED_FIX_COUNT = 10;

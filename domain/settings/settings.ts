@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { NumberRange } from '@/domain/math/numberRange';
 
 export const DEPTH_OFFSET_RANGE_M: NumberRange = { min: 0, max: 10 };

@@ -8,6 +8,7 @@ import { computeExtentCenter } from '@/domain/geodesy/extents';
 import { computeDistanceM, computeOffset, translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import { clamp } from '@/domain/math/numberRange';
+
 import type { ScreenPoint, ViewSize } from './screenGeometry';
 
 /** What a north-up map shows. Pixels are density-independent and metres are true ground metres. */

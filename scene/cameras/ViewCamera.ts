@@ -3,6 +3,7 @@ import { Camera, Quaternion, Ray, Vector2, Vector3 } from 'three';
 import { normalizeSignedDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 import { createLocalFrame, type LocalFrame } from '@/domain/geodesy/localFrame';
 import type { ScreenPoint, ViewSize } from '@/domain/viewport/screenGeometry';
+
 import type { CameraLens, SceneCamera } from './sceneCamera';
 
 /** Within this distance of the origin, float32 resolves 0.06 mm. */

@@ -4,6 +4,7 @@ import type { Nudge } from '@/domain/positioning/nudge';
 import { createPose, type Pose } from '@/domain/positioning/pose';
 import type { Settings } from '@/domain/settings/settings';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
+
 import type { SceneCamera } from './sceneCamera';
 
 /** Returns null for an incomplete pose. The next call overwrites the result. */

@@ -3,6 +3,7 @@ import { clamp } from '@/domain/math/numberRange';
 import { addHeading } from '@/domain/positioning/quaternion';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import type { Viewport } from '@/domain/viewport/viewport';
+
 import type { SceneCamera } from './sceneCamera';
 
 /** The direction in which the camera looks at the map's centre. */

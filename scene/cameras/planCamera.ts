@@ -1,5 +1,6 @@
 import { createIdentityQuaternion } from '@/domain/positioning/quaternion';
 import type { Viewport } from '@/domain/viewport/viewport';
+
 import type { SceneCamera } from './sceneCamera';
 
 /** An orthographic picture does not depend on the eye's height, as long as it is above the scene. */

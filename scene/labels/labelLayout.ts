@@ -1,6 +1,8 @@
 import type { Vector3 } from 'three';
+
 import { clamp } from '@/domain/math/numberRange';
 import type { Rectangle, ScreenPoint } from '@/domain/viewport/screenGeometry';
+
 import type { ViewCamera } from '../cameras/ViewCamera';
 
 /** The width of the strip that controls cover along each edge of the view. */

@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { computeBearingDeg } from '@/domain/geodesy/angles';
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
-import type { ViewCamera } from '../cameras/ViewCamera';
 
+import type { ViewCamera } from '../cameras/ViewCamera';
 import { findLabelCandidates, type LabelCandidate } from './labelCandidates';
 import { areBoxesColliding, isInsideInsets, moveLabelBox } from './labelLayout';
 import { selectLabels, type AssetLabel, type LabelOptions } from './selectLabels';

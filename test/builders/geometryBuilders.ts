@@ -1,5 +1,6 @@
 import type { Feature } from '@/contract/features';
 import type { Geometry, Position } from '@/contract/geometry';
+
 import { buildFeature, buildPosition } from './layerBuilders';
 
 /** Metres from `TEST_ORIGIN`, and an optional raw z. */

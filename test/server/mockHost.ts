@@ -1,4 +1,5 @@
 import express, { type Response } from 'express';
+
 import { startHttpServer } from '@/dev/startHttpServer';
 
 export interface MockRequest {

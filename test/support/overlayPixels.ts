@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { PNG } from 'pngjs';
+
 import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 
 export type Axis = keyof ScreenPoint;

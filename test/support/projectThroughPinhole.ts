@@ -1,4 +1,5 @@
 import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
+
 import { VIEW_SIZE } from './sceneFixture';
 
 export interface PinholeView {
