@@ -44,6 +44,15 @@ export type ZMode = z.infer<typeof zModeSchema>;
 export const lengthUnitSchema = z.enum(['m', 'cm', 'mm', 'ft', 'usFt', 'in']);
 export type LengthUnit = z.infer<typeof lengthUnitSchema>;
 
+export const METERS_PER_UNIT: Record<LengthUnit, number> = {
+  m: 1,
+  cm: 0.01,
+  mm: 0.001,
+  ft: 0.3048,
+  usFt: 1200 / 3937,
+  in: 0.0254,
+};
+
 const geometryTypeSchema = z.enum(['point', 'polyline', 'polygon']);
 export type GeometryType = z.infer<typeof geometryTypeSchema>;
 

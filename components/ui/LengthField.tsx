@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { METERS_PER_UNIT } from '@/contract/layers';
 import type { NumberRange } from '@/domain/math/numberRange';
 import type { UnitSystem } from '@/domain/settings/settings';
-import { BASE_UNIT_BY_SYSTEM, METERS_PER_UNIT } from '@/domain/units/lengthUnits';
+import { BASE_UNIT_BY_SYSTEM } from '@/domain/units/lengthUnits';
 import { parseLength } from '@/domain/units/parseLength';
 import { useFormatter } from '@/hooks/useSettings';
 

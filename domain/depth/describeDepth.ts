@@ -1,9 +1,9 @@
 import type { Feature } from '@/contract/features';
+import { METERS_PER_UNIT } from '@/contract/layers';
 import { computeDistanceM } from '@/domain/geodesy/groundOffsets';
 import type { GeometryPoint } from '@/domain/geometry/geometryPoints';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
-import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
 
 import {
   classifyZ,

@@ -1,8 +1,7 @@
 import type { Attributes, AttributeValue } from '@/contract/features';
-import type { LengthUnit } from '@/contract/layers';
+import { METERS_PER_UNIT, type LengthUnit } from '@/contract/layers';
 import type { LengthFieldMapping, MapLayer } from '@/domain/layers/mapLayer';
 import type { NumberRange } from '@/domain/math/numberRange';
-import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
 import { parseLength } from '@/domain/units/parseLength';
 
 import { MAX_RELATIVE_Z_M } from './depthRules';

@@ -1,8 +1,7 @@
-import type { LengthUnit } from '@/contract/layers';
+import { METERS_PER_UNIT, type LengthUnit } from '@/contract/layers';
 import { isInRange, type NumberRange } from '@/domain/math/numberRange';
 
 import { convertToLatinDigits } from './latinDigits';
-import { METERS_PER_UNIT } from './lengthUnits';
 
 export type ParsedLength =
   { status: 'valid'; lengthM: number } | { status: 'notALength' | 'outOfRange' | 'ambiguous' };

@@ -1,5 +1,5 @@
+import { METERS_PER_UNIT } from '@/contract/layers';
 import type { UnitSystem } from '@/domain/settings/settings';
-import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
 
 const FEET_PER_MILE = 5280;
 

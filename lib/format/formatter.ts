@@ -1,7 +1,8 @@
+import { METERS_PER_UNIT } from '@/contract/layers';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 import type { UnitSystem } from '@/domain/settings/settings';
 import { convertToLatinDigits } from '@/domain/units/latinDigits';
-import { BASE_UNIT_BY_SYSTEM, METERS_PER_UNIT } from '@/domain/units/lengthUnits';
+import { BASE_UNIT_BY_SYSTEM } from '@/domain/units/lengthUnits';
 import { roundHalfUp } from '@/domain/units/roundHalfUp';
 import { MS_PER_MINUTE } from '@/domain/units/timeUnits';
 

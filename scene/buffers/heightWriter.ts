@@ -1,5 +1,5 @@
+import { METERS_PER_UNIT } from '@/contract/layers';
 import { selectDepthBasis } from '@/domain/depth/depthRules';
-import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
 
 import type { BuildSettings } from './buildSettings';
 import { FIELD_OFFSETS, HEIGHT_KIND } from './vertexLayouts';

@@ -1,4 +1,4 @@
-import pLimit, { type Limit } from 'p-limit';
+import createLimiter, { type Limit } from 'p-limit';
 
 import { HttpError } from '../httpError';
 import { MAX_CONCURRENT_REQUESTS_PER_HOST, MAX_CONCURRENT_REQUESTS_PER_SERVICE } from '../limits';
@@ -13,7 +13,7 @@ export function createConcurrencyLimiter(deadlineMs: number): ConcurrencyLimiter
   const limitsByKey = new Map<string, Limit>();
 
   function getLimit(key: string, maxCount: number): Limit {
-    const limit = limitsByKey.get(key) ?? pLimit(maxCount);
+    const limit = limitsByKey.get(key) ?? createLimiter(maxCount);
     limitsByKey.set(key, limit);
     return limit;
   }

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSheetHeightRatio } from '@/components/ui/useSheetHeightRatio';
+import { METERS_PER_UNIT } from '@/contract/layers';
 import { filterLayersByType, listMissingLayerNames } from '@/domain/layers/layerFilters';
 import { computeCrossSection } from '@/domain/measurement/crossSection';
 import {
@@ -15,7 +16,6 @@ import {
   getSectionEnds,
   MAX_LINE_DISTANCE_M,
 } from '@/domain/measurement/sectionLine';
-import { METERS_PER_UNIT } from '@/domain/units/lengthUnits';
 import { useAddToReport } from '@/hooks/useAddToReport';
 import { useObservation, type Observation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';

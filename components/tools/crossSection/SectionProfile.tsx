@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { METERS_PER_UNIT } from '@/contract/layers';
 import type { Crossing, CrossSection } from '@/domain/measurement/crossSection';
 import { computeProfileLayout, PROFILE_HEIGHT_PX } from '@/domain/measurement/profileLayout';
-import { BASE_UNIT_BY_SYSTEM, METERS_PER_UNIT } from '@/domain/units/lengthUnits';
+import { BASE_UNIT_BY_SYSTEM } from '@/domain/units/lengthUnits';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatShortDepth } from '@/lib/depth/formatDepth';
 import { formatPlacement, summarizeCrossSection } from '@/lib/measurement/describeCrossSection';

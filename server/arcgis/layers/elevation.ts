@@ -8,13 +8,13 @@ import { ignoreInvalid, optionalNumber, optionalText } from '../replySchemas';
 import type { LayerDefinition } from './layerDefinition';
 
 /** Covers the spellings of `heightModelInfo`, `elevationInfo` and well-known text. */
-const UNIT_PATTERNS: { pattern: RegExp; unit: LengthUnit; lengthM: number }[] = [
-  { pattern: /^(us-f(oo|ee)t|foot_us)$/i, unit: 'usFt', lengthM: 1200 / 3937 },
-  { pattern: /f(oo|ee)t/i, unit: 'ft', lengthM: 0.3048 },
-  { pattern: /inch/i, unit: 'in', lengthM: 0.0254 },
-  { pattern: /^centimeter/i, unit: 'cm', lengthM: 0.01 },
-  { pattern: /^millimeter/i, unit: 'mm', lengthM: 0.001 },
-  { pattern: /^meter/i, unit: 'm', lengthM: 1 },
+const UNIT_PATTERNS: { pattern: RegExp; unit: LengthUnit }[] = [
+  { pattern: /^(us-f(oo|ee)t|foot_us)$/i, unit: 'usFt' },
+  { pattern: /f(oo|ee)t/i, unit: 'ft' },
+  { pattern: /inch/i, unit: 'in' },
+  { pattern: /^centimeter/i, unit: 'cm' },
+  { pattern: /^millimeter/i, unit: 'mm' },
+  { pattern: /^meter/i, unit: 'm' },
 ];
 
 const elevationInfoSchema = z.object({
@@ -26,8 +26,8 @@ const elevationInfoSchema = z.object({
 });
 type ElevationInfo = z.infer<typeof elevationInfoSchema>;
 
-function findUnit(unitName = 'meters'): (typeof UNIT_PATTERNS)[number] | undefined {
-  return UNIT_PATTERNS.find(({ pattern }) => pattern.test(unitName));
+function findUnit(unitName = 'meters'): LengthUnit | undefined {
+  return UNIT_PATTERNS.find(({ pattern }) => pattern.test(unitName))?.unit;
 }
 
 function isRelativeMode({ mode }: ElevationInfo): boolean {
@@ -63,15 +63,15 @@ function readZUnit({
 }: LayerDefinition): LengthUnit {
   const wkt = readWkt(sourceSpatialReference ?? extent?.spatialReference);
   const wktUnitName = [...wkt.matchAll(/UNIT\["(\w+)"/g)].at(-1)?.[1];
-  return findUnit(heightModelInfo?.heightUnit ?? wktUnitName)?.unit ?? 'm';
+  return findUnit(heightModelInfo?.heightUnit ?? wktUnitName) ?? 'm';
 }
 
 function readDepthOffsetM(elevationInfo: ElevationInfo): number | null {
   const { offset = 0, unit, featureExpressionInfo } = elevationInfo;
-  const unitLengthM = findUnit(unit)?.lengthM;
+  const offsetUnit = findUnit(unit);
   const isConstant = (featureExpressionInfo?.expression ?? '0') === '0';
   const isBelowGround = isRelativeMode(elevationInfo) && isConstant && offset < 0;
-  return isBelowGround && unitLengthM !== undefined ? -offset * unitLengthM : null;
+  return isBelowGround && offsetUnit !== undefined ? -offset * METERS_PER_UNIT[offsetUnit] : null;
 }
 
 export function normalizeElevation(

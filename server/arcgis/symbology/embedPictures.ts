@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import createLimiter from 'p-limit';
 
 import type { GeometryType } from '@/contract/layers';
 import { FALLBACK_SYMBOL, scaleAlpha, type MapSymbol, type Renderer } from '@/contract/renderer';
@@ -27,7 +27,7 @@ async function loadPicture(uri: string, loadImage: ImageLoader): Promise<Picture
 /** The result omits each picture that failed, came too late or exceeds `MAX_PICTURE_COUNT`. */
 async function loadPictures(uris: string[], loadImage: ImageLoader): Promise<Map<string, Picture>> {
   const pictures = new Map<string, Picture>();
-  const limit = pLimit(MAX_CONCURRENT_PICTURE_COUNT);
+  const limit = createLimiter(MAX_CONCURRENT_PICTURE_COUNT);
   const loads = uris
     .slice(0, MAX_PICTURE_COUNT)
     .map((uri) => limit(async () => pictures.set(uri, await loadPicture(uri, loadImage))));
