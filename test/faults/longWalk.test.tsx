@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 
 import { waitFor } from '@testing-library/react-native';
 
@@ -40,6 +41,12 @@ const MAX_HEAP_GROWTH_BYTES = 2_000_000;
 const FULL_WALK_TIMEOUT_MS = 30 * 60_000;
 const itInFullWalk = process.env.FAULT_WALK === 'full' ? it : it.skip;
 
+async function waitForStableValue<Value>(readValue: () => Value): Promise<Value> {
+  const value = readValue();
+  await delay(SETTLE_DURATION_MS);
+  return isDeepStrictEqual(readValue(), value) ? value : waitForStableValue(readValue);
+}
+
 function publishRoute({ portal }: TestDevice, lengthM: number): void {
   const offsetsM = Array.from(
     { length: lengthM / ASSET_SPACING_M },
@@ -68,8 +75,7 @@ async function openRoute(lengthM: number) {
   await renderSignedInApp(device);
   await openMap(MAP_TITLE);
 
-  async function countResources() {
-    await delay(SETTLE_DURATION_MS);
+  function countResources() {
     return {
       glResourceCount: gl.getLiveResourceCount(),
       glViewCount: gl.viewCount,
@@ -81,7 +87,7 @@ async function openRoute(lengthM: number) {
       timerCount: pendingTimers.size,
     };
   }
-  return { device, countResources };
+  return { device, countResources: () => waitForStableValue(countResources) };
 }
 
 async function moveUser({ services }: TestDevice, eastM: number): Promise<void> {
