@@ -1,7 +1,7 @@
 import { lookup as findCoordinateSystem } from '@esri/proj-codes';
 import { z } from 'zod';
 
-import type { Layer, LengthUnit, ZMode } from '@/contract/layers';
+import { METERS_PER_UNIT, type Layer, type LengthUnit, type ZMode } from '@/contract/layers';
 
 import type { SpatialReference } from '../features/spatialReference';
 import { ignoreInvalid, optionalNumber, optionalText } from '../replySchemas';
