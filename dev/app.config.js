@@ -5,5 +5,5 @@ module.exports = {
   slug,
   version,
   platforms: ['web'],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };

@@ -14,6 +14,26 @@ interface ArGuideProps {
   onFinish(): void;
 }
 
+function PageIndicator({ pageIndex }: { pageIndex: number }): ReactElement {
+  const { t } = useTranslation();
+  const counts = { pageNumber: pageIndex + 1, pageCount: GUIDE_TOPICS.length };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('ar.guide.progress', counts)}
+      className="flex-row justify-center gap-2"
+    >
+      {GUIDE_TOPICS.map((topic, index) => (
+        <View
+          key={topic}
+          className={`h-2 rounded-full ${index === pageIndex ? 'w-6 bg-primary' : 'w-2 bg-border'}`}
+        />
+      ))}
+    </View>
+  );
+}
+
 export function ArGuide({ onBack, onFinish }: ArGuideProps): ReactElement {
   const { t } = useTranslation();
   const [pageIndex, setPageIndex] = useState(0);
@@ -26,13 +46,8 @@ export function ArGuide({ onBack, onFinish }: ArGuideProps): ReactElement {
       <ScreenBody>
         <View className="grow justify-center gap-5">
           <GuideIllustration topic={topic} />
-          <View className="min-h-44 gap-2">
-            <Text variant="mono" color="heading" className="text-center">
-              {t('ar.guide.progress', {
-                pageNumber: pageIndex + 1,
-                pageCount: GUIDE_TOPICS.length,
-              })}
-            </Text>
+          <PageIndicator pageIndex={pageIndex} />
+          <View className="min-h-32 gap-2">
             <LiveText role="heading" variant="title" className="text-center">
               {t(`ar.guide.${topic}.title`)}
             </LiveText>

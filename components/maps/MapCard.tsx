@@ -35,7 +35,9 @@ export function MapCard({ map, onPress }: { map: LibraryMap; onPress(): void }):
           </Caption>
           <OfflineBadge map={map} />
         </View>
-        <Icon name="chevron-forward" size={20} color="heading" />
+        <View className="-mx-1.5">
+          <Icon name="chevron-forward" size={20} color="heading" />
+        </View>
       </View>
     </Card>
   );

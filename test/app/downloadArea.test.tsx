@@ -110,7 +110,7 @@ describe('a stale copy', () => {
     const app = await renderDownloadedMap();
     app.device.portal.touchMap(DOWNLOADED_MAP_TITLE);
     await app.restart();
-    await screen.findByText('Offline copy out of date');
+    await screen.findByText('Offline, out of date');
     await openMap(DOWNLOADED_MAP_TITLE);
     await screen.findByText(/^The map has changed since/);
     return app;

@@ -27,11 +27,11 @@ function LayerFilter({ layers, layerId, onChange }: LayerFilterProps): ReactElem
     .reverse();
   if (layerOptions.length < 2 && layerId === null) return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-[18px]">
       <View
         role="radiogroup"
         aria-label={t('tools.picker.layerFilter')}
-        className="flex-row gap-x-2"
+        className="flex-row gap-x-2 px-[18px]"
       >
         {[{ id: null, name: t('tools.picker.allLayers') }, ...layerOptions].map(({ id, name }) => (
           <Chip
@@ -66,8 +66,10 @@ export function NearbyAssetsSheet({
 
   return (
     <Sheet title={t(`tools.names.${purpose}`)} onClose={onClose}>
-      <View className="-mb-1">
-        <Text color="text-muted">{t(`tools.picker.prompt.${purpose}`)}</Text>
+      <View className="-my-1 gap-1">
+        {purpose !== 'nearby' && (
+          <Text color="text-muted">{t(`tools.picker.prompt.${purpose}`)}</Text>
+        )}
         <LayerFilter layers={suitableLayers} layerId={layerId} onChange={setLayerId} />
       </View>
       <MissingLayersBanner layerNames={listMissingLayerNames(listedLayers)} />

@@ -22,21 +22,21 @@ export const ar = {
     trace: {
       title: 'Follow the dashed trace',
       message:
-        'A buried tube lines up with the wrong patch of road. The dashed trace lies on the ground directly above it, and drop lines join the two.',
+        'Each tube is a pipe or cable, drawn at its depth. The dashed trace marks the ground directly above it.',
     },
     band: {
-      title: 'It can be anywhere in the band',
+      title: 'Allow for the whole band',
       message:
-        'The stippled band adds up the error of your position, your compass and the record. A GNSS receiver narrows it. Always get a locate before digging.',
+        'The asset can be anywhere in the dotted band. A GNSS receiver narrows it. Always get a locate before digging.',
     },
     depth: {
-      title: 'Know where a depth came from',
+      title: 'Check the depth label',
       message:
-        'Recorded depths come from the asset record. Estimated ones are worked out from its height. A hollow tube with hoops is only assumed: nobody recorded its depth.',
+        'A solid tube has a recorded depth, or one estimated from its elevation. A hollow tube’s depth is only assumed.',
       recordedLabel: 'Water · {{depth}}',
     },
     align: {
-      title: 'Align to something you can see',
+      title: 'Align to what you see',
       message:
         'Open Nudge and choose Align to an asset. Stand on a manhole to correct the shift, then aim at a distant one to correct the rotation.',
     },

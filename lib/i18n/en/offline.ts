@@ -9,7 +9,7 @@ export const offline = {
     downloading: 'Downloading {{percent}}%',
     ready: 'Offline',
     failed: 'Download failed',
-    stale: 'Offline copy out of date',
+    stale: 'Offline, out of date',
   },
   statusWithCopy: {
     queued: 'Update queued',

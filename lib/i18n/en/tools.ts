@@ -36,7 +36,6 @@ export const tools = {
   ignoresNudge: 'Measured without the nudge.',
   picker: {
     prompt: {
-      nearby: 'Recorded assets, nearest first.',
       guidance: 'Which asset are you looking for?',
       asBuilt: 'Which asset are you checking?',
       boundary: 'Which area are you checking?',

@@ -136,6 +136,20 @@ const arScenario: Scenario = {
 
 const demoScenario: Scenario = {
   name: 'demo',
+  async run({ page, captureState }) {
+    await pressButton(page, 'Try demo');
+    await waitForText(page, 'Demo street');
+    await captureState('demo-library');
+    await openMap(page, 'Demo street');
+    await captureState('demo-map-detail');
+    await openAr(page);
+    await waitForLayers(page);
+    await captureState('demo-ar');
+  },
+};
+
+const permissionsScenario: Scenario = {
+  name: 'permissions',
   options: {
     simulator: {
       permissions: { camera: 'undetermined', location: 'denied', bluetooth: 'granted' },
@@ -143,18 +157,15 @@ const demoScenario: Scenario = {
   },
   async run({ page, captureState }) {
     await openDemoMap(page);
-    await captureState('demo-map-detail');
     await pressButton(page, 'Open AR');
+    await captureState('demo-guide');
     await pressButton(page, 'Skip');
     await captureState('ar-camera-permission');
     await pressButton(page, 'Continue');
     await captureState('ar-location-denied');
     await pressButton(page, 'Continue without location');
     await waitForLayers(page);
-    await captureState('demo-ar');
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Back');
-    await captureState('demo-library');
+    await captureState('demo-ar-without-location');
   },
 };
 
@@ -166,4 +177,5 @@ export const scenarios = [
   settingsScenario,
   arScenario,
   demoScenario,
+  permissionsScenario,
 ];

@@ -48,7 +48,7 @@ export const scenarios: Scenario[] = [
 
       portal.touchMap('Downtown utilities');
       await page.reload();
-      await waitForText(page, 'Offline copy out of date');
+      await waitForText(page, 'Offline, out of date');
       await captureState('library', () => waitForImages(page, 4));
       await openMap(page);
       await captureState('stale');
