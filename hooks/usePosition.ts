@@ -25,16 +25,6 @@ export function usePositionValue<Value>(selectValue: (status: PositionStatus) =>
   return useStore(useAppScope().positioning.poseStore, selectValue);
 }
 
-/** Places the user at `position` while there is no fix. Only the demo may do that. */
-export function useFallbackPosition(position: LatLon | null): void {
-  const { addFallbackPosition } = useAppScope().positioning;
-  const lat = position?.lat;
-  const lon = position?.lon;
-  useEffect(() => {
-    if (lat !== undefined && lon !== undefined) return addFallbackPosition({ lat, lon });
-  }, [addFallbackPosition, lat, lon]);
-}
-
 function createCoarseSelector(stepM: number): (status: PositionStatus) => LatLon | null {
   let coarsePosition: LatLon | null = null;
   return ({ position }) => {
