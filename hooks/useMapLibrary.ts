@@ -93,8 +93,9 @@ export function useMapLibrary(searchText: string): MapLibrary {
     isRefreshing: refreshMutation.isPending,
     refresh: () => refreshMutation.mutate(),
     loadMore() {
-      if (pages && query.hasNextPage && !query.isFetching)
+      if (pages && query.hasNextPage && !query.isFetching) {
         query.fetchNextPage({ throwOnError: true }).catch(showError);
+      }
     },
   };
 }

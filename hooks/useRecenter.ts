@@ -36,9 +36,12 @@ export function useRecenter(store: ViewportStore): () => void {
     if (position) return store.getState().showPosition(position, 'following');
 
     store.setState({ mode: 'locating' });
-    if (permissions.location === 'granted')
+    if (permissions.location === 'granted') {
       showToast({ message: t('map2d.waitingForPosition'), tone: 'warning' });
-    else if (permissions.location === 'undetermined') askForPermission().catch(showError);
-    else offerSettings().catch(showError);
+    } else if (permissions.location === 'undetermined') {
+      askForPermission().catch(showError);
+    } else {
+      offerSettings().catch(showError);
+    }
   };
 }

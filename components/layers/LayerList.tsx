@@ -22,8 +22,9 @@ export function LayerList({ layers, onOpenSettings, onRetry }: LayerListProps): 
 
   function renderStatus({ name, status }: MapLayer): ReactElement | null {
     if (status === 'available') return null;
-    if (status !== 'failed')
+    if (status !== 'failed') {
       return <LayerStatusBadge status={status} className="mt-1 self-start" />;
+    }
     return <LayerStateRow layerName={name} state={{ status, fetchedAt: null }} onRetry={onRetry} />;
   }
 

@@ -94,8 +94,9 @@ export function PlaceResults({ text, store, onSelect }: PlaceResultsProps): Reac
       );
     }
     case 'ready':
-      if (search.places.length === 0)
+      if (search.places.length === 0) {
         return <Notice icon="search-outline" text={t('map2d.search.noResults')} />;
+      }
       return search.places.map((place, index) => (
         <ListRow
           key={index}

@@ -30,8 +30,9 @@ export function PlanPane({
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is covered by another can be laid out with no size.
-    if (layout.height > 0)
+    if (layout.height > 0) {
       store.getState().setSize({ widthPx: layout.width, heightPx: layout.height });
+    }
   }
 
   return (

@@ -23,8 +23,9 @@ export function usePickAtPosition({
     Keyboard.dismiss();
     if (!onPick) return;
     const result = pickAtPosition(layers, position, store.getState().viewport.metersPerPx);
-    if (result.status === 'tooMany')
+    if (result.status === 'tooMany') {
       return showToast({ message: t('map2d.zoomInToPick'), tone: 'warning' });
+    }
     onPick(result.hits);
     const opensSheet = result.hits.length > 0 && !selection;
     if (opensSheet) moveAboveSheet(position);

@@ -15,8 +15,9 @@ function describeStatus({ report, sendBlocker, saveFailure }: ReportEditorState)
   icon: IconName;
   text: string;
 } {
-  if (sendBlocker)
+  if (sendBlocker) {
     return { icon: 'information-circle-outline', text: describeSendBlocker(sendBlocker) };
+  }
   if (saveFailure) return { icon: 'alert-circle-outline', text: i18n.t('reports.badges.unsaved') };
   return report.status === 'sent'
     ? { icon: 'lock-closed-outline', text: i18n.t('reports.editor.readOnly') }

@@ -96,8 +96,9 @@ export function createFormatter(units: UnitSystem, locale: string): Formatter {
     formatAge(isoTime, nowMs) {
       const elapsedMs = nowMs - Date.parse(isoTime);
       // After the clock is set back, old data must not read as "just now".
-      if (elapsedMs < -MS_PER_MINUTE)
+      if (elapsedMs < -MS_PER_MINUTE) {
         return i18n.t('common.age.date', { date: formatDate(isoTime) });
+      }
       return formatElapsedTime(elapsedMs);
     },
     formatSignedLength(lengthM, decimalPlaces = 1) {

@@ -74,8 +74,9 @@ function listOverlayRows(
   formatter: Formatter,
 ): LabeledValue[] {
   const rows = [createRow('overlay', i18n.t('reports.email.overlayDrawn'))];
-  if (missingLayerNames.length > 0)
+  if (missingLayerNames.length > 0) {
     rows.push(createRow('missingLayers', missingLayerNames.join(', ')));
+  }
   if (!isZeroNudge(nudge)) rows.push(createRow('nudge', describeNudge(nudge, formatter)));
   return rows;
 }

@@ -18,8 +18,9 @@ export function startConnectivityMonitor(
   const unsubscribe = deviceStore.subscribe((device, previousDevice) => {
     const hasConnectivityChanged = device.isOnline !== previousDevice.isOnline;
     if (hasConnectivityChanged) emitEvent('connectivityChanged');
-    if (hasConnectivityChanged || device.isForeground !== previousDevice.isForeground)
+    if (hasConnectivityChanged || device.isForeground !== previousDevice.isForeground) {
       emitRetryDue();
+    }
   });
   signal.addEventListener('abort', () => {
     clearInterval(timer);

@@ -45,10 +45,12 @@ export function createDownloadQueue(
     pendingCopyId,
   }: PackageRecord): OfflinePackage {
     const base = { id, webMapId, extent, copy, progress: 0, failure: null };
-    if (pendingCopyId === null)
+    if (pendingCopyId === null) {
       return { ...base, status: copy?.isStale ? 'stale' : 'ready', progress: 1 };
-    if (activeDownload?.packageId === id)
+    }
+    if (activeDownload?.packageId === id) {
       return { ...base, status: 'downloading', progress: activeDownload.progress };
+    }
     const failure = failuresByPackageId.get(id);
     return failure ? { ...base, status: 'failed', failure } : { ...base, status: 'queued' };
   }
@@ -123,8 +125,9 @@ export function createDownloadQueue(
 
   resources.watchEvent('retryDue', () => {
     for (const [packageId, failure] of failuresByPackageId) {
-      if (failure.cause === 'error' && isTransientError(failure.error))
+      if (failure.cause === 'error' && isTransientError(failure.error)) {
         failuresByPackageId.delete(packageId);
+      }
     }
     startNextDownload();
   });

@@ -97,9 +97,11 @@ export function createLayerViewStore(
     const isOutsideDownloadedArea =
       accessibleLayers.length > 0 &&
       accessibleLayers.every(({ isOutsideStoredArea }) => isOutsideStoredArea);
-    if (!shallow(layers, previousState.layers)) store.setState({ layers, isOutsideDownloadedArea });
-    else if (isOutsideDownloadedArea !== previousState.isOutsideDownloadedArea)
+    if (!shallow(layers, previousState.layers)) {
+      store.setState({ layers, isOutsideDownloadedArea });
+    } else if (isOutsideDownloadedArea !== previousState.isOutsideDownloadedArea) {
       store.setState({ isOutsideDownloadedArea });
+    }
   }
 
   function closeLoader(layerId: string): void {

@@ -120,8 +120,9 @@ export function createPackageEstimator(resources: MapResources): PackageEstimato
     estimateParts,
     async estimatePackage(webMapId, extent, signal) {
       let record = await webMaps.readWebMap(webMapId);
-      if (!record || findFailedLayer(record.map))
+      if (!record || findFailedLayer(record.map)) {
         record = await fetchWebMap(resources, webMapId, signal);
+      }
       const size = sumSizes(await estimateParts(record.map, extent, signal));
       return {
         ...size,

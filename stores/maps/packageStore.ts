@@ -87,8 +87,9 @@ export async function createPackageStore(
     try {
       const refusal =
         checkPackageArea(extent) ?? (await estimator.estimatePackage(webMapId, extent)).refusal;
-      if (!refusal)
+      if (!refusal) {
         await queue.changePackages([], () => repository.createPackage(webMapId, extent));
+      }
       return refusal;
     } catch (error) {
       throw unwrapLayerError(error).error;

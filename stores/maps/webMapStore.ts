@@ -85,8 +85,9 @@ export function createWebMapStore(
 
   function deriveResult(): WebMapLoadResult {
     const { record, error, confirmedAtMs } = loadState;
-    if (!loadState.hasReadStorage)
+    if (!loadState.hasReadStorage) {
       return error ? { status: 'error', error } : { status: 'loading' };
+    }
     const isDownloaded = packageStore.getState().downloadedMaps.some(({ id }) => id === webMapId);
     // A map that is already open keeps working from the browsing cache when the network drops.
     const canOpen = isOnline() || isDownloaded || confirmedAtMs !== null;
@@ -158,8 +159,9 @@ export function createWebMapStore(
 
   function retryAfterFailure(): void {
     const hasFailedLayer = loadState.record?.map.layers.some(hasTransientFailure);
-    if (!loadState.activeLoad && (hasFailedLayer || isTransientError(loadState.error)))
+    if (!loadState.activeLoad && (hasFailedLayer || isTransientError(loadState.error))) {
       void loadMap();
+    }
   }
 
   function startSubscriptions(): void {

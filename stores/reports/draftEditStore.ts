@@ -39,8 +39,9 @@ export function createDraftEditStore(
       updateEdit(reportId, { changes });
       try {
         await saveChanges(reportId, changes);
-        if (get().editsByReportId[reportId]?.saveFailure)
+        if (get().editsByReportId[reportId]?.saveFailure) {
           updateEdit(reportId, { saveFailure: null });
+        }
       } catch (error) {
         updateEdit(reportId, { saveFailure: { error } });
       }
