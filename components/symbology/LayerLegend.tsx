@@ -70,10 +70,10 @@ export function LayerLegend({ layer }: LayerLegendProps): ReactElement | null {
         <View
           role="list"
           aria-label={t('symbology.legend', { layerName })}
-          className="flex-row flex-wrap gap-x-4 gap-y-1"
+          className="flex-row flex-wrap gap-x-3 gap-y-1"
         >
           {visibleEntries.map(({ symbol, label }, index) => (
-            <View key={index} role="listitem" className="max-w-full flex-row items-center gap-1.5">
+            <View key={index} role="listitem" className="max-w-full flex-row items-center gap-1">
               <SymbolSwatch symbol={symbol} geometryType={geometryType} sizePx={SWATCH_SIZE_PX} />
               <Caption className="shrink">{formatLabel(label, t, locale)}</Caption>
             </View>

@@ -93,7 +93,7 @@ export function Sheet({
       >
         <GestureDetector gesture={dragGesture}>
           <View className="pl-[18px] pr-1.5">
-            <View className="mt-2 h-[5px] w-11 self-center rounded-full bg-header" />
+            <View className="mb-0.5 mt-2 h-[5px] w-11 self-center rounded-full bg-header" />
             <View className="flex-row items-center">
               <FontScaleLimit>
                 <View className="flex-1 flex-row flex-wrap items-center">

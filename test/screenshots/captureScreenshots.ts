@@ -11,6 +11,8 @@ import { MARK_DRAWN_CANVASES_SCRIPT, waitUntilDrawn } from './waitUntilDrawn';
 
 const SCENARIOS_DIRECTORY = path.join(__dirname, 'scenarios');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+/** Software rendering of a tablet's screen is slow on a busy machine. */
+const ACTION_TIMEOUT_MS = 120_000;
 
 const { values: options } = parseArgs({
   options: {
@@ -25,6 +27,7 @@ async function runScenario(areaName: string, scenario: Scenario): Promise<void> 
   const { page } = preview;
   const directoryName = options['large-text'] ? `${areaName}-large-text` : areaName;
   const scenarioSize = page.viewportSize()!;
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.addInitScript(MARK_DRAWN_CANVASES_SCRIPT);
   await page.evaluate(MARK_DRAWN_CANVASES_SCRIPT);
   if (options['large-text']) await page.evaluate(LARGE_TEXT_SCRIPT);

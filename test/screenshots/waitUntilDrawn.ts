@@ -4,21 +4,22 @@ import type { Page } from 'playwright-core';
 const LAYOUT_DELAY_MS = 600;
 const LABEL_DELAY_MS = 300;
 
-/** A WebGL canvas cannot be read between frames, so its first draw call sets `data-drawn`. */
+/** A WebGL canvas cannot be read between frames, so its first draw call records its size. */
 export const MARK_DRAWN_CANVASES_SCRIPT = `
   for (const name of ['clear', 'drawArrays', 'drawElements']) {
     const drawFunction = WebGL2RenderingContext.prototype[name];
     WebGL2RenderingContext.prototype[name] = function (...parameters) {
-      this.canvas.dataset.drawn ??= '';
+      this.canvas.dataset.drawnSize ??= [this.canvas.clientWidth, this.canvas.clientHeight].join();
       return drawFunction.apply(this, parameters);
     };
   }
   undefined`;
 
-const PENDING_SELECTOR = [
-  '[data-testid="gl-view"]:not(:has(canvas[data-drawn]))',
-  '[aria-label*="layers complete"][aria-busy="true"]',
-].join();
+const IS_GL_DRAWN_SCRIPT = `
+  [...document.querySelectorAll('[data-testid="gl-view"]')].every((view) =>
+    view.clientWidth === 0 ||
+    view.querySelector('canvas')?.dataset.drawnSize === [view.clientWidth, view.clientHeight].join())`;
+const LOADING_BADGE_SELECTOR = '[aria-label*="layers complete"][aria-busy="true"]:visible';
 
 /** Waits for the layers and the first GL frame, since each screen size has its own GL context. */
 export async function waitUntilDrawn(page: Page): Promise<void> {
@@ -26,8 +27,8 @@ export async function waitUntilDrawn(page: Page): Promise<void> {
     'new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
   );
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  const pendingViews = page.locator(PENDING_SELECTOR).filter({ visible: true });
-  await pendingViews.first().waitFor({ state: 'hidden' });
+  await page.locator(LOADING_BADGE_SELECTOR).waitFor({ state: 'hidden' });
+  await page.waitForFunction(IS_GL_DRAWN_SCRIPT);
   await page.waitForTimeout(LABEL_DELAY_MS);
 }
 

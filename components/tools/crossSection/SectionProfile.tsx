@@ -43,7 +43,7 @@ export function SectionProfile({ section, pictureRef }: SectionProfileProps): Re
       ref={pictureRef}
       collapsable={false}
       onLayout={({ nativeEvent }) => setWidthPx(Math.max(MIN_WIDTH_PX, nativeEvent.layout.width))}
-      className="gap-1 bg-surface"
+      className="gap-2 bg-surface"
     >
       <MissingLayersBanner layerNames={section.missingLayerNames} />
       <View accessible role="img" aria-label={summarizeCrossSection(section, formatter)}>

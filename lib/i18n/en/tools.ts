@@ -82,7 +82,7 @@ export const tools = {
     repeat: 'Repeat',
     progress: 'Averaging: {{fixCount}} of {{requiredCount}} positions',
     restarted: 'The position source or fix quality changed, so averaging started again.',
-    verdictDetail: 'Horizontal tolerance {{tolerance}}, from Settings',
+    verdictDetail: 'Horizontal tolerance {{tolerance}}',
     withinAccuracy: 'less than the accuracy',
     spreadDetail: 'spread {{spread}}',
     offset: 'Offset from record',

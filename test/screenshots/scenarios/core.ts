@@ -51,8 +51,9 @@ const libraryScenario: Scenario = {
     await updateSimulator({ isOnline: true });
     await openMap(page);
     await captureState('map-detail');
-    await page.getByText('No access').scrollIntoViewIfNeeded();
-    await captureState('map-detail-no-access');
+    await captureState('map-detail-no-access', () =>
+      page.getByText('No access').scrollIntoViewIfNeeded(),
+    );
   },
 };
 
@@ -97,8 +98,9 @@ const settingsScenario: Scenario = {
     await captureState('settings');
     await page.getByLabel('Default pipe depth').fill('12');
     await captureState('settings-invalid-depth');
-    await page.getByText(/^Undersight \d/).scrollIntoViewIfNeeded();
-    await captureState('settings-privacy');
+    await captureState('settings-privacy', () =>
+      page.getByText(/^Undersight \d/).scrollIntoViewIfNeeded(),
+    );
     await pressButton(page, 'Sign out');
     await captureState('settings-sign-out');
     await pressButton(page, 'Cancel');

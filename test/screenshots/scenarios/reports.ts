@@ -26,6 +26,10 @@ async function fillDraft(
   await page.getByRole('radio', { name: category }).click();
 }
 
+async function scrollToPhotos(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Take photo' }).scrollIntoViewIfNeeded();
+}
+
 async function dismissToast(page: Page): Promise<void> {
   await page.getByRole('alert').click();
 }
@@ -61,12 +65,12 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Back');
       await pressButton(page, 'New report');
       await fillDraft(page, LONG_TITLE, 'Safety issue', 'Ann <ann@example.org>; dispatch@example');
-      await captureState('editor-invalid-recipient');
+      await captureState('editor-invalid-recipient', () => scrollToPhotos(page));
 
       await pressButton(page, 'Back');
       await pressButton(page, 'New report');
       await fillDraft(page, 'Valve 2 m off record', 'Discrepancy');
-      await captureState('editor-suggestion');
+      await captureState('editor-suggestion', () => scrollToPhotos(page));
 
       await pressButton(page, 'Back');
       await waitForText(page, 'Drafts');
@@ -115,8 +119,9 @@ export const scenarios: Scenario[] = [
       await captureState('editor');
 
       await pressButton(page, /^Cross-section/);
-      await page.getByRole('button', { name: 'Delete report' }).scrollIntoViewIfNeeded();
-      await captureState('editor-measurement');
+      await captureState('editor-measurement', () =>
+        page.getByRole('button', { name: 'Delete report' }).scrollIntoViewIfNeeded(),
+      );
 
       await pressButton(page, 'View photo 1');
       await captureState('photo-viewer');

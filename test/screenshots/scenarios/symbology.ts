@@ -81,8 +81,9 @@ export const scenarios: Scenario[] = [
       await signIn(page);
       await openMap(page, 'Water network');
       await captureState('lines-and-markers');
-      await page.getByText('Simplified symbol').evaluate((note) => note.scrollIntoView(false));
-      await captureState('ramp-and-simplified');
+      await captureState('ramp-and-simplified', () =>
+        page.getByText('Simplified symbol').evaluate((note) => note.scrollIntoView(false)),
+      );
     },
   },
 ];

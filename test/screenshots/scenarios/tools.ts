@@ -107,8 +107,7 @@ export const scenarios: Scenario[] = [
 
       await openTool(page, 'Cross-section');
       await captureState('cross-section');
-      await scrollToText(page, /2 to 3/);
-      await captureState('cross-section-list');
+      await captureState('cross-section-list', () => scrollToText(page, /2 to 3/));
       await pressButton(page, 'Close');
 
       await openTool(page, 'Boundary check', 'ROW-20801');
@@ -176,11 +175,9 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Choose the depth field');
       await captureState('layer-settings-fields');
       await pressButton(page, /upelev/);
-      await scrollToText(page, 'Use as depth');
-      await captureState('layer-settings-elevation');
+      await captureState('layer-settings-elevation', () => scrollToText(page, 'Use as depth'));
       await pressButton(page, 'Use as diameter');
-      await scrollToText(page, 'Use the default');
-      await captureState('layer-settings-end');
+      await captureState('layer-settings-end', () => scrollToText(page, 'Use the default'));
       await pressButton(page, 'Done');
 
       await openLoadedAr(page);
