@@ -92,9 +92,14 @@ export class MapScene extends Scene {
     const { uniforms } = this;
     uniforms.positionUncertaintyM.value = conditions.positionUncertaintyM;
     uniforms.headingUncertaintyRatio.value = conditions.headingUncertaintyRatio;
-    uniforms.groundElevationM.value = conditions.groundElevationM ?? UNKNOWN_GROUND_ELEVATION_M;
+    this.setGroundElevation(conditions.groundElevationM);
     this.isTraceVisible = conditions.isTraceVisible;
     this.bandBuffer.compositeMesh.visible = conditions.isBandVisible;
+    this.needsDraw = true;
+  }
+
+  setGroundElevation(elevationM: number | null): void {
+    this.uniforms.groundElevationM.value = elevationM ?? UNKNOWN_GROUND_ELEVATION_M;
     this.needsDraw = true;
   }
 

@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { SceneView, type SceneViewHandle } from '@/components/scene/SceneView';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
+import { useGroundElevationM } from '@/hooks/useGroundElevation';
 import { createOrbitCamera, dragOrbit, INITIAL_ORBIT } from '@/scene/cameras/orbitCamera';
 import { projectGroundPosition } from '@/scene/cameras/projectGroundPosition';
 import type { SceneCamera } from '@/scene/cameras/sceneCamera';
@@ -24,6 +25,7 @@ export function BelowGroundView({
 }: PaneProps): ReactElement {
   const { t } = useTranslation();
   const { store, layers } = content;
+  const groundElevationM = useGroundElevationM(content.loadArea.viewport.center);
   const [orbitStore] = useState(() => createStore(() => INITIAL_ORBIT));
   const [scene, setScene] = useState<SceneViewHandle | null>(null);
 
@@ -52,6 +54,7 @@ export function BelowGroundView({
           <SceneView
             ref={setScene}
             sceneStyle="belowGround"
+            groundElevationM={groundElevationM}
             layers={layers}
             selection={selection}
             annotations={annotations}

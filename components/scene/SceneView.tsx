@@ -1,4 +1,4 @@
-import { useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, type ReactElement, type Ref } from 'react';
 
 import type { LayerFeature } from '@/domain/layers/layerData';
 import type { ScreenPoint, ViewSize } from '@/domain/viewport/screenGeometry';
@@ -16,6 +16,8 @@ export interface SceneViewHandle {
 
 interface SceneViewProps extends SceneContent {
   sceneStyle: 'plan' | 'belowGround';
+  /** Without it, an asset whose z is an elevation is drawn at its assumed depth. */
+  groundElevationM?: number | null;
   /** Runs before each frame, so a gesture can move the camera without a React render. */
   readCamera(viewSize: ViewSize): SceneCamera | null;
   ref?: Ref<SceneViewHandle>;
@@ -24,12 +26,14 @@ interface SceneViewProps extends SceneContent {
 /** Fills its parent with the layers, on a transparent background, under the caller's camera. */
 export function SceneView({
   sceneStyle,
+  groundElevationM = null,
   readCamera,
   ref,
   ...content
 }: SceneViewProps): ReactElement | null {
   const scene = useMapScene(sceneStyle, content);
   const isScreenVisible = useIsScreenVisible();
+  useEffect(() => scene.setGroundElevation(groundElevationM), [scene, groundElevationM]);
   useImperativeHandle(ref, () => ({ pickFeatures: (point) => scene.pickFeatures(point) }), [scene]);
 
   if (!isScreenVisible) return null;
