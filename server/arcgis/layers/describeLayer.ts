@@ -2,6 +2,7 @@ import type { Layer } from '@/contract/layers';
 
 import { HttpError } from '../../httpError';
 import { parseHttpUrl } from '../../urls';
+import { isObject } from '../features/geometry';
 import { loadServiceImage } from '../serviceRequest';
 import type { Session } from '../session';
 import { createFallbackRenderer } from '../symbology/fallbackRenderer';
@@ -36,6 +37,13 @@ function selectDrawingInfo({ definition, overrides }: ResolvedLayer): unknown {
   return { ...definition.drawingInfo, ...(transparency !== undefined && { transparency }) };
 }
 
+/** Each feature of a sketch can have its own symbol, which no renderer reproduces. */
+function hasFeatureSymbols(source: FeatureSource): boolean {
+  if (source.kind !== 'inline' || !isObject(source.featureSet)) return false;
+  const { features } = source.featureSet;
+  return Array.isArray(features) && features.some((row) => isObject(row) && isObject(row.symbol));
+}
+
 /** A picture that has not arrived by `deadline` simplifies the symbol; the layer stays available. */
 export async function describeLayer(
   session: Session,
@@ -49,6 +57,7 @@ export async function describeLayer(
     fields,
     loadImage: (url) => deadline.waitFor(loadSymbolImage(session, layer.source, url)),
   });
+  renderer.isSimplified ||= hasFeatureSymbols(layer.source);
   return {
     ...listing,
     name: layer.isTitled ? listing.name : (definition.name ?? listing.name),

@@ -279,3 +279,12 @@ describe('a feature collection', () => {
     expect((await fetchFeaturePage(session, layers[0].id, WORLD_EXTENT)).features).toHaveLength(2);
   });
 });
+
+it('marks a sketch whose features have their own symbols as simplified', async () => {
+  const features = [{ ...buildRows(1)[0], symbol: buildDrawingInfo(RED).renderer.symbol }];
+  const sketch = { layerDefinition: buildLayerDefinition(), featureSet: { features } };
+
+  const { layers } = await openMap([{ featureCollection: { layers: [sketch] } }]);
+
+  expect(layers).toMatchObject([{ status: 'available', renderer: { isSimplified: true } }]);
+});
