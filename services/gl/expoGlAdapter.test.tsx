@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
+import { useLayoutEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { BoxGeometry, Camera, Mesh, RawShaderMaterial, Vector2 } from 'three';
 
@@ -9,7 +10,7 @@ import { createExpoGl } from './expoGlAdapter';
 import type { GlSurface } from './glService';
 
 jest.mock('expo-gl', () => ({
-  GLView: Object.assign(() => null, { takeSnapshotAsync: jest.fn() }),
+  GLView: Object.assign(jest.fn(), { takeSnapshotAsync: jest.fn() }),
 }));
 
 const SNAPSHOT_URI = 'file:///cache/GLView/1.png';
@@ -52,6 +53,7 @@ function renderGlView() {
 }
 
 beforeEach(() => {
+  jest.mocked(GLView).mockReset();
   AppState.currentState = 'active';
   const snapshot = { uri: '', localUri: SNAPSHOT_URI, width: 1170, height: 2532 };
   jest.mocked(GLView.takeSnapshotAsync).mockResolvedValue(snapshot);
@@ -90,6 +92,18 @@ it('releases the surface on unmount', () => {
   screen.unmount();
 
   expect(liveSurfaces).toEqual([]);
+});
+
+it('releases the surface before GLView destroys its context', () => {
+  const liveSurfaceCounts: number[] = [];
+  jest.mocked(GLView).mockImplementation(function UnmountingGlView() {
+    useLayoutEffect(() => () => void liveSurfaceCounts.push(liveSurfaces.length), []);
+  });
+  const { liveSurfaces } = renderGlView();
+
+  resizeView(844, 390);
+
+  expect(liveSurfaceCounts).toEqual([0]);
 });
 
 it('throws instead of drawing nothing when the driver rejects a shader', () => {

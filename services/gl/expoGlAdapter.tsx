@@ -1,7 +1,7 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 // The package root also bundles loaders, bitmap fonts and a global `document` polyfill.
 import Renderer from 'expo-three/build/Renderer';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
 import type { WebGLRenderer } from 'three';
 
@@ -75,7 +75,8 @@ function FixedSizeSurface({
   // The first layout reallocates the drawing buffer, which would erase an earlier frame.
   const [hasLayout, setHasLayout] = useState(false);
 
-  useEffect(() => {
+  // A passive effect would stop the frames too late: GLView destroys its context as it unmounts.
+  useLayoutEffect(() => {
     if (!context || !hasLayout) return undefined;
     const { gl } = context;
     const renderer = new Renderer({
