@@ -8,12 +8,17 @@ import { OpenMapButtons } from '@/components/maps/OpenMapButtons';
 import { WebMapUnavailable } from '@/components/maps/WebMapUnavailable';
 import { OfflineSection } from '@/components/offline/OfflineSection';
 import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { Text } from '@/components/ui/Text';
 import { useIsTablet } from '@/hooks/useDevice';
 import { useWebMap } from '@/hooks/useWebMap';
 
 import type { StackScreenProps } from '../navigation/routes';
+
+/** A phone's header truncates a longer title, so the body repeats it in full. */
+const MAX_HEADER_TITLE_LENGTH = 32;
 
 export function MapDetailScreen({
   navigation,
@@ -27,9 +32,12 @@ export function MapDetailScreen({
   if (webMap.status !== 'ready') {
     return (
       <Screen title={title} onBack={navigation.goBack}>
-        <ScreenBody>
+        <ScreenBody isWide>
           {webMap.status === 'loading' ? (
-            <SkeletonCards cardCount={5} />
+            <Columns
+              first={<SkeletonCards cardCount={2} />}
+              second={<SkeletonCards cardCount={4} />}
+            />
           ) : (
             <WebMapUnavailable webMap={webMap} />
           )}
@@ -46,6 +54,9 @@ export function MapDetailScreen({
         <Card>
           <MapThumbnail map={webMap.map} className="h-72" />
         </Card>
+      )}
+      {!isTablet && webMap.map.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <Text variant="heading">{webMap.map.title}</Text>
       )}
       <OpenMapButtons
         onOpenAr={() => navigation.navigate('ArView', { webMapId })}

@@ -57,6 +57,7 @@ export function MapLibraryScreen({ navigation }: TabScreenProps): ReactElement {
           <View className="grow p-1.5">
             <LibraryPlaceholder
               library={library}
+              columnCount={columnCount}
               searchText={searchText.trim()}
               onClearSearch={() => setSearchText('')}
             />

@@ -23,7 +23,7 @@ export function LayerList({ layers, onOpenSettings, onRetry }: LayerListProps): 
   function renderStatus({ name, status }: MapLayer): ReactElement | null {
     if (status === 'available') return null;
     if (status !== 'failed') {
-      return <LayerStatusBadge status={status} className="mt-1 self-start" />;
+      return <LayerStatusBadge status={status} className="ml-11 mt-1 self-start" />;
     }
     return <LayerStateRow layerName={name} state={{ status, fetchedAt: null }} onRetry={onRetry} />;
   }

@@ -9,6 +9,7 @@ import type { MapLibrary } from '@/hooks/useMapLibrary';
 
 interface LibraryPlaceholderProps {
   library: MapLibrary;
+  columnCount: number;
   searchText: string;
   onClearSearch(): void;
 }
@@ -16,6 +17,7 @@ interface LibraryPlaceholderProps {
 /** What the Map Library shows while it lists no map. */
 export function LibraryPlaceholder({
   library,
+  columnCount,
   searchText,
   onClearSearch,
 }: LibraryPlaceholderProps): ReactElement {
@@ -27,7 +29,11 @@ export function LibraryPlaceholder({
   } as const;
 
   if (library.status === 'loading' || library.isLoadingMore) {
-    return <SkeletonCards cardCount={4} leadingClass="h-[88px] w-[88px]" />;
+    return columnCount > 1 ? (
+      <SkeletonCards isGridRow cardCount={columnCount} leadingClass="h-44" />
+    ) : (
+      <SkeletonCards cardCount={4} leadingClass="h-[88px] w-[88px]" />
+    );
   }
   if (library.status === 'error') {
     return (

@@ -8,7 +8,7 @@ export const maps = {
   empty: {
     title: 'No maps yet',
     message: 'No web maps shared with you.',
-    hint: 'Ask your GIS team to share a map with your account.',
+    hint: 'Ask your GIS team to share one.',
   },
   noMatches: {
     title: 'No matches',

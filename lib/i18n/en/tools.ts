@@ -62,7 +62,7 @@ export const tools = {
     northMark: 'N',
     detail: 'Bearing {{bearingDeg}}° · {{accuracy}}',
     arrived: 'You have arrived',
-    arrivedDetail: 'Search around the dot, {{accuracy}}',
+    arrivedDetail: 'Search within {{accuracy}}',
     datumNote: 'The receiver’s datum offset is not checked, which can add {{allowance}}.',
     summary: '{{asset}} is {{vector}}',
     arrivedSummary: 'Arrived at {{asset}}',
