@@ -14,7 +14,6 @@ interface BannerProps {
   action?: { label: string; onPress(): void };
   /** Square corners, for a banner that spans the screen under the header. */
   isFullWidth?: boolean;
-  className?: string;
 }
 
 export function Banner({
@@ -23,13 +22,12 @@ export function Banner({
   tone = 'warning',
   action,
   isFullWidth = false,
-  className = '',
 }: BannerProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
   const shapeClass = isFullWidth ? 'px-4 py-1' : 'rounded-control px-3';
   return (
     <View
-      className={`flex-row flex-wrap items-center justify-end gap-x-2 ${shapeClass} ${backgroundClass} ${className}`}
+      className={`flex-row flex-wrap items-center justify-end gap-x-2 ${shapeClass} ${backgroundClass}`}
     >
       {/* With large text the action wraps below the message. */}
       <View className={`grow flex-row items-center gap-2 ${action ? 'basis-44' : 'shrink'}`}>
