@@ -29,6 +29,7 @@ export function LayerSettingsSheet({
 
   return (
     <Sheet
+      isModal
       title={
         <SheetHeading
           swatch={<LayerSwatch layer={layer} />}

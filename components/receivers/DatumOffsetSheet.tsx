@@ -41,6 +41,7 @@ export function DatumOffsetSheet({ receiver, onClose }: DatumOffsetSheetProps): 
 
   return (
     <Sheet
+      isModal
       title={t('positioning.datum.title')}
       onClose={onClose}
       maxHeightRatio={1}

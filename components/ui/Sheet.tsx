@@ -40,6 +40,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** The largest share of a phone's height that the sheet covers. */
   maxHeightRatio?: number;
+  /** Dims and blocks the screen behind, for a form that needs no view of the map. */
+  isModal?: boolean;
 }
 
 /**
@@ -53,6 +55,7 @@ export function Sheet({
   headerAction,
   footer,
   maxHeightRatio = 0.62,
+  isModal = false,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
@@ -84,7 +87,11 @@ export function Sheet({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + TOP_CLEARANCE_PX }]}
+      style={[
+        styles.container,
+        isModal && styles.scrim,
+        { paddingTop: insets.top + TOP_CLEARANCE_PX },
+      ]}
     >
       <Animated.View
         onLayout={onLayout}
@@ -137,6 +144,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  scrim: { backgroundColor: COLORS.scrim, pointerEvents: 'auto' },
   sheet: {
     ...SHADOWS.floating,
     flexShrink: 1,
