@@ -1,5 +1,5 @@
 import type { Attributes, AttributeValue } from '@/contract/features';
-import { METERS_PER_UNIT, type LengthUnit } from '@/contract/layers';
+import { METERS_PER_UNIT, type Field, type LengthUnit } from '@/contract/layers';
 import type { LengthFieldMapping, MapLayer } from '@/domain/layers/mapLayer';
 import type { NumberRange } from '@/domain/math/numberRange';
 import { parseLength } from '@/domain/units/parseLength';
@@ -51,23 +51,33 @@ export function createLengthReader(
   if (!mapping) return () => null;
   const { name, unit } = mapping;
   const readValue = mapping.isNegated ? readNegatedAttribute : readLengthAttribute;
-  const fieldLabels = fields.find((field) => field.name === name)?.codedValues;
-  const labelsBySubtype = new Map(
-    subtypes.map((subtype) => [subtype.code, subtype.codedValuesByField[name]]),
-  );
-  // A layer repeats a few sizes, and parsing text costs more than the rest of a feature's build.
-  const lengthsByText = new Map<string, number | null>();
 
+  function createLabelReader(labels: Field['codedValues'] | undefined): LengthReader {
+    // A layer repeats a few values, and reading one costs more than the rest of a feature's build.
+    const lengthsByValue = new Map<AttributeValue, number | null>();
+    return (attributes) => {
+      const value = attributes[name];
+      let lengthM = lengthsByValue.get(value);
+      if (lengthM === undefined) {
+        lengthM = readValue(labels?.[String(value)] ?? value, unit, rangeM);
+        lengthsByValue.set(value, lengthM);
+      }
+      return lengthM;
+    };
+  }
+
+  const fieldLabels = fields.find((field) => field.name === name)?.codedValues;
+  const readWithFieldLabels = createLabelReader(fieldLabels);
+  if (subtypeField === null) return readWithFieldLabels;
+  const readersBySubtype = new Map(
+    subtypes.map(({ code, codedValuesByField }) => [
+      code,
+      createLabelReader(codedValuesByField[name] ?? fieldLabels),
+    ]),
+  );
   return (attributes) => {
-    const subtypeLabels =
-      subtypeField === null ? null : labelsBySubtype.get(String(attributes[subtypeField]));
-    const value = (subtypeLabels ?? fieldLabels)?.[String(attributes[name])] ?? attributes[name];
-    if (typeof value !== 'string') return readValue(value, unit, rangeM);
-    let lengthM = lengthsByText.get(value);
-    if (lengthM === undefined) {
-      lengthM = readValue(value, unit, rangeM);
-      lengthsByText.set(value, lengthM);
-    }
-    return lengthM;
+    const readLength =
+      readersBySubtype.get(String(attributes[subtypeField])) ?? readWithFieldLabels;
+    return readLength(attributes);
   };
 }

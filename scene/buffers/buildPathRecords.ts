@@ -13,13 +13,16 @@ import type { GroundProjector } from './groundProjector';
 import type { PathGroup } from './groupPaths';
 import { createHeightWriter } from './heightWriter';
 import type { PackedStroke } from './packSymbol';
-import { HEIGHT_KIND, PATH_PADDING_COUNT, PATH_STRIDE } from './vertexLayouts';
+import { FIELD_OFFSETS, HEIGHT_KIND, PATH_PADDING_COUNT, PATH_STRIDE } from './vertexLayouts';
 
 export interface PathRecords {
   /** In `PATH_LAYOUT`. */
   records: Float32Array;
   /** The offset of each path's last record. */
   lastOffsets: Int32Array;
+  /** The lowest height in `records`, or 0. */
+  minHeightM: number;
+  maxRadiusM: number;
 }
 
 /** Keeps the distance along a path positive after a vertical or zero-length segment. */
@@ -43,6 +46,8 @@ export function buildPathRecords(
   const strokesBySymbol = new Map<MapSymbol, PackedStroke>();
   const { sqrt } = Math;
   let nextOffset = PATH_STRIDE;
+  let minHeightM = 0;
+  let maxRadiusM = 0;
 
   for (let pathIndex = 0; pathIndex < paths.length; pathIndex++) {
     const path = paths[pathIndex];
@@ -61,6 +66,8 @@ export function buildPathRecords(
     const centerOffsetM = computeCenterOffsetM(settings.depthReference, diameterM);
     const heightWithoutZM = fieldDepthM === null ? 0 : centerOffsetM - fieldDepthM;
     const kindWithoutZ = fieldDepthM === null ? HEIGHT_KIND.assumed : HEIGHT_KIND.relative;
+    if (heightWithoutZM < minHeightM) minHeightM = heightWithoutZM;
+    if (radiusM > maxRadiusM) maxRadiusM = radiusM;
     let alongM = 0;
     let previousEastM = 0;
     let previousNorthM = 0;
@@ -85,9 +92,12 @@ export function buildPathRecords(
       records[nextOffset++] = radiusM;
       records[nextOffset++] = featureIndex;
       records[nextOffset++] = alongM;
-      if (position.length > 2) writeHeight(offset, position[2], fieldDepthM, centerOffsetM);
+      if (position.length > 2) {
+        writeHeight(offset, position[2], fieldDepthM, centerOffsetM);
+        minHeightM = Math.min(minHeightM, records[offset + FIELD_OFFSETS.heightM]);
+      }
     }
     lastOffsets[pathIndex] = nextOffset - PATH_STRIDE;
   }
-  return { records, lastOffsets };
+  return { records, lastOffsets, minHeightM, maxRadiusM };
 }

@@ -1,4 +1,4 @@
-import { Vector2, Vector3, type Ray } from 'three';
+import { Vector2, Vector3, type Plane, type Ray } from 'three';
 
 import { MAX_RELATIVE_Z_M } from '@/domain/depth/depthRules';
 import { DIAMETER_RANGE_M } from '@/domain/depth/readLengthAttribute';
@@ -44,15 +44,28 @@ export function createPickCorridor(ray: Ray, camera: ViewCamera, radiusPx: numbe
   };
 }
 
+/** Returns the edge beyond which every tube with its axis at `minHeightM` or higher is above `plane`. */
+export function createFarEdge(
+  { normal, constant }: Plane,
+  minHeightM: number,
+  maxRadiusM: number,
+): CorridorEdge {
+  // A plane that faces down, past the user's feet, has no such edge.
+  const gapAtOriginM = normal.z < 0 ? -Infinity : constant + minHeightM * normal.z - maxRadiusM;
+  return normalizeEdge(new Vector3(normal.x, normal.y, gapAtOriginM));
+}
+
 /** Returns the indices of the paths that may touch `corridor`. */
 function findPathsInCorridor(
-  { records, lastOffsets }: PathRecords,
+  { records, lastOffsets, maxRadiusM }: PathRecords,
   corridor: PickCorridor,
+  farEdge: CorridorEdge,
 ): number[] {
   const { x: leftX, y: leftY, z: leftZ } = corridor.left;
   const { x: rightX, y: rightY, z: rightZ } = corridor.right;
-  const leftLimitM = MAX_RADIUS_M - leftZ;
-  const rightLimitM = MAX_RADIUS_M - rightZ;
+  const { x: farX, y: farY, z: farZ } = farEdge;
+  const leftLimitM = maxRadiusM - leftZ;
+  const rightLimitM = maxRadiusM - rightZ;
   const pathIndices: number[] = [];
   for (let index = 0, { length } = lastOffsets; index < length; index++) {
     // No part of a path is further from its last vertex than its length.
@@ -61,18 +74,24 @@ function findPathsInCorridor(
     const northM = records[offset + 1];
     const lengthM = records[offset + ALONG_OFFSET];
     if (eastM * leftX + northM * leftY - lengthM > leftLimitM) continue;
-    if (eastM * rightX + northM * rightY - lengthM <= rightLimitM) pathIndices.push(index);
+    if (eastM * rightX + northM * rightY - lengthM > rightLimitM) continue;
+    if (eastM * farX + northM * farY + farZ > lengthM) continue;
+    pathIndices.push(index);
   }
   return pathIndices;
 }
 
 /** Returns the offset of the first record of each segment that may touch `corridor`. */
-export function findSegmentsInCorridor(paths: PathRecords, corridor: PickCorridor): number[] {
+export function findSegmentsInCorridor(
+  paths: PathRecords,
+  corridor: PickCorridor,
+  farEdge: CorridorEdge,
+): number[] {
   const { records, lastOffsets } = paths;
   const { x: leftX, y: leftY, z: leftZ } = corridor.left;
   const { x: rightX, y: rightY, z: rightZ } = corridor.right;
   const offsets: number[] = [];
-  for (const pathIndex of findPathsInCorridor(paths, corridor)) {
+  for (const pathIndex of findPathsInCorridor(paths, corridor, farEdge)) {
     const firstOffset = (pathIndex === 0 ? 0 : lastOffsets[pathIndex - 1]) + PATH_STRIDE;
     const lastOffset = lastOffsets[pathIndex];
     const radiusM = records[firstOffset + FIELD_OFFSETS.radiusM];

@@ -77,6 +77,13 @@ it('picks an elevation at its true height once the ground is known', () => {
   expect(pickIds(projectThroughPinhole([0, 8, -4]))).toEqual([1]);
 });
 
+it('picks a short, deep tunnel far beyond the ground that the tap meets', () => {
+  const tunnel = buildLineFeature(1, buildPosition(-1, 120, -50), buildPosition(1, 120, -50));
+  const { pickIds } = createPicker([tunnel]);
+
+  expect(pickIds(projectThroughPinhole([0, 120, -50]))).toEqual([1]);
+});
+
 it('picks a point by its pin', () => {
   const geometry = { type: 'Point' as const, coordinates: buildPosition(1, 12) };
   const { pickIds } = createPicker([buildFeature({ geometry })]);

@@ -1,7 +1,7 @@
 import { Plane, Vector3, type Ray } from 'three';
 
 import type { Feature } from '@/contract/features';
-import { isElevationNearGround } from '@/domain/depth/depthRules';
+import { isElevationNearGround, MAX_ELEVATION_DIFFERENCE_M } from '@/domain/depth/depthRules';
 import { visitFeaturesNear } from '@/domain/geometry/featureBounds';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
@@ -13,7 +13,12 @@ import { FIELD_OFFSETS, HEIGHT_KIND, PATH_STRIDE } from '../buffers/vertexLayout
 import type { ViewCamera } from '../cameras/ViewCamera';
 import type { LayerBuild } from '../LayerGroup';
 import { PIN_SIZE_RANGE_PX, PIN_STEM_LENGTH_PX } from '../shaders/markerShaders';
-import { createPickCorridor, findPointsInCorridor, findSegmentsInCorridor } from './pickCorridor';
+import {
+  createFarEdge,
+  createPickCorridor,
+  findPointsInCorridor,
+  findSegmentsInCorridor,
+} from './pickCorridor';
 
 export interface PickTarget {
   layer: MapLayer;
@@ -62,6 +67,11 @@ function createHeightReader(
   };
 }
 
+/** Returns a height that nothing from `createHeightReader` is below. */
+function computeMinHeightM({ layer, build }: PickTarget): number {
+  return Math.min(build.buffers.lines.minHeightM, -layer.depthOffsetM, -MAX_ELEVATION_DIFFERENCE_M);
+}
+
 /** Ranks the capsule from `start` to `end`: lower is better, and `Infinity` is a miss. */
 function rankCapsule(ray: Ray, camera: ViewCamera, radiusM: number): number {
   const squaredDistance = ray.distanceSqToSegment(start, end, undefined, nearestPoint);
@@ -93,6 +103,7 @@ function findContainingPolygons({ features, frame, buffers }: LayerBuild, ray: R
 function rankSegments(
   paths: PathRecords,
   readHeightM: HeightReader,
+  minHeightM: number,
   query: PickQuery,
   addRank: RankListener,
 ): void {
@@ -101,7 +112,9 @@ function rankSegments(
   const { point, camera } = query;
   const ray = camera.createRay(point);
   const corridor = createPickCorridor(ray, camera, PICK_TOLERANCE_PX);
-  const { normal, constant } = createUpperPlane(query);
+  const upperPlane = createUpperPlane(query);
+  const farEdge = createFarEdge(upperPlane, minHeightM, paths.maxRadiusM);
+  const { normal, constant } = upperPlane;
   const { x: normalX, y: normalY, z: normalZ } = normal;
 
   function isAboveTapArea(offset: number, radiusM: number): boolean {
@@ -109,7 +122,7 @@ function rankSegments(
     return traceGapM > 0 && traceGapM + readHeightM(records, offset) * normalZ > radiusM;
   }
 
-  for (const offset of findSegmentsInCorridor(paths, corridor)) {
+  for (const offset of findSegmentsInCorridor(paths, corridor, farEdge)) {
     const endOffset = offset + PATH_STRIDE;
     const radiusM = records[offset + FIELD_OFFSETS.radiusM];
     if (isAboveTapArea(offset, radiusM) && isAboveTapArea(endOffset, radiusM)) continue;
@@ -155,8 +168,8 @@ function rankFeatures({ layer, build }: PickTarget, query: PickQuery): Map<Featu
     if (rank < (ranks.get(feature) ?? Infinity)) ranks.set(feature, rank);
   }
 
-  rankSegments(lines, readHeightM, query, addRank);
-  rankSegments(boundaries, readGroundHeightM, query, addRank);
+  rankSegments(lines, readHeightM, computeMinHeightM({ layer, build }), query, addRank);
+  rankSegments(boundaries, readGroundHeightM, 0, query, addRank);
   rankPoints(points, readHeightM, query, addRank);
   return ranks;
 }
