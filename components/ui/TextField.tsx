@@ -69,7 +69,7 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            className={`min-w-0 flex-1 py-2.5 pr-3 font-body text-[18px] text-text ${inputProps.multiline ? 'min-h-28' : 'min-h-12'}`}
+            className={`min-w-0 flex-1 py-2.5 pr-3 font-body text-[18px] text-text ${inputProps.multiline ? 'min-h-[88px]' : 'min-h-12'}`}
             // The container's border shows the focus.
             style={{ outlineStyle: 'solid', outlineWidth: 0 }}
             {...inputProps}

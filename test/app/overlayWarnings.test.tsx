@@ -68,7 +68,7 @@ describe('the datum of an RTK receiver', () => {
   it('gets a warning in AR while it is unknown', async () => {
     await renderArWithUnknownDatum();
 
-    expect(await screen.findByText('Datum offset not set – may be 2 m off')).toBeOnTheScreen();
+    expect(await screen.findByText('No datum offset – may be 2 m off')).toBeOnTheScreen();
   });
 
   it('is named as unknown beside a photo in the email', async () => {
@@ -84,6 +84,6 @@ describe('the datum of an RTK receiver', () => {
     await renderArWithReceiver();
     await screen.findByText('receiver, RTK fixed');
 
-    expect(screen.queryByText(/^Datum offset not set/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^No datum offset/)).not.toBeOnTheScreen();
   });
 });

@@ -16,6 +16,7 @@ const ACTION_TIMEOUT_MS = 120_000;
 
 const { values: options } = parseArgs({
   options: {
+    concurrency: { type: 'string', default: '4' },
     filter: { type: 'string', default: '' },
     'large-text': { type: 'boolean', default: false },
     sizes: { type: 'string', default: '1180x820,360x640,390x844' },
@@ -30,7 +31,10 @@ async function runScenario(areaName: string, scenario: Scenario): Promise<void> 
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.addInitScript(MARK_DRAWN_CANVASES_SCRIPT);
   await page.evaluate(MARK_DRAWN_CANVASES_SCRIPT);
-  if (options['large-text']) await page.evaluate(LARGE_TEXT_SCRIPT);
+  if (options['large-text']) {
+    await page.addInitScript(`addEventListener('load', () => {${LARGE_TEXT_SCRIPT}})`);
+    await page.evaluate(LARGE_TEXT_SCRIPT);
+  }
 
   async function captureState(stateName: string, waitUntilReady?: () => Promise<unknown>) {
     for (const size of options.sizes.split(',')) {
@@ -62,16 +66,23 @@ async function runScenario(areaName: string, scenario: Scenario): Promise<void> 
   }
 }
 
-async function captureScreenshots(): Promise<void> {
-  exportPreview();
+async function listScenarios(): Promise<[areaName: string, Scenario][]> {
+  const entries: [string, Scenario][] = [];
   for (const fileName of readdirSync(SCENARIOS_DIRECTORY)) {
     const areaName = path.basename(fileName, '.ts');
     const { scenarios } = await import(path.join(SCENARIOS_DIRECTORY, fileName));
-    for (const scenario of scenarios) {
-      if (`${areaName}/${scenario.name}`.startsWith(options.filter))
-        await runScenario(areaName, scenario);
-    }
+    for (const scenario of scenarios) entries.push([areaName, scenario]);
   }
+  return entries.filter(([areaName, { name }]) => `${areaName}/${name}`.startsWith(options.filter));
+}
+
+async function captureScreenshots(): Promise<void> {
+  const queue = (await listScenarios()).values();
+  exportPreview();
+  const workers = Array.from({ length: Number(options.concurrency) }, async () => {
+    for (const [areaName, scenario] of queue) await runScenario(areaName, scenario);
+  });
+  await Promise.all(workers);
 }
 
 void captureScreenshots();

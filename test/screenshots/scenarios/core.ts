@@ -130,8 +130,11 @@ const arScenario: Scenario = {
     await updateSimulator({ deviceAccuracyM: 9 });
     await waitForText(page, 'Low accuracy');
     await captureState('ar-low-accuracy');
+    await updateSimulator({ hasMotionSensors: false });
+    await waitForText(page, 'until the compass responds');
+    await captureState('ar-no-heading');
     await updateSimulator({ hasDeviceFix: false });
-    await waitForText(page, 'Assets are hidden');
+    await waitForText(page, 'until your position is known');
     await captureState('ar-no-position');
   },
 };
