@@ -71,6 +71,7 @@ export function ArWorkspace({
         annotations={tools.annotations}
         labelInsets={labelInsets}
         isShifted={isSheetOpen && !hasCrosshair}
+        areLabelsHidden={hasCrosshair}
         onPick={handlePick}
       />
       <PassThroughView

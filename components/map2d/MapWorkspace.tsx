@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CompletenessBadge } from '@/components/layers/CompletenessBadge';
 import { LayersSheet } from '@/components/layers/LayersSheet';
@@ -13,7 +13,6 @@ import type { WebMapRef } from '@/contract/maps';
 import type { Place } from '@/contract/places';
 import { computeVisibleExtent } from '@/domain/viewport/viewport';
 import { useAppScope } from '@/hooks/useAppScope';
-import { useIsTablet } from '@/hooks/useDevice';
 import { useMapContent } from '@/hooks/useMapContent';
 import type { SceneAnnotation } from '@/scene/annotations';
 
@@ -46,7 +45,8 @@ export function MapWorkspace({
 }: MapWorkspaceProps): ReactElement {
   const { t } = useTranslation();
   const { poseStore } = useAppScope().positioning;
-  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const [barInsetPx, setBarInsetPx] = useState(0);
   const [isSplit, setIsSplit] = useState(false);
   const [sheet, setSheet] = useState<'layers' | 'options' | null>(null);
@@ -88,10 +88,10 @@ export function MapWorkspace({
   return (
     <View className="flex-1">
       <FontScaleLimit>
-        <View className={`flex-1 gap-1 bg-header ${isTablet ? 'flex-row' : 'flex-col'}`}>
+        <View className={`flex-1 gap-1 bg-header ${isLandscape ? 'flex-row' : 'flex-col'}`}>
           <PlanPane
             {...pane}
-            bottomInsetPx={isSplit && !isTablet ? 0 : barInsetPx}
+            bottomInsetPx={isSplit && !isLandscape ? 0 : barInsetPx}
             controls={
               <MapControls store={store}>
                 <IconButton
@@ -114,7 +114,7 @@ export function MapWorkspace({
         />
         <PlaceSearch
           store={store}
-          isHalfWidth={isSplit && isTablet}
+          isHalfWidth={isSplit && isLandscape}
           onPlaceChange={setPlace}
           action={
             <IconButton

@@ -48,6 +48,8 @@ interface ArViewportProps extends SceneContent {
   labelInsets?: Partial<ViewInsets>;
   /** Moves the camera image and the overlay up together, clear of `labelInsets.bottom`. */
   isShifted?: boolean;
+  /** Keeps labels from covering what a crosshair aims at. */
+  areLabelsHidden?: boolean;
   /** Called for every tap, with no hits when it misses. */
   onPick?(hits: LayerFeature[]): void;
   ref?: Ref<ArViewportHandle>;
@@ -72,6 +74,7 @@ export function ArViewport({
   webMapId,
   labelInsets,
   isShifted = false,
+  areLabelsHidden = false,
   onPick,
   ref,
   ...content
@@ -129,7 +132,7 @@ export function ArViewport({
             <CameraFeed cameraRef={cameraRef} onError={() => setHasCameraFailed(true)} />
             <View className="absolute inset-0" style={styles.overlay}>
               <SceneSurface ref={surfaceRef} scene={scene} onFrame={updateFrame} />
-              <AssetLabels tracker={tracker} />
+              {!areLabelsHidden && <AssetLabels tracker={tracker} />}
               <NearestAssetArrow tracker={tracker} insets={insets} />
             </View>
           </Animated.View>

@@ -38,7 +38,7 @@ export function SegmentedControl<const Value>({
             onPress={() => onChange(option.value)}
             className="min-h-12 flex-1 p-[3px]"
           >
-            <View className={`grow justify-center rounded-[11px] px-1 ${backgroundClass}`}>
+            <View className={`grow justify-center rounded-[11px] ${backgroundClass}`}>
               <Text
                 variant={isSelected ? 'bodyBold' : 'body'}
                 color={color}

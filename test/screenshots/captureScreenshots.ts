@@ -2,6 +2,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import pLimit from 'p-limit';
+
 import { auditAccessibility } from '../support/auditAccessibility';
 import exportPreview from '../support/exportPreview';
 import { openPreview } from '../support/openPreview';
@@ -66,23 +68,19 @@ async function runScenario(areaName: string, scenario: Scenario): Promise<void> 
   }
 }
 
-async function listScenarios(): Promise<[areaName: string, Scenario][]> {
-  const entries: [string, Scenario][] = [];
+async function captureScreenshots(): Promise<void> {
+  exportPreview();
+  const limitConcurrency = pLimit(Number(options.concurrency));
+  const runs: Promise<void>[] = [];
   for (const fileName of readdirSync(SCENARIOS_DIRECTORY)) {
     const areaName = path.basename(fileName, '.ts');
     const { scenarios } = await import(path.join(SCENARIOS_DIRECTORY, fileName));
-    for (const scenario of scenarios) entries.push([areaName, scenario]);
+    for (const scenario of scenarios) {
+      if (!`${areaName}/${scenario.name}`.startsWith(options.filter)) continue;
+      runs.push(limitConcurrency(() => runScenario(areaName, scenario)));
+    }
   }
-  return entries.filter(([areaName, { name }]) => `${areaName}/${name}`.startsWith(options.filter));
-}
-
-async function captureScreenshots(): Promise<void> {
-  const queue = (await listScenarios()).values();
-  exportPreview();
-  const workers = Array.from({ length: Number(options.concurrency) }, async () => {
-    for (const [areaName, scenario] of queue) await runScenario(areaName, scenario);
-  });
-  await Promise.all(workers);
+  await Promise.all(runs);
 }
 
 void captureScreenshots();
