@@ -70,7 +70,12 @@ export function MapDetailScreen({
     </>
   );
   const layerList = (
-    <LayerList layers={layers} onOpenSettings={setEditedLayerId} onRetry={webMap.refresh} />
+    <LayerList
+      header={isTablet ? null : actions}
+      layers={layers}
+      onOpenSettings={setEditedLayerId}
+      onRetry={webMap.refresh}
+    />
   );
 
   return (
@@ -81,15 +86,10 @@ export function MapDetailScreen({
             <View className="flex-1">
               <ScreenBody>{actions}</ScreenBody>
             </View>
-            <View className="flex-1">
-              <ScreenBody>{layerList}</ScreenBody>
-            </View>
+            <View className="flex-1">{layerList}</View>
           </View>
         ) : (
-          <ScreenBody>
-            {actions}
-            {layerList}
-          </ScreenBody>
+          layerList
         )}
       </Screen>
       {editedLayer && (

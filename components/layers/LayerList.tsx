@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -10,16 +12,25 @@ import { LayerControls } from './LayerControls';
 import { LayerStateRow } from './LayerStateRow';
 import { LayerStatusBadge } from './LayerStatusBadge';
 
-interface LayerListProps {
-  layers: MapLayer[];
+const COLUMN_CLASS = 'w-full max-w-2xl self-center px-4';
+
+/** Both must keep their identity, or a change of one layer renders every card. */
+interface LayerActions {
   onOpenSettings(layerId: string): void;
   onRetry(): void;
 }
 
-/** The layer cards of Map Detail, with the topmost layer first. */
-export function LayerList({ layers, onOpenSettings, onRetry }: LayerListProps): ReactElement {
-  const { t } = useTranslation();
+interface LayerListProps extends LayerActions {
+  layers: MapLayer[];
+  /** Scrolls with the list, above its title. */
+  header?: ReactNode;
+}
 
+const LayerCard = memo(function LayerCard({
+  layer,
+  onOpenSettings,
+  onRetry,
+}: LayerActions & { layer: MapLayer }): ReactElement {
   function renderStatus({ name, status }: MapLayer): ReactElement | null {
     if (status === 'available') return null;
     if (status !== 'failed') {
@@ -29,17 +40,36 @@ export function LayerList({ layers, onOpenSettings, onRetry }: LayerListProps): 
   }
 
   return (
-    <Section title={t('layers.title')}>
-      {layers.length === 0 && <Banner message={t('layers.none')} />}
-      {[...layers].reverse().map((layer) => (
-        <Card key={layer.id}>
-          <LayerControls
-            layer={layer}
-            status={renderStatus(layer)}
-            onOpenSettings={() => onOpenSettings(layer.id)}
-          />
-        </Card>
-      ))}
-    </Section>
+    <View className={`${COLUMN_CLASS} pt-2.5`}>
+      <Card>
+        <LayerControls
+          layer={layer}
+          status={renderStatus(layer)}
+          onOpenSettings={() => onOpenSettings(layer.id)}
+        />
+      </Card>
+    </View>
+  );
+});
+
+/** The layer cards of Map Detail, with the topmost layer first. */
+export function LayerList({ layers, header, ...actions }: LayerListProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <FlatList
+      data={[...layers].reverse()}
+      renderItem={({ item: layer }) => <LayerCard layer={layer} {...actions} />}
+      ListHeaderComponent={
+        <View className={`${COLUMN_CLASS} gap-4 pt-4`}>
+          {header}
+          <Section title={t('layers.title')}>
+            {layers.length === 0 && <Banner message={t('layers.none')} />}
+          </Section>
+        </View>
+      }
+      windowSize={7}
+      contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
+    />
   );
 }

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,13 +11,38 @@ import { LayerControls } from './LayerControls';
 import { LayerStateRow } from './LayerStateRow';
 import { MissingLayersBanner } from './MissingLayersBanner';
 
-interface LayersSheetProps {
-  layers: LayerData[];
+interface LayerRowProps {
+  layerData: LayerData;
+  /** Must keep its identity, or a change of one layer renders every row. */
   onRetryLayer(layerId: string): void;
+}
+
+interface LayersSheetProps extends Pick<LayerRowProps, 'onRetryLayer'> {
+  layers: LayerData[];
   onClose(): void;
   /** Display options of the calling screen, shown after the layers. */
   children?: ReactNode;
 }
+
+const LayerRow = memo(function LayerRow({
+  layerData: { layer, state },
+  onRetryLayer,
+}: LayerRowProps): ReactElement {
+  return (
+    <View className="mb-3 border-b border-secondary pb-2">
+      <LayerControls
+        layer={layer}
+        status={
+          <LayerStateRow
+            layerName={layer.name}
+            state={state}
+            onRetry={() => onRetryLayer(layer.id)}
+          />
+        }
+      />
+    </View>
+  );
+});
 
 export function LayersSheet({
   layers,
@@ -27,25 +52,31 @@ export function LayersSheet({
 }: LayersSheetProps): ReactElement {
   const { t } = useTranslation();
   const layersFromTop = [...layers].reverse();
+  const missingLayerNames = listMissingLayerNames(layersFromTop);
   return (
-    <Sheet title={t('layers.title')} onClose={onClose} maxHeightRatio={0.56}>
-      {layers.length === 0 && <Banner message={t('layers.none')} />}
-      <MissingLayersBanner layerNames={listMissingLayerNames(layersFromTop)} />
-      {layersFromTop.map(({ layer, state }) => (
-        <View key={layer.id} className="border-b border-secondary pb-2">
-          <LayerControls
-            layer={layer}
-            status={
-              <LayerStateRow
-                layerName={layer.name}
-                state={state}
-                onRetry={() => onRetryLayer(layer.id)}
-              />
-            }
-          />
-        </View>
-      ))}
-      {children}
+    <Sheet title={t('layers.title')} onClose={onClose} maxHeightRatio={0.56} hasList>
+      <FlatList
+        data={layersFromTop}
+        keyExtractor={({ layer }) => layer.id}
+        renderItem={({ item }) => <LayerRow layerData={item} onRetryLayer={onRetryLayer} />}
+        ListHeaderComponent={
+          missingLayerNames.length > 0 ? (
+            <View className="mb-3">
+              <MissingLayersBanner layerNames={missingLayerNames} />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <View className="mb-3">
+            <Banner message={t('layers.none')} />
+          </View>
+        }
+        ListFooterComponent={children ? <View className="mb-3 gap-3">{children}</View> : null}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        style={{ flexGrow: 0 }}
+        contentContainerStyle={{ paddingHorizontal: 18, paddingTop: 4 }}
+      />
     </Sheet>
   );
 }

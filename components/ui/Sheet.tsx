@@ -42,6 +42,8 @@ interface SheetProps {
   maxHeightRatio?: number;
   /** Dims and blocks the screen behind, for a form that needs no view of the map. */
   isModal?: boolean;
+  /** `children` is a FlatList, which scrolls itself and is virtualised only outside a ScrollView. */
+  hasList?: boolean;
 }
 
 /**
@@ -56,6 +58,7 @@ export function Sheet({
   footer,
   maxHeightRatio = 0.62,
   isModal = false,
+  hasList = false,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { system } = useServices();
@@ -120,11 +123,19 @@ export function Sheet({
             </View>
           </View>
         </GestureDetector>
-        <ScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled" style={styles.content}>
-          <View ref={contentRef} collapsable={false} className="gap-3 px-[18px] pb-3 pt-1">
-            {children}
-          </View>
-        </ScrollView>
+        {hasList ? (
+          children
+        ) : (
+          <ScrollView
+            {...scrollViewProps}
+            keyboardShouldPersistTaps="handled"
+            style={styles.content}
+          >
+            <View ref={contentRef} collapsable={false} className="gap-3 px-[18px] pb-3 pt-1">
+              {children}
+            </View>
+          </ScrollView>
+        )}
         {footer ? (
           <FontScaleLimit>
             <View className="flex-row gap-3 border-t border-secondary px-[18px] py-2.5">
