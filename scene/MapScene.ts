@@ -154,8 +154,9 @@ export class MapScene extends Scene {
 
   private buildContent(frame: LocalFrame): void {
     const { layers, annotations = [] } = this.content;
+    const layerIds = new Set(layers.map(({ layer }) => layer.id));
     for (const [layerId, group] of this.groupsByLayerId) {
-      if (layers.some(({ layer }) => layer.id === layerId)) continue;
+      if (layerIds.has(layerId)) continue;
       group.removeFromParent().releaseGlResources();
       this.groupsByLayerId.delete(layerId);
     }

@@ -19,6 +19,7 @@ import type { StoredSnapshot } from '@/repositories/maps/featureRepository';
 import { DeletedSnapshotError } from '@/repositories/maps/featureRows';
 import type { SnapshotHeader } from '@/repositories/maps/snapshotRows';
 
+import { haveSameItems } from './haveSameItems';
 import type { MapResources } from './mapResources';
 import { NO_TILES, readTiles, type ParsedTiles } from './readTiles';
 
@@ -52,10 +53,6 @@ type AnySnapshot = StoredSnapshot | UnsavedSnapshot;
 /** An unsaved snapshot sorts between the stored ones that came before and after it. */
 function getSequenceNumber(snapshot: AnySnapshot): number {
   return 'id' in snapshot ? snapshot.id : snapshot.previousSnapshotId + 0.5;
-}
-
-function haveSameItems(first: readonly Feature[], second: readonly Feature[]): boolean {
-  return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
 export function createLayerCache(

@@ -10,6 +10,7 @@ import type { MapLayer } from '@/domain/layers/mapLayer';
 import { createViewArea, type ViewArea, type ViewPolicy } from '@/domain/layers/viewPolicy';
 import type { Unsubscribe } from '@/services/subscription';
 
+import { haveSameItems } from './haveSameItems';
 import { createLayerLoader, type LayerLoader, type LoadedLayer } from './layerLoader';
 import type { MapResources } from './mapResources';
 import type { WebMapStore } from './webMapStore';
@@ -50,6 +51,18 @@ function reuseLayerData(data: LayerData, previousData: LayerData | undefined): L
     : data;
 }
 
+/** Is false when no layer is accessible. */
+function areAccessibleLayersOutsideStoredArea(loaders: Iterable<LayerLoader>): boolean {
+  let hasAccessibleLayer = false;
+  for (const loader of loaders) {
+    const { state, isOutsideStoredArea } = loader.getLoadedLayer();
+    if (state.status === 'noAccess') continue;
+    if (!isOutsideStoredArea) return false;
+    hasAccessibleLayer = true;
+  }
+  return hasAccessibleLayer;
+}
+
 /** The features and state of each layer of a map, in the area being viewed. */
 export function createLayerViewStore(
   resources: MapResources,
@@ -80,28 +93,33 @@ export function createLayerViewStore(
     return result.status === 'ready' ? result.map.layers : [];
   }
 
-  function publishLayers(): void {
+  function deriveLayerData(layer: MapLayer, index: number): LayerData {
+    const layerData = createLayerData(layer, loaders.get(layer.id)?.getLoadedLayer());
+    return reuseLayerData(layerData, store.getState().layers[index]);
+  }
+
+  function setLayers(layers: LayerData[]): void {
     const previousState = store.getState();
-    const loadedLayers = new Map(
-      [...loaders].map(([layerId, loader]) => [layerId, loader.getLoadedLayer()]),
-    );
-    const layers = getMapLayers().map((layer, index) =>
-      reuseLayerData(
-        createLayerData(layer, loadedLayers.get(layer.id)),
-        previousState.layers[index],
-      ),
-    );
-    const accessibleLayers = [...loadedLayers.values()].filter(
-      ({ state }) => state.status !== 'noAccess',
-    );
-    const isOutsideDownloadedArea =
-      accessibleLayers.length > 0 &&
-      accessibleLayers.every(({ isOutsideStoredArea }) => isOutsideStoredArea);
-    if (!shallow(layers, previousState.layers)) {
+    const isOutsideDownloadedArea = areAccessibleLayersOutsideStoredArea(loaders.values());
+    if (!haveSameItems(layers, previousState.layers)) {
       store.setState({ layers, isOutsideDownloadedArea });
     } else if (isOutsideDownloadedArea !== previousState.isOutsideDownloadedArea) {
       store.setState({ isOutsideDownloadedArea });
     }
+  }
+
+  function publishLayers(): void {
+    setLayers(getMapLayers().map(deriveLayerData));
+  }
+
+  /** Deriving every layer for each loader's change would make a map's load time quadratic. */
+  function publishLayer(layerId: string): void {
+    const { layers } = store.getState();
+    setLayers(
+      layers.map((data, index) =>
+        data.layer.id === layerId ? deriveLayerData(data.layer, index) : data,
+      ),
+    );
   }
 
   function closeLoader(layerId: string): void {
@@ -118,7 +136,8 @@ export function createLayerViewStore(
     [...loaders.keys()].filter((layerId) => !activeIds.has(layerId)).forEach(closeLoader);
     for (const { id: layerId, webMapId } of activeLayers) {
       if (area === null || loaders.has(layerId)) continue;
-      const options = { webMapId, layerId, policy, initialArea: area, onChange: publishLayers };
+      const onChange = (): void => publishLayer(layerId);
+      const options = { webMapId, layerId, policy, initialArea: area, onChange };
       loaders.set(layerId, createLayerLoader(resources, options));
     }
     publishLayers();
