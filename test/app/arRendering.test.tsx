@@ -5,6 +5,7 @@ import { openAr, openDemoMap, pressButton } from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
 import { renderApp } from '../support/renderApp';
 import type { TestDevice } from '../support/startTestDevice';
+import { openTool } from '../support/toolActions';
 
 const FRAME_COUNT = 60;
 const TURN_PER_FRAME_DEG = 0.1;
@@ -53,4 +54,16 @@ it('does not render the rows of the Nearby list while the phone only turns', asy
   await turnPhone(device);
 
   expect(Object.is(row.props, initialProps)).toBe(true);
+});
+
+it('does not render a held cross-section while the phone turns', async () => {
+  const { device } = await openProfiledAr();
+  await openTool('Cross-section');
+  await pressButton('Hold');
+  const profile = await screen.findByRole('img', { name: /cross/i });
+  const initialProps = profile.props;
+
+  await turnPhone(device);
+
+  expect(Object.is(profile.props, initialProps)).toBe(true);
 });

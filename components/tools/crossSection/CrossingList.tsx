@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -45,7 +45,11 @@ function SpacingRow({ label, value }: LabeledValue): ReactElement {
 }
 
 /** The crossings from left to right, numbered as in the profile, with the gaps between them. */
-export function CrossingList({ section }: { section: CrossSection }): ReactElement {
+export const CrossingList = memo(function CrossingList({
+  section,
+}: {
+  section: CrossSection;
+}): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { crossings, adjacentAssets, accuracyM } = section;
@@ -74,4 +78,4 @@ export function CrossingList({ section }: { section: CrossSection }): ReactEleme
       )}
     </View>
   );
-}
+});

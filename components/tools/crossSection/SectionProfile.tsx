@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type RefObject } from 'react';
+import { memo, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -24,7 +24,10 @@ interface SectionProfileProps {
   pictureRef: RefObject<View | null>;
 }
 
-export function SectionProfile({ section, pictureRef }: SectionProfileProps): ReactElement {
+export const SectionProfile = memo(function SectionProfile({
+  section,
+  pictureRef,
+}: SectionProfileProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [widthPx, setWidthPx] = useState(MIN_WIDTH_PX);
@@ -61,4 +64,4 @@ export function SectionProfile({ section, pictureRef }: SectionProfileProps): Re
       </Caption>
     </View>
   );
-}
+});
