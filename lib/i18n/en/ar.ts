@@ -14,7 +14,7 @@ export const ar = {
     labels: 'Labels',
   },
   guide: {
-    title: 'Reading the overlay',
+    title: 'AR guide',
     skip: 'Skip',
     next: 'Next',
     previous: 'Previous',
@@ -22,7 +22,7 @@ export const ar = {
     trace: {
       title: 'Follow the dashed trace',
       message:
-        'Each tube is a pipe or cable, drawn at its depth. The dashed trace marks the ground directly above it.',
+        'Each tube is a pipe or cable, drawn at its depth. The dashed trace marks the ground directly above it, and drop lines join the two.',
     },
     band: {
       title: 'Allow for the whole band',

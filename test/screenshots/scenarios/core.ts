@@ -125,7 +125,7 @@ const arScenario: Scenario = {
     portal.restoreLayer('Valves');
     await pressButton(page, 'Close');
     await pressButton(page, 'Refresh');
-    await waitForLayers(page);
+    await waitForText(page, '8 of 9');
     await captureState('ar');
     await updateSimulator({ deviceAccuracyM: 9 });
     await waitForText(page, 'Low accuracy');
