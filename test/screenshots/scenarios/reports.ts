@@ -26,8 +26,8 @@ async function fillDraft(
   await page.getByRole('radio', { name: category }).click();
 }
 
-async function scrollToPhotos(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Take photo' }).scrollIntoViewIfNeeded();
+async function scrollToAssets(page: Page): Promise<void> {
+  await page.getByRole('heading', { name: 'Assets' }).scrollIntoViewIfNeeded();
 }
 
 async function dismissToast(page: Page): Promise<void> {
@@ -65,12 +65,12 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Back');
       await pressButton(page, 'New report');
       await fillDraft(page, LONG_TITLE, 'Safety issue', 'Ann <ann@example.org>; dispatch@example');
-      await captureState('editor-invalid-recipient', () => scrollToPhotos(page));
+      await captureState('editor-invalid-recipient', () => scrollToAssets(page));
 
       await pressButton(page, 'Back');
       await pressButton(page, 'New report');
       await fillDraft(page, 'Valve 2 m off record', 'Discrepancy');
-      await captureState('editor-suggestion', () => scrollToPhotos(page));
+      await captureState('editor-suggestion', () => scrollToAssets(page));
 
       await pressButton(page, 'Back');
       await waitForText(page, 'Drafts');
