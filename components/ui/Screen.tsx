@@ -1,18 +1,11 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
 import { FontScaleLimit } from './FontScaleLimit';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-
-/** Returns the height of the home bar, or 0 where the tab bar already covers it. */
-function useBottomInsetPx(): number {
-  const { bottom } = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
-}
+import { useBottomInsetPx } from './useBottomInsetPx';
 
 /** The header above `children`, which shrink when the keyboard opens. */
 export function Screen({

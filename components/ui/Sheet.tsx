@@ -21,6 +21,7 @@ import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useBottomInsetPx } from './useBottomInsetPx';
 import { useSheetDrag } from './useSheetDrag';
 
 /** Keeps the AR status bar visible above the tallest sheet. */
@@ -63,6 +64,7 @@ export function Sheet({
   const { t } = useTranslation();
   const { system } = useServices();
   const insets = useSafeAreaInsets();
+  const bottomInsetPx = useBottomInsetPx();
   const { height } = useWindowDimensions();
   const isTablet = useIsTablet();
   const isVisible = useIsScreenVisible();
@@ -81,11 +83,11 @@ export function Sheet({
     ? [
         styles.sidePanel,
         {
-          marginBottom: insets.bottom + SIDE_PANEL_MARGIN_PX,
+          marginBottom: bottomInsetPx + SIDE_PANEL_MARGIN_PX,
           marginRight: insets.right + SIDE_PANEL_MARGIN_PX,
         },
       ]
-    : { maxHeight: height * maxHeightRatio, paddingBottom: insets.bottom };
+    : { maxHeight: height * maxHeightRatio, paddingBottom: bottomInsetPx };
 
   return (
     <KeyboardAvoidingView
