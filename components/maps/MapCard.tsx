@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { OfflineBadge } from '@/components/offline/OfflineBadge';
 import { Caption } from '@/components/ui/Caption';
@@ -14,16 +14,20 @@ import { useFormatter } from '@/hooks/useSettings';
 
 import { MapThumbnail } from './MapThumbnail';
 
+/** Beside the thumbnail, a larger title would break in the middle of its words. */
+const MAX_ROW_FONT_SCALE = 1.5;
+
 export function MapCard({ map, onPress }: { map: LibraryMap; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const isDemo = useIsDemo();
-  const isTablet = useIsTablet();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsTablet() || fontScale > MAX_ROW_FONT_SCALE;
   return (
     <Card onPress={onPress} className="grow gap-3">
-      {isTablet && <MapThumbnail map={map} className="h-44" />}
+      {isStacked && <MapThumbnail map={map} className="h-44" />}
       <View className="flex-row items-center gap-3">
-        {!isTablet && <MapThumbnail map={map} className="h-[88px] w-[88px]" />}
+        {!isStacked && <MapThumbnail map={map} className="h-[88px] w-[88px]" />}
         <View className="flex-1 gap-0.5">
           <Text variant="heading" numberOfLines={3}>
             {map.title}

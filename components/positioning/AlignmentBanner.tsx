@@ -44,7 +44,7 @@ export function AlignmentBanner({
   }
   return (
     <View className="flex-row items-center rounded-control bg-warning pl-3">
-      <LiveText variant="captionBold" color="on-warning" className="flex-1 py-1.5">
+      <LiveText variant="captionBold" color="on-warning" className="flex-1 py-1.5 pr-1">
         {message}
       </LiveText>
       <Touchable

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
-import { COLORS } from '@/constants/theme';
+import { COLORS, MAX_FIXED_FONT_SCALE } from '@/constants/theme';
 import { usePositionValue } from '@/hooks/usePosition';
 
 function FigureEightIllustration(): ReactElement {
@@ -34,10 +34,11 @@ function FigureEightIllustration(): ReactElement {
 export function CalibrationPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const needsCalibration = usePositionValue((status) => status.needsCalibration);
+  const hasLargeText = useWindowDimensions().fontScale >= MAX_FIXED_FONT_SCALE;
   if (!needsCalibration) return null;
   return (
     <View accessible className="flex-row items-center gap-1 rounded-control bg-overlay px-2.5 py-2">
-      <FigureEightIllustration />
+      {!hasLargeText && <FigureEightIllustration />}
       <View className="flex-1">
         <Text variant="bodyBold" color="warning">
           {t('positioning.calibration.title')}
