@@ -84,6 +84,7 @@ describe('package card', () => {
 
   it('retries a failed download', async () => {
     const { device } = await renderDownloadArea();
+    await screen.findByRole('button', { name: 'Download', disabled: false });
     device.proxy.setFaultSelector((url) => (url.includes('/features') ? 'notFound' : null));
 
     await pressButton('Download');
