@@ -5,6 +5,7 @@ import { formatZonedTime } from '@/domain/reports/zonedTime';
 
 import { formatCoordinates, type Formatter } from '../format/formatter';
 import { i18n } from '../i18n/i18n';
+import { describeMissingLayers } from '../layers/describeMissingLayers';
 import { describeFixAccuracy, describeFixSource } from '../positioning/describeFix';
 import { describeNudge } from '../positioning/describeOffsets';
 import { describeHeading } from './describeItems';
@@ -19,24 +20,15 @@ export interface PhotoStamp {
 }
 
 /** The stamp must not cover the picture. The email names every layer in full. */
-const MAX_LAYER_NAME_COUNT = 3;
 const MAX_LAYER_NAME_LENGTH = 28;
-
-function describeMissingLayers(layerNames: string[]): string {
-  const names = layerNames
-    .slice(0, MAX_LAYER_NAME_COUNT)
-    .map((name) => truncateText(name, MAX_LAYER_NAME_LENGTH));
-  const count = layerNames.length - names.length;
-  if (count > 0) names.push(i18n.t('reports.stamp.moreLayers', { count }));
-  return i18n.t('layers.missing', { layerNames: names.join(', ') });
-}
 
 function listOverlayWarnings(
   { missingLayerNames, nudge }: PhotoOverlay,
   formatter: Formatter,
 ): string[] {
   const warnings: string[] = [i18n.t('ar.disclaimer')];
-  if (missingLayerNames.length > 0) warnings.push(describeMissingLayers(missingLayerNames));
+  const layerNames = missingLayerNames.map((name) => truncateText(name, MAX_LAYER_NAME_LENGTH));
+  if (layerNames.length > 0) warnings.push(describeMissingLayers(layerNames));
   if (!isZeroNudge(nudge)) {
     warnings.push(i18n.t('reports.stamp.nudge', { nudge: describeNudge(nudge, formatter) }));
   }

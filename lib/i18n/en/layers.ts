@@ -2,6 +2,7 @@ export const layers = {
   title: 'Layers',
   none: 'This map has no layers besides its basemap, so there are no assets to show.',
   missing: 'Missing or incomplete: {{layerNames}}',
+  more: '{{count}} more',
   show: 'Show {{name}}',
   opacity: 'Opacity',
   opacityOf: '{{name}} opacity',

@@ -175,7 +175,7 @@ export const positioning = {
   },
   datum: {
     title: 'Datum offset',
-    notSet: 'Not checked – the receiver and the map can be 1–2 m apart',
+    notSet: 'Not checked – the receiver and the map can be 1–2\u00A0m apart',
     confirmedZero: 'None – corrections and map share a datum',
     method: 'How to set the offset',
     methods: { type: 'Type it', measure: 'Measure it' },

@@ -151,7 +151,6 @@ export const reports = {
     heading: 'Heading {{heading}}',
     headingValue: '{{degrees}}° true',
     headingUnknown: 'unknown',
-    moreLayers: '{{count}} more',
     nudge: 'Overlay nudged: {{nudge}}',
   },
   email: reportEmail,
