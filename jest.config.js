@@ -41,4 +41,6 @@ const browserProject = {
 module.exports = {
   projects: [nodeProject, createAppProject('ios'), createAppProject('android'), browserProject],
   testTimeout: 120_000,
+  // A worker keeps part of every App that it has loaded.
+  workerIdleMemoryLimit: '1GB',
 };
