@@ -1,11 +1,11 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { useBottomInsetPx } from '@/components/ui/useBottomInsetPx';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 
 import { LayerControls } from './LayerControls';
@@ -55,7 +55,7 @@ const LayerCard = memo(function LayerCard({
 /** The layer cards of Map Detail, with the topmost layer first. */
 export function LayerList({ layers, header, ...actions }: LayerListProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const bottomInsetPx = useBottomInsetPx();
   return (
     <FlatList
       data={[...layers].reverse()}
@@ -69,7 +69,7 @@ export function LayerList({ layers, header, ...actions }: LayerListProps): React
         </View>
       }
       windowSize={7}
-      contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
+      contentContainerStyle={{ paddingBottom: bottomInsetPx + 16 }}
     />
   );
 }
