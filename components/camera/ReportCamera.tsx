@@ -58,7 +58,9 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
             />
             <PassThroughView className="absolute inset-2 gap-2">
               <CameraBanner isCapturing={isCapturing} photoCount={photoCount} />
-              {drawnMap && <MissingLayersBanner layerNames={drawnMap.overlay.missingLayerNames} />}
+              {drawnMap && (
+                <MissingLayersBanner isSummary layerNames={drawnMap.overlay.missingLayerNames} />
+              )}
               <View className="mt-auto flex-row flex-wrap justify-center gap-1">
                 <DemoBadge />
                 {drawnMap && <Disclaimer />}

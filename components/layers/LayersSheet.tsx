@@ -62,7 +62,7 @@ export function LayersSheet({
         ListHeaderComponent={
           missingLayerNames.length > 0 ? (
             <View className="mb-3">
-              <MissingLayersBanner layerNames={missingLayerNames} />
+              <MissingLayersBanner isSummary layerNames={missingLayerNames} />
             </View>
           ) : null
         }

@@ -1,9 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { describeMissingLayers } from '@/lib/layers/describeMissingLayers';
+import { describeMissingLayers, summarizeMissingLayers } from '@/lib/layers/describeMissingLayers';
 
-export function MissingLayersBanner({ layerNames }: { layerNames: string[] }): ReactElement | null {
+interface MissingLayersBannerProps {
+  layerNames: string[];
+  /** Names only the first few layers, where a long list would cover the content. */
+  isSummary?: boolean;
+}
+
+export function MissingLayersBanner({
+  layerNames,
+  isSummary = false,
+}: MissingLayersBannerProps): ReactElement | null {
   if (layerNames.length === 0) return null;
-  return <Banner message={describeMissingLayers(layerNames)} />;
+  const createMessage = isSummary ? summarizeMissingLayers : describeMissingLayers;
+  return <Banner message={createMessage(layerNames)} />;
 }

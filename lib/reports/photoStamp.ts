@@ -5,7 +5,7 @@ import { formatZonedTime } from '@/domain/reports/zonedTime';
 
 import { formatCoordinates, type Formatter } from '../format/formatter';
 import { i18n } from '../i18n/i18n';
-import { describeMissingLayers } from '../layers/describeMissingLayers';
+import { summarizeMissingLayers } from '../layers/describeMissingLayers';
 import { describeFixAccuracy, describeFixSource } from '../positioning/describeFix';
 import { describeNudge } from '../positioning/describeOffsets';
 import { describeHeading } from './describeItems';
@@ -28,7 +28,7 @@ function listOverlayWarnings(
 ): string[] {
   const warnings: string[] = [i18n.t('ar.disclaimer')];
   const layerNames = missingLayerNames.map((name) => truncateText(name, MAX_LAYER_NAME_LENGTH));
-  if (layerNames.length > 0) warnings.push(describeMissingLayers(layerNames));
+  if (layerNames.length > 0) warnings.push(summarizeMissingLayers(layerNames));
   if (!isZeroNudge(nudge)) {
     warnings.push(i18n.t('reports.stamp.nudge', { nudge: describeNudge(nudge, formatter) }));
   }
