@@ -1,16 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { openMap, pressButton, renderSignedInApp } from '../support/appActions';
-import { DOWNLOADED_MAP_TITLE, renderDownloadArea } from '../support/offlineActions';
+import { pressButton } from '../support/appActions';
+import { createTestDevice } from '../support/createTestDevice';
+import { renderDownloadArea } from '../support/offlineActions';
 
 const LAYER_NAME = 'Gas mains';
 const EXCLUSION_NOTE = `Not included, service unavailable: ${LAYER_NAME}`;
 
 async function downloadWithoutLayer() {
-  const { device } = await renderSignedInApp();
+  const device = await createTestDevice();
   device.portal.failLayer(LAYER_NAME);
-  await openMap(DOWNLOADED_MAP_TITLE);
-  await pressButton('Download for offline');
+  await renderDownloadArea(device);
   await pressButton(`Continue without ${LAYER_NAME}`);
   await screen.findByText(EXCLUSION_NOTE);
   await pressButton('Download');
