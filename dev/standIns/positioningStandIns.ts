@@ -1,15 +1,16 @@
 import { GROUND_ELEVATION_M } from '@/domain/demo/blockAssets';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
+import type { LatLon } from '@/domain/geodesy/localFrame';
 import { computeDeclinationDeg } from '@/domain/positioning/declination';
 import { DEFAULT_ANTENNA_HEIGHT_M } from '@/domain/positioning/gnssDevice';
 import type { PositionFix } from '@/domain/positioning/positionFix';
 import type { LocationService } from '@/services/location/locationService';
 import type { MotionService } from '@/services/motion/motionService';
-import type { ReceiverTransport } from '@/services/receiver/receiverTransport';
 import type { Services } from '@/services/services';
+import { DEMO_FALLBACK_POSITION } from '@/stores/maps/demoAnchorStore';
 import { buildFix, buildMotionSample } from '@/test/builders/positioningBuilders';
 import { WALKING_ACCELERATION_MPS2 } from '@/test/fakes/fakeMotion';
-import { createFakeReceiverTransport } from '@/test/fakes/fakeReceiver';
+import { createFakeReceiverTransport, type FakeReceiverTransport } from '@/test/fakes/fakeReceiver';
 import { createPeriodicSource } from '@/test/fakes/periodicSource';
 
 import type { SimulatorState, SimulatorStore } from '../simulator/simulatorStore';
@@ -30,13 +31,20 @@ function readDeviceFix(state: SimulatorState): PositionFix | null {
   });
 }
 
-function createLocationStandIn({ getState }: SimulatorStore): LocationService {
-  const fixes = createPeriodicSource(() => readDeviceFix(getState()), FIX_INTERVAL_MS);
+function createLocationStandIn({ getState }: SimulatorStore, onFix: () => void): LocationService {
+  const fixes = createPeriodicSource(() => {
+    const fix = readDeviceFix(getState());
+    if (fix) onFix();
+    return fix;
+  }, FIX_INTERVAL_MS);
   const accuracies = createPeriodicSource(() => getState().headingAccDeg, COMPASS_INTERVAL_MS);
   return { watchPosition: fixes.subscribe, watchHeadingAccuracy: accuracies.subscribe };
 }
 
-function createMotionStandIn(simulator: SimulatorStore): MotionService {
+function createMotionStandIn(
+  simulator: SimulatorStore,
+  getDeclinationPosition: () => LatLon,
+): MotionService {
   let movedAtMs = -Infinity;
   simulator.subscribe((state, previous) => {
     const keys = ['lat', 'lon', 'deviceErrorEastM'] as const;
@@ -51,7 +59,7 @@ function createMotionStandIn(simulator: SimulatorStore): MotionService {
       headingDeg: state.headingDeg + state.headingErrorDeg,
       pitchDeg: state.pitchDeg,
       screenRotationDeg: state.screenRotationDeg,
-      declinationDeg: computeDeclinationDeg(state, Date.now()),
+      declinationDeg: computeDeclinationDeg(getDeclinationPosition(), Date.now()),
       accelerationMps2: sensorTimeMs - movedAtMs < STEP_DURATION_MS ? WALKING_ACCELERATION_MPS2 : 0,
       sensorTimeMs,
     });
@@ -64,7 +72,7 @@ function createMotionStandIn(simulator: SimulatorStore): MotionService {
   };
 }
 
-function createReceiverStandIn(simulator: SimulatorStore): ReceiverTransport {
+function createReceiverStandIn(simulator: SimulatorStore): FakeReceiverTransport {
   const transport = createFakeReceiverTransport();
 
   function applyState(state: SimulatorState): void {
@@ -94,9 +102,23 @@ function createReceiverStandIn(simulator: SimulatorStore): ReceiverTransport {
 export function createPositioningStandIns(
   simulator: SimulatorStore,
 ): Pick<Services, 'location' | 'motion' | 'receiverTransport'> {
+  const receiverTransport = createReceiverStandIn(simulator);
+  let hasReportedFix = false;
+
+  /**
+   * A demo that has had no fix applies the declination of `DEMO_FALLBACK_POSITION`. The simulated
+   * compass uses the same one, or the overlay would be rotated against the drawn street.
+   */
+  function getDeclinationPosition(): LatLon {
+    const state = simulator.getState();
+    const canLocate = state.hasDeviceFix && state.permissions.location === 'granted';
+    hasReportedFix ||= receiverTransport.getConnectionCount() > 0;
+    return hasReportedFix || canLocate ? state : DEMO_FALLBACK_POSITION;
+  }
+
   return {
-    location: createLocationStandIn(simulator),
-    motion: createMotionStandIn(simulator),
-    receiverTransport: createReceiverStandIn(simulator),
+    location: createLocationStandIn(simulator, () => (hasReportedFix = true)),
+    motion: createMotionStandIn(simulator, getDeclinationPosition),
+    receiverTransport,
   };
 }
