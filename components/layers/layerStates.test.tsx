@@ -19,7 +19,7 @@ function renderLayers(layers) {
 
 it.each([
   ['Complete', '1 of 1', { status: 'complete', fetchedAt }],
-  ['Stored copy', '1 of 1', { status: 'cached', fetchedAt, hasRefreshFailed: false }],
+  ['Saved copy', '1 of 1', { status: 'cached', fetchedAt, hasRefreshFailed: false }],
   ['Loading', '0 of 1', { status: 'loading', fetchedAt: null }],
   ['Partial', '0 of 1', { status: 'partial', fetchedAt, cause: 'missingGeometry' }],
   ['Failed', '0 of 1', { status: 'failed', fetchedAt: null }],

@@ -56,7 +56,7 @@ export function LibraryPlaceholder({
         icon="map-outline"
         title={t('maps.noDownloads.title')}
         message={t('maps.noDownloads.message')}
-        action={{ label: t('common.tryAgain'), ...refreshAction }}
+        action={{ label: t('common.retry'), ...refreshAction }}
       />
     );
   }

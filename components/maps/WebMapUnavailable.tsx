@@ -18,7 +18,7 @@ export function WebMapUnavailable({ webMap }: { webMap: WebMapResult }): ReactEl
       icon="cloud-offline-outline"
       title={t('maps.notDownloaded.title')}
       message={t('maps.notDownloaded.message')}
-      action={{ label: t('common.tryAgain'), icon: 'refresh-outline', onPress: webMap.refresh }}
+      action={{ label: t('common.retry'), icon: 'refresh-outline', onPress: webMap.refresh }}
     />
   );
 }

@@ -28,7 +28,7 @@ export function CameraFailure({ insets, onRetry }: CameraFailureProps): ReactEle
         <Button
           variant="secondary"
           icon="refresh-outline"
-          label={t('common.tryAgain')}
+          label={t('common.retry')}
           onPress={onRetry}
         />
       </ScrollView>

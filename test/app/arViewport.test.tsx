@@ -67,7 +67,7 @@ it('holds no GL resources after repeated visits', async () => {
   await waitFor(() => expect(device.services.gl.getLiveResourceCount()).toBe(0));
 });
 
-it('explains a camera failure and recovers on Try again', async () => {
+it('explains a camera failure and recovers on Retry', async () => {
   const { device } = await renderSignedInApp();
   device.services.camera.mountError = new Error('The camera is in use');
   await openMap();
@@ -75,7 +75,7 @@ it('explains a camera failure and recovers on Try again', async () => {
   await screen.findByText('The camera did not start');
 
   device.services.camera.mountError = null;
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect((await waitForDrawnLayer(device, LAYER_NAME)).segmentCount).toBeGreaterThan(0);
 });

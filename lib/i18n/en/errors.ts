@@ -5,7 +5,7 @@ export const errors = {
     signInRejected: 'Your organisation did not accept the sign-in.',
     unreachable: 'The server cannot be reached. Check your connection.',
     timeout: 'The server took too long to answer.',
-    invalidReply: 'The network sent an unexpected reply. It may need you to log in to its Wi-Fi.',
+    invalidReply: 'The network sent an unexpected reply. It may need you to sign in to its Wi-Fi.',
     noAccess: 'Your account has no access to this.',
     notFound: 'It was removed, or is no longer shared with you.',
     rateLimited: 'The server is busy. Try again in a minute.',

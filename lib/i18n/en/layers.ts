@@ -20,7 +20,7 @@ export const layers = {
   status: {
     loading: 'Loading',
     complete: 'Complete',
-    cached: 'Stored copy',
+    cached: 'Saved copy',
     partial: 'Partial',
     failed: 'Failed',
     notDownloaded: 'Not downloaded',
@@ -32,8 +32,8 @@ export const layers = {
   cause: {
     refreshFailed: 'The latest refresh failed.',
     missingGeometry: 'Some records have no location.',
-    incompleteCoverage: 'Only part of this area is stored.',
-    tooManyFeatures: 'This area has too many features to show them all.',
+    incompleteCoverage: 'Only part of this area is saved.',
+    tooManyFeatures: 'This area has too many assets to show them all.',
     noAccess: 'Your account cannot read this layer.',
     tiles: 'It holds map tiles, not individual assets.',
     imagery: 'It holds imagery, not individual assets.',

@@ -24,7 +24,7 @@ export const map2d = {
     title: 'Map',
     open: 'Legend and map options',
     legend: 'Legend',
-    emptyLegend: 'Every layer is hidden. Turn one on under Layers.',
+    emptyLegend: 'Every layer is hidden. Switch one on under Layers.',
     downloadedArea: 'Edge of a downloaded area',
     download: 'Download this area',
   },

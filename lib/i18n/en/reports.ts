@@ -139,7 +139,7 @@ export const reports = {
     holdStill: 'Hold still while the photo is taken.',
     lowStorage: 'This device has too little storage for a photo. Free some space and try again.',
     overlayMismatch:
-      'The overlay would not line up with this photo. Use the app full screen, or turn the overlay off.',
+      'The overlay would not line up with this photo. Use the app full screen, or switch the overlay off.',
     noPosition: 'No position yet. The photo will say so.',
     noLocationAccess: 'Allow location to stamp the position.',
     unavailableTitle: 'No camera',

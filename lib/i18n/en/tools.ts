@@ -29,7 +29,7 @@ export const tools = {
   vector: '{{distance}} {{direction}}',
   noFix: {
     title: 'Waiting for position',
-    message: 'Move into the open, check that location is allowed, or connect a receiver.',
+    message: 'Move to open sky, check that location is allowed, or connect a receiver.',
   },
   loading: { title: 'Loading assets', message: 'The records around you are on their way.' },
   followsNudge: 'Follows the nudged overlay.',
@@ -165,8 +165,8 @@ export const tools = {
     length: 'Length',
     point: 'Point {{number}}',
     snappedPoint: '{{coordinates}}, on {{asset}}',
-    cameraHeight: 'Camera height',
-    assumptions: 'Assumes level ground and a camera height of {{height}}, from Settings.',
+    cameraHeight: 'Phone height',
+    assumptions: 'Assumes level ground and a phone height of {{height}}, from Settings.',
   },
   record: {
     distance: 'Distance',
