@@ -36,6 +36,7 @@ export function DraftFields({ fields, onChange }: DraftFieldsProps): ReactElemen
         placeholder={t('reports.editor.titlePlaceholder')}
         value={fields.title}
         maxLength={MAX_TITLE_LENGTH}
+        isWrapped
         enterKeyHint="done"
         onChangeText={(title) => onChange({ title })}
       />

@@ -1,10 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { COLORS } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
 
 import { Caption } from './Caption';
-import { useMaxFontScale } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { LiveText } from './LiveText';
 import { Text } from './Text';
@@ -13,6 +12,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
+  /** For a long value without line breaks: the field grows instead of scrolling sideways. */
+  isWrapped?: boolean;
   icon?: IconName;
   /** Shown inside the border, above the text. */
   header?: ReactNode;
@@ -27,9 +28,26 @@ function getBorderClass(hasError: boolean, isFocused: boolean): string {
   return isFocused ? 'border-primary-dark' : 'border-border';
 }
 
+function getHeightClass(isWrapped: boolean, isMultiline = false): string {
+  // iOS draws multiline text from the top, so only the padding can centre its first line.
+  if (isWrapped) return 'min-h-12 py-3';
+  return isMultiline ? 'min-h-[88px] py-2.5' : 'min-h-12 py-2.5';
+}
+
+function createWrappedProps({ onChangeText }: TextInputProps): TextInputProps {
+  return {
+    multiline: true,
+    scrollEnabled: false,
+    submitBehavior: 'blurAndSubmit',
+    // `submitBehavior` intercepts only the Return key, not a pasted line break.
+    onChangeText: (text) => onChangeText?.(text.replace(/[\r\n\u2028\u2029]+/g, ' ')),
+  };
+}
+
 export function TextField({
   label,
   isLabelHidden = false,
+  isWrapped = false,
   icon,
   header,
   trailing,
@@ -40,7 +58,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -59,7 +76,7 @@ export function TextField({
             aria-label={label}
             placeholderTextColor={COLORS['text-muted']}
             cursorColor={COLORS['primary-dark']}
-            maxFontSizeMultiplier={maxFontScale}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             onFocus={(event) => {
               setIsFocused(true);
@@ -69,10 +86,11 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            className={`min-w-0 flex-1 py-2.5 pr-3 font-body text-[18px] text-text ${inputProps.multiline ? 'min-h-[88px]' : 'min-h-12'}`}
+            className={`min-w-0 flex-1 pr-3 font-body text-[18px] text-text ${getHeightClass(isWrapped, inputProps.multiline)}`}
             // The container's border shows the focus.
             style={{ outlineStyle: 'solid', outlineWidth: 0 }}
             {...inputProps}
+            {...(isWrapped && createWrappedProps(inputProps))}
           />
           {trailing}
         </View>

@@ -12,6 +12,24 @@ async function renderEditor(photoCount = 0) {
   return { app, ...app.device.services };
 }
 
+describe('the title', () => {
+  it('wraps, and Return ends the editing', async () => {
+    await renderEditor();
+
+    const { props } = await screen.findByLabelText('Title');
+
+    expect(props).toMatchObject({ multiline: true, submitBehavior: 'blurAndSubmit' });
+  });
+
+  it('takes a pasted line break as a space', async () => {
+    await renderEditor();
+
+    await enterText('Title', 'Valve 12\r\nMain Street');
+
+    expect(screen.getByLabelText('Title').props.value).toBe('Valve 12 Main Street');
+  });
+});
+
 describe('editing', () => {
   it('shows a failed save and keeps the typed text', async () => {
     const { database } = await renderEditor();

@@ -66,6 +66,9 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'New report');
       await fillDraft(page, LONG_TITLE, 'Safety issue', 'Ann <ann@example.org>; dispatch@example');
       await captureState('editor-invalid-recipient', () => scrollToAssets(page));
+      await captureState('editor-long-title', () =>
+        page.getByText('Title', { exact: true }).scrollIntoViewIfNeeded(),
+      );
 
       await pressButton(page, 'Back');
       await pressButton(page, 'New report');
