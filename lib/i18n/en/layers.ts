@@ -33,6 +33,7 @@ export const layers = {
     refreshFailed: 'The latest refresh failed.',
     missingGeometry: 'Some records have no location.',
     incompleteCoverage: 'Only part of this area is saved.',
+    mixedAges: 'Parts of this area were saved at different times. A moved asset may be missing.',
     tooManyFeatures: 'This area has too many assets to show them all.',
     noAccess: 'Your account cannot read this layer.',
     tiles: 'It holds map tiles, not individual assets.',
