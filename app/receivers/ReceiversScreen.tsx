@@ -3,19 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionCard } from '@/components/receivers/ConnectionCard';
 import { DatumOffsetSheet } from '@/components/receivers/DatumOffsetSheet';
+import { DeviceLocationCard } from '@/components/receivers/DeviceLocationCard';
+import { FixQualityGuide } from '@/components/receivers/FixQualityGuide';
 import { PositionSourceSection } from '@/components/receivers/PositionSourceSection';
 import { ReceiverFinder } from '@/components/receivers/ReceiverFinder';
 import { ReceiverSetupCard } from '@/components/receivers/ReceiverSetupCard';
 import { SavedReceiverCard } from '@/components/receivers/SavedReceiverCard';
+import { SetupGuide } from '@/components/receivers/SetupGuide';
 import { Columns } from '@/components/ui/Columns';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useIsTablet } from '@/hooks/useDevice';
 import { useReceiverConnection, useSavedReceivers } from '@/hooks/useReceivers';
 
 export function ReceiversScreen(): ReactElement {
   const { t } = useTranslation();
   const { connection } = useReceiverConnection();
   const { receivers } = useSavedReceivers();
+  const isTablet = useIsTablet();
   const [editedReceiverId, setEditedReceiverId] = useState<string | null>(null);
 
   const activeReceiver = receivers.find(({ id }) => id === connection?.receiver.id);
@@ -27,6 +32,7 @@ export function ReceiversScreen(): ReactElement {
     <>
       <PositionSourceSection />
       {connection && <ConnectionCard connection={connection} savedReceiver={activeReceiver} />}
+      {isTablet && !connection && <DeviceLocationCard />}
       {activeReceiver && (
         <ReceiverSetupCard
           key={activeReceiver.id}
@@ -41,6 +47,13 @@ export function ReceiversScreen(): ReactElement {
           ))}
         </Section>
       )}
+      {isTablet && !activeReceiver && <SetupGuide />}
+    </>
+  );
+  const finderSections = (
+    <>
+      <ReceiverFinder hiddenIds={listedReceivers.map(({ id }) => id)} />
+      {isTablet && <FixQualityGuide />}
     </>
   );
 
@@ -48,10 +61,7 @@ export function ReceiversScreen(): ReactElement {
     <>
       <Screen title={t('common.tabs.Receivers')}>
         <ScreenBody isWide>
-          <Columns
-            first={setupSections}
-            second={<ReceiverFinder hiddenIds={listedReceivers.map(({ id }) => id)} />}
-          />
+          <Columns first={setupSections} second={finderSections} />
         </ScreenBody>
       </Screen>
       {editedReceiver && (

@@ -16,7 +16,7 @@ export interface Epoch {
 const PRECEDENCE_BY_TYPE = { RMC: 1, GNS: 2, GGA: 3 };
 
 /** Typical range errors, which HDOP multiplies. No standard defines them. */
-const RANGE_ERROR_BY_QUALITY_M: Record<Exclude<FixQuality, 'none'>, number> = {
+export const RANGE_ERROR_BY_QUALITY_M: Record<Exclude<FixQuality, 'none'>, number> = {
   autonomous: 4,
   dgps: 1.5,
   rtkFloat: 0.5,

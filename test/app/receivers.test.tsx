@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildLatLon } from '../builders/positioningBuilders';
 import {
@@ -16,6 +16,47 @@ async function renderConnectedReceiver() {
   await connectReceiver();
   return { ...app, receiver: app.device.services.receiverTransport };
 }
+
+describe('on a tablet', () => {
+  it("shows the device's accuracy while no receiver is connected", async () => {
+    const { device } = await renderSignedInApp();
+    device.services.location.setPosition({ ...buildLatLon(0, 0), hAccM: 4.2 });
+
+    await openTab('Receivers');
+
+    expect(await screen.findByText('±4.2 m')).toBeOnTheScreen();
+  });
+
+  it('says that location is not allowed', async () => {
+    const device = await createTestDevice();
+    device.services.permissions.statuses.location = 'undetermined';
+    await renderSignedInApp(device);
+
+    await openTab('Receivers');
+
+    expect(await screen.findByText(/^Location is not allowed/)).toBeOnTheScreen();
+  });
+
+  it('stops the location when the user leaves the tab', async () => {
+    const { device } = await renderSignedInApp();
+    await openTab('Receivers');
+    await screen.findByText('In use until a receiver has a fix.');
+
+    await openTab('Maps');
+
+    await waitFor(() => expect(device.services.location.getSubscriberCount()).toBe(0));
+  });
+
+  it('removes the setup steps once a receiver is connected', async () => {
+    await renderSignedInApp();
+    await openTab('Receivers');
+    await screen.findByText('Set up a receiver');
+
+    await connectReceiver();
+
+    expect(screen.queryByText('Set up a receiver')).not.toBeOnTheScreen();
+  });
+});
 
 describe('finding a receiver', () => {
   it('lists its signal strength', async () => {

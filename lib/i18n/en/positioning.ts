@@ -92,7 +92,7 @@ export const positioning = {
   },
   connectionFailure: {
     unreachable:
-      'Could not connect to {{name}}. Check that it is on, nearby and not in use by another app.',
+      'Cannot connect to {{name}}. Check that it is on, nearby and not in use by another app.',
     noSerialService: '{{name}} does not send positions over Bluetooth Low Energy.',
   },
   receivers: {
@@ -138,7 +138,7 @@ export const positioning = {
         'Switch Bluetooth on and allow Undersight to use it. It then connects by itself.',
       connected: 'Waiting for its first position.',
       silent:
-        'Connected, but no positions are arriving. Switch on NMEA output (GGA and GST) over Bluetooth in the receiver’s own app.',
+        'Connected, but no positions are arriving. Switch on NMEA output (GGA and GST) over Bluetooth in its maker’s app.',
       noFix: 'Connected, but the receiver has no fix. Give the antenna a clear view of the sky.',
     },
     bluetooth: {
@@ -168,6 +168,43 @@ export const positioning = {
     unlistedTitle: 'Receiver not listed?',
     unlistedMessage:
       'Bluetooth Classic and MFi receivers do not appear here. Connect them in their maker’s app, which passes their position on as the device location.',
+  },
+  device: {
+    title: 'This device',
+    uncertainty: '95% of the time',
+    states: {
+      inUse: 'In use until a receiver has a fix.',
+      waiting: 'Waiting for position. Move to open sky if this lasts.',
+      notAllowed: 'Location is not allowed. Open a map in AR to allow it.',
+    },
+  },
+  setupGuide: {
+    title: 'Set up a receiver',
+    prepare: {
+      title: '1. Start it in its maker’s app',
+      message: 'Switch on corrections and NMEA output (GGA and GST).',
+    },
+    connect: {
+      title: '2. Connect it under Nearby',
+      message: 'From then on it connects by itself.',
+    },
+    antenna: {
+      title: '3. Enter the antenna height',
+      message: 'Measure from the ground to the antenna.',
+    },
+    datum: {
+      title: '4. Set the datum offset',
+      message: 'Measure it once, on a control point, to match your maps.',
+    },
+  },
+  qualityGuide: {
+    title: 'Fix quality',
+    detail: 'Typical accuracy',
+    rtkFixed: { title: 'RTK fixed', message: 'Good for as-built checks.' },
+    rtkFloat: { title: 'RTK float', message: 'Not settled yet. Wait under open sky.' },
+    dgps: { title: 'DGPS', message: 'Good for finding a manhole or a valve.' },
+    autonomous: { title: 'Autonomous', message: 'No corrections. Check the maker’s app.' },
+    note: 'A precise position does not make the records right. Always get a locate before digging.',
   },
   setup: {
     antennaHeight: 'Antenna height',
