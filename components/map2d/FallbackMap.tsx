@@ -4,39 +4,19 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { SceneView } from '@/components/scene/SceneView';
-import {
-  convertToScreenPoint,
-  convertToLatLon,
-  panViewport,
-  zoomViewport,
-} from '@/domain/viewport/viewport';
+import { convertToScreenPoint } from '@/domain/viewport/viewport';
 import { createPlanCamera } from '@/scene/cameras/planCamera';
 
-import { createMapGesture } from './createMapGesture';
 import { LocationDot } from './LocationDot';
 import type { PaneProps } from './paneProps';
 import { usePickAtPosition } from './usePickAtPosition';
+import { usePlanGesture } from './usePlanGesture';
 
 /** The layers on grey, drawn by the AR scene from above. It needs no network. */
 export function FallbackMap(pane: PaneProps): ReactElement {
   const { t } = useTranslation();
   const { store, layers } = pane.content;
-  const pickAtPosition = usePickAtPosition(pane);
-
-  const gesture = createMapGesture({
-    onDrag(deltaXPx, deltaYPx) {
-      const { viewport, setViewport } = store.getState();
-      setViewport(panViewport(viewport, deltaXPx, deltaYPx));
-    },
-    onPinch(factor, focus) {
-      const { viewport, size, setViewport } = store.getState();
-      setViewport(zoomViewport(viewport, size, factor, focus));
-    },
-    onTap(point) {
-      const { viewport, size } = store.getState();
-      pickAtPosition(convertToLatLon(viewport, size, point));
-    },
-  });
+  const gesture = usePlanGesture(store, usePickAtPosition(pane));
 
   return (
     <GestureDetector gesture={gesture}>

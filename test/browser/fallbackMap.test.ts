@@ -50,6 +50,30 @@ async function startDrag(): Promise<void> {
   await mouse.move(CENTER_X_PX, ROW_Y_PX, { steps: 2 });
 }
 
+/** Rests before the release, which would otherwise be a fling. */
+async function endDrag(): Promise<void> {
+  await preview.page.waitForTimeout(200);
+  await preview.page.mouse.up();
+}
+
+/** Drags 60 px to the right at 500 px/s, with timestamps that a busy machine cannot stretch. */
+async function flingMap(): Promise<void> {
+  const session = await preview.page.context().newCDPSession(preview.page);
+  const startTimeS = Date.now() / 1000;
+  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', offsetPx: number) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: CENTER_X_PX + offsetPx,
+      y: ROW_Y_PX,
+      timestamp: startTimeS + offsetPx / 500,
+    });
+
+  await sendEvent('mousePressed', 0);
+  for (let offsetPx = 5; offsetPx < 60; offsetPx += 5) await sendEvent('mouseMoved', offsetPx);
+  await sendEvent('mouseReleased', 60);
+}
+
 beforeAll(async () => {
   preview = await openPreview({ simulator: { hasDeviceFix: false, hasMotionSensors: false } });
   const layers = [buildMainLayer('Water mains', BLUE, -4), buildMainLayer('Power', RED, 4)];
@@ -79,11 +103,37 @@ describe('FallbackMap', () => {
   it('moves with a drag', async () => {
     await startDrag();
     await preview.page.mouse.move(CENTER_X_PX + 60, ROW_Y_PX, { steps: 3 });
-    await preview.page.mouse.up();
+    await endDrag();
 
     const { middleXPx } = await measureMains();
 
     expect(Math.abs(middleXPx - (CENTER_X_PX + 60))).toBeLessThan(TOLERANCE_PX);
+  });
+
+  it('glides on after a fling', async () => {
+    await flingMap();
+
+    expect((await measureMains()).middleXPx).toBeGreaterThan(CENTER_X_PX + 60);
+  });
+
+  it('doubles the scale about a double tap', async () => {
+    const { powerXPx, gapPx } = await measureMains();
+
+    await preview.page.mouse.dblclick(powerXPx, ROW_Y_PX);
+
+    expect(await measureMains()).toMatchObject({
+      powerXPx: expect.closeTo(powerXPx, -1),
+      gapPx: expect.closeTo(2 * gapPx, -1),
+    });
+  });
+
+  it('opens no asset under a double tap', async () => {
+    const { powerXPx } = await measureMains();
+
+    await preview.page.mouse.dblclick(powerXPx, ROW_Y_PX);
+    await captureOverlay(preview.page);
+
+    expect(await preview.page.getByRole('button', { name: 'Add to report' }).count()).toBe(0);
   });
 
   it('does not render React on each frame of a drag', async () => {
