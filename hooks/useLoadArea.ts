@@ -1,21 +1,14 @@
 import { useEffect, useState } from 'react';
 
 import {
-  computePerspectiveRadiusPx,
+  computeViewedSize,
   createLoadArea,
   updateLoadArea,
   type LoadArea,
 } from '@/domain/viewport/loadArea';
-import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import type { ViewportStore } from '@/stores/viewportStore';
 
 const DEBOUNCE_DELAY_MS = 250;
-
-function computeViewedSize(size: ViewSize, hasPerspective: boolean): ViewSize {
-  if (!hasPerspective) return size;
-  const sidePx = 2 * computePerspectiveRadiusPx(size);
-  return { widthPx: sidePx, heightPx: sidePx };
-}
 
 /** Returns the area to load. It changes only once the map has come to rest outside the last one. */
 export function useLoadArea(store: ViewportStore, hasPerspective: boolean): LoadArea {

@@ -1,14 +1,18 @@
 import { useEffect, useMemo, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
-import { selectInitialExtent } from '@/domain/viewport/framing';
+import type { LayerData, LayerState } from '@/domain/layers/layerData';
+import { limitExtent } from '@/domain/viewport/downloadBounds';
+import { fitExtentInFrame, fitViewInExtent, selectInitialExtent } from '@/domain/viewport/framing';
 import type { LoadArea } from '@/domain/viewport/loadArea';
 import type { ViewportStore } from '@/stores/viewportStore';
 
 import { useBasemap, type BasemapState } from './useBasemap';
 import { useDemoAnchor } from './useDemoAnchor';
 import { useDevice } from './useDevice';
+import { useDownloadInView } from './useDownloadInView';
 import { useLayerData, type LayerDataResult } from './useLayerData';
 import { useLoadArea } from './useLoadArea';
 import { useOfflinePackages } from './useOfflinePackages';
@@ -34,6 +38,22 @@ export interface MapContent extends LayerDataResult {
   downloadedExtents: Extent[];
   /** True when features are missing because the view is too large. */
   needsZoom: boolean;
+  /** True when features are missing because the view runs past the edge of a downloaded area. */
+  isPastDownloadEdge: boolean;
+}
+
+type PartialCause = Extract<LayerState, { status: 'partial' }>['cause'];
+
+function hasPartialLayer(layers: LayerData[], cause: PartialCause): boolean {
+  return layers.some(({ state }) => state.status === 'partial' && state.cause === cause);
+}
+
+function useDownloadedExtents(webMapId: string): Extent[] {
+  const packages = useOfflinePackages(webMapId);
+  return useMemo(
+    () => packages.filter(({ copy }) => copy !== null).map(({ extent }) => extent),
+    [packages],
+  );
 }
 
 /** Is true until the first position or a timeout, and from the start when none can arrive. */
@@ -67,19 +87,40 @@ export function useMapContent({
     [requestedExtent, map.extent, focus, focusRadiusM],
   );
   const isAwaitingPosition = useIsAwaitingPosition(Boolean(requestedExtent ?? focus));
-  const store = useViewportStore(openingExtent, focusRadiusM);
-  const loadArea = useLoadArea(store, hasPerspective);
-  const layerData = useLayerData(map.id, isAwaitingPosition ? null : loadArea.extent);
-  const basemap = useBasemap(layerData.layers, loadArea);
-  const packages = useOfflinePackages(map.id);
-  const downloadedExtents = useMemo(
-    () => packages.filter(({ copy }) => copy !== null).map(({ extent }) => extent),
-    [packages],
+  const downloadedExtents = useDownloadedExtents(map.id);
+  // Offline, a view of a download's whole outline would include ground that has no data.
+  const [opensInsideDownload] = useState(
+    !useDevice().isOnline && downloadedExtents.some((extent) => shallow(extent, requestedExtent)),
   );
+  const fitOpeningExtent = opensInsideDownload ? fitViewInExtent : fitExtentInFrame;
+  const store = useViewportStore(openingExtent, focusRadiusM, fitOpeningExtent);
+  const loadArea = useLoadArea(store, hasPerspective);
+  const { enclosingExtent, isEdgeInView } = useDownloadInView(
+    store,
+    downloadedExtents,
+    hasPerspective,
+  );
+  // The load area's off-screen margin must not make a view inside a download incomplete.
+  const loadExtent = useMemo(
+    () => (enclosingExtent ? limitExtent(loadArea.extent, enclosingExtent) : loadArea.extent),
+    [loadArea, enclosingExtent],
+  );
+  const layerData = useLayerData(map.id, isAwaitingPosition ? null : loadExtent);
+  const basemap = useBasemap(layerData.layers, loadArea);
   const needsZoom =
     (basemap.status === 'available' && basemap.isCapped) ||
-    layerData.layers.some(
-      ({ state }) => state.status === 'partial' && state.cause === 'tooManyFeatures',
-    );
-  return { ...layerData, store, loadArea, basemap, downloadedExtents, needsZoom };
+    hasPartialLayer(layerData.layers, 'tooManyFeatures');
+  const isPastDownloadEdge =
+    isEdgeInView &&
+    !layerData.isOutsideDownloadedArea &&
+    hasPartialLayer(layerData.layers, 'incompleteCoverage');
+  return {
+    ...layerData,
+    store,
+    loadArea,
+    basemap,
+    downloadedExtents,
+    needsZoom,
+    isPastDownloadEdge,
+  };
 }

@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Extent } from '@/contract/geometry';
-import { fitExtentInFrame } from '@/domain/viewport/framing';
-import { areViewportsEqual } from '@/domain/viewport/viewport';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
+import { areViewportsEqual, type Viewport } from '@/domain/viewport/viewport';
 import { createViewportStore, type ViewportStore } from '@/stores/viewportStore';
 
 import { useAppScope } from './useAppScope';
@@ -18,20 +18,25 @@ import { usePositionTracking } from './usePosition';
 export function useViewportStore(
   openingExtent: Extent | null,
   focusRadiusM: number,
+  fitOpeningExtent: (extent: Extent | null, size: ViewSize) => Viewport,
 ): ViewportStore {
   const { poseStore } = useAppScope().positioning;
   const { width, height } = useWindowDimensions();
   const [store] = useState(() => {
     const windowSize = { widthPx: width, heightPx: height };
-    return createViewportStore(openingExtent, focusRadiusM, windowSize);
+    return createViewportStore(
+      fitOpeningExtent(openingExtent, windowSize),
+      focusRadiusM,
+      windowSize,
+    );
   });
   const isMeasured = useStore(store, (state) => state.isMeasured);
   usePositionTracking(useIsScreenVisible());
 
   useEffect(() => {
     const { mode, size } = store.getState();
-    if (mode === 'opening') store.setState({ viewport: fitExtentInFrame(openingExtent, size) });
-  }, [store, openingExtent, isMeasured]);
+    if (mode === 'opening') store.setState({ viewport: fitOpeningExtent(openingExtent, size) });
+  }, [store, openingExtent, fitOpeningExtent, isMeasured]);
 
   useEffect(
     () =>

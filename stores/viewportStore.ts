@@ -1,16 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Extent } from '@/contract/geometry';
 import type { LatLon } from '@/domain/geodesy/localFrame';
-import { computeFrameSize, fitExtentInFrame } from '@/domain/viewport/framing';
+import { computeFrameSize } from '@/domain/viewport/framing';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { clampViewport, type Viewport } from '@/domain/viewport/viewport';
 
 /**
  * Who moves the map: the screen while `opening`, the first position while `locating`, every
- * position while `following`, and otherwise only the user.
+ * position while `following`, Guide me while `guiding`, and otherwise only the user.
  */
-type ViewportMode = 'opening' | 'locating' | 'following' | 'manual';
+type ViewportMode = 'opening' | 'locating' | 'following' | 'guiding' | 'manual';
 
 export interface ViewportState {
   viewport: Viewport;
@@ -32,12 +31,12 @@ export type ViewportStore = StoreApi<ViewportState>;
 
 /** The camera that a screen's panes share. It changes on every frame of a drag, outside React. */
 export function createViewportStore(
-  openingExtent: Extent | null,
+  openingViewport: Viewport,
   focusRadiusM: number,
   estimatedSize: ViewSize,
 ): ViewportStore {
   return createStore<ViewportState>((set, get) => ({
-    viewport: fitExtentInFrame(openingExtent, estimatedSize),
+    viewport: openingViewport,
     size: estimatedSize,
     isMeasured: false,
     mode: 'opening',

@@ -8,12 +8,14 @@ import { computeDistanceM } from '@/domain/geodesy/groundOffsets';
 import type { LatLon } from '@/domain/geodesy/localFrame';
 
 import type { ViewSize } from './screenGeometry';
-import { fitExtent, type Viewport } from './viewport';
+import { clampViewport, fitExtent, type Viewport } from './viewport';
 
 const WORLD_EXTENT: Extent = { xmin: -180, ymin: -60, xmax: 180, ymax: 60 };
 const FRAME_SIDE_MARGIN_PX = 24;
 /** Clears the search field above and the buttons below. */
 const FRAME_END_MARGIN_PX = 80;
+/** Allows for `fitExtent`, whose spherical earth is up to 0.7% off the ellipsoid. */
+const INNER_VIEW_RATIO = 0.98;
 
 /** Returns the size of the centred rectangle that the floating controls leave clear. */
 export function computeFrameSize({ widthPx, heightPx }: ViewSize): ViewSize {
@@ -35,6 +37,16 @@ export function selectInitialExtent(
 
 export function fitExtentInFrame(extent: Extent | null, size: ViewSize): Viewport {
   return fitExtent(extent ?? WORLD_EXTENT, computeFrameSize(size));
+}
+
+/** Returns the widest viewport that shows no ground outside `extent`. */
+export function fitViewInExtent(extent: Extent | null, size: ViewSize): Viewport {
+  const fittedToWidth = fitExtent(extent ?? WORLD_EXTENT, { ...size, heightPx: Infinity });
+  const fittedToHeight = fitExtent(extent ?? WORLD_EXTENT, { ...size, widthPx: Infinity });
+  return clampViewport({
+    center: fittedToWidth.center,
+    metersPerPx: INNER_VIEW_RATIO * Math.min(fittedToWidth.metersPerPx, fittedToHeight.metersPerPx),
+  });
 }
 
 /** Returns the extent whose centre is nearest to `position`, or null when there is none. */

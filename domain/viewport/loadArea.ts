@@ -43,3 +43,9 @@ export function updateLoadArea(area: LoadArea, viewport: Viewport, size: ViewSiz
 export function computePerspectiveRadiusPx(size: ViewSize): number {
   return Math.max(size.widthPx, size.heightPx);
 }
+
+export function computeViewedSize(size: ViewSize, hasPerspective: boolean): ViewSize {
+  if (!hasPerspective) return size;
+  const sidePx = 2 * computePerspectiveRadiusPx(size);
+  return { widthPx: sidePx, heightPx: sidePx };
+}

@@ -42,6 +42,7 @@ export const offline = {
   },
   banner: {
     outside: 'No data downloaded here',
+    pastEdge: 'Not downloaded past the dashed line',
     showArea: 'Nearest area',
     stale: 'This offline copy is out of date',
     age: 'Data saved {{age}}',
@@ -61,7 +62,7 @@ export const offline = {
       offline: 'Offline',
       error: 'Not available',
     },
-    estimateFailed: 'Could not estimate the size. {{cause}}',
+    estimateFailed: 'Cannot estimate the size. {{cause}}',
     empty: 'This map has no assets inside the frame.',
     existingHint: 'Dashed outlines are already downloaded.',
     partialPreview: 'Zoom in to see everything. The download includes it all.',
