@@ -48,8 +48,8 @@ export const FONT_FAMILIES = {
 /** The largest multiple of the normal size to which the system's text setting scales text. */
 export const MAX_FONT_SCALE = 2;
 
-/** For text that cannot scroll, which would otherwise cover the camera, the map or the content. */
-export const MAX_FIXED_FONT_SCALE = 1.25;
+/** From this scale, labels no longer fit side by side on a small phone, so layouts change. */
+export const LARGE_TEXT_MIN_FONT_SCALE = 1.4;
 
 export const SHADOWS = {
   card: { boxShadow: '0 2px 6px rgba(122, 79, 46, 0.14)' },

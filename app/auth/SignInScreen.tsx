@@ -4,7 +4,6 @@ import { KeyboardAvoidingView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
-import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Logo } from '@/components/ui/Logo';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { Text } from '@/components/ui/Text';
@@ -26,18 +25,16 @@ export function SignInScreen(): ReactElement {
         <View className="w-full max-w-md grow justify-center gap-3.5 self-center">
           <View className="mb-5 items-center">
             <Logo size={104} />
-            <FontScaleLimit>
-              <Text
-                role="heading"
-                variant="display"
-                color="primary-dark"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                className="mt-3"
-              >
-                {t('common.appName')}
-              </Text>
-            </FontScaleLimit>
+            {/* The name is part of the logo, which keeps its size. */}
+            <Text
+              role="heading"
+              variant="display"
+              color="primary-dark"
+              allowFontScaling={false}
+              className="mt-3"
+            >
+              {t('common.appName')}
+            </Text>
             <Text color="text-muted" className="text-center">
               {t('auth.tagline')}
             </Text>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LayerList } from '@/components/layers/LayerList';
@@ -13,6 +14,7 @@ import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { Text } from '@/components/ui/Text';
 import { useIsTablet } from '@/hooks/useDevice';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { useWebMap } from '@/hooks/useWebMap';
 
 import type { StackScreenProps } from '../navigation/routes';
@@ -24,14 +26,19 @@ export function MapDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'MapDetail'>): ReactElement {
-  const { webMapId, title } = route.params;
+  const { t } = useTranslation();
+  const { webMapId } = route.params;
   const webMap = useWebMap(webMapId);
   const isTablet = useIsTablet();
+  const hasLargeText = useHasLargeTextOnPhone();
   const [editedLayerId, setEditedLayerId] = useState<string | null>(null);
+  const title = webMap.status === 'ready' ? webMap.map.title : route.params.title;
+  const headerTitle = hasLargeText ? t('maps.detailTitle') : title;
+  const isTitleInBody = hasLargeText || (!isTablet && title.length > MAX_HEADER_TITLE_LENGTH);
 
   if (webMap.status !== 'ready') {
     return (
-      <Screen title={title} onBack={navigation.goBack}>
+      <Screen title={headerTitle} onBack={navigation.goBack}>
         <ScreenBody isWide>
           {webMap.status === 'loading' ? (
             <Columns
@@ -55,9 +62,7 @@ export function MapDetailScreen({
           <MapThumbnail map={webMap.map} className="h-72" />
         </Card>
       )}
-      {!isTablet && webMap.map.title.length > MAX_HEADER_TITLE_LENGTH && (
-        <Text variant="heading">{webMap.map.title}</Text>
-      )}
+      {isTitleInBody && <Text variant="heading">{title}</Text>}
       <OpenMapButtons
         onOpenAr={() => navigation.navigate('ArView', { webMapId })}
         onOpen2d={() => navigation.navigate('Map2d', { webMapId })}
@@ -80,7 +85,7 @@ export function MapDetailScreen({
 
   return (
     <>
-      <Screen title={webMap.map.title} onBack={navigation.goBack}>
+      <Screen title={headerTitle} onBack={navigation.goBack}>
         {isTablet ? (
           <View className="flex-1 flex-row">
             <View className="flex-1">

@@ -1,36 +1,59 @@
 import type { ReactElement } from 'react';
 
-import { OfflineBanners } from '@/components/offline/OfflineBanners';
-import { AlignmentBanner } from '@/components/positioning/AlignmentBanner';
-import { CalibrationPrompt } from '@/components/positioning/CalibrationPrompt';
+import type { Notice } from '@/components/notices/notice';
+import { NoticeStack } from '@/components/notices/NoticeStack';
+import { useOfflineNotices } from '@/components/offline/useOfflineNotices';
+import { useAlignmentNotices } from '@/components/positioning/useAlignmentNotices';
+import { useCalibrationNotices } from '@/components/positioning/useCalibrationNotices';
+import { usePositionSummary } from '@/components/positioning/usePositionSummary';
 import { DemoBadge } from '@/components/ui/DemoBadge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import type { LayerDataResult } from '@/hooks/useLayerData';
 
 import { Disclaimer } from './Disclaimer';
-import { PositionBanner } from './PositionBanner';
+import { usePositionNotices } from './usePositionNotices';
+
+/** Holds what the status bar leaves out with large text. */
+function useSourceNotices(): Notice[] {
+  const { sourceText, detailText } = usePositionSummary();
+  if (!useHasLargeTextOnPhone()) return [];
+  return [{ severity: 'status', icon: 'locate-outline', message: `${sourceText}\n${detailText}` }];
+}
 
 interface ArNoticesProps {
   webMapId: string;
   layerData: LayerDataResult;
-  /** A sheet leaves little of the overlay visible, so only the safety warnings stay. */
+  /** A sheet covers the disclaimer's usual position, and much of the overlay. */
   isSheetOpen: boolean;
 }
 
 export function ArNotices({ webMapId, layerData, isSheetOpen }: ArNoticesProps): ReactElement {
-  const { layers, isOutsideDownloadedArea } = layerData;
+  const notices = [
+    ...usePositionNotices(),
+    ...useSourceNotices(),
+    ...useOfflineNotices({ webMapId, ...layerData }),
+    ...useAlignmentNotices(webMapId),
+    ...useCalibrationNotices(),
+  ];
+  const noticeStack = <NoticeStack notices={notices} isViewSmall={isSheetOpen} />;
+
+  if (useHasLargeTextOnPhone() && isSheetOpen) {
+    return (
+      <PassThroughView className="flex-1 flex-row items-start justify-between gap-1.5">
+        <Disclaimer className="shrink" />
+        <PassThroughView className="items-end gap-1.5">
+          <DemoBadge />
+          <PassThroughView>{noticeStack}</PassThroughView>
+        </PassThroughView>
+      </PassThroughView>
+    );
+  }
   return (
     <PassThroughView className="max-w-lg flex-1 gap-1.5">
       <DemoBadge className="self-start" />
       {isSheetOpen && <Disclaimer className="self-start" />}
-      <PositionBanner />
-      <OfflineBanners
-        webMapId={webMapId}
-        layers={layers}
-        isOutsideDownloadedArea={isOutsideDownloadedArea}
-      />
-      <AlignmentBanner webMapId={webMapId} isCompact={isSheetOpen} />
-      {!isSheetOpen && <CalibrationPrompt />}
+      {noticeStack}
     </PassThroughView>
   );
 }

@@ -1,21 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OverlayButton } from '@/components/ui/OverlayButton';
+import { ArActionButton } from './ArActionButton';
+import type { ArActionHandlers } from './arActions';
 
-interface ArToolBarProps {
-  onOpenTools(): void;
-  onOpenNearby(): void;
-}
-
-export function ArToolBar({ onOpenTools, onOpenNearby }: ArToolBarProps): ReactElement {
-  const { t } = useTranslation();
-
+export function ArToolBar({ handlers }: { handlers: ArActionHandlers }): ReactElement {
   return (
     <View className="rounded-tile bg-overlay p-1">
-      <OverlayButton icon="construct-outline" label={t('tools.title')} onPress={onOpenTools} />
-      <OverlayButton icon="list-outline" label={t('tools.names.nearby')} onPress={onOpenNearby} />
+      <ArActionButton action="tools" handlers={handlers} className="px-1" />
+      <ArActionButton action="nearby" handlers={handlers} className="px-1" />
     </View>
   );
 }

@@ -8,20 +8,24 @@ import { NudgeSheet } from '@/components/positioning/NudgeSheet';
 import { ArViewport } from '@/components/scene/ArViewport';
 import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
 import { useFieldTools } from '@/components/tools/useFieldTools';
-import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { SheetLayoutContext } from '@/components/ui/Sheet';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { useIsScreenVisible } from '@/hooks/useDevice';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { useNearbyLayerData } from '@/hooks/useLayerData';
 
+import type { ArActionHandlers } from './arActions';
 import { ArControlBar } from './ArControlBar';
+import { ArMenuSheet } from './ArMenuSheet';
 import { ArNotices } from './ArNotices';
 import { ArStatusBar } from './ArStatusBar';
 import { ArToolBar } from './ArToolBar';
 import { Disclaimer } from './Disclaimer';
 import { OverlayOptions } from './OverlayOptions';
 import { useLabelInsets } from './useLabelInsets';
+
+type SheetName = 'layers' | 'nudge' | 'menu';
 
 interface ArWorkspaceProps {
   webMapId: string;
@@ -34,21 +38,23 @@ interface ArWorkspaceProps {
 export function ArWorkspace({
   webMapId,
   onBack,
-  ...navigationProps
+  onOpenCamera,
+  onOpen2d,
 }: ArWorkspaceProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
+  const hasMenu = useHasLargeTextOnPhone();
   const layerData = useNearbyLayerData(webMapId);
   const { layers } = layerData;
   const tools = useFieldTools({ webMapId, layers, view: 'ar' });
-  const [sheet, setSheet] = useState<'layers' | 'nudge' | null>(null);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
   const [alignmentTarget, setAlignmentTarget] = useState<LayerFeature | null>(null);
   const isSheetOpen = sheet !== null || tools.isOpen;
   const hasCrosshair =
     tools.panel.type === 'distance' || (sheet === 'nudge' && alignmentTarget !== null);
   const { labelInsets, onTopLayout, onBottomLayout } = useLabelInsets(isSheetOpen);
 
-  function openSheet(name: 'layers' | 'nudge'): void {
+  function openSheet(name: SheetName): void {
     tools.close();
     setAlignmentTarget(null);
     setSheet(name);
@@ -60,6 +66,17 @@ export function ArWorkspace({
     setSheet(null);
     tools.showFeatures(hits);
   }
+
+  const handlers: ArActionHandlers = {
+    refresh: layerData.refresh,
+    layers: () => openSheet('layers'),
+    camera: onOpenCamera,
+    nudge: () => openSheet('nudge'),
+    map2d: onOpen2d,
+    tools: tools.showToolMenu,
+    nearby: tools.showNearby,
+    menu: () => openSheet('menu'),
+  };
 
   return (
     <View className="flex-1 overflow-hidden bg-viewfinder">
@@ -79,15 +96,11 @@ export function ArWorkspace({
         style={{ paddingTop: insets.top + 10 }}
         onLayout={onTopLayout}
       >
-        <FontScaleLimit>
-          <ArStatusBar layers={layers} onBack={onBack} onOpenLayers={() => openSheet('layers')} />
-          <PassThroughView className="flex-row items-start justify-between gap-1.5">
-            <ArNotices webMapId={webMapId} layerData={layerData} isSheetOpen={isSheetOpen} />
-            {!isSheetOpen && (
-              <ArToolBar onOpenTools={tools.showToolMenu} onOpenNearby={tools.showNearby} />
-            )}
-          </PassThroughView>
-        </FontScaleLimit>
+        <ArStatusBar layers={layers} onBack={onBack} onOpenLayers={handlers.layers} />
+        <PassThroughView className="flex-row items-start justify-between gap-1.5">
+          <ArNotices webMapId={webMapId} layerData={layerData} isSheetOpen={isSheetOpen} />
+          {!isSheetOpen && !hasMenu && <ArToolBar handlers={handlers} />}
+        </PassThroughView>
       </PassThroughView>
       {!isSheetOpen && (
         <PassThroughView
@@ -95,16 +108,12 @@ export function ArWorkspace({
           style={{ paddingBottom: insets.bottom + 10 }}
           onLayout={onBottomLayout}
         >
-          <FontScaleLimit>
-            <Disclaimer />
-            <ArControlBar
-              isRefreshing={layerData.isRefreshing}
-              onRefresh={layerData.refresh}
-              onOpenLayers={() => openSheet('layers')}
-              onOpenNudge={() => openSheet('nudge')}
-              {...navigationProps}
-            />
-          </FontScaleLimit>
+          <Disclaimer />
+          <ArControlBar
+            handlers={handlers}
+            isRefreshing={layerData.isRefreshing}
+            hasMenu={hasMenu}
+          />
         </PassThroughView>
       )}
       <SheetLayoutContext value={onBottomLayout}>
@@ -125,6 +134,7 @@ export function ArWorkspace({
             onClose={() => setSheet(null)}
           />
         )}
+        {sheet === 'menu' && <ArMenuSheet handlers={handlers} onClose={() => setSheet(null)} />}
         <FieldToolsHost tools={tools} />
       </SheetLayoutContext>
     </View>

@@ -2,7 +2,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Disclaimer } from '@/components/ar/Disclaimer';
-import { MissingLayersBanner } from '@/components/layers/MissingLayersBanner';
 import { PositionSummary } from '@/components/positioning/PositionSummary';
 import { ArViewport, type ArViewportHandle } from '@/components/scene/ArViewport';
 import { DarkScreen } from '@/components/ui/DarkScreen';
@@ -14,8 +13,8 @@ import { usePhotoCapture } from '@/hooks/usePhotoCapture';
 import { usePhotoCount } from '@/hooks/useReports';
 import { useSettings } from '@/hooks/useSettings';
 
-import { CameraBanner } from './CameraBanner';
 import { CameraControls } from './CameraControls';
+import { CameraNotices } from './CameraNotices';
 import { PhotoCompositionView } from './PhotoCompositionView';
 import { ViewfinderFrame } from './ViewfinderFrame';
 
@@ -57,10 +56,11 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
               labelInsets={LABEL_INSETS}
             />
             <PassThroughView className="absolute inset-2 gap-2">
-              <CameraBanner isCapturing={isCapturing} photoCount={photoCount} />
-              {drawnMap && (
-                <MissingLayersBanner isSummary layerNames={drawnMap.overlay.missingLayerNames} />
-              )}
+              <CameraNotices
+                isCapturing={isCapturing}
+                photoCount={photoCount}
+                missingLayerNames={drawnMap?.overlay.missingLayerNames ?? []}
+              />
               <View className="mt-auto flex-row flex-wrap justify-center gap-1">
                 <DemoBadge />
                 {drawnMap && <Disclaimer />}

@@ -6,8 +6,8 @@ import { CompletenessBadge } from '@/components/layers/CompletenessBadge';
 import { LayersSheet } from '@/components/layers/LayersSheet';
 import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
 import { useFieldTools } from '@/components/tools/useFieldTools';
-import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { IconButton } from '@/components/ui/IconButton';
+import { SheetLayoutContext } from '@/components/ui/Sheet';
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
 import type { Place } from '@/contract/places';
@@ -18,12 +18,13 @@ import type { SceneAnnotation } from '@/scene/annotations';
 
 import { createExtentOutline } from './highlights';
 import { MapActionBar } from './MapActionBar';
-import { MapBanners } from './MapBanners';
 import { MapControls } from './MapControls';
+import { MapNotices } from './MapNotices';
 import { MapOptionsSheet } from './MapOptionsSheet';
 import { PerspectivePane } from './PerspectivePane';
 import { PlaceSearch } from './PlaceSearch';
 import { PlanPane } from './PlanPane';
+import { useGuidanceFraming } from './useGuidanceFraming';
 import { useMoveAboveSheet } from './useMoveAboveSheet';
 
 /** About a street's width on each side of the centre. */
@@ -67,6 +68,7 @@ export function MapWorkspace({
   }, [downloadedExtents, place, tools.annotations]);
   const pane = { content, annotations, selection: tools.selection, onPick: tools.showFeatures };
 
+  const { onTopLayout, onSheetLayout } = useGuidanceFraming(store, tools);
   const moveAboveSheet = useMoveAboveSheet(store);
   const isToolAtUser = tools.panel.type === 'crossSection' || tools.panel.type === 'boundary';
   useEffect(() => {
@@ -87,50 +89,52 @@ export function MapWorkspace({
 
   return (
     <View className="flex-1">
-      <FontScaleLimit>
-        <View className={`flex-1 gap-1 bg-header ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-          <PlanPane
-            {...pane}
-            bottomInsetPx={isSplit && !isLandscape ? 0 : barInsetPx}
-            controls={
-              <MapControls store={store}>
-                <IconButton
-                  variant="floating"
-                  icon="layers-outline"
-                  label={t('layers.title')}
-                  onPress={() => openSheet('layers')}
-                />
-              </MapControls>
-            }
-          />
-          {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}
-        </View>
-        <MapActionBar
-          isSplit={isSplit}
-          onSplitChange={setIsSplit}
-          onOpenTools={tools.showToolMenu}
-          onOpenAr={onOpenAr}
-          onHeightChange={setBarInsetPx}
-        />
-        <PlaceSearch
-          store={store}
-          isHalfWidth={isSplit && isLandscape}
-          onPlaceChange={setPlace}
-          action={
-            <IconButton
-              variant="floating"
-              icon="list-outline"
-              label={t('map2d.options.open')}
-              onPress={() => openSheet('options')}
-            />
+      <View className={`flex-1 gap-1 bg-header ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+        <PlanPane
+          {...pane}
+          bottomInsetPx={isSplit && !isLandscape ? 0 : barInsetPx}
+          controls={
+            <MapControls store={store}>
+              <IconButton
+                variant="floating"
+                icon="layers-outline"
+                label={t('layers.title')}
+                onPress={() => openSheet('layers')}
+              />
+            </MapControls>
           }
-        >
-          <MapBanners webMapId={map.id} content={content} />
-          <View className="-my-3 self-start">
-            <CompletenessBadge layers={layers} onPress={() => openSheet('layers')} />
-          </View>
-        </PlaceSearch>
-      </FontScaleLimit>
+        />
+        {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}
+      </View>
+      <MapActionBar
+        isSplit={isSplit}
+        onSplitChange={setIsSplit}
+        onOpenTools={tools.showToolMenu}
+        onOpenAr={onOpenAr}
+        onHeightChange={setBarInsetPx}
+      />
+      <PlaceSearch
+        store={store}
+        isHalfWidth={isSplit && isLandscape}
+        onPlaceChange={setPlace}
+        action={
+          <IconButton
+            variant="floating"
+            icon="list-outline"
+            label={t('map2d.options.open')}
+            onPress={() => openSheet('options')}
+          />
+        }
+      >
+        <MapNotices
+          webMapId={map.id}
+          content={content}
+          isViewSmall={isSplit || sheet !== null || tools.isOpen}
+        />
+        <View className="-my-3 self-start" onLayout={onTopLayout}>
+          <CompletenessBadge layers={layers} onPress={() => openSheet('layers')} />
+        </View>
+      </PlaceSearch>
       {sheet === 'layers' && (
         <LayersSheet
           layers={layers}
@@ -145,7 +149,9 @@ export function MapWorkspace({
           onClose={() => setSheet(null)}
         />
       )}
-      <FieldToolsHost tools={tools} />
+      <SheetLayoutContext value={onSheetLayout}>
+        <FieldToolsHost tools={tools} />
+      </SheetLayoutContext>
     </View>
   );
 }

@@ -7,11 +7,12 @@ import { ScreenBody } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Spinner } from '@/components/ui/Spinner';
 import type { WebMapRef } from '@/contract/maps';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { useWebMap } from '@/hooks/useWebMap';
 
 interface WebMapScreenProps {
   webMapId: string;
-  /** Defaults to the map's title. */
+  /** Defaults to the map's title, unless large text would make it cover the map. */
   title?: string;
   onBack(): void;
   renderMap(map: WebMapRef): ReactElement;
@@ -29,7 +30,8 @@ export function WebMapScreen({
 }: WebMapScreenProps): ReactElement {
   const { t } = useTranslation();
   const webMap = useWebMap(webMapId);
-  const mapTitle = webMap.status === 'ready' ? webMap.map.title : t('map2d.title');
+  const hasLargeText = useHasLargeTextOnPhone();
+  const mapTitle = webMap.status === 'ready' && !hasLargeText ? webMap.map.title : t('map2d.title');
   return (
     <View className="flex-1 bg-background">
       <ScreenHeader title={title ?? mapTitle} onBack={onBack} />

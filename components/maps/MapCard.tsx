@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { OfflineBadge } from '@/components/offline/OfflineBadge';
 import { Caption } from '@/components/ui/Caption';
@@ -10,19 +10,17 @@ import { Text } from '@/components/ui/Text';
 import type { LibraryMap } from '@/domain/offline/libraryMap';
 import { useIsDemo } from '@/hooks/useAccountScope';
 import { useIsTablet } from '@/hooks/useDevice';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { MapThumbnail } from './MapThumbnail';
-
-/** Beside the thumbnail, a larger title would break in the middle of its words. */
-const MAX_ROW_FONT_SCALE = 1.5;
 
 export function MapCard({ map, onPress }: { map: LibraryMap; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const isDemo = useIsDemo();
-  const { fontScale } = useWindowDimensions();
-  const isStacked = useIsTablet() || fontScale > MAX_ROW_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
+  const isStacked = useIsTablet() || hasLargeText;
   return (
     <Card onPress={onPress} className="grow gap-3">
       {isStacked && <MapThumbnail map={map} className="h-44" />}

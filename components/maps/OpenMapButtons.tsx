@@ -16,13 +16,13 @@ export function OpenMapButtons({ onOpenAr, onOpen2d }: OpenMapButtonsProps): Rea
   const { isArSupported } = useDevice();
   return (
     <View className="gap-2">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {isArSupported && (
           <Button
             label={t('maps.openAr')}
             icon="scan-outline"
             onPress={onOpenAr}
-            className="flex-1"
+            className="grow"
           />
         )}
         <Button
@@ -30,7 +30,7 @@ export function OpenMapButtons({ onOpenAr, onOpen2d }: OpenMapButtonsProps): Rea
           icon="map-outline"
           variant={isArSupported ? 'secondary' : 'primary'}
           onPress={onOpen2d}
-          className="flex-1"
+          className="grow"
         />
       </View>
       {!isArSupported && <Caption>{t('maps.arUnsupported')}</Caption>}

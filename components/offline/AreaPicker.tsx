@@ -8,7 +8,6 @@ import { PlaceSearch } from '@/components/map2d/PlaceSearch';
 import { PlanPane } from '@/components/map2d/PlanPane';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
-import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { ScreenFooter } from '@/components/ui/Screen';
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
@@ -50,41 +49,39 @@ export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps)
   }
 
   return (
-    <FontScaleLimit>
-      <View className="flex-1">
-        <PlanPane
-          content={content}
-          selection={null}
-          annotations={outlines}
-          bottomInsetPx={0}
-          controls={<MapControls store={store} prefersRow />}
-        >
-          <SelectionFrame store={store} isRefused={isRefused} />
-        </PlanPane>
-        <ScreenFooter>
-          <View className="flex-1 gap-2">
-            {/* A height that followed the text would resize the map, and so change the area. */}
-            <View className="h-[116px]">
-              <ScrollView persistentScrollbar>
-                <AreaSummary estimate={estimate} />
-                <Caption className="mt-2 text-center">
-                  {t(outlines.length > 0 ? 'offline.area.existingHint' : 'offline.area.hint')}
-                </Caption>
-              </ScrollView>
-            </View>
-            <Button
-              icon="cloud-download-outline"
-              label={t('offline.area.start')}
-              isBusy={isStarting}
-              isDisabled={isRefused || estimate.status !== 'ready'}
-              onPress={startDownload}
-            />
+    <View className="flex-1">
+      <PlanPane
+        content={content}
+        selection={null}
+        annotations={outlines}
+        bottomInsetPx={0}
+        controls={<MapControls store={store} prefersRow />}
+      >
+        <SelectionFrame store={store} isRefused={isRefused} />
+      </PlanPane>
+      <ScreenFooter>
+        <View className="flex-1 gap-2">
+          {/* A height that followed the text would resize the map, and so change the area. */}
+          <View className="h-[116px]">
+            <ScrollView persistentScrollbar>
+              <AreaSummary estimate={estimate} />
+              <Caption className="mt-2 text-center">
+                {t(outlines.length > 0 ? 'offline.area.existingHint' : 'offline.area.hint')}
+              </Caption>
+            </ScrollView>
           </View>
-        </ScreenFooter>
-        <PlaceSearch store={store}>
-          <AreaNotice estimate={estimate} content={content} />
-        </PlaceSearch>
-      </View>
-    </FontScaleLimit>
+          <Button
+            icon="cloud-download-outline"
+            label={t('offline.area.start')}
+            isBusy={isStarting}
+            isDisabled={isRefused || estimate.status !== 'ready'}
+            onPress={startDownload}
+          />
+        </View>
+      </ScreenFooter>
+      <PlaceSearch store={store}>
+        <AreaNotice estimate={estimate} content={content} />
+      </PlaceSearch>
+    </View>
   );
 }

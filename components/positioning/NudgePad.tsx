@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { LONG_PRESS_NUDGE_STEPS, NUDGE_STEPS, type NudgeAxis } from '@/domain/positioning/nudge';
+import { useFontScale, useHasLargeText } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useSettings';
 
 const KEYS = {
@@ -21,6 +22,13 @@ const KEYS = {
 
 /** On a shorter screen, three rows of keys would hide most of the ground. */
 const THREE_ROW_MIN_HEIGHT_PX = 740;
+/** Larger captions do not fit between the keys. */
+const THREE_ROW_MAX_FONT_SCALE = 1.2;
+
+const LARGE_TEXT_ROWS = [
+  ['west', 'north', 'south', 'east'],
+  ['up', 'down', 'left', 'right'],
+] as const;
 
 interface NudgePadProps {
   onStep(axis: NudgeAxis, amount: number): void;
@@ -37,17 +45,22 @@ function PadCaption({ text }: { text: string }): ReactElement {
 export function NudgePad({ onStep }: NudgePadProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatter();
-  const hasThreeRows = useWindowDimensions().height >= THREE_ROW_MIN_HEIGHT_PX;
+  const hasLargeText = useHasLargeText();
+  const fontScale = useFontScale();
+  const hasThreeRows =
+    useWindowDimensions().height >= THREE_ROW_MIN_HEIGHT_PX &&
+    fontScale <= THREE_ROW_MAX_FONT_SCALE;
   const longPressLength = formatLength(LONG_PRESS_NUDGE_STEPS.dEastM);
 
   function renderKey(name: keyof typeof KEYS, hasCaption = true): ReactElement {
     const { axis, sign, icon } = KEYS[name];
     return (
       <Touchable
+        key={name}
         aria-label={t(`positioning.nudge.keys.${name}`)}
         onPress={() => onStep(axis, sign * NUDGE_STEPS[axis])}
         onLongPress={() => onStep(axis, sign * LONG_PRESS_NUDGE_STEPS[axis])}
-        className="h-14 w-14 items-center justify-center rounded-card bg-panel"
+        className={`min-h-14 min-w-14 items-center justify-center rounded-card bg-panel ${hasLargeText ? 'flex-1' : ''}`}
       >
         <Icon name={icon} />
         {hasCaption && (
@@ -59,6 +72,17 @@ export function NudgePad({ onStep }: NudgePadProps): ReactElement {
     );
   }
 
+  if (hasLargeText) {
+    return (
+      <View className="gap-1">
+        {LARGE_TEXT_ROWS.map((names) => (
+          <View key={names[0]} className="flex-row gap-1">
+            {names.map((name) => renderKey(name))}
+          </View>
+        ))}
+      </View>
+    );
+  }
   if (!hasThreeRows) {
     return (
       <View className="flex-row items-center justify-between">

@@ -1,47 +1,35 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Text } from '@/components/ui/Text';
-import { isAccuracyLow } from '@/domain/positioning/uncertainty';
-import { usePositionValue } from '@/hooks/usePosition';
-import { useFormatter } from '@/hooks/useSettings';
-import {
-  describeFixAccuracy,
-  describeFixSource,
-  describeHeadingAccuracy,
-} from '@/lib/positioning/describeFix';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
-/** The source, fix quality and accuracies, in white for a dark background. */
+import { usePositionSummary } from './usePositionSummary';
+
+const DOT_CLASS_BY_LEVEL = {
+  accurate: 'bg-overlay-positive',
+  approximate: 'bg-warning',
+  unknown: 'bg-overlay-negative',
+};
+
+/**
+ * The source, fix quality and accuracies, in white for a dark background. With large text, a phone
+ * has room for only the horizontal accuracy.
+ */
 export function PositionSummary(): ReactElement {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { dotClass, title, detail } = usePositionValue(
-    useShallow(({ fix, position, headingAccDeg }) =>
-      fix
-        ? {
-            dotClass: isAccuracyLow(fix.hAccM) ? 'bg-warning' : 'bg-overlay-positive',
-            title: describeFixSource(fix),
-            detail: `${describeFixAccuracy(fix, formatter)} · ${describeHeadingAccuracy(headingAccDeg)}`,
-          }
-        : {
-            dotClass: position ? 'bg-warning' : 'bg-overlay-negative',
-            title: t(position ? 'positioning.summary.demo' : 'positioning.summary.waiting'),
-            detail: t('positioning.quality.none'),
-          },
-    ),
-  );
-
+  const { level, sourceText, accuracyText, detailText } = usePositionSummary();
+  const isBrief = useHasLargeTextOnPhone();
   return (
     <View accessible className="flex-row items-center gap-2 py-1">
-      <View className={`h-2.5 w-2.5 rounded-full ${dotClass}`} />
+      <View className={`h-2.5 w-2.5 rounded-full ${DOT_CLASS_BY_LEVEL[level]}`} />
       <View className="shrink">
-        <Text variant="bodyBold" color="on-overlay">
-          {title}
-        </Text>
-        <Text variant="caption" color="on-overlay">
-          {detail}
+        {!isBrief && (
+          <Text variant="bodyBold" color="on-overlay">
+            {sourceText}
+          </Text>
+        )}
+        <Text variant={isBrief ? 'captionBold' : 'caption'} color="on-overlay">
+          {isBrief ? accuracyText : detailText}
         </Text>
       </View>
     </View>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Caption } from '@/components/ui/Caption';
-import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
@@ -72,11 +71,9 @@ function TakePhotoTile({ onPress }: { onPress(): void }): ReactElement {
         className="flex-1 items-center justify-center gap-0.5 rounded-control bg-panel px-1"
       >
         <Icon name="camera-outline" size={30} />
-        <FontScaleLimit>
-          <Text variant="captionBold" color="on-secondary" numberOfLines={1} adjustsFontSizeToFit>
-            {t('reports.editor.addPhoto')}
-          </Text>
-        </FontScaleLimit>
+        <Text variant="captionBold" color="on-secondary" numberOfLines={1} adjustsFontSizeToFit>
+          {t('reports.editor.addPhoto')}
+        </Text>
       </Touchable>
     </View>
   );

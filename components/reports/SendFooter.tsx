@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { LiveText } from '@/components/ui/LiveText';
 import { ScreenFooter } from '@/components/ui/Screen';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { useSendReport } from '@/hooks/useReportActions';
 import type { ReportEditorState } from '@/hooks/useReportEditor';
 import { i18n } from '@/lib/i18n/i18n';
@@ -29,10 +30,11 @@ export function SendFooter({ editor }: { editor: ReportEditorState }): ReactElem
   const { report, sendBlocker } = editor;
   const sendReport = useSendReport(report.id);
   const { icon, text } = describeStatus(editor);
+  const hasLargeText = useHasLargeTextOnPhone();
   return (
     <ScreenFooter>
       <View className="flex-1 flex-row items-center gap-1.5">
-        <Icon name={icon} size={20} color="text-muted" />
+        {!hasLargeText && <Icon name={icon} size={20} color="text-muted" />}
         <LiveText variant="caption" color="text-muted" className="flex-1">
           {text}
         </LiveText>
@@ -46,7 +48,7 @@ export function SendFooter({ editor }: { editor: ReportEditorState }): ReactElem
           Keyboard.dismiss();
           sendReport.run();
         }}
-        className="min-w-36 max-w-44"
+        className={hasLargeText ? 'w-28' : 'min-w-36'}
       />
     </ScreenFooter>
   );

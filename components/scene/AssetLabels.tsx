@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { formatCssColor } from '@/domain/symbology/colors';
 import type { LabelTracker } from '@/scene/labels/labelTracker';
 import { LABEL_LINE_HEIGHT_PX, type AssetLabel } from '@/scene/labels/selectLabels';
@@ -78,11 +77,9 @@ export function AssetLabels({ tracker }: { tracker: LabelTracker }): ReactElemen
   const labels = useStore(tracker.store, (state) => state.labels);
   return (
     <View aria-hidden className="absolute inset-0">
-      <FontScaleLimit>
-        {labels.map((label) => (
-          <AssetLabelView key={label.key} label={label} tracker={tracker} />
-        ))}
-      </FontScaleLimit>
+      {labels.map((label) => (
+        <AssetLabelView key={label.key} label={label} tracker={tracker} />
+      ))}
     </View>
   );
 }

@@ -1,10 +1,8 @@
-import { useWindowDimensions } from 'react-native';
-
-import { MAX_FIXED_FONT_SCALE } from '@/constants/theme';
 import type { LayerData } from '@/domain/layers/layerData';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { useActiveNudge } from '@/hooks/useAlignment';
 import { useAppScope } from '@/hooks/useAppScope';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormatter, useSettings } from '@/hooks/useSettings';
 import { formatLabelDepth } from '@/lib/depth/formatLabelDepth';
 import { createArCameraReader } from '@/scene/cameras/arCamera';
@@ -30,7 +28,7 @@ export function useArFrame(options: ArFrameOptions): (viewSize: ViewSize) => voi
   const labelInputs: LabelInputs = {
     layers,
     insets,
-    fontScale: Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE),
+    fontScale: useFontScale(),
     areLabelsVisible: settings.areLabelsVisible,
     formatDepthAt: (asset, point) =>
       formatLabelDepth(asset, point, positioning.poseStore.getState().groundPoint, formatter),

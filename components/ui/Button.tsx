@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useHasLargeText } from '@/hooks/useFontScale';
+
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -39,16 +41,18 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { backgroundClass, color } = VARIANTS[variant];
   const heightClass = isCompact ? 'min-h-12' : 'min-h-14';
+  // A large label needs the whole width to keep its words whole.
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-control px-3.5 py-2 ${heightClass} ${backgroundClass} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-control ${hasLargeText ? 'px-2.5 py-1' : 'px-3.5 py-2'} ${heightClass} ${backgroundClass} ${className}`}
     >
       {isBusy && <Spinner color={color} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+      {icon && !isBusy && !hasLargeText && <Icon name={icon} size={20} color={color} />}
       <Text variant="bodyBold" color={color} className="shrink text-center">
         {label}
       </Text>

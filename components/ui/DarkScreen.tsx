@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 
 interface DarkScreenProps {
@@ -30,19 +29,17 @@ export function DarkScreen({
       style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
     >
       <StatusBar style="light" />
-      <FontScaleLimit>
-        <View className="flex-row items-center gap-3 px-3 py-2">
-          <IconButton
-            icon="arrow-back"
-            label={t('common.back')}
-            variant="overlay"
-            isDisabled={isBackDisabled}
-            onPress={onBack}
-          />
-          <View className="flex-1">{header}</View>
-        </View>
-        {children}
-      </FontScaleLimit>
+      <View className="flex-row items-center gap-3 px-3 py-2">
+        <IconButton
+          icon="arrow-back"
+          label={t('common.back')}
+          variant="overlay"
+          isDisabled={isBackDisabled}
+          onPress={onBack}
+        />
+        <View className="flex-1">{header}</View>
+      </View>
+      {children}
     </View>
   );
 }

@@ -25,7 +25,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
           title={i18n.t('errors.crashTitle')}
           message={i18n.t('errors.crashMessage')}
           action={{
-            label: i18n.t('common.tryAgain'),
+            label: i18n.t('common.retry'),
             icon: 'refresh-outline',
             onPress: () => this.setState({ hasError: false }),
           }}

@@ -3,7 +3,6 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
-import { FontScaleLimit } from './FontScaleLimit';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useBottomInsetPx } from './useBottomInsetPx';
 
@@ -54,11 +53,9 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   const paddingBottom = useBottomInsetPx();
   return (
     <View className="border-t border-secondary bg-surface" style={{ paddingBottom }}>
-      <FontScaleLimit>
-        <View className="w-full max-w-2xl flex-row items-center gap-3 self-center px-4 py-3">
-          {children}
-        </View>
-      </FontScaleLimit>
+      <View className="w-full max-w-2xl flex-row items-center gap-3 self-center px-4 py-3">
+        {children}
+      </View>
     </View>
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
+
 import { DemoBadge } from './DemoBadge';
-import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, onBack }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeTextOnPhone();
   return (
     <View className="bg-header" style={{ paddingTop: insets.top }}>
       <View className="min-h-16 flex-row items-center gap-2 px-4 py-1">
@@ -29,13 +31,18 @@ export function ScreenHeader({ title, onBack }: ScreenHeaderProps): ReactElement
             className="-ml-3 -mr-2"
           />
         )}
-        <FontScaleLimit>
-          <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            className={hasLargeText ? 'max-w-full grow' : 'flex-1'}
+          >
             {title}
           </Text>
           <DemoBadge />
-        </FontScaleLimit>
-        <Logo size={42} />
+        </View>
+        {!hasLargeText && <Logo size={42} />}
       </View>
     </View>
   );

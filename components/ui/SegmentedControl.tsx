@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useFontScale';
+
 import { Text } from './Text';
 import { TONES } from './tones';
 import { Touchable } from './Touchable';
@@ -21,11 +23,12 @@ export function SegmentedControl<const Value>({
   onChange,
   className = '',
 }: SegmentedControlProps<Value>): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row rounded-control bg-secondary ${className}`}
+      className={`flex-row flex-wrap rounded-control bg-secondary ${className}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -36,9 +39,9 @@ export function SegmentedControl<const Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-12 flex-1 p-[3px]"
+            className={`min-h-12 p-[3px] ${hasLargeText ? 'grow' : 'flex-1'}`}
           >
-            <View className={`grow justify-center rounded-[11px] ${backgroundClass}`}>
+            <View className={`grow justify-center rounded-[11px] px-1 ${backgroundClass}`}>
               <Text
                 variant={isSelected ? 'bodyBold' : 'body'}
                 color={color}

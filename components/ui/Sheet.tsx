@@ -17,10 +17,10 @@ import { COLORS, SHADOWS, SIDE_PANEL_MARGIN_PX, SIDE_PANEL_WIDTH_PX } from '@/co
 import { useServices } from '@/hooks/useAppScope';
 import { useIsScreenVisible, useIsTablet } from '@/hooks/useDevice';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
-import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { SheetTitle, type SheetTitleProps } from './SheetTitle';
 import { useBottomInsetPx } from './useBottomInsetPx';
 import { useSheetDrag } from './useSheetDrag';
 
@@ -30,13 +30,9 @@ const TOP_CLEARANCE_PX = 84;
 /** Lets a screen keep its own content clear of whichever sheet is open. */
 export const SheetLayoutContext = createContext<ViewProps['onLayout']>(undefined);
 
-interface SheetProps {
-  /** A string is shown as the heading. */
-  title: ReactNode;
+interface SheetProps extends SheetTitleProps {
   onClose(): void;
   children: ReactNode;
-  /** Shown between the title and the close button. */
-  headerAction?: ReactNode;
   /** A row of buttons that stays visible while the content scrolls. */
   footer?: ReactNode;
   /** The largest share of a phone's height that the sheet covers. */
@@ -67,6 +63,8 @@ export function Sheet({
   const bottomInsetPx = useBottomInsetPx();
   const { height } = useWindowDimensions();
   const isTablet = useIsTablet();
+  // A large title would leave little room for the content, so it scrolls with it.
+  const isTitleScrolling = useHasLargeText() && !hasList;
   const isVisible = useIsScreenVisible();
   const onLayout = useContext(SheetLayoutContext);
   const { dragGesture, dragStyle } = useSheetDrag(onClose);
@@ -89,6 +87,8 @@ export function Sheet({
       ]
     : { maxHeight: height * maxHeightRatio, paddingBottom: bottomInsetPx };
 
+  const titleRow = <SheetTitle title={title} headerAction={headerAction} />;
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -104,25 +104,9 @@ export function Sheet({
         style={[styles.sheet, layoutStyle, dragStyle]}
       >
         <GestureDetector gesture={dragGesture}>
-          <View className="pl-[18px] pr-1.5">
+          <View>
             <View className="mb-0.5 mt-2 h-[5px] w-11 self-center rounded-full bg-header" />
-            <View className="flex-row items-center">
-              <FontScaleLimit>
-                <View className="flex-1 flex-row flex-wrap items-center">
-                  <View className="grow basis-24 pr-2">
-                    {typeof title === 'string' ? (
-                      <Text role="heading" variant="title">
-                        {title}
-                      </Text>
-                    ) : (
-                      title
-                    )}
-                  </View>
-                  {headerAction}
-                </View>
-              </FontScaleLimit>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
+            {!isTitleScrolling && titleRow}
           </View>
         </GestureDetector>
         {hasList ? (
@@ -133,18 +117,23 @@ export function Sheet({
             keyboardShouldPersistTaps="handled"
             style={styles.content}
           >
-            <View ref={contentRef} collapsable={false} className="gap-3 px-[18px] pb-3 pt-1">
-              {children}
+            <View ref={contentRef} collapsable={false}>
+              {isTitleScrolling && titleRow}
+              <View className="gap-3 px-[18px] pb-3 pt-1">{children}</View>
             </View>
           </ScrollView>
         )}
         {footer ? (
-          <FontScaleLimit>
-            <View className="flex-row gap-3 border-t border-secondary px-[18px] py-2.5">
-              {footer}
-            </View>
-          </FontScaleLimit>
+          <View className="flex-row gap-3 border-t border-secondary px-[18px] py-2.5">
+            {footer}
+          </View>
         ) : null}
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={onClose}
+          className="absolute right-1.5 top-[15px] rounded-full bg-surface"
+        />
       </Animated.View>
     </KeyboardAvoidingView>
   );

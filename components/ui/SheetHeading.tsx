@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useFontScale';
+
 import { Text } from './Text';
 
 interface SheetHeadingProps {
@@ -12,14 +14,16 @@ interface SheetHeadingProps {
 
 /** The heading of a sheet about one asset or layer. */
 export function SheetHeading({ swatch, label, title }: SheetHeadingProps): ReactElement {
+  // With large text the heading scrolls, so its length needs no limit.
+  const numberOfLines = useHasLargeText() ? undefined : 2;
   return (
     <View className="flex-row items-center gap-2.5 py-1">
       {swatch}
-      <View className="flex-1">
-        <Text variant="label" color="heading" numberOfLines={2}>
+      <View className="shrink">
+        <Text variant="label" color="heading" numberOfLines={numberOfLines}>
           {label}
         </Text>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={numberOfLines}>
           {title}
         </Text>
       </View>

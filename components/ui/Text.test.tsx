@@ -19,3 +19,9 @@ it("overrides the variant's line height when the font shrinks to fit", () => {
 
   expect(style).toHaveProperty('lineHeight', undefined);
 });
+
+it('keeps a number on one line with its unit', () => {
+  render(<Text>1.5 m deep</Text>);
+
+  expect(screen.getByText('1.5 m deep').props.children).toBe('1.5\u00A0m deep');
+});

@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { COLORS, type ColorToken } from '@/constants/theme';
-
-import { useMaxFontScale } from './FontScaleLimit';
+import { COLORS, MAX_FONT_SCALE, type ColorToken } from '@/constants/theme';
+import { joinNumbersToUnits } from '@/lib/format/nonBreakingUnits';
 
 const VARIANT_CLASSES = {
   display: 'font-display text-[36px] leading-[46px]',
@@ -33,9 +32,9 @@ export function Text({
   color = 'text',
   className = '',
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
-  const maxFontScale = useMaxFontScale();
   // On a phone, NativeWind resolves every class again and renders twice for each new `style`.
   const mergedStyle = useMemo(
     () => [{ color: COLORS[color] }, props.adjustsFontSizeToFit && AUTO_FIT_STYLE, style],
@@ -45,8 +44,10 @@ export function Text({
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={mergedStyle}
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? joinNumbersToUnits(children) : children}
+    </NativeText>
   );
 }

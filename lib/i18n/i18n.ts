@@ -10,6 +10,7 @@ import { layerSettings } from './en/layerSettings';
 import { layers } from './en/layers';
 import { map2d } from './en/map2d';
 import { maps } from './en/maps';
+import { notices } from './en/notices';
 import { offline } from './en/offline';
 import { permissions } from './en/permissions';
 import { positioning } from './en/positioning';
@@ -29,6 +30,7 @@ const translation = {
   layers,
   map2d,
   maps,
+  notices,
   offline,
   permissions,
   positioning,

@@ -5,7 +5,7 @@ import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import { TEST_ORIGIN } from '../builders/layerBuilders';
 import { openMap, pressButton, pressDialogButton } from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
-import { moveBasemap, renderMap2d, waitForCenter } from '../support/mapActions';
+import { moveBasemap, renderMap2d, waitForCenter, waitForLayers } from '../support/mapActions';
 import {
   DOWNLOADED_MAP_TITLE,
   renderDownloadArea,
@@ -16,6 +16,12 @@ import type { RenderedApp } from '../support/renderApp';
 async function openMapOffline({ device }: RenderedApp): Promise<void> {
   await act(async () => device.setAirplaneMode(true));
   await pressButton('Open 2D');
+}
+
+async function showAreaOffline({ device }: RenderedApp): Promise<void> {
+  await act(async () => device.setAirplaneMode(true));
+  await pressButton('Show area');
+  await waitForLayers();
 }
 
 describe('choosing an area', () => {
@@ -137,6 +143,24 @@ describe('the 2D map offline', () => {
     await openMapOffline(await renderDownloadedMap());
 
     expect(await screen.findByText('Offline · data saved just now')).toBeOnTheScreen();
+  });
+
+  it('counts the layers as complete after Show area', async () => {
+    await showAreaOffline(await renderDownloadedMap());
+
+    await pressButton('Layers');
+
+    expect(await screen.findAllByText('Saved copy')).not.toHaveLength(0);
+    expect(screen.queryByText('Partial')).not.toBeOnTheScreen();
+  });
+
+  it('says where the view leaves the download, and counts no layer as complete', async () => {
+    await showAreaOffline(await renderDownloadedMap());
+
+    await pressButton('Zoom out');
+
+    expect(await screen.findByText('Not downloaded past the dashed line')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^0 of/, busy: false })).toBeOnTheScreen();
   });
 
   it('says when nothing is downloaded here, and leads to the nearest area', async () => {

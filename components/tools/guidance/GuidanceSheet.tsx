@@ -13,6 +13,7 @@ import { createAssetRef } from '@/domain/measurement/assetRef';
 import { computeGuidance, type Guidance } from '@/domain/measurement/guidance';
 import { useAddToReport } from '@/hooks/useAddToReport';
 import { useArrivalHaptic } from '@/hooks/useArrivalHaptic';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useObservation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatDirection } from '@/lib/measurement/formatMeasurement';
@@ -25,6 +26,7 @@ import { GuidanceDial } from './GuidanceDial';
 function GuidanceReadout({ guidance }: { guidance: Guidance }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatAccuracy } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const { target, turnDeg, accuracyM, hasArrived } = guidance;
   const accuracy = formatAccuracy(accuracyM);
   const instruction =
@@ -33,10 +35,10 @@ function GuidanceReadout({ guidance }: { guidance: Guidance }): ReactElement {
       : t(`tools.guidance.turn.${getTurnDirection(turnDeg)}`);
 
   return (
-    <View className="flex-row items-center gap-4">
+    <View className={`items-center gap-4 ${hasLargeText ? 'flex-col-reverse' : 'flex-row'}`}>
       <GuidanceDial guidance={guidance} />
-      <View accessible className="flex-1">
-        <Text variant="largeFigure" maxFontSizeMultiplier={1.3}>
+      <View accessible className={hasLargeText ? 'self-stretch' : 'flex-1'}>
+        <Text variant="largeFigure">
           {target.isInside ? t('feature.inside') : formatDistance(target.distanceM, accuracyM)}
         </Text>
         <LiveText variant="heading" color={hasArrived ? 'primary-dark' : 'text'}>

@@ -7,6 +7,7 @@ export const ar = {
   unknownDatum: 'No datum offset – may be {{distance}} off',
   continueWithoutLocation: 'Continue without location',
   map2d: '2D',
+  menu: 'More',
   display: {
     title: 'Overlay',
     trace: 'Ground trace',

@@ -11,7 +11,6 @@ export const common = {
   refresh: 'Refresh',
   retry: 'Retry',
   save: 'Save',
-  tryAgain: 'Try again',
   tabs: { MapLibrary: 'Maps', Reports: 'Reports', Receivers: 'Receivers', Settings: 'Settings' },
   age: {
     date: 'on {{date}}',

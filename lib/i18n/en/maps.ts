@@ -19,6 +19,7 @@ export const maps = {
     title: 'No downloaded maps',
     message: 'When you are back online, open a map and choose Download for offline.',
   },
+  detailTitle: 'Map',
   openAr: 'Open AR',
   open2d: 'Open 2D',
   arUnsupported: 'AR needs a camera and motion sensors, which this device lacks.',

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
+import { createWarning, type Notice } from '@/components/notices/notice';
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
-import { COLORS, MAX_FIXED_FONT_SCALE } from '@/constants/theme';
+import { COLORS } from '@/constants/theme';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { usePositionValue } from '@/hooks/usePosition';
 
 function FigureEightIllustration(): ReactElement {
@@ -30,12 +32,9 @@ function FigureEightIllustration(): ReactElement {
   );
 }
 
-/** Renders nothing unless the heading accuracy has been poor for a few seconds. */
-export function CalibrationPrompt(): ReactElement | null {
+function CalibrationPrompt(): ReactElement {
   const { t } = useTranslation();
-  const needsCalibration = usePositionValue((status) => status.needsCalibration);
-  const hasLargeText = useWindowDimensions().fontScale >= MAX_FIXED_FONT_SCALE;
-  if (!needsCalibration) return null;
+  const hasLargeText = useHasLargeTextOnPhone();
   return (
     <View accessible className="flex-row items-center gap-1 rounded-control bg-overlay px-2.5 py-2">
       {!hasLargeText && <FigureEightIllustration />}
@@ -49,4 +48,12 @@ export function CalibrationPrompt(): ReactElement | null {
       </View>
     </View>
   );
+}
+
+/** Prompts once the heading accuracy has been poor for a few seconds. */
+export function useCalibrationNotices(): Notice[] {
+  const { t } = useTranslation();
+  if (!usePositionValue((status) => status.needsCalibration)) return [];
+  const warning = createWarning(t('positioning.calibration.title'), 'compass-outline');
+  return [{ ...warning, content: <CalibrationPrompt /> }];
 }

@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { Banner } from '@/components/ui/Banner';
+import { createWarning, type Notice } from '@/components/notices/notice';
 import type { LayerData } from '@/domain/layers/layerData';
 import { MS_PER_MINUTE } from '@/domain/units/timeUnits';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
@@ -13,7 +11,7 @@ import { useFormatter } from '@/hooks/useSettings';
 /** The age of newer data is not shown while more loads, or it would flash on each move. */
 const RECENT_AGE_MS = 15 * MS_PER_MINUTE;
 
-interface OfflineBannersProps {
+interface OfflineNoticeOptions {
   webMapId: string;
   layers: readonly LayerData[];
   isOutsideDownloadedArea: boolean;
@@ -32,12 +30,12 @@ function findOldestFetchTime(layers: readonly LayerData[], nowMs: number): strin
 }
 
 /** Warns that what is drawn is stored data: missing here, out of date, or simply of a given age. */
-export function OfflineBanners({
+export function useOfflineNotices({
   webMapId,
   layers,
   isOutsideDownloadedArea,
   onShowNearestArea,
-}: OfflineBannersProps): ReactElement {
+}: OfflineNoticeOptions): Notice[] {
   const { t } = useTranslation();
   const { formatAge } = useFormatter();
   const { isOnline } = useDevice();
@@ -46,32 +44,26 @@ export function OfflineBanners({
   const fetchedAt = findOldestFetchTime(layers, nowMs);
   const canShowArea = onShowNearestArea && copies.length > 0;
 
-  return (
-    <>
-      {isOutsideDownloadedArea && (
-        <Banner
-          icon="cloud-offline-outline"
-          message={t('offline.banner.outside')}
-          action={
-            canShowArea
-              ? { label: t('offline.banner.showArea'), onPress: onShowNearestArea }
-              : undefined
-          }
-        />
-      )}
-      {fetchedAt && copies.some((copy) => copy.isStale) && (
-        <Banner icon="time-outline" message={t('offline.banner.stale')} />
-      )}
-      {fetchedAt && (
-        <Badge
-          tone="overlay"
-          icon={isOnline ? 'time-outline' : 'cloud-offline-outline'}
-          label={t(isOnline ? 'offline.banner.age' : 'offline.banner.offlineAge', {
-            age: formatAge(fetchedAt, nowMs),
-          })}
-          className="self-start"
-        />
-      )}
-    </>
-  );
+  const notices: Notice[] = [];
+  if (isOutsideDownloadedArea) {
+    notices.push({
+      ...createWarning(t('offline.banner.outside'), 'cloud-offline-outline'),
+      action: canShowArea
+        ? { label: t('offline.banner.showArea'), onPress: onShowNearestArea }
+        : undefined,
+    });
+  }
+  if (!fetchedAt) return notices;
+
+  if (copies.some((copy) => copy.isStale)) {
+    notices.push(createWarning(t('offline.banner.stale'), 'time-outline'));
+  }
+  notices.push({
+    severity: 'status',
+    icon: isOnline ? 'time-outline' : 'cloud-offline-outline',
+    message: t(isOnline ? 'offline.banner.age' : 'offline.banner.offlineAge', {
+      age: formatAge(fetchedAt, nowMs),
+    }),
+  });
+  return notices;
 }

@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { Banner } from '@/components/ui/Banner';
+import { createWarning, type Notice } from '@/components/notices/notice';
 import { getDatumAllowanceM } from '@/domain/measurement/viewpoint';
 import { isRtkFix } from '@/domain/positioning/positionFix';
 import { isAccuracyLow } from '@/domain/positioning/uncertainty';
@@ -10,7 +8,7 @@ import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 
 /** Says why the overlay is hidden, or may be misplaced. */
-export function PositionBanner(): ReactElement | null {
+export function usePositionNotices(): Notice[] {
   const { t } = useTranslation();
   const { formatLength } = useFormatter();
   const hasPosition = usePositionValue(({ position }) => position !== null);
@@ -21,10 +19,9 @@ export function PositionBanner(): ReactElement | null {
     fix && isRtkFix(fix) ? getDatumAllowanceM(fix) : 0,
   );
 
-  if (!hasPosition) return <Banner icon="locate-outline" message={t('ar.noPosition')} />;
-  if (!hasHeading) return <Banner icon="compass-outline" message={t('ar.noHeading')} />;
-  if (hasLowAccuracy) return <Banner message={t('ar.lowAccuracy')} />;
-  if (datumAllowanceM === 0) return null;
-  const label = t('ar.unknownDatum', { distance: formatLength(datumAllowanceM, 0) });
-  return <Badge tone="warning" icon="warning-outline" label={label} className="self-start" />;
+  if (!hasPosition) return [createWarning(t('ar.noPosition'), 'locate-outline')];
+  if (!hasHeading) return [createWarning(t('ar.noHeading'), 'compass-outline')];
+  if (hasLowAccuracy) return [createWarning(t('ar.lowAccuracy'))];
+  if (datumAllowanceM === 0) return [];
+  return [createWarning(t('ar.unknownDatum', { distance: formatLength(datumAllowanceM, 0) }))];
 }

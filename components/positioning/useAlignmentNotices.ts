@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { createWarning, type Notice } from '@/components/notices/notice';
+import { MAX_OFFSET_AGE_HOURS, MAX_OFFSET_DISTANCE_M } from '@/domain/positioning/alignmentOffset';
+import { ZERO_NUDGE } from '@/domain/positioning/nudge';
+import { useAlignment, useSaveNudge } from '@/hooks/useAlignment';
+import { useFormatter } from '@/hooks/useSettings';
+import { summarizeNudge } from '@/lib/positioning/describeOffsets';
+
+/** Says that a saved offset is moving the overlay, or why it is not. */
+export function useAlignmentNotices(webMapId: string): Notice[] {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const alignment = useAlignment(webMapId);
+  const saveNudge = useSaveNudge(webMapId);
+
+  if (alignment.status === 'active') {
+    const message = `${t('positioning.offset.active')} · ${summarizeNudge(alignment.nudge, formatter)}`;
+    return [{ severity: 'status', icon: 'move-outline', message }];
+  }
+  if (alignment.status !== 'suspended') return [];
+
+  const message = t(`positioning.offset.suspended.${alignment.reason}`, {
+    distance: formatter.formatLength(MAX_OFFSET_DISTANCE_M, 0),
+    hours: MAX_OFFSET_AGE_HOURS,
+  });
+  return [
+    {
+      ...createWarning(message, 'move-outline'),
+      action: {
+        label: t('positioning.offset.apply'),
+        onPress: () => void saveNudge(alignment.offset.nudge),
+      },
+      closeAction: {
+        label: t('positioning.offset.discard'),
+        onPress: () => void saveNudge(ZERO_NUDGE),
+      },
+    },
+  ];
+}
