@@ -1,7 +1,7 @@
 import { useEffect, type CSSProperties, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { COLORS } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
 
 import { startKeyboardMovement } from './movement';
 import type { SimulatorState, SimulatorStore } from './simulatorStore';
@@ -36,6 +36,7 @@ const SWITCHES: SimulatorSwitch[] = [
   createSwitch('Compass 8° off', 'headingErrorDeg', 8, 0),
   createSwitch('Compass uncalibrated', 'headingAccDeg', 35, 10),
   createSwitch('Mail account', 'hasMailAccount', true, false),
+  createSwitch('Largest text', 'fontScale', MAX_FONT_SCALE, 1),
   ...(['camera', 'location', 'bluetooth'] as const).map((name): SimulatorSwitch => ({
     label: `Permission: ${name}`,
     isOn: ({ permissions }) => permissions[name] === 'granted',

@@ -28,6 +28,7 @@ export interface SimulatorState extends LatLon {
   hasMailAccount: boolean;
   freeBytes: number;
   permissions: Record<PermissionName, PermissionStatus>;
+  fontScale: number;
   areControlsVisible: boolean;
 }
 
@@ -61,6 +62,7 @@ export function createSimulatorStore(startState: StartState): SimulatorStore {
     hasMailAccount: true,
     freeBytes: 8e9,
     permissions: { camera: 'granted', location: 'granted', bluetooth: 'granted' },
+    fontScale: 1,
     areControlsVisible: true,
     ...startState,
     ...globalThis.simulatorOverrides,

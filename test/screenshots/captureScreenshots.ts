@@ -5,9 +5,9 @@ import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
 
 import { auditAccessibility } from '../support/auditAccessibility';
+import { auditTextLayout } from '../support/auditTextLayout';
 import exportPreview from '../support/exportPreview';
-import { openPreview } from '../support/openPreview';
-import { LARGE_TEXT_SCRIPT } from './largeText';
+import { openPreview, type Preview } from '../support/openPreview';
 import type { Scenario } from './scenario';
 import { MARK_DRAWN_CANVASES_SCRIPT, waitUntilDrawn } from './waitUntilDrawn';
 
@@ -20,39 +20,44 @@ const { values: options } = parseArgs({
   options: {
     concurrency: { type: 'string', default: '4' },
     filter: { type: 'string', default: '' },
-    'large-text': { type: 'boolean', default: false },
-    sizes: { type: 'string', default: '1180x820,360x640,390x844' },
+    sizes: { type: 'string', default: '1180x820,820x1180,360x640@2,360x640,390x844' },
   },
 });
+
+/** `size` is `WIDTHxHEIGHT`, optionally followed by `@FONT_SCALE`. */
+async function applySize({ page, updateSimulator }: Preview, size: string): Promise<void> {
+  const [width, height, fontScale = 1] = size.split(/[x@]/).map(Number);
+  await page.setViewportSize({ width, height });
+  await updateSimulator({ fontScale });
+}
+
+function reportViolations(fileName: string, violations: string[]): void {
+  for (const violation of violations) {
+    process.exitCode = 1;
+    console.error(`${fileName}: ${violation}`);
+  }
+}
 
 async function runScenario(areaName: string, scenario: Scenario): Promise<void> {
   const preview = await openPreview(scenario.options);
   const { page } = preview;
-  const directoryName = options['large-text'] ? `${areaName}-large-text` : areaName;
   const scenarioSize = page.viewportSize()!;
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.addInitScript(MARK_DRAWN_CANVASES_SCRIPT);
   await page.evaluate(MARK_DRAWN_CANVASES_SCRIPT);
-  if (options['large-text']) {
-    await page.addInitScript(`addEventListener('load', () => {${LARGE_TEXT_SCRIPT}})`);
-    await page.evaluate(LARGE_TEXT_SCRIPT);
-  }
 
   async function captureState(stateName: string, waitUntilReady?: () => Promise<unknown>) {
     for (const size of options.sizes.split(',')) {
-      const [width, height] = size.split('x').map(Number);
-      await page.setViewportSize({ width, height });
+      const fileName = `${areaName}/${stateName}-${size}.png`;
+      await applySize(preview, size);
       await waitUntilDrawn(page);
       await waitUntilReady?.();
-      const fileName = `${stateName}-${size}.png`;
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directoryName, fileName) });
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+      reportViolations(fileName, await auditTextLayout(page));
+      reportViolations(fileName, await auditAccessibility(page));
     }
-    await page.setViewportSize(scenarioSize);
-    console.log(`screenshots/${directoryName}/${stateName}`);
-    for (const violation of await auditAccessibility(page)) {
-      process.exitCode = 1;
-      console.error(`Accessibility: ${violation}`);
-    }
+    await applySize(preview, `${scenarioSize.width}x${scenarioSize.height}`);
+    console.log(`screenshots/${areaName}/${stateName}`);
   }
 
   try {

@@ -1,3 +1,5 @@
+import type { Page } from 'playwright-core';
+
 import { buildLatLon } from '../../builders/positioningBuilders';
 import {
   openAr,
@@ -8,7 +10,14 @@ import {
   waitForText,
 } from '../../support/previewActions';
 import type { Scenario } from '../scenario';
-import { waitForImages } from '../waitUntilDrawn';
+import { waitForImages, waitUntilDrawn } from '../waitUntilDrawn';
+
+/** The map is framed for the size at which it opens. */
+async function showAreaAgain(page: Page): Promise<void> {
+  for (const name of ['Back', 'Show area']) await pressButton(page, name);
+  await waitForLayers(page);
+  await waitUntilDrawn(page);
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -56,7 +65,10 @@ export const scenarios: Scenario[] = [
       await updateSimulator({ isOnline: false });
       await pressButton(page, 'Show area');
       await waitForLayers(page);
-      await captureState('coverage');
+      await captureState('coverage', () => showAreaAgain(page));
+      await pressButton(page, 'Zoom out');
+      await waitForText(page, 'Not downloaded past the dashed line');
+      await captureState('past-edge', () => waitForLayers(page));
       await page.getByLabel('Search for a place').fill('49.95, -119.4');
       await pressButton(page, /Go to these/);
       await waitForText(page, 'No data downloaded here');
