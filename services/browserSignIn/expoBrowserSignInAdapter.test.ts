@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 import { createExpoBrowserSignIn } from './expoBrowserSignInAdapter';
 
@@ -21,7 +22,10 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-const CONFIG = { clientId: 'client-1', authorizationEndpoint: 'https://portal.test/authorize' };
+const CONFIG = {
+  clientId: 'client-1',
+  authorizationEndpoint: 'https://portal.test/oauth2/authorize',
+};
 
 /** Runs a login whose redirect has the query that `createQuery` builds from the request's state. */
 function logIn(createQuery) {
@@ -31,6 +35,8 @@ function logIn(createQuery) {
   }));
   return createExpoBrowserSignIn().requestAuthorizationCode(CONFIG);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('returns the code with the registered redirect URI', async () => {
   expect(await logIn((state) => `code=abc&state=${state}`)).toMatchObject({
@@ -69,4 +75,22 @@ it('returns null when the user closes the browser', async () => {
   openAuthSessionAsync.mockResolvedValue({ type: 'cancel' });
 
   expect(await createExpoBrowserSignIn().requestAuthorizationCode(CONFIG)).toBeNull();
+});
+
+it.each([
+  ['android', true],
+  ['ios', false],
+] as const)('reports on %s that keepsCookies is %s', (platform, expectedValue) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  expect(createExpoBrowserSignIn().keepsCookies).toBe(expectedValue);
+});
+
+it("ends the browser's session on the portal's sign-out page", async () => {
+  await createExpoBrowserSignIn().endBrowserSession(CONFIG);
+
+  expect(openAuthSessionAsync).toHaveBeenLastCalledWith(
+    'https://portal.test/oauth2/signout?client_id=client-1&redirect_uri=undersight%3A%2F%2Fauth',
+    'undersight://auth',
+  );
 });

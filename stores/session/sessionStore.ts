@@ -21,7 +21,7 @@ export type Session =
 export interface SessionState {
   session: Session;
   restoreSession(): Promise<void>;
-  /** Resolves without a change when the user cancels the browser login. */
+  /** Resolves without a change when the user cancels the login or rejects its account. */
   signIn(organizationUrl: string): Promise<void>;
   startDemo(): Promise<void>;
   /** Works offline. The account's reports and packages stay on the device. */
@@ -115,12 +115,27 @@ export function createSessionStore(app: AppResources): SessionStore {
     await openSession(account);
   }
 
+  /** Single sign-on can complete a login as the previous user without showing any form. */
+  async function confirmIdentity(username: string): Promise<boolean> {
+    if (!services.browserSignIn.keepsCookies) return true;
+    return feedbackStore.getState().requestConfirmation({
+      title: i18n.t('auth.confirmIdentity.title'),
+      message: i18n.t('auth.confirmIdentity.message', { username }),
+      confirmLabel: i18n.t('auth.confirmIdentity.confirm'),
+      cancelLabel: i18n.t('auth.confirmIdentity.reject'),
+    });
+  }
+
   async function signIn(organizationUrl: string): Promise<void> {
     const config = await authRepository.fetchAuthConfig(organizationUrl);
     const exchange = await services.browserSignIn.requestAuthorizationCode(config);
     if (!exchange) return;
     const reply = await authRepository.exchangeCode(config.portalUrl, exchange);
     const { portalUrl, userId, username, ...tokens } = reply;
+    if (!(await confirmIdentity(username))) {
+      void Promise.allSettled([authRepository.revokeToken(portalUrl, tokens.refreshToken)]);
+      return services.browserSignIn.endBrowserSession(config);
+    }
     await enqueueTransition(startSession, { portalUrl, userId, username, isDemo: false }, tokens);
   }
 

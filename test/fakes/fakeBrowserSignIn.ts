@@ -10,8 +10,12 @@ export interface FakeBrowserSignIn extends BrowserSignIn {
 export function createFakeBrowserSignIn(portal: FakePortal): FakeBrowserSignIn {
   const browser: FakeBrowserSignIn = {
     username: 'crew',
+    keepsCookies: false,
     requestAuthorizationCode: async () =>
       browser.username === null ? null : portal.issueAuthorizationCode(browser.username),
+    async endBrowserSession() {
+      browser.username = null;
+    },
   };
   return browser;
 }
