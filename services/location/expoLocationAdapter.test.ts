@@ -1,4 +1,6 @@
 import * as Location from 'expo-location';
+import { Magnetometer } from 'expo-sensors';
+import { Platform } from 'react-native';
 
 import { createExpoLocation } from './expoLocationAdapter';
 
@@ -7,9 +9,13 @@ jest.mock('expo-location', () => ({
   watchPositionAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
 }));
+jest.mock('expo-sensors', () => ({
+  Magnetometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
+}));
 
 const watchPositionAsync = jest.mocked(Location.watchPositionAsync);
 const watchHeadingAsync = jest.mocked(Location.watchHeadingAsync);
+const addFieldListener = jest.mocked(Magnetometer.addListener);
 const remove = jest.fn();
 
 function readFix(overrides: Partial<Location.LocationObjectCoords>) {
@@ -33,9 +39,10 @@ beforeEach(() => {
   jest.useFakeTimers().resetAllMocks();
   watchPositionAsync.mockResolvedValue({ remove });
   watchHeadingAsync.mockResolvedValue({ remove });
+  addFieldListener.mockReturnValue({ remove });
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.useRealTimers().restoreAllMocks());
 
 it('converts a location to a device fix, without its course as a heading', () => {
   expect(readFix({})).toEqual({
@@ -85,17 +92,82 @@ it('starts a rejected watch again', async () => {
   expect(watchPositionAsync).toHaveBeenCalledTimes(2);
 });
 
-it.each([
-  [3, 10],
-  [2, 35],
-  [1, 50],
-  [0, null],
-  [-1, null],
-])('maps compass level %d to %s°', (accuracy, expectedDeg) => {
-  const onAccuracy = jest.fn();
-  createExpoLocation().watchHeadingAccuracy(onAccuracy);
+describe('heading accuracy', () => {
+  function watchAccuracy(platform: 'ios' | 'android') {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const onAccuracy = jest.fn();
+    return { onAccuracy, unsubscribe: createExpoLocation().watchHeadingAccuracy(onAccuracy) };
+  }
 
-  watchHeadingAsync.mock.calls[0][0]({ accuracy, magHeading: 10, trueHeading: -1 });
+  function emitLevel(accuracy: number): void {
+    watchHeadingAsync.mock.calls[0][0]({ accuracy, magHeading: 10, trueHeading: -1 });
+  }
 
-  expect(onAccuracy).toHaveBeenCalledWith(expectedDeg);
+  function emitField(strengthUt: number): void {
+    addFieldListener.mock.calls[0][0]({
+      x: 0,
+      y: 0.6 * strengthUt,
+      z: -0.8 * strengthUt,
+      timestamp: 1,
+    });
+  }
+
+  it.each([
+    [3, 10],
+    [2, 35],
+    [1, 50],
+    [0, null],
+    [-1, null],
+  ])('maps level %d to %s° on iOS', (level, expectedDeg) => {
+    const { onAccuracy } = watchAccuracy('ios');
+
+    emitLevel(level);
+
+    expect(onAccuracy).toHaveBeenLastCalledWith(expectedDeg);
+  });
+
+  it.each([
+    [3, 15],
+    [2, 35],
+    [1, 50],
+    [0, null],
+  ])('maps level %d to %s° on Android', (level, expectedDeg) => {
+    const { onAccuracy } = watchAccuracy('android');
+    emitField(50);
+
+    emitLevel(level);
+
+    expect(onAccuracy).toHaveBeenLastCalledWith(expectedDeg);
+  });
+
+  it.each([15, 80])(
+    'is unknown on Android in a field of %d µT, despite the best level',
+    (strengthUt) => {
+      const { onAccuracy } = watchAccuracy('android');
+      emitField(50);
+      emitLevel(3);
+
+      emitField(strengthUt);
+
+      expect(onAccuracy).toHaveBeenLastCalledWith(null);
+    },
+  );
+
+  it('recovers on Android when a disturbance ends', () => {
+    const { onAccuracy } = watchAccuracy('android');
+    emitField(80);
+    emitLevel(3);
+
+    emitField(50);
+
+    expect(onAccuracy).toHaveBeenLastCalledWith(15);
+  });
+
+  it('releases the compass and the magnetometer on Android', async () => {
+    watchAccuracy('android').unsubscribe();
+
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(remove).toHaveBeenCalledTimes(2);
+  });
 });

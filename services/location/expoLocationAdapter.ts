@@ -1,8 +1,10 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { PositionFix } from '@/domain/positioning/positionFix';
 
 import type { Unsubscribe } from '../subscription';
+import { watchAndroidHeadingAccuracy } from './androidCompassAdapter';
 import type { LocationService } from './locationService';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
@@ -70,6 +72,14 @@ function watchWithRetry<Value>(
   };
 }
 
+function watchReportedAccuracy(onAccuracy: (headingAccDeg: number | null) => void): Unsubscribe {
+  return watchWithRetry<Location.LocationHeadingObject>(
+    Location.watchHeadingAsync,
+    ({ accuracy }) => onAccuracy(HEADING_ACCURACY_BY_LEVEL_DEG[accuracy] ?? null),
+    () => onAccuracy(null),
+  );
+}
+
 export function createExpoLocation(): LocationService {
   return {
     watchPosition: (onFix) =>
@@ -79,10 +89,8 @@ export function createExpoLocation(): LocationService {
         () => onFix(null),
       ),
     watchHeadingAccuracy: (onAccuracy) =>
-      watchWithRetry<Location.LocationHeadingObject>(
-        Location.watchHeadingAsync,
-        ({ accuracy }) => onAccuracy(HEADING_ACCURACY_BY_LEVEL_DEG[accuracy] ?? null),
-        () => onAccuracy(null),
-      ),
+      Platform.OS === 'android'
+        ? watchAndroidHeadingAccuracy(watchReportedAccuracy, onAccuracy)
+        : watchReportedAccuracy(onAccuracy),
   };
 }
