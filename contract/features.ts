@@ -28,6 +28,9 @@ export interface FeaturePage extends z.infer<typeof featurePageEnvelopeSchema> {
 export const featureCountSchema = z.object({ featureCount: z.number().int() });
 export type FeatureCount = z.infer<typeof featureCountSchema>;
 
+export const objectIdListSchema = z.object({ objectIds: z.array(z.number()) });
+export type ObjectIdList = z.infer<typeof objectIdListSchema>;
+
 export function isAttributeValue(value: unknown): value is AttributeValue {
   return typeof value === 'string' || typeof value === 'number' || value === null;
 }

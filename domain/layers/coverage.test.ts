@@ -14,7 +14,15 @@ const rangeArbitrary = fc
   }));
 
 function buildSnapshot(range: TileRange, overrides: Partial<Snapshot> = {}): Snapshot {
-  return { range, bounds: range, fetchedAt: '2027-01-08', omittedFeatureCount: 0, ...overrides };
+  return {
+    range,
+    bounds: range,
+    fetchedAt: '2027-01-08',
+    omittedFeatureCount: 0,
+    sequenceNumber: 1,
+    verifiedThrough: null,
+    ...overrides,
+  };
 }
 
 function buildColumns(west: number, east: number): TileRange {

@@ -14,6 +14,13 @@ export interface Snapshot {
   fetchedAt: string;
   /** Records in `range` that had no usable geometry. */
   omittedFeatureCount: number;
+  /** Higher in a later snapshot, whatever the device's clock says. */
+  sequenceNumber: number;
+  /**
+   * The latest `sequenceNumber` at which `range` is known to have held no asset that the snapshot
+   * lacks. Null outside a package.
+   */
+  verifiedThrough: number | null;
 }
 
 export interface Coverage {
@@ -26,6 +33,8 @@ export interface Coverage {
 export interface ReadPlan<Source extends Snapshot> {
   /** For each snapshot, newest first, the tiles that no newer snapshot covers. */
   reads: { snapshot: Source; ranges: TileRange[] }[];
+  /** The snapshots that supply a tile, newest first. */
+  coveringSnapshots: Source[];
   coverage: Coverage;
 }
 
@@ -50,6 +59,7 @@ export function planReads<Source extends Snapshot>(
 
   return {
     reads,
+    coveringSnapshots,
     coverage: {
       uncoveredRanges,
       fetchedAt: coveringSnapshots.at(-1)?.fetchedAt ?? null,

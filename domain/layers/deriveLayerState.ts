@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '@/domain/units/timeUnits';
 
+import type { Consistency } from './consistency';
 import type { Coverage } from './coverage';
 import type { LayerState } from './layerData';
 import type { MapLayer } from './mapLayer';
@@ -16,6 +17,7 @@ export interface LayerProgress {
   isDenied: boolean;
   exceedsLimit: boolean;
   hasConflict: boolean;
+  consistency: Consistency;
 }
 
 /** Returns the state of a layer whose features are not loaded, and null for any other layer. */
@@ -25,8 +27,12 @@ export function deriveInactiveState({ status, visible }: MapLayer): LayerState |
   return visible ? null : { status: 'hidden' };
 }
 
+function mayLackMovedAsset({ hasConflict, consistency: { status } }: LayerProgress): boolean {
+  return hasConflict || status === 'contradicted' || status === 'unverified';
+}
+
 export function deriveLayerState(progress: LayerProgress): LayerState {
-  const { request, coverage } = progress;
+  const { request, coverage, consistency } = progress;
   const { fetchedAt } = coverage;
   if (progress.isDenied) return { status: 'noAccess' };
   if (request === 'pending') return { status: 'loading', fetchedAt };
@@ -34,13 +40,18 @@ export function deriveLayerState(progress: LayerProgress): LayerState {
   if (fetchedAt === null) {
     return request === 'offline' ? { status: 'notDownloaded' } : { status: 'failed', fetchedAt };
   }
-  if (coverage.uncoveredRanges.length > 0 || progress.hasConflict) {
+  if (coverage.uncoveredRanges.length > 0) {
     return { status: 'partial', fetchedAt, cause: 'incompleteCoverage' };
   }
+  if (mayLackMovedAsset(progress)) return { status: 'partial', fetchedAt, cause: 'mixedAges' };
   if (coverage.hasOmittedFeatures)
     return { status: 'partial', fetchedAt, cause: 'missingGeometry' };
+  const hasRefreshFailed = request === 'failed';
+  if (consistency.status === 'verifiedByOlderData') {
+    return { status: 'cached', fetchedAt: consistency.fetchedAt, hasRefreshFailed };
+  }
   if (progress.isConfirmed) return { status: 'complete', fetchedAt };
-  return { status: 'cached', fetchedAt, hasRefreshFailed: request === 'failed' };
+  return { status: 'cached', fetchedAt, hasRefreshFailed };
 }
 
 /** Uses the wall clock, because the monotonic one can stop while the device sleeps. */

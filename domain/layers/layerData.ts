@@ -13,7 +13,7 @@ export type LayerState =
   | {
       status: 'partial';
       fetchedAt: string | null;
-      cause: 'missingGeometry' | 'incompleteCoverage' | 'tooManyFeatures';
+      cause: 'missingGeometry' | 'incompleteCoverage' | 'mixedAges' | 'tooManyFeatures';
     }
   | { status: 'failed'; fetchedAt: string | null }
   /** Offline, and nothing is stored for the area. */

@@ -1,10 +1,6 @@
-import { bboxClip } from '@turf/bbox-clip';
-
 import type { Feature } from '@/contract/features';
-import { listPaths, type Extent, type Position } from '@/contract/geometry';
-import { computeExtentCenter } from '@/domain/geodesy/extents';
-import { getGeometryType } from '@/domain/geometry/geometryType';
-import { findNearestPoint } from '@/domain/geometry/nearestPoint';
+import { listPaths, type Extent } from '@/contract/geometry';
+import { intersectsExtent } from '@/domain/geometry/intersectsExtent';
 import {
   computeFeatureRange,
   convertToExtent,
@@ -43,27 +39,14 @@ function computeInterior(range: TileRange): Extent {
   };
 }
 
-function doesPathIntersect(path: Position[], { xmin, ymin, xmax, ymax }: Extent): boolean {
-  if (path.some(([lon, lat]) => lon > xmin && lon < xmax && lat > ymin && lat < ymax)) return true;
-  // Planar clipping would take a segment across the antimeridian the long way round.
-  if (path.some(([lon]) => Math.abs(lon - path[0][0]) > 180)) return false;
-  const clipped = bboxClip({ type: 'LineString', coordinates: path }, [xmin, ymin, xmax, ymax]);
-  return clipped.geometry.coordinates.length > 0;
-}
-
-function doesFeatureIntersect({ geometry }: Feature, range: TileRange): boolean {
-  const interior = computeInterior(range);
-  if (listPaths(geometry).some((path) => doesPathIntersect(path, interior))) return true;
-  const isPolygon = getGeometryType(geometry) === 'polygon';
-  return isPolygon && findNearestPoint(geometry, computeExtentCenter(interior)).isInside;
-}
-
 /** Whether a query of one of `newerRanges` would have returned `feature` as it is. */
 function isSuperseded(feature: Feature, newerRanges: TileRange[]): boolean {
   if (newerRanges.length === 0) return false;
   const featureRange = computeFeatureRange(feature);
   return newerRanges.some(
-    (range) => doRangesOverlap(range, featureRange) && doesFeatureIntersect(feature, range),
+    (range) =>
+      doRangesOverlap(range, featureRange) &&
+      intersectsExtent(feature.geometry, computeInterior(range)),
   );
 }
 

@@ -113,6 +113,10 @@ export function subtractRanges(ranges: TileRange[], removedRanges: TileRange[]):
   );
 }
 
+export function containsRange(outerRange: TileRange, range: TileRange): boolean {
+  return subtractRange(range, outerRange).length === 0;
+}
+
 export function selectFeaturesInRanges(
   features: readonly Feature[],
   ranges: TileRange[],

@@ -41,6 +41,7 @@ export interface FeatureRepository {
 const SELECT_SNAPSHOTS = `
   SELECT json_object(
     'id', id, 'fetchedAt', fetched_at, 'omittedFeatureCount', omitted_feature_count,
+    'sequenceNumber', id, 'verifiedThrough', verified_through_id,
     'range', json_object('west', west, 'south', south, 'east', east, 'north', north),
     'bounds', json_object(
       'west', bounds_west, 'south', bounds_south, 'east', bounds_east, 'north', bounds_north)

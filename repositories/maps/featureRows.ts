@@ -31,6 +31,8 @@ export interface FeatureSelection {
   ranges: TileRange[];
   /** Leaves out the features that overlap any of these. */
   excludedRanges: TileRange[];
+  excludedObjectIds?: number[];
+  /** Counts the features that `excludedObjectIds` leaves out, too. */
   maxCount: number;
 }
 
@@ -109,11 +111,12 @@ const SELECT_FEATURES = `
       AND EXISTS (SELECT 1 FROM included_ranges AS tiles WHERE ${OVERLAPS_FEATURE})
       AND NOT EXISTS (SELECT 1 FROM excluded_ranges AS tiles WHERE ${OVERLAPS_FEATURE})
     LIMIT ?)
+    AND object_id NOT IN (SELECT value FROM json_each(?))
   HAVING EXISTS (SELECT 1 FROM segments)`;
 
 export async function selectFeatures(
   database: SqlExecutor,
-  { snapshotId, ranges, excludedRanges, maxCount }: FeatureSelection,
+  { snapshotId, ranges, excludedRanges, excludedObjectIds = [], maxCount }: FeatureSelection,
 ): Promise<Feature[]> {
   const keyIntervals = listKeyIntervals(ranges.reduce(computeBoundingRange));
   const lists = [ranges, excludedRanges, keyIntervals].map((list) => JSON.stringify(list));
@@ -121,6 +124,7 @@ export async function selectFeatures(
     ...lists,
     snapshotId,
     maxCount,
+    JSON.stringify(excludedObjectIds),
   ]);
   if (!row) throw new DeletedSnapshotError(`Snapshot ${snapshotId} no longer exists`);
   return JSON.parse(row.json);

@@ -21,4 +21,5 @@ export interface MapSource {
     signal?: AbortSignal,
   ): Promise<FeaturePage>;
   fetchFeatureCount(query: FeatureQuery, signal?: AbortSignal): Promise<number>;
+  fetchObjectIds(query: FeatureQuery, signal?: AbortSignal): Promise<number[]>;
 }

@@ -1,4 +1,8 @@
-import { featureCountSchema, featurePageEnvelopeSchema } from '@/contract/features';
+import {
+  featureCountSchema,
+  featurePageEnvelopeSchema,
+  objectIdListSchema,
+} from '@/contract/features';
 import { formatBbox } from '@/contract/geometry';
 import { mapPageSchema, webMapSchema } from '@/contract/maps';
 import { isFeature } from '@/domain/layers/featureGuard';
@@ -33,6 +37,11 @@ export function createPortalMapSource(api: ApiClient): MapSource {
       const path = `/layers/${encodeURIComponent(layerId)}/count`;
       const params = { bbox: formatBbox(convertToExtent(range)) };
       return (await api.getJson(path, featureCountSchema, { params, signal })).featureCount;
+    },
+    async fetchObjectIds({ layerId, range }, signal) {
+      const path = `/layers/${encodeURIComponent(layerId)}/ids`;
+      const params = { bbox: formatBbox(convertToExtent(range)) };
+      return (await api.getJson(path, objectIdListSchema, { params, signal })).objectIds;
     },
   };
 }

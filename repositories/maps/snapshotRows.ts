@@ -11,6 +11,14 @@ export interface SnapshotHeader {
   fetchedAt: string;
 }
 
+/** Identifies a snapshot as one query of a package. */
+export interface PartHeader {
+  copyId: number;
+  partKey: string;
+  /** The portal's feature count before the first page. Null for a layer with a last edit date. */
+  portalCount: number | null;
+}
+
 /** Runs an INSERT statement and returns the id of its row. */
 export async function insertRow(
   transaction: SqlExecutor,
@@ -30,15 +38,16 @@ export function listRangeParameters({ west, south, east, north }: TileRange): nu
 export function insertSnapshot(
   transaction: SqlExecutor,
   { webMapId, layerId, range, fetchedAt }: SnapshotHeader,
-  part: { copyId: number; partKey: string } | null,
+  part: PartHeader | null,
 ): Promise<number> {
   const edges = listRangeParameters(range);
+  const { copyId = null, partKey = null, portalCount = null } = part ?? {};
   return insertRow(
     transaction,
-    `INSERT INTO snapshots (web_map_id, layer_id, fetched_at, copy_id, part_key,
+    `INSERT INTO snapshots (web_map_id, layer_id, fetched_at, copy_id, part_key, portal_count,
        west, south, east, north, bounds_west, bounds_south, bounds_east, bounds_north)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [webMapId, layerId, fetchedAt, part?.copyId ?? null, part?.partKey ?? null, ...edges, ...edges],
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [webMapId, layerId, fetchedAt, copyId, partKey, portalCount, ...edges, ...edges],
   );
 }
 

@@ -29,5 +29,7 @@ export function trackAccess(source: MapSource, access: AccessRepository): MapSou
       recordOutcome(query.layerId, source.fetchFeaturePage(query, cursor, signal)),
     fetchFeatureCount: (query, signal) =>
       recordOutcome(query.layerId, source.fetchFeatureCount(query, signal)),
+    fetchObjectIds: (query, signal) =>
+      recordOutcome(query.layerId, source.fetchObjectIds(query, signal)),
   };
 }

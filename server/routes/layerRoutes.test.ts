@@ -204,3 +204,32 @@ describe('GET /layers/:id/count', () => {
     });
   });
 });
+
+describe('GET /layers/:id/ids', () => {
+  async function startIdBackend() {
+    const { portal, getLayers, sendRequest } = await startTestBackend();
+    const [{ id }] = await getLayers();
+    return { portal, requestIds: () => sendRequest(`/layers/${id}/ids?bbox=${WORLD_BBOX}`) };
+  }
+
+  it("returns the service's object ids", async () => {
+    const { requestIds } = await startIdBackend();
+
+    expect((await requestIds()).body).toEqual({ objectIds: [1, 2, 3] });
+  });
+
+  it('shows an edit at once', async () => {
+    const { portal, requestIds } = await startIdBackend();
+    await requestIds();
+    portal.setReply(QUERY_PATH, { objectIds: [7] });
+
+    expect((await requestIds()).body).toEqual({ objectIds: [7] });
+  });
+
+  it('fails when the service truncates the list', async () => {
+    const { portal, requestIds } = await startIdBackend();
+    portal.setReply(QUERY_PATH, { objectIds: [1], exceededTransferLimit: true });
+
+    expect((await requestIds()).status).toBe(502);
+  });
+});

@@ -1,10 +1,10 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
-import type { FeatureCount } from '@/contract/features';
+import type { FeatureCount, ObjectIdList } from '@/contract/features';
 
 import { featureCursorSchema } from '../arcgis/features/cursor';
-import { countFeatures, fetchFeaturePage } from '../arcgis/features/queryFeatures';
+import { countFeatures, fetchFeaturePage, listObjectIds } from '../arcgis/features/queryFeatures';
 import type { ServerContext } from '../arcgis/session';
 import { layerIdSchema } from '../arcgis/webMap/layerId';
 import { allowEmpty, bboxSchema, parseParameters } from './parameters';
@@ -12,8 +12,8 @@ import { openSession } from './requestSession';
 import { sendFeaturePage } from './sendFeaturePage';
 
 const pathSchema = z.object({ id: layerIdSchema });
-const countQuerySchema = z.object({ bbox: bboxSchema });
-const featureQuerySchema = countQuerySchema.extend({ cursor: allowEmpty(featureCursorSchema) });
+const areaQuerySchema = z.object({ bbox: bboxSchema });
+const featureQuerySchema = areaQuerySchema.extend({ cursor: allowEmpty(featureCursorSchema) });
 
 export function createLayerRoutes(context: ServerContext): Router {
   const router = Router();
@@ -28,8 +28,15 @@ export function createLayerRoutes(context: ServerContext): Router {
   router.get('/:id/count', async (request, response) => {
     const session = openSession(context, response);
     const { id } = parseParameters(pathSchema, request.params);
-    const { bbox } = parseParameters(countQuerySchema, request.query);
+    const { bbox } = parseParameters(areaQuerySchema, request.query);
     response.json({ featureCount: await countFeatures(session, id, bbox) } satisfies FeatureCount);
+  });
+
+  router.get('/:id/ids', async (request, response) => {
+    const session = openSession(context, response);
+    const { id } = parseParameters(pathSchema, request.params);
+    const { bbox } = parseParameters(areaQuerySchema, request.query);
+    response.json({ objectIds: await listObjectIds(session, id, bbox) } satisfies ObjectIdList);
   });
 
   return router;

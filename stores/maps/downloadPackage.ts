@@ -1,4 +1,3 @@
-import type { Extent } from '@/contract/geometry';
 import type { Layer } from '@/contract/layers';
 import type { WebMap } from '@/contract/maps';
 import { readMapVersion } from '@/domain/offline/mapVersion';
@@ -9,14 +8,14 @@ import type { StoredPart } from '@/repositories/maps/downloadRepository';
 import { fetchWebMap } from './fetchWebMap';
 import { LayerError } from './layerError';
 import type { MapResources } from './mapResources';
-import type { PackageEstimator, PackagePart } from './packageEstimator';
+import type { PackageEstimator, PackagePart, PackageSelection } from './packageEstimator';
+import { verifyAdjacentParts } from './verifyAdjacentParts';
 
 /** Progress reaches 1 only when the copy is complete, even if more features arrive than counted. */
 const MAX_PROGRESS = 0.99;
 
-interface DownloadJob {
+interface DownloadJob extends PackageSelection {
   webMapId: string;
-  extent: Extent;
   copyId: number;
   signal: AbortSignal;
   onProgress(progress: number): void;
@@ -55,10 +54,11 @@ async function pruneStoredParts(
 async function downloadPart(
   { source, downloads, getIsoTime }: MapResources,
   { webMapId, copyId, signal }: DownloadJob,
-  { layer, range, partKey, startCursor }: KeyedPart & { startCursor: string | null },
+  { layer, range, featureCount, partKey, startCursor }: KeyedPart & { startCursor: string | null },
   onPageSaved: (featureCount: number) => void,
 ): Promise<void> {
   const header = { webMapId, layerId: layer.id, range, fetchedAt: getIsoTime() };
+  const portalCount = layer.lastEditedAt === null ? featureCount : null;
 
   async function handleFailure(error: unknown): Promise<never> {
     // A newer backend may reject the stored cursor. The next attempt then starts the part again.
@@ -69,7 +69,7 @@ async function downloadPart(
   let cursor = startCursor;
   do {
     const page = await source.fetchFeaturePage(header, cursor, signal).catch(handleFailure);
-    await downloads.savePage(copyId, partKey, header, page);
+    await downloads.savePage({ copyId, partKey, portalCount }, header, page);
     onPageSaved(page.features.length);
     cursor = page.nextCursor;
   } while (cursor !== null);
@@ -132,7 +132,7 @@ export async function downloadPackage(
   // Browsing tolerates a map that could not be stored; a package is unusable without it.
   await resources.webMaps.saveWebMap(record);
   const { map } = record;
-  const parts = (await estimator.estimateParts(map, job.extent, job.signal)).map((part) =>
+  const parts = (await estimator.estimateParts(map, job, job.signal)).map((part) =>
     addPartKey(map, part),
   );
   const storedParts = await pruneStoredParts(resources, job.copyId, parts);
@@ -164,6 +164,7 @@ export async function downloadPackage(
       addProgress,
     );
   }
+  await verifyAdjacentParts(resources, job.copyId, job.signal);
   await completeCopy(resources, job, map, parts);
   return null;
 }

@@ -65,7 +65,7 @@ export function createDownloadQueue(
   }
 
   async function runDownload(
-    { webMapId, extent }: PackageRecord,
+    { webMapId, extent, excludedLayerIds }: PackageRecord,
     copyId: number,
     download: ActiveDownload,
   ): Promise<PackageFailure | null> {
@@ -75,7 +75,8 @@ export function createDownloadQueue(
     }
 
     try {
-      const job = { webMapId, extent, copyId, signal: download.controller.signal, onProgress };
+      const { signal } = download.controller;
+      const job = { webMapId, extent, excludedLayerIds, copyId, signal, onProgress };
       const refusal = await downloadPackage(resources, estimator, job);
       if (refusal) return refusal;
       await reloadRecords();

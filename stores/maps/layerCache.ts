@@ -1,6 +1,7 @@
 import createLimiter from 'p-limit';
 
 import type { Feature, FeaturePage } from '@/contract/features';
+import type { Consistency } from '@/domain/layers/consistency';
 import { planReads, type Coverage, type ReadPlan, type Snapshot } from '@/domain/layers/coverage';
 import {
   mergeSnapshots,
@@ -9,6 +10,8 @@ import {
 } from '@/domain/layers/mergeSnapshots';
 import {
   computeBoundingRange,
+  containsRange,
+  doRangesOverlap,
   overlapsAnyRange,
   selectFeaturesInRanges,
   subtractRanges,
@@ -19,12 +22,14 @@ import type { StoredSnapshot } from '@/repositories/maps/featureRepository';
 import { DeletedSnapshotError } from '@/repositories/maps/featureRows';
 import type { SnapshotHeader } from '@/repositories/maps/snapshotRows';
 
+import { checkConsistency, type IdList } from './checkConsistency';
 import { haveSameItems } from './haveSameItems';
 import type { MapResources } from './mapResources';
 import { NO_TILES, readTiles, type ParsedTiles } from './readTiles';
 
 export interface LayerContent extends MergedFeatures {
   coverage: Coverage;
+  consistency: Consistency;
   /** The tiles that the portal has not delivered since the cache was created or expired. */
   unconfirmedRanges: TileRange[];
   /** Whether the snapshots hold more than `maxFeatureCount` features in the view. */
@@ -32,10 +37,12 @@ export interface LayerContent extends MergedFeatures {
 }
 
 /** One view's features of one layer. Each stored tile is parsed once while it stays in view. */
-interface LayerCache {
+export interface LayerCache {
   readContent(viewRanges: TileRange[]): Promise<LayerContent>;
   /** A `result` that has a `nextCursor` is drawn, but is not stored and covers no tile. */
   addResult(header: SnapshotHeader, result: FeaturePage): Promise<void>;
+  /** Records which assets the portal has in `range` now. */
+  addIdList(range: TileRange, objectIds: number[]): Promise<void>;
   /** Makes every tile unconfirmed. */
   expireContent(): Promise<void>;
 }
@@ -43,17 +50,10 @@ interface LayerCache {
 /** A result of the demo, or one that met a full disk. */
 interface UnsavedSnapshot extends Snapshot {
   features: Feature[];
-  /** The latest stored snapshot when this result arrived. */
-  previousSnapshotId: number;
   isExpired: boolean;
 }
 
 type AnySnapshot = StoredSnapshot | UnsavedSnapshot;
-
-/** An unsaved snapshot sorts between the stored ones that came before and after it. */
-function getSequenceNumber(snapshot: AnySnapshot): number {
-  return 'id' in snapshot ? snapshot.id : snapshot.previousSnapshotId + 0.5;
-}
 
 export function createLayerCache(
   { features: repository, source, emitEvent }: MapResources,
@@ -64,9 +64,15 @@ export function createLayerCache(
   let tilesBySnapshotId = new Map<number, ParsedTiles>();
   /** Newest first. */
   let unsavedSnapshots: UnsavedSnapshot[] = [];
+  let idLists: IdList[] = [];
   let truncatedResult: Feature[] = [];
   let lastExpiredSnapshotId: number | null = null;
   let lastFeatures: readonly Feature[] = [];
+
+  /** What is held in memory sorts between the stored snapshots that came before and after it. */
+  async function readSequenceNumber(): Promise<number> {
+    return (await repository.readLatestSnapshotId()) + 0.5;
+  }
 
   /** Stops after the snapshot that exceeds `maxFeatureCount`. */
   async function executeReads(
@@ -100,6 +106,7 @@ export function createLayerCache(
       viewRanges.reduce(computeBoundingRange),
     );
     unsavedSnapshots = unsavedSnapshots.filter(({ range }) => overlapsAnyRange(range, viewRanges));
+    idLists = idLists.filter(({ range }) => overlapsAnyRange(range, viewRanges));
     const confirmedRanges = [
       ...unsavedSnapshots.filter(({ isExpired }) => !isExpired),
       ...storedSnapshots.filter(({ id }) => id > expiredId),
@@ -107,16 +114,27 @@ export function createLayerCache(
     const unconfirmedRanges = subtractRanges(viewRanges, confirmedRanges);
 
     const snapshots = [...unsavedSnapshots, ...storedSnapshots].sort(
-      (left, right) => getSequenceNumber(right) - getSequenceNumber(left),
+      (left, right) => right.sequenceNumber - left.sequenceNumber,
     );
     const { reads, coverage } = planReads(viewRanges, snapshots);
     const { parts, isTruncated } = await executeReads(reads);
     const extraFeatures = selectFeaturesInRanges(truncatedResult, coverage.uncoveredRanges);
     if (extraFeatures.length > 0) parts.push({ range: null, features: extraFeatures });
     const { features, hasConflict } = mergeSnapshots(parts);
+    const isCovered = !isTruncated && coverage.uncoveredRanges.length === 0;
+    const consistency: Consistency = isCovered
+      ? await checkConsistency(repository, viewRanges, { snapshots, features, idLists })
+      : { status: 'unverified' };
     const drawnFeatures = features.slice(0, maxFeatureCount);
     if (!haveSameItems(drawnFeatures, lastFeatures)) lastFeatures = drawnFeatures;
-    return { features: lastFeatures, hasConflict, coverage, unconfirmedRanges, isTruncated };
+    return {
+      features: lastFeatures,
+      hasConflict,
+      coverage,
+      consistency,
+      unconfirmedRanges,
+      isTruncated,
+    };
   }
 
   async function readLatestContent(viewRanges: TileRange[]): Promise<LayerContent> {
@@ -143,18 +161,24 @@ export function createLayerCache(
     truncatedResult = isComplete ? [] : result.features;
     if (!isComplete) return;
     const isSaved = !source.isBundled && (await saveResult(header, result));
-    unsavedSnapshots = unsavedSnapshots.filter(
-      ({ range }) => subtractRanges([range], [header.range]).length > 0,
-    );
+    unsavedSnapshots = unsavedSnapshots.filter(({ range }) => !containsRange(header.range, range));
     if (isSaved) return;
-    const previousSnapshotId = await repository.readLatestSnapshotId();
+    // An earlier list can have the same sequence number as this result.
+    idLists = idLists.filter(({ range }) => !doRangesOverlap(range, header.range));
+    const sequenceNumber = await readSequenceNumber();
     unsavedSnapshots.unshift({
       ...header,
       ...result,
       bounds: WORLD_RANGE,
-      previousSnapshotId,
+      sequenceNumber,
+      verifiedThrough: null,
       isExpired: false,
     });
+  }
+
+  async function addIdList(range: TileRange, objectIds: number[]): Promise<void> {
+    const otherLists = idLists.filter((list) => !doRangesOverlap(list.range, range));
+    idLists = [...otherLists, { range, objectIds, sequenceNumber: await readSequenceNumber() }];
   }
 
   function expireContent(): void {
@@ -165,6 +189,7 @@ export function createLayerCache(
   return {
     readContent: (viewRanges) => enqueue(() => readLatestContent(viewRanges)),
     addResult: (header, result) => enqueue(() => addResult(header, result)),
+    addIdList: (range, objectIds) => enqueue(() => addIdList(range, objectIds)),
     expireContent: () => enqueue(expireContent),
   };
 }

@@ -1,13 +1,18 @@
 import type { Feature } from '@/contract/features';
-import { planQueries } from '@/domain/layers/coverage';
 import { deriveLayerState, hasExpired, type LayerProgress } from '@/domain/layers/deriveLayerState';
 import type { LayerState } from '@/domain/layers/layerData';
 import type { ViewArea, ViewPolicy } from '@/domain/layers/viewPolicy';
-import { overlapsAnyRange, WORLD_RANGE, type TileRange } from '@/domain/tiles/tileRange';
+import { overlapsAnyRange, WORLD_RANGE } from '@/domain/tiles/tileRange';
 import { isConnectionError } from '@/lib/api/apiError';
 
-import { fetchFeatures } from './fetchFeatures';
 import { createLayerCache, type LayerContent } from './layerCache';
+import {
+  createFeatureRequest,
+  isContradicted,
+  planRequests,
+  sendRequests,
+  type LayerRequest,
+} from './layerRequests';
 import type { MapResources } from './mapResources';
 
 export interface LoadedLayer {
@@ -27,7 +32,10 @@ export interface LayerLoader {
   reloadLayer(): Promise<void>;
   /** Fetches the whole area again. */
   refreshLayer(): Promise<void>;
-  /** Repeats a failed load without a change of state, and refreshes an expired result. */
+  /**
+   * Repeats a failed load without a change of state, refreshes an expired result, and verifies one
+   * that another view's query has changed.
+   */
   revalidateLayer(): void;
   close(): void;
 }
@@ -44,6 +52,7 @@ const NO_CONTENT: LayerContent = {
   features: [],
   hasConflict: false,
   coverage: { uncoveredRanges: [WORLD_RANGE], fetchedAt: null, hasOmittedFeatures: false },
+  consistency: { status: 'unverified' },
   unconfirmedRanges: [WORLD_RANGE],
   isTruncated: false,
 };
@@ -53,8 +62,9 @@ export function createLayerLoader(
   resources: MapResources,
   { webMapId, layerId, policy, initialArea, onChange }: LayerLoaderOptions,
 ): LayerLoader {
-  const { source, access, isOnline } = resources;
-  const cache = createLayerCache(resources, layerId, policy.maxFeatureCount);
+  const { access, isOnline } = resources;
+  const { maxFeatureCount } = policy;
+  const cache = createLayerCache(resources, layerId, maxFeatureCount);
   let area = initialArea;
   /** The latest read, which lags behind `area` for a moment after a move. */
   let lastRead: { area: ViewArea | null; content: LayerContent } = {
@@ -78,15 +88,14 @@ export function createLayerLoader(
   }
 
   function getLoadedLayer(): LoadedLayer {
-    const { features, coverage, unconfirmedRanges, hasConflict, isTruncated } = lastRead.content;
+    const { features, coverage, unconfirmedRanges, isTruncated } = lastRead.content;
     const isDenied = access.isDenied(layerId);
     const state = deriveLayerState({
+      ...lastRead.content,
       request: getRequestStatus(),
-      coverage,
       isConfirmed: unconfirmedRanges.length === 0,
       isDenied,
       exceedsLimit: isTruncated || isResultTruncated || area.isTooLarge,
-      hasConflict,
     });
     const isUnreachable = !isOnline() || isConnectionError(loadError);
     const isCenterMissing =
@@ -110,22 +119,17 @@ export function createLayerLoader(
     onChange();
   }
 
-  function planLoad({ ranges, isTooLarge }: ViewArea, content: LayerContent): TileRange[] {
+  function planLoad({ ranges, isTooLarge }: ViewArea, content: LayerContent): LayerRequest[] {
     if (!isOnline() || isTooLarge || content.isTruncated) return [];
-    // Only a query of the whole area settles a conflict, or shows that access was granted.
-    if (content.hasConflict || access.isDenied(layerId)) return ranges;
-    return planQueries(ranges, content.unconfirmedRanges);
+    // Only a query shows that access was granted, even when every tile is confirmed.
+    if (access.isDenied(layerId)) return ranges.map(createFeatureRequest);
+    return planRequests(ranges, content);
   }
 
-  /** Returns whether a query stopped at the feature limit. */
-  async function fetchRanges(ranges: TileRange[], signal: AbortSignal): Promise<boolean> {
-    for (const range of ranges) {
-      const header = { webMapId, layerId, range, fetchedAt: resources.getIsoTime() };
-      const result = await fetchFeatures(source, header, policy.maxFeatureCount, signal);
-      await cache.addResult(header, result);
-      if (result.nextCursor !== null) return true;
-    }
-    return false;
+  function needsVerification(): boolean {
+    const { content } = lastRead;
+    const isConfirmed = content.unconfirmedRanges.length === 0;
+    return isConfirmed && !isResultTruncated && planLoad(area, content).length > 0;
   }
 
   function recordFailure(error: unknown): void {
@@ -141,16 +145,17 @@ export function createLayerLoader(
     await readStorage();
     if (activeLoad !== load) return;
     const { content } = lastRead;
-    const ranges = planLoad(load.area, content);
-    const [outcome] = await Promise.allSettled([fetchRanges(ranges, load.controller.signal)]);
-    if (activeLoad === load && ranges.length > 0) await readStorage();
+    const requests = planLoad(load.area, content);
+    const target = { webMapId, layerId, cache, maxFeatureCount, signal: load.controller.signal };
+    const [outcome] = await Promise.allSettled([sendRequests(resources, target, requests)]);
+    if (activeLoad === load && requests.length > 0) await readStorage();
     if (activeLoad !== load) return;
 
     activeLoad = null;
     isResultTruncated = outcome.status === 'fulfilled' && outcome.value;
     if (outcome.status === 'rejected') recordFailure(outcome.reason);
     else loadError = null;
-    const hasNewConflict = lastRead.content.hasConflict && !content.hasConflict;
+    const hasNewConflict = isContradicted(lastRead.content) && !isContradicted(content);
     if (area !== load.area || hasNewConflict) await loadArea();
     else onChange();
   }
@@ -182,7 +187,7 @@ export function createLayerLoader(
     revalidateLayer() {
       if (activeLoad || access.isDenied(layerId)) return;
       if (hasExpired(getLoadedLayer().state, resources.getIsoTime())) void refreshLayer();
-      else if (loadError) void loadArea();
+      else if (loadError || needsVerification()) void loadArea();
     },
     close() {
       activeLoad?.controller.abort();

@@ -34,14 +34,27 @@ export interface PackageEstimate extends PackageSize {
   excludedLayerNames: string[];
 }
 
+export interface PackageSelection {
+  extent: Extent;
+  excludedLayerIds: string[];
+}
+
 /** Both methods reject with a `LayerError` when one layer cannot be downloaded. */
 export interface PackageEstimator {
-  /** Failing layers that the user chose to download without. The choice is not stored. */
+  /** Failing layers that the user chose to download without. A download stores its own list. */
   excludedLayerIds: Set<string>;
   /** Includes hidden layers. Leaves out unsupported, denied, permanently failed and excluded ones. */
-  estimateParts(map: WebMap, extent: Extent, signal?: AbortSignal): Promise<PackagePart[]>;
+  estimateParts(
+    map: WebMap,
+    selection: PackageSelection,
+    signal?: AbortSignal,
+  ): Promise<PackagePart[]>;
   /** Checks the free storage too. */
   estimatePackage(webMapId: string, extent: Extent, signal?: AbortSignal): Promise<PackageEstimate>;
+}
+
+function listIncludedLayers({ layers }: WebMap, { excludedLayerIds }: PackageSelection): Layer[] {
+  return layers.filter(({ id }) => !excludedLayerIds.includes(id));
 }
 
 /** Multiplies each layer's feature count by the mean stored size of a sample of its features. */
@@ -49,14 +62,6 @@ export function createPackageEstimator(resources: MapResources): PackageEstimato
   const { source, features, webMaps } = resources;
   const samplesByLayerId = new Map<string, { requiredCount: number; size: PackageSize }>();
   const excludedLayerIds = new Set<string>();
-
-  function isExcluded({ id }: Layer): boolean {
-    return excludedLayerIds.has(id);
-  }
-
-  function findFailedLayer({ layers }: WebMap): Layer | undefined {
-    return layers.find((layer) => hasTransientFailure(layer) && !isExcluded(layer));
-  }
 
   async function measureSample(
     query: FeatureQuery,
@@ -98,18 +103,19 @@ export function createPackageEstimator(resources: MapResources): PackageEstimato
 
   async function estimateParts(
     map: WebMap,
-    extent: Extent,
+    selection: PackageSelection,
     signal?: AbortSignal,
   ): Promise<PackagePart[]> {
-    const failedLayer = findFailedLayer(map);
+    const layers = listIncludedLayers(map, selection);
+    const failedLayer = layers.find(hasTransientFailure);
     if (failedLayer) {
       const cause = new ApiError('upstreamFailed', `statusReason is ${failedLayer.statusReason}`);
       throw new LayerError(failedLayer, cause);
     }
     const enqueue = createLimiter(MAX_CONCURRENT_REQUEST_COUNT);
-    const ranges = convertToTileRanges(extent);
-    const requests = map.layers
-      .filter((layer) => layer.status === 'available' && !isExcluded(layer))
+    const ranges = convertToTileRanges(selection.extent);
+    const requests = layers
+      .filter(({ status }) => status === 'available')
       .flatMap((layer) => ranges.map((range) => enqueue(() => estimatePart(layer, range, signal))));
     const parts = await Promise.all(requests).finally(enqueue.clearQueue);
     return parts.filter((part) => part !== null);
@@ -119,15 +125,18 @@ export function createPackageEstimator(resources: MapResources): PackageEstimato
     excludedLayerIds,
     estimateParts,
     async estimatePackage(webMapId, extent, signal) {
+      const selection = { extent, excludedLayerIds: [...excludedLayerIds] };
       let record = await webMaps.readWebMap(webMapId);
-      if (!record || findFailedLayer(record.map)) {
+      if (!record || listIncludedLayers(record.map, selection).some(hasTransientFailure)) {
         record = await fetchWebMap(resources, webMapId, signal);
       }
-      const size = sumSizes(await estimateParts(record.map, extent, signal));
+      const size = sumSizes(await estimateParts(record.map, selection, signal));
       return {
         ...size,
         refusal: checkFreeStorage(size.byteCount, await resources.getFreeBytes()),
-        excludedLayerNames: record.map.layers.filter(isExcluded).map(({ name }) => name),
+        excludedLayerNames: record.map.layers
+          .filter(({ id }) => excludedLayerIds.has(id))
+          .map(({ name }) => name),
       };
     },
   };

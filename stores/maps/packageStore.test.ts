@@ -213,6 +213,47 @@ describe('queue', () => {
   });
 });
 
+describe('an excluded layer', () => {
+  const WITHOUT_HYDRANTS = { status: 'ready', copy: { unavailableLayerNames: ['Hydrants'] } };
+
+  async function createHydrantFixture() {
+    const fixture = await createMapFixture([VALVES, HYDRANTS]);
+    const [, hydrants] = await fixture.loadLayers();
+    return { fixture, layerId: hydrants.layer.id };
+  }
+
+  async function restartDuringDownload(fixture: MapFixture, startDownload: () => Promise<unknown>) {
+    fixture.proxy.setFaultSelector((url) => (url.includes('cursor=') ? 'disconnect' : null));
+    await startDownload();
+    await fixture.waitForPackage();
+    fixture.proxy.setFaultSelector(null);
+    await fixture.restartApp();
+  }
+
+  it('stays out of a new download that resumes after a restart', async () => {
+    const { fixture, layerId } = await createHydrantFixture();
+    fixture.portal.failLayer('Hydrants');
+    fixture.getPackageState().excludeLayer(layerId);
+
+    await restartDuringDownload(fixture, fixture.downloadPackage);
+
+    expect(await fixture.waitForPackage()).toMatchObject(WITHOUT_HYDRANTS);
+  });
+
+  it('stays out of a retried download that resumes after a restart', async () => {
+    const { fixture, layerId } = await createHydrantFixture();
+    const { id } = await fixture.downloadPackage();
+    fixture.portal.failLayer('Hydrants');
+    await fixture.getPackageState().updatePackage(id);
+    await fixture.waitForPackage();
+    fixture.getPackageState().excludeLayer(layerId);
+
+    await restartDuringDownload(fixture, () => fixture.getPackageState().retryDownload(id));
+
+    expect(await fixture.waitForPackage()).toMatchObject(WITHOUT_HYDRANTS);
+  });
+});
+
 describe('staleness', () => {
   it('is stale once the library lists a newer modified date', async () => {
     const fixture = await createMapFixture();

@@ -9,6 +9,7 @@ import { checkPackageArea, type PackageRefusal } from '@/domain/offline/packageL
 import type { PackageRecord } from '@/repositories/maps/packageRepository';
 
 import { createDownloadQueue } from './downloadQueue';
+import { startFeatureCountMonitor } from './featureCountMonitor';
 import { unwrapLayerError } from './layerError';
 import type { MapResources } from './mapResources';
 import type { PackageEstimator } from './packageEstimator';
@@ -23,7 +24,7 @@ export interface PackageActions {
   /** Tries the excluded layers again. */
   updatePackage(packageId: number): Promise<void>;
   deletePackage(packageId: number): Promise<void>;
-  /** Leaves a failing layer out of later estimates and downloads. */
+  /** Leaves a failing layer out of later estimates, and of downloads that start or are retried. */
   excludeLayer(layerId: string): void;
   includeAllLayers(): void;
 }
@@ -45,6 +46,7 @@ export async function createPackageStore(
   estimator: PackageEstimator,
 ): Promise<PackageStore> {
   const { access, features, packages: repository, webMaps, showError, watchEvent } = resources;
+  const { excludedLayerIds } = estimator;
   const queue = createDownloadQueue(resources, estimator, publishPackages);
 
   const store = createStore<PackageState>((_set, get) => ({
@@ -53,15 +55,20 @@ export async function createPackageStore(
     startDownload,
     cancelDownload: (packageId) =>
       deleteData([packageId], () => repository.deletePendingCopy(packageId)).catch(showError),
-    retryDownload: (packageId) => queue.changePackages([packageId]).catch(showError),
+    retryDownload: (packageId) =>
+      queue
+        .changePackages([packageId], () =>
+          repository.excludeLayers(packageId, [...excludedLayerIds]),
+        )
+        .catch(showError),
     updatePackage(packageId) {
-      estimator.excludedLayerIds.clear();
+      excludedLayerIds.clear();
       return queue
         .changePackages([packageId], () => repository.createPendingCopy(packageId))
         .catch(showError);
     },
-    excludeLayer: (layerId) => void estimator.excludedLayerIds.add(layerId),
-    includeAllLayers: () => estimator.excludedLayerIds.clear(),
+    excludeLayer: (layerId) => void excludedLayerIds.add(layerId),
+    includeAllLayers: () => excludedLayerIds.clear(),
     deletePackage: (packageId) =>
       deleteData([packageId], () => repository.deletePackage(packageId)).catch(showError),
     deleteAllOfflineData: () =>
@@ -88,7 +95,9 @@ export async function createPackageStore(
       const refusal =
         checkPackageArea(extent) ?? (await estimator.estimatePackage(webMapId, extent)).refusal;
       if (!refusal) {
-        await queue.changePackages([], () => repository.createPackage(webMapId, extent));
+        await queue.changePackages([], () =>
+          repository.createPackage(webMapId, extent, [...excludedLayerIds]),
+        );
       }
       return refusal;
     } catch (error) {
@@ -121,6 +130,7 @@ export async function createPackageStore(
   const reloadRecords = (): void => void queue.reloadRecords().catch(showError);
   watchEvent('accessChanged', reloadRecords);
   watchEvent('webMapFetched', reloadRecords);
+  startFeatureCountMonitor(resources, reloadRecords);
   await queue.reloadRecords();
   return store;
 }

@@ -218,7 +218,7 @@ describe('a package under newer browsing data', () => {
 
     const assets = await loadAfterEdit([buildMain(1, [0, 0], [900, 0])], halves);
 
-    expect(assets.state).toMatchObject({ status: 'partial', cause: 'incompleteCoverage' });
+    expect(assets.state).toMatchObject({ status: 'partial', cause: 'mixedAges' });
   });
 
   it('is superseded by data that was fetched after the clock jumped back', async () => {

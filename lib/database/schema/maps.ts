@@ -70,3 +70,27 @@ export const MAP_TABLES = `
   CREATE INDEX features_by_tile_key
     ON features (snapshot_id, segment, tile_key, west, south, east, north);
 `;
+
+// A version 1 `part_key` ends with the layer's last edit date. No asset has moved between two parts
+// with the same date, so the older one is verified through the newer one. Version 1 did not store
+// the portal's count, so the number of records received takes its place.
+export const MAP_TABLES_VERSION_2 = `
+  ALTER TABLE snapshots ADD COLUMN verified_through_id INTEGER;
+  ALTER TABLE snapshots ADD COLUMN portal_count INTEGER;
+  ALTER TABLE package_copies ADD COLUMN has_count_changed INTEGER NOT NULL DEFAULT 0;
+
+  UPDATE snapshots SET verified_through_id = (
+    SELECT max(id) FROM snapshots AS other
+    WHERE other.layer_id = snapshots.layer_id
+      AND (other.id = snapshots.id OR other.part_key ->> 3 = snapshots.part_key ->> 3))
+  WHERE copy_id IN (SELECT id FROM package_copies WHERE is_complete);
+
+  UPDATE snapshots SET portal_count = feature_count + omitted_feature_count
+  WHERE copy_id IS NOT NULL AND part_key ->> 3 IS NULL AND next_cursor IS NULL;
+
+  CREATE TABLE excluded_layers (
+    copy_id INTEGER NOT NULL REFERENCES package_copies (id) ON DELETE CASCADE,
+    layer_id TEXT NOT NULL,
+    PRIMARY KEY (copy_id, layer_id)
+  );
+`;

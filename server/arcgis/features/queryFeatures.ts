@@ -73,3 +73,19 @@ export async function countFeatures(
   // The oldest servers ignore `returnCountOnly`.
   return countReplySchema.safeParse(json).data?.count ?? (await loadObjectIds(query, true)).length;
 }
+
+/** Never answers from the cache, because the app uses the list to detect edits. */
+export async function listObjectIds(
+  session: Session,
+  layerId: string,
+  bbox: Extent,
+): Promise<number[]> {
+  const layer = await findLayer(session, layerId);
+  const { source } = layer;
+  if (source.kind !== 'inline') {
+    return loadObjectIds(createLayerQuery(session, layer, source, bbox), true);
+  }
+  return selectInlineRecords(layer, source.featureSet, bbox)
+    .filter(({ geometry }) => geometry !== null)
+    .map(({ objectId }) => objectId);
+}

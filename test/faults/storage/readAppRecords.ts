@@ -9,9 +9,13 @@ import type { AccountScope } from '@/stores/session/accountScope';
 import { TEST_ORIGIN } from '@/test/builders/layerBuilders';
 import { waitForLoadedLayers } from '@/test/support/waitForState';
 
-export async function loadNearbyLayers(maps: MapScope, webMapId: string) {
+export async function loadNearbyLayers(
+  maps: MapScope,
+  webMapId: string,
+  extent = computeNearbyExtent(TEST_ORIGIN),
+) {
   const view = maps.getNearbyViewStore(webMapId);
-  view.getState().setExtent(computeNearbyExtent(TEST_ORIGIN));
+  view.getState().setExtent(extent);
   const closeView = view.getState().openView();
   return waitForLoadedLayers(view).finally(closeView);
 }

@@ -26,6 +26,7 @@ const LAYERS = [
   { name: 'Mains', features: MAINS, maxRecordCount: 2 },
   { name: 'Meters', features: [buildFeature({ geometry: buildPointGeometry(5, 5) })] },
 ];
+export const SAMPLE_MAP = { title: 'Sample site', layers: LAYERS };
 
 async function storeDeviceData({ settingsStore, positioning }: AppScope): Promise<void> {
   await settingsStore.getState().updateSettings({ units: 'imperial', cameraHeightM: 1.65 });
@@ -35,22 +36,25 @@ async function storeDeviceData({ settingsStore, positioning }: AppScope): Promis
   await updateReceiver('receiver-1', { antennaHeightM: 1.8, datumOffset });
 }
 
-/** Stores a package with an interrupted update, a browsing cache and a layer that was denied. */
+/** Stores a package, an interrupted update without one layer, a browsing cache and a denied layer. */
 async function storeMapData(device: TestDevice, scope: AccountScope): Promise<LayerData> {
   const { api, maps, alignmentStore } = scope;
-  const { startDownload, updatePackage } = maps.packageStore.getState();
-  const webMapId = device.portal.publishWebMap({ title: 'Sample site', layers: LAYERS });
+  const { startDownload, updatePackage, excludeLayer, retryDownload } =
+    maps.packageStore.getState();
+  const webMapId = device.portal.publishWebMap(SAMPLE_MAP);
   // The portal's picture would be most of the dump.
   api!.getImageDataUri = async () => 'data:image/png;base64,iVBORw0KGgo=';
   await startDownload(webMapId, computeExtentAround(TEST_ORIGIN, 500));
   const [{ id: packageId }] = await waitForDownloads(maps.packageStore);
+  const [mains, meters] = await loadNearbyLayers(maps, webMapId);
 
   device.proxy.setFaultSelector((url) => (url.includes('cursor=') ? 'upstreamFailed' : null));
   await updatePackage(packageId);
   await waitForDownloads(maps.packageStore);
-  device.proxy.setFaultSelector(null);
+  excludeLayer(meters.layer.id);
+  await retryDownload(packageId);
+  await waitForDownloads(maps.packageStore);
 
-  const [mains, meters] = await loadNearbyLayers(maps, webMapId);
   const deniedPath = `/layers/${encodeURIComponent(meters.layer.id)}/`;
   device.proxy.setFaultSelector((url) => (url.startsWith(deniedPath) ? 'noAccess' : null));
   await loadNearbyLayers(maps, webMapId);

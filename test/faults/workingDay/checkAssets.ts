@@ -17,15 +17,18 @@ export interface CompletenessClaim {
   fetchedAt: string | null;
 }
 
-function listAssetsIn(assets: Asset[], interval: Interval): string[] {
-  return assets
-    .filter(({ westM, eastM }) => westM <= interval.eastM && eastM >= interval.westM)
-    .map(formatAsset);
+function selectAssetsIn(assets: Asset[], interval: Interval): Asset[] {
+  return assets.filter(({ westM, eastM }) => westM <= interval.eastM && eastM >= interval.westM);
+}
+
+function hasObjectId(assets: Asset[], objectId: number): boolean {
+  return assets.some((asset) => asset.objectId === objectId);
 }
 
 /**
- * Returns how the portal's history contradicts `claim`. An asset that every revision since
- * `fetchedAt` holds must be present, and one that none of them holds must be absent.
+ * Returns how the portal's history contradicts `claim`. An asset that is in the interval in every
+ * revision since `fetchedAt` must be present, even if it has moved. A version of an asset that none
+ * of them holds must be absent.
  */
 export function listViolations({ layer, features, interval, fetchedAt }: CompletenessClaim) {
   const fetchedAtMs = fetchedAt === null ? Infinity : Date.parse(fetchedAt);
@@ -35,20 +38,22 @@ export function listViolations({ layer, features, interval, fetchedAt }: Complet
   );
   const revisions = layer.revisions
     .slice(firstIndex)
-    .map(({ assets }) => listAssetsIn(assets, interval));
-  const requiredAssets = revisions[0].filter((asset) =>
-    revisions.every((assets) => assets.includes(asset)),
+    .map(({ assets }) => selectAssetsIn(assets, interval));
+  const requiredAssets = revisions[0].filter(({ objectId }) =>
+    revisions.every((assets) => hasObjectId(assets, objectId)),
   );
-  const allowedAssets = revisions.flat();
-  const actualAssets = listAssetsIn(features.map(convertToAsset), interval);
+  const allowedVersions = revisions.flat().map(formatAsset);
+  const actualAssets = selectAssetsIn(features.map(convertToAsset), interval);
   return [
     ...requiredAssets
-      .filter((asset) => !actualAssets.includes(asset))
-      .map((asset) => `missing: ${asset}`),
+      .filter(({ objectId }) => !hasObjectId(actualAssets, objectId))
+      .map((asset) => `missing: ${formatAsset(asset)}`),
     ...actualAssets
+      .map(formatAsset)
       .filter(
-        (asset, index) => !allowedAssets.includes(asset) || actualAssets.indexOf(asset) < index,
+        (version, index, versions) =>
+          !allowedVersions.includes(version) || versions.indexOf(version) < index,
       )
-      .map((asset) => `unexpected: ${asset}`),
+      .map((version) => `unexpected: ${version}`),
   ];
 }
