@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Ellipse, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, {
+  Circle,
+  ClipPath,
+  Defs,
+  Ellipse,
+  G,
+  Path,
+  Rect,
+  Text as SvgText,
+} from 'react-native-svg';
 
 import { COLORS, FONT_FAMILIES, ILLUSTRATION_COLORS } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useSettings';
@@ -11,6 +20,11 @@ type GuideTopic = (typeof GUIDE_TOPICS)[number];
 
 const { water, gas, sewer } = ILLUSTRATION_COLORS;
 const EXAMPLE_DEPTH_M = 1.5;
+const BAND_OUTLINE_PATH = 'M42 54h236l34 42H8z';
+const HATCH_PATH = Array.from(
+  { length: 16 },
+  (_, index) => `M${24 * index - 60} 100l70-50m0 50-70-50`,
+).join('');
 
 /** A cutaway of a road: its surface above, and the soil below. */
 function RoadCutaway(): ReactElement {
@@ -36,28 +50,27 @@ function BuriedPipe(): ReactElement {
   );
 }
 
-function DepthLabel({ x, color, text }: { x: number; color: string; text: string }): ReactElement {
+interface DepthLabelProps {
+  x: number;
+  color: string;
+  title: string;
+  depthText: string;
+}
+
+function DepthLabel({ x, color, title, depthText }: DepthLabelProps): ReactElement {
+  const textProps = { x, textAnchor: 'middle', fontSize: 16, fill: COLORS['on-overlay'] } as const;
   return (
     <>
-      <Rect
-        x={x - 64}
-        y={52}
-        width={128}
-        height={30}
-        rx={15}
-        fill={COLORS.text}
-        stroke={color}
-        strokeWidth={2}
-      />
-      <SvgText
-        x={x}
-        y={72}
-        textAnchor="middle"
-        fontFamily={FONT_FAMILIES['body-bold']}
-        fontSize={16}
-        fill={COLORS['on-overlay']}
-      >
-        {text}
+      <G stroke={color} strokeWidth={2}>
+        <Rect x={x - 58} y={26} width={116} height={48} rx={12} fill={COLORS.text} />
+        <Path d={`M${x} 74v14`} />
+        <Circle cx={x} cy={88} r={4} fill={color} stroke={COLORS['on-overlay']} />
+      </G>
+      <SvgText {...textProps} y={46} fontFamily={FONT_FAMILIES['body-bold']}>
+        {title}
+      </SvgText>
+      <SvgText {...textProps} y={65} fontFamily={FONT_FAMILIES.body}>
+        {depthText}
       </SvgText>
     </>
   );
@@ -65,16 +78,30 @@ function DepthLabel({ x, color, text }: { x: number; color: string; text: string
 
 function DepthDrawing(): ReactElement {
   const { t } = useTranslation();
-  const depth = useFormatter().formatLength(EXAMPLE_DEPTH_M);
+  const length = useFormatter().formatLength(EXAMPLE_DEPTH_M);
   return (
     <>
-      <Path d="M0 136h320" stroke={gas} strokeWidth={12} strokeOpacity={0.4} />
-      <Path d="M0 136h320" stroke={gas} strokeWidth={12} strokeDasharray="3 11" />
+      <G stroke={gas}>
+        <Path d="M0 136h320" strokeWidth={16} strokeOpacity={0.3} />
+        <Path d="M0 136h320" strokeWidth={16} strokeDasharray="3 11" />
+        <Path d="M0 128h320M0 144h320" strokeWidth={2} />
+        <Path d="M232 88v40" strokeWidth={2} strokeDasharray="3 5" />
+      </G>
+      <Path d="M0 126.5h320M0 145.5h320" stroke={COLORS.text} strokeOpacity={0.45} />
       <Path d="M0 174h320" stroke={water} strokeWidth={18} />
-      <Path d="M88 82v84" stroke={water} strokeWidth={2} strokeDasharray="3 5" />
-      <Path d="M232 82v48" stroke={gas} strokeWidth={2} strokeDasharray="3 5" />
-      <DepthLabel x={88} color={water} text={t('ar.guide.depth.recordedLabel', { depth })} />
-      <DepthLabel x={232} color={gas} text={t('scene.depth.short.assumed')} />
+      <Path d="M88 88v78" stroke={water} strokeWidth={2} strokeDasharray="3 5" />
+      <DepthLabel
+        x={88}
+        color={water}
+        title={t('ar.guide.depth.recordedLayerName')}
+        depthText={t('scene.depth.belowGround', { length })}
+      />
+      <DepthLabel
+        x={232}
+        color={gas}
+        title={t('ar.guide.depth.assumedLayerName')}
+        depthText={t('scene.depth.short.assumed')}
+      />
     </>
   );
 }
@@ -82,14 +109,13 @@ function DepthDrawing(): ReactElement {
 function BandDrawing(): ReactElement {
   return (
     <>
-      <Path d="M42 54h236l34 42H8z" fill={water} fillOpacity={0.32} />
-      <Path
-        d="M46 60h232M44 68h240M30 82h264M24 90h276"
-        stroke={COLORS['on-overlay']}
-        strokeOpacity={0.5}
-        strokeWidth={2}
-        strokeDasharray="3 15"
-      />
+      <Defs>
+        <ClipPath id="band">
+          <Path d={BAND_OUTLINE_PATH} />
+        </ClipPath>
+      </Defs>
+      <Path d={BAND_OUTLINE_PATH} fill={water} fillOpacity={0.2} />
+      <Path d={HATCH_PATH} clipPath="url(#band)" stroke={water} strokeOpacity={0.55} />
       <Path d="M42 54h236M8 96h304" stroke={water} strokeWidth={1.5} />
       <BuriedPipe />
     </>

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { computePositionUncertaintyM } from '@/domain/positioning/uncertainty';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { usePositionStatus } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import type { ViewInsets } from '@/scene/labels/labelLayout';
@@ -13,6 +14,22 @@ import type { LabelTracker } from '@/scene/labels/labelTracker';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+/** With large text, the heading is left out so that the card covers less of the view. */
+function AssetSummary({ name, distance }: { name: string; distance: string }): ReactElement {
+  const { t } = useTranslation();
+  const isCompact = useHasLargeTextOnPhone();
+  return (
+    <View className="shrink">
+      <Text variant="caption" color="on-overlay" numberOfLines={2}>
+        {isCompact ? name : t('scene.nearestAsset')}
+      </Text>
+      <Text variant={isCompact ? 'captionBold' : 'bodyBold'} color="on-overlay">
+        {isCompact ? distance : t('scene.nearestAssetDetail', { name, distance })}
+      </Text>
+    </View>
+  );
+}
 
 interface ArrowCardProps {
   asset: LayerFeature;
@@ -26,10 +43,8 @@ function ArrowCard({ asset: { layer, feature }, angleDeg }: ArrowCardProps): Rea
   if (!position) return null;
 
   const { distanceM } = findNearestPoint(feature.geometry, position);
-  const distance = formatDistance(
-    distanceM,
-    Math.hypot(computePositionUncertaintyM(fix?.hAccM ?? 0), layer.recordAccuracyM),
-  );
+  const accuracyM = Math.hypot(computePositionUncertaintyM(fix?.hAccM ?? 0), layer.recordAccuracyM);
+  const distance = t('scene.distanceAway', { distance: formatDistance(distanceM, accuracyM) });
   return (
     <View
       accessible
@@ -41,14 +56,7 @@ function ArrowCard({ asset: { layer, feature }, angleDeg }: ArrowCardProps): Rea
       >
         <Icon name="arrow-up" size={30} color="primary-dark" />
       </View>
-      <View className="shrink">
-        <Text variant="caption" color="on-overlay">
-          {t('scene.nearestAsset')}
-        </Text>
-        <Text variant="bodyBold" color="on-overlay">
-          {t('scene.nearestAssetDetail', { name: layer.name, distance })}
-        </Text>
-      </View>
+      <AssetSummary name={layer.name} distance={distance} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { createFormatter } from '../format/formatter';
-import { formatDepth, formatShortDepth } from './formatDepth';
+import { formatDepth, formatShortDepth, formatStandaloneDepth } from './formatDepth';
 
 const metric = createFormatter('metric', 'en-GB');
 const recordedDepth = { depthM: 1.5, depthSource: 'recorded', depthReference: null } as const;
@@ -28,4 +28,14 @@ it.each([
   ['assumed', 'depth assumed'],
 ] as const)('labels a depth that is %s as "%s"', (depthSource, expectedText) => {
   expect(formatShortDepth({ ...recordedDepth, depthSource }, metric)).toBe(expectedText);
+});
+
+it.each([
+  ['1.5 m deep', {}],
+  ['est. 1.5 m deep', { depthSource: 'estimated' }],
+  ['1.5 m deep to top', { depthReference: 'top' }],
+  ['6.0 m above ground', { depthM: -6 }],
+  ['depth assumed', { depthSource: 'assumed' }],
+] as const)('words a depth that stands alone as "%s"', (expectedText, overrides) => {
+  expect(formatStandaloneDepth({ ...recordedDepth, ...overrides }, metric)).toBe(expectedText);
 });

@@ -5,7 +5,7 @@ import type { LayerFeature } from '@/domain/layers/layerData';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 
 import type { Formatter } from '../format/formatter';
-import { formatShortDepth } from './formatDepth';
+import { formatStandaloneDepth } from './formatDepth';
 
 /** Returns the depth line of a label that stands at `point`, or null for a polygon. */
 export function formatLabelDepth(
@@ -15,5 +15,5 @@ export function formatLabelDepth(
   formatter: Formatter,
 ): string | null {
   if (listPolygons(feature.geometry).length > 0) return null;
-  return formatShortDepth(describeDepth(layer, feature, point, groundPoint), formatter);
+  return formatStandaloneDepth(describeDepth(layer, feature, point, groundPoint), formatter);
 }

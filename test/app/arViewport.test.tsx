@@ -18,7 +18,7 @@ it('labels a nearby pipe with its depth', async () => {
 
   await waitFor(() => {
     const [label] = screen.getAllByTestId('asset-label', { includeHiddenElements: true });
-    expect(label).toHaveTextContent(/Sewer mains.*2\.4 m/);
+    expect(label).toHaveTextContent(/Sewer mains.*2\.4 m deep/);
   });
 });
 
@@ -27,7 +27,7 @@ it('points to the nearest asset when the camera faces the sky', async () => {
 
   services.motion.setAttitude({ pitchDeg: 60 });
 
-  expect(await screen.findByText(/^Sewer mains · /)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Sewer mains · .* m away$/)).toBeOnTheScreen();
 });
 
 it('draws again after the GL context is lost', async () => {

@@ -28,13 +28,14 @@ export const ar = {
     band: {
       title: 'Allow for the whole band',
       message:
-        'The asset can be anywhere in the dotted band. A GNSS receiver narrows it. Always get a locate before digging.',
+        'The asset can be anywhere in the hatched band. A GNSS receiver narrows it. Always get a locate before digging.',
     },
     depth: {
       title: 'Check the depth label',
       message:
-        'A solid tube has a recorded depth, or one estimated from its elevation. A hollow tube’s depth is only assumed.',
-      recordedLabel: 'Water · {{depth}}',
+        'A solid tube has a recorded depth, or one estimated from its elevation. A striped tube’s depth is only assumed.',
+      recordedLayerName: 'Water',
+      assumedLayerName: 'Gas',
     },
     align: {
       title: 'Align to what you see',
