@@ -2,15 +2,16 @@ import { useEffect } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
-import {
-  computeHeadingUncertaintyDeg,
-  computePositionUncertaintyM,
-} from '@/domain/positioning/uncertainty';
+import { computeMapUncertaintyM } from '@/domain/measurement/viewpoint';
+import { computeHeadingUncertaintyDeg } from '@/domain/positioning/uncertainty';
 import { useAppScope } from '@/hooks/useAppScope';
 import { useSettings } from '@/hooks/useSettings';
 import type { MapScene, SceneConditions } from '@/scene/MapScene';
 
-/** Passes the live accuracy, the ground and the display switches to `scene`, without a render. */
+/**
+ * Passes the live accuracy, the ground and the display switches to `scene`, without a render.
+ * A nudge has no known accuracy, so it never narrows the band.
+ */
 export function useArConditions(scene: MapScene): void {
   const { poseStore } = useAppScope().positioning;
   const { isTraceVisible, isBandVisible } = useSettings();
@@ -25,7 +26,7 @@ export function useArConditions(scene: MapScene): void {
         isTraceVisible,
         isBandVisible,
         // Only the demo draws without a fix, and its street is placed around the user.
-        positionUncertaintyM: computePositionUncertaintyM(fix?.hAccM ?? 0),
+        positionUncertaintyM: fix ? computeMapUncertaintyM(fix) : 0,
         headingUncertaintyRatio: Math.sin(headingUncertaintyDeg * RADIANS_PER_DEGREE),
         groundElevationM: groundPoint?.elevationM ?? null,
       };

@@ -35,6 +35,11 @@ export function getDatumAllowanceM(fix: PositionFix): number {
   return fix.datumOffset ? 0 : DATUM_ALLOWANCE_M;
 }
 
+/** Returns how far `fix` can be from the map at 95%. A datum shift is a bias, so it adds in full. */
+export function computeMapUncertaintyM(fix: PositionFix): number {
+  return computePositionUncertaintyM(fix.hAccM) + getDatumAllowanceM(fix);
+}
+
 export function createViewpoint({
   position,
   fix,

@@ -51,8 +51,8 @@ export const BAND_SHADER = createShaderSource({
       float outsideM = distanceM - halfWidthM;
       float coverage = clamp(0.5 - outsideM / max(fwidth(outsideM), 1e-6), 0.0, 1.0);
 
-      // Like a probability density, a wide band is faint and has no peak on its trace.
-      float edgeAlpha = mix(0.09, 0.05, smoothstep(0.6, 3.0, halfWidthM));
+      // A wide band has no outline in view, so it is denser instead, and has no peak on its trace.
+      float edgeAlpha = mix(0.08, 0.15, smoothstep(2.0, 9.0, halfWidthM));
       float peakAlpha = 0.2 / max(halfWidthM, 1.0) * (1.0 - smoothstep(0.0, 0.5 * halfWidthM, distanceM));
       float alpha = (edgeAlpha + peakAlpha) * coverage * opacity;
       fragmentColor = premultiply(bandColor, alpha);
@@ -60,7 +60,7 @@ export const BAND_SHADER = createShaderSource({
   `,
 });
 
-/** Copies the bands to the screen. A stipple and an outline keep the faint tint visible in sunlight. */
+/** Copies the bands to the screen. A cross-hatch and an outline keep the faint tint visible in sunlight. */
 export const BAND_COMPOSITE_SHADER = createShaderSource({
   varyings: 'varying vec2 groundPosition;',
   vertex: /* glsl */ `
@@ -75,10 +75,14 @@ export const BAND_COMPOSITE_SHADER = createShaderSource({
     uniform sampler2D bandTexture;
 
     const float MIN_BAND_ALPHA = 0.045;
-    const float MARK_ALPHA = 0.5;
+    const float OUTLINE_ALPHA = 0.5;
     const float OUTLINE_WIDTH_PX = 1.5;
-    const float DOT_SPACING_M = 0.2;
-    const float DOT_RADIUS_M = 0.009;
+    const float HATCH_SPACING_M = 0.25;
+    const float HATCH_HALF_WIDTH_PX = 0.8;
+    const float HATCH_SHADOW_WIDTH_PX = 1.0;
+    const float MAX_HATCH_ALPHA = 0.26;
+    // Turned 30° from the compass points, which many streets and pipes follow.
+    const mat2 HATCH_ROTATION = mat2(0.866, 0.5, -0.5, 0.866);
 
     vec4 readBand(float rightPx, float upPx) {
       return texture(bandTexture, (gl_FragCoord.xy / pixelRatio + vec2(rightPx, upPx)) / viewSizePx);
@@ -92,19 +96,29 @@ export const BAND_COMPOSITE_SHADER = createShaderSource({
       return 1.0 - smoothstep(0.0, 0.5, minAlpha / max(alpha, 1e-3));
     }
 
-    float getStippleCoverage() {
-      vec2 dotOffset = mod(groundPosition, DOT_SPACING_M) - 0.5 * DOT_SPACING_M;
-      float metersPerPx = length(vec2(getChangePerPixel(groundPosition.x), getChangePerPixel(groundPosition.y)));
-      float resolution = 1.0 - smoothstep(DOT_RADIUS_M, 5.0 * DOT_RADIUS_M, metersPerPx);
-      return getCoverage((length(dotOffset) - DOT_RADIUS_M) / metersPerPx) * resolution;
+    // Returns the coverage of a row of lines, without and with their shadows.
+    vec2 getHatchCoverages(float acrossM) {
+      float metersPerPx = getChangePerPixel(acrossM);
+      float outsidePx = getMarkDistance(acrossM, HATCH_SPACING_M) / metersPerPx - HATCH_HALF_WIDTH_PX;
+      // Lines that crowd together on the screen would flicker.
+      float separation = smoothstep(3.0, 12.0, HATCH_SPACING_M / metersPerPx);
+      return vec2(getCoverage(outsidePx), getCoverage(outsidePx - HATCH_SHADOW_WIDTH_PX)) * separation;
+    }
+
+    // Crossed lines cannot pass for traces. Their shadows show on pale concrete.
+    vec4 applyHatch(vec4 band, vec3 color) {
+      vec2 hatchPosition = HATCH_ROTATION * groundPosition;
+      vec2 coverages = max(getHatchCoverages(hatchPosition.x), getHatchCoverages(hatchPosition.y));
+      float alpha = min(1.7 * band.a, MAX_HATCH_ALPHA);
+      return band + vec4(color * coverages.x, mix(coverages.x, coverages.y, 0.6)) * alpha;
     }
 
     void main() {
       vec4 band = readBand(0.0, 0.0);
-      float mark = max(getOutlineCoverage(band.a), getStippleCoverage());
-      mark *= smoothstep(0.5 * MIN_BAND_ALPHA, MIN_BAND_ALPHA, band.a);
+      vec3 color = band.rgb / max(band.a, 0.01);
+      float outline = getOutlineCoverage(band.a) * smoothstep(0.5 * MIN_BAND_ALPHA, MIN_BAND_ALPHA, band.a);
       float fade = getDetailFade(groundPosition - anchorPosition);
-      fragmentColor = band * mix(1.0, MARK_ALPHA / max(band.a, 0.01), mark) * fade;
+      fragmentColor = mix(applyHatch(band, color), premultiply(color, OUTLINE_ALPHA), outline) * fade;
     }
   `,
 });
