@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { formatCssColor } from '@/domain/symbology/colors';
 import type { LabelTracker } from '@/scene/labels/labelTracker';
-import { LABEL_LINE_HEIGHT_PX, type AssetLabel } from '@/scene/labels/selectLabels';
+import type { AssetLabel } from '@/scene/labels/selectLabels';
 
 import { Text } from '../ui/Text';
 
@@ -13,8 +13,6 @@ interface AssetLabelViewProps {
   label: AssetLabel;
   tracker: LabelTracker;
 }
-
-const LINE_STYLE = { fontSize: 15, lineHeight: LABEL_LINE_HEIGHT_PX, textAlign: 'center' } as const;
 
 function AssetLabelView({ label, tracker }: AssetLabelViewProps): ReactElement {
   const { box } = label;
@@ -50,11 +48,11 @@ function AssetLabelView({ label, tracker }: AssetLabelViewProps): ReactElement {
         className="justify-center rounded-xl border-2 bg-overlay px-1"
         style={{ width: box.widthPx, height: box.heightPx, borderColor: color }}
       >
-        <Text variant="captionBold" color="on-overlay" numberOfLines={1} style={LINE_STYLE}>
+        <Text variant="captionBold" color="on-overlay" numberOfLines={1} className="text-center">
           {label.title}
         </Text>
         {label.depthText !== null && (
-          <Text variant="caption" color="on-overlay" numberOfLines={1} style={LINE_STYLE}>
+          <Text variant="caption" color="on-overlay" numberOfLines={1} className="text-center">
             {label.depthText}
           </Text>
         )}

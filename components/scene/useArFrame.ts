@@ -1,4 +1,5 @@
 import type { LayerData } from '@/domain/layers/layerData';
+import type { GroundPoint } from '@/domain/positioning/positionFix';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { useActiveNudge } from '@/hooks/useAlignment';
 import { useAppScope } from '@/hooks/useAppScope';
@@ -25,13 +26,14 @@ export function useArFrame(options: ArFrameOptions): (viewSize: ViewSize) => voi
   const settings = useSettings();
   const formatter = useFormatter();
   const readCamera = createArCameraReader(useActiveNudge(webMapId), settings);
+  const getGroundPoint = (): GroundPoint | null => positioning.poseStore.getState().groundPoint;
   const labelInputs: LabelInputs = {
     layers,
     insets,
     fontScale: useFontScale(),
     areLabelsVisible: settings.areLabelsVisible,
-    formatDepthAt: (asset, point) =>
-      formatLabelDepth(asset, point, positioning.poseStore.getState().groundPoint, formatter),
+    getGroundPoint,
+    formatDepthAt: (asset, point) => formatLabelDepth(asset, point, getGroundPoint(), formatter),
   };
 
   return (viewSize) => {

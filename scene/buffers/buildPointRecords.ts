@@ -21,6 +21,10 @@ const CHAMBER_NAME_PATTERN = /man\s?hole|maintenance.hole|chamber|vault|basin/i;
 const CHAMBER_DIAMETER_M = 0.9;
 const VALVE_BOX_DIAMETER_M = 0.3;
 
+export function getDefaultRimDiameterM(layerName: string): number {
+  return CHAMBER_NAME_PATTERN.test(layerName) ? CHAMBER_DIAMETER_M : VALVE_BOX_DIAMETER_M;
+}
+
 /** Returns a record with the fields that depend only on the symbol. */
 function createSymbolRecord(symbol: MapSymbol, atlasBuilder: AtlasBuilder): Float32Array {
   const { color, sizePx, shape, outlineWidthPx, imageUri } = symbol;
@@ -52,8 +56,7 @@ export function buildPointRecords(
   const readDepthM = createLengthReader(settings, settings.depthField, DEPTH_RANGE_M);
   const readDiameterM = createLengthReader(settings, settings.diameterField, DIAMETER_RANGE_M);
   const writeHeight = createHeightWriter(records, settings);
-  const isChamber = CHAMBER_NAME_PATTERN.test(settings.name);
-  const defaultDiameterM = isChamber ? CHAMBER_DIAMETER_M : VALVE_BOX_DIAMETER_M;
+  const defaultDiameterM = getDefaultRimDiameterM(settings.name);
   const recordsBySymbol = new Map<MapSymbol, Float32Array>();
 
   for (let index = 0; index < paths.length; index++) {

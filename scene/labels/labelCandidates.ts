@@ -13,6 +13,8 @@ import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
 import { getDisplayColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
+import { packLine } from '../buffers/packSymbol';
+
 /** A ground position on a feature at which its label can stand. */
 export interface LabelAnchor {
   position: Vector3;
@@ -21,9 +23,21 @@ export interface LabelAnchor {
   distanceM: number;
 }
 
+interface NearbySegment {
+  start: Position;
+  end: Position;
+  /** On the ground, in the scene's frame. */
+  trace: Line3;
+}
+
 export interface LabelCandidate extends LayerFeature {
   key: string;
+  /** Equal for assets whose labels have the same title and colour. */
+  kind: string;
   color: Color;
+  tubeRadiusM: number;
+  /** Those within `LABEL_RANGE_M` of the user. */
+  segments: NearbySegment[];
   /** At the nearest point; 0 for a polygon. */
   centerDepthM: number;
   /** The best first. */
@@ -39,32 +53,43 @@ const MIN_ANCHOR_SPACING_M = 0.3;
 /** Anchors thin out with distance, as the ground does on the screen. */
 const ANCHOR_SPACING_RATIO = 0.15;
 
-function projectPosition(position: Position, frame: LocalFrame): Vector3 {
+const scratchVector = new Vector3();
+
+export function projectPosition(position: Position, frame: LocalFrame): Vector3 {
   const { eastM, northM } = frame.convertToEnu({ lat: position[1], lon: position[0] });
   return new Vector3(eastM, northM, 0);
 }
 
-function samplePath(
+function listNearbySegments(
   path: Position[],
   frame: LocalFrame,
   user: Vector3,
   userLat: number,
-): LabelAnchor[] {
-  const anchors: LabelAnchor[] = [];
+): NearbySegment[] {
+  const segments: NearbySegment[] = [];
   const minLat = userLat - LABEL_RANGE_DEG;
   const maxLat = userLat + LABEL_RANGE_DEG;
-  let alongM = 0;
   for (let index = 1; index < path.length; index++) {
     const start = path[index - 1];
     const end = path[index];
     if ((start[1] < minLat && end[1] < minLat) || (start[1] > maxLat && end[1] > maxLat)) continue;
-    const segment = new Line3(projectPosition(start, frame), projectPosition(end, frame));
-    const lengthM = segment.distance();
-    if (lengthM === 0) continue;
-    const nearestM = segment.closestPointToPointParameter(user, true) * lengthM;
+    const trace = new Line3(projectPosition(start, frame), projectPosition(end, frame));
+    if (trace.start.equals(trace.end)) continue;
+    const distanceM = trace.closestPointToPoint(user, true, scratchVector).distanceTo(user);
+    if (distanceM <= LABEL_RANGE_M) segments.push({ start, end, trace });
+  }
+  return segments;
+}
+
+function sampleSegments(segments: NearbySegment[], user: Vector3): LabelAnchor[] {
+  const anchors: LabelAnchor[] = [];
+  let alongM = 0;
+  for (const { start, end, trace } of segments) {
+    const lengthM = trace.distance();
+    const nearestM = trace.closestPointToPointParameter(user, true) * lengthM;
     alongM = Math.max(alongM, nearestM - LABEL_RANGE_M, 0);
     while (alongM <= Math.min(lengthM, nearestM + LABEL_RANGE_M)) {
-      const position = segment.at(alongM / lengthM, new Vector3());
+      const position = trace.at(alongM / lengthM, new Vector3());
       const distanceM = position.distanceTo(user);
       const z = interpolateZ(start, end, alongM / lengthM);
       if (distanceM <= LABEL_RANGE_M) anchors.push({ position, z, distanceM });
@@ -96,17 +121,24 @@ export function findLabelCandidates(
     const { layer, feature, nearestPoint } = nearestFeature;
     const { lat, lon, z, distanceM } = nearestPoint;
     const isPolygon = getGeometryType(feature.geometry) === 'polygon';
-    const anchors = listPaths(feature.geometry)
-      .filter((path) => path.length > 1)
-      .flatMap((path) => samplePath(path, frame, user, userPosition.lat))
+    const symbol = createSymbolResolver(layer.renderer)(feature.attributes);
+    const color = getDisplayColor(symbol);
+    const { centerDepthM, diameterM } = describeDepth(layer, feature, nearestPoint, null);
+    const segments = listPaths(feature.geometry).flatMap((path) =>
+      listNearbySegments(path, frame, user, userPosition.lat),
+    );
+    const anchors = sampleSegments(segments, user)
       .concat({ position: projectPosition([lon, lat], frame), z, distanceM })
       .sort((first, second) => rankAnchor(first) - rankAnchor(second));
     return {
       layer,
       feature,
       key: getFeatureKey(nearestFeature),
-      color: getDisplayColor(createSymbolResolver(layer.renderer)(feature.attributes)),
-      centerDepthM: isPolygon ? 0 : describeDepth(layer, feature, nearestPoint, null).centerDepthM,
+      kind: `${layer.name}:${color.join()}`,
+      color,
+      tubeRadiusM: diameterM === null ? packLine(symbol).defaultRadiusM : diameterM / 2,
+      segments,
+      centerDepthM: isPolygon ? 0 : centerDepthM,
       anchors,
     };
   });

@@ -1,6 +1,7 @@
 import { createSyntheticFeatures, SYNTHETIC_LAYER } from '@/bench/syntheticFeatures';
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LayerData } from '@/domain/layers/layerData';
+import type { MapLayer } from '@/domain/layers/mapLayer';
 import { buildLineFeature, buildSquareRing } from '@/test/builders/geometryBuilders';
 import {
   buildFeature,
@@ -11,7 +12,11 @@ import {
 } from '@/test/builders/layerBuilders';
 import { buildPose } from '@/test/builders/positioningBuilders';
 import { projectThroughPinhole } from '@/test/support/projectThroughPinhole';
-import { buildLabelInputs, createSceneFixture } from '@/test/support/sceneFixture';
+import {
+  buildLabelInputs,
+  createSceneFixture,
+  DEFAULT_SETTINGS,
+} from '@/test/support/sceneFixture';
 
 import { createLabelTracker, type LabelInputs } from './labelTracker';
 
@@ -119,6 +124,90 @@ describe('labels', () => {
     inputs.layers = [{ ...SLOPING_MAIN, layer: buildMapLayer({ visible: false }) }];
 
     expect(runFrame().labels).toEqual([]);
+  });
+});
+
+describe('label placement', () => {
+  /** A layer with one pipe that runs north past the user. */
+  function buildMainLayer(
+    name: string,
+    eastM: number,
+    z: number,
+    zMode: MapLayer['zMode'] = 'relative',
+  ) {
+    return buildLayerData({
+      layer: buildMapLayer({ id: name, name, zMode }),
+      features: [buildLineFeature(1, buildPosition(eastM, -40, z), buildPosition(eastM, 200, z))],
+    });
+  }
+
+  function findLabel(layers: LayerData[], title: string, overrides?: Partial<LabelInputs>) {
+    return startTracker(layers, overrides)
+      .runFrame()
+      .labels.find((label) => label.title === title);
+  }
+
+  const water = buildMainLayer('Water', 0.5, -0.5);
+  const street = [-2.4, -1.2, 0.1, 1.3, 2.6].map((eastM, index) =>
+    buildMainLayer(`Main ${index}`, eastM, -0.3),
+  );
+  const eyeHeightM = DEFAULT_SETTINGS.cameraHeightM;
+
+  it("moves a dot off another asset's tube", () => {
+    // As far below the ground as the eye is above it, a tube lines up with ground at half its distance.
+    const tubeNorthM = 2 * findLabel([water], 'Water')!.anchor.position.y;
+    const ends = [-9, 9].map((eastM) => buildPosition(eastM, tubeNorthM, -eyeHeightM));
+    const gas = { ...buildMainLayer('Gas', 0, 0), features: [buildLineFeature(1, ...ends)] };
+
+    const { anchorPoint } = findLabel([water, gas], 'Water')!.box;
+
+    const tubeYPx = projectThroughPinhole([0, tubeNorthM, -eyeHeightM]).yPx;
+    expect(Math.abs(anchorPoint.yPx - tubeYPx)).toBeGreaterThan(15);
+  });
+
+  it('omits the label of a trace that lies wholly on a tube from behind the user', () => {
+    expect(findLabel([water, buildMainLayer('Gas', 1, -eyeHeightM)], 'Water')).toBeUndefined();
+  });
+
+  it("places a tube with elevations by the receiver's ground", () => {
+    const gas = buildMainLayer('Gas', 2, 340 - 3 * eyeHeightM, 'elevation');
+    const getGroundPoint = () => ({ ...TEST_ORIGIN, elevationM: 340 });
+
+    expect(findLabel([water, gas], 'Water', { getGroundPoint })).toBeUndefined();
+  });
+
+  it('keeps a box off a manhole', () => {
+    const coordinates = buildPosition(0.8, 3.7);
+    const manholes = buildLayerData({
+      layer: buildMapLayer({ id: 'manholes', name: 'Manholes', geometryType: 'point' }),
+      features: [buildFeature({ geometry: { type: 'Point', coordinates } })],
+    });
+    const { xPx, yPx } = projectThroughPinhole([0.8, 3.7, 0]);
+
+    const coverings = [[water], [water, manholes]].map((layers) => {
+      const { left, top, right, bottom } = findLabel(layers, 'Water')!.box.bounds;
+      return xPx > left && xPx < right && yPx > top && yPx < bottom;
+    });
+
+    expect(coverings).toEqual([true, false]);
+  });
+
+  it('shows four labels on a phone', () => {
+    expect(startTracker(street).runFrame().labels).toHaveLength(4);
+  });
+
+  it('shows only the nearest label when large text leaves little of the view', () => {
+    const insets = { left: 6, top: 260, right: 6, bottom: 320 };
+
+    const { labels } = startTracker(street, { fontScale: 2, insets }).runFrame();
+
+    expect(labels.map(({ title }) => title)).toEqual(['Main 2']);
+  });
+
+  it('fits a long depth at 200% text within the view', () => {
+    const formatDepthAt = () => 'est. 12.5 ft deep to centre';
+
+    expect(findLabel([water], 'Water', { fontScale: 2, formatDepthAt })?.box.widthPx).toBe(378);
   });
 });
 

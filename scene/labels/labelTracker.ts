@@ -4,15 +4,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { computeBearingDeg } from '@/domain/geodesy/angles';
 import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
+import type { GroundPoint } from '@/domain/positioning/positionFix';
 
 import type { ViewCamera } from '../cameras/ViewCamera';
 import { findLabelCandidates, type LabelCandidate } from './labelCandidates';
 import { areBoxesColliding, isInsideInsets, moveLabelBox } from './labelLayout';
+import { findPointObstacles, listTubeObstacles, type LabelObstacles } from './labelObstacles';
 import { selectLabels, type AssetLabel, type LabelOptions } from './selectLabels';
 
 export interface LabelInputs extends LabelOptions {
   layers: readonly LayerData[];
   areLabelsVisible: boolean;
+  /** Gives the depth of a tube whose z is an elevation. */
+  getGroundPoint(): GroundPoint | null;
 }
 
 export interface LabelState {
@@ -30,6 +34,16 @@ export interface LabelTracker {
   watchMoves(onMove: () => void): () => void;
   /** Call in each frame. `camera` is null while the overlay is hidden. */
   updateLabels(camera: ViewCamera | null, inputs: LabelInputs, nowMs: number): void;
+}
+
+/** What was found around `user`, with the inputs that it is valid for. */
+interface Search {
+  layers: LabelInputs['layers'];
+  frame: LocalFrame;
+  user: Vector3;
+  hasGroundPoint: boolean;
+  candidates: LabelCandidate[];
+  obstacles: LabelObstacles;
 }
 
 const SELECTION_INTERVAL_MS = 250;
@@ -79,6 +93,25 @@ function moveLabels(labels: AssetLabel[], camera: ViewCamera, { insets }: LabelI
   }
 }
 
+function runSearch(frame: LocalFrame, user: Vector3, inputs: LabelInputs): Search {
+  const { layers } = inputs;
+  const groundPoint = inputs.getGroundPoint();
+  const candidates = findLabelCandidates(layers, frame, user);
+  const obstacles = {
+    tubes: candidates.flatMap((candidate) => listTubeObstacles(candidate, groundPoint)),
+    points: findPointObstacles(layers, frame, user),
+  };
+  return { layers, frame, user, hasGroundPoint: groundPoint !== null, candidates, obstacles };
+}
+
+function isSearchCurrent(search: Search, user: Vector3, inputs: LabelInputs): boolean {
+  return (
+    search.layers === inputs.layers &&
+    search.hasGroundPoint === (inputs.getGroundPoint() !== null) &&
+    search.user.distanceTo(user) <= SEARCH_STEP_M
+  );
+}
+
 function callListener(listener: () => void): void {
   listener();
 }
@@ -87,21 +120,24 @@ export function createLabelTracker(): LabelTracker {
   const store = createStore(() => EMPTY_STATE);
   const moveListeners = new Set<() => void>();
   let selectedAtMs = -Infinity;
-  let search: { layers: LabelInputs['layers']; frame: LocalFrame; user: Vector3 } | null = null;
-  let candidates: LabelCandidate[] = [];
+  let search: Search | null = null;
 
   function updateSelection(camera: ViewCamera, frame: LocalFrame, inputs: LabelInputs): void {
-    const { layers } = inputs;
     const user = new Vector3(camera.anchorPosition.x, camera.anchorPosition.y, 0);
     const currentLabels = store.getState().labels;
     const isSameFrame = search?.frame === frame;
-    if (!isSameFrame || search?.layers !== layers || search.user.distanceTo(user) > SEARCH_STEP_M) {
-      candidates = findLabelCandidates(layers, frame, user);
-      search = { layers, frame, user };
+    if (!search || !isSameFrame || !isSearchCurrent(search, user, inputs)) {
+      search = runSearch(frame, user, inputs);
     }
+    const { candidates, obstacles } = search;
 
     const labels = inputs.areLabelsVisible
-      ? selectLabels(candidates, isSameFrame ? currentLabels : [], { camera, frame }, inputs)
+      ? selectLabels(
+          candidates,
+          isSameFrame ? currentLabels : [],
+          { camera, frame, obstacles },
+          inputs,
+        )
       : [];
     const isUnchanged =
       labels.length === currentLabels.length &&

@@ -5,7 +5,7 @@ import type { LocalFrame } from '@/domain/geodesy/localFrame';
 import type { GeometryPoint } from '@/domain/geometry/geometryPoints';
 import { getGeometryType } from '@/domain/geometry/geometryType';
 import type { LayerFeature } from '@/domain/layers/layerData';
-import { areColorsEqual } from '@/domain/symbology/colors';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
 
 import type { ViewCamera } from '../cameras/ViewCamera';
 import { PIN_SIZE_RANGE_PX, PIN_STEM_LENGTH_PX } from '../shaders/markerShaders';
@@ -17,6 +17,8 @@ import {
   type LabelBox,
   type ViewInsets,
 } from './labelLayout';
+import type { LabelObstacles } from './labelObstacles';
+import { projectObstacles } from './screenObstacles';
 
 export interface AssetLabel {
   key: string;
@@ -37,8 +39,18 @@ export interface LabelOptions {
   formatDepthAt(asset: LayerFeature, point: GeometryPoint): string | null;
 }
 
-export const LABEL_LINE_HEIGHT_PX = 18;
-const MAX_LABEL_COUNTS = { phone: 3, tablet: 5 };
+interface LabelView {
+  camera: ViewCamera;
+  frame: LocalFrame;
+  obstacles: LabelObstacles;
+}
+
+/** That of the `caption` text variant. */
+const LINE_HEIGHT_PX = 21;
+const MAX_LABEL_COUNTS = { phone: 4, tablet: 5 };
+/** The share of the view between the controls that labels may cover. The first is always allowed. */
+const MAX_COVERED_RATIO = 0.25;
+const ANCHOR_DOT_RADIUS_PX = 5;
 const STEM_LENGTH_PX = 14;
 const PIN_HEIGHT_PX = PIN_STEM_LENGTH_PX + (PIN_SIZE_RANGE_PX.min + PIN_SIZE_RANGE_PX.max) / 2;
 /** A label needs this much room to appear, so a small movement does not hide it again. */
@@ -48,7 +60,7 @@ const PLACEMENT_GAP_PX = 6;
 const CHARACTER_WIDTH_PX = 7;
 const WIDE_CHARACTER_PATTERN = /[A-Zmw]/g;
 const WIDE_CHARACTER_EXTRA_PX = 3;
-const PADDING_PX = { horizontal: 18, vertical: 10 };
+const PADDING_PX = { horizontal: 18, vertical: 6 };
 const TITLE_WIDTH_RANGE_PX = { min: 44, max: 150 };
 
 function estimateTextWidthPx(text: string): number {
@@ -56,11 +68,26 @@ function estimateTextWidthPx(text: string): number {
   return text.length * CHARACTER_WIDTH_PX + wideCount * WIDE_CHARACTER_EXTRA_PX;
 }
 
+function computeFreeSize({ viewSizePx }: ViewCamera, insets: ViewInsets): ViewSize {
+  return {
+    widthPx: viewSizePx.x - insets.left - insets.right,
+    heightPx: viewSizePx.y - insets.top - insets.bottom,
+  };
+}
+
+function computeAreaPx2({ widthPx, heightPx }: ViewSize): number {
+  return widthPx * heightPx;
+}
+
+function isPoint({ feature }: LabelCandidate): boolean {
+  return getGeometryType(feature.geometry) === 'point';
+}
+
 function createLabel(
   candidate: LabelCandidate,
   anchor: LabelAnchor,
-  frame: LocalFrame,
-  { fontScale, formatDepthAt }: LabelOptions,
+  { camera, frame }: LabelView,
+  { fontScale, insets, formatDepthAt }: LabelOptions,
 ): AssetLabel {
   const { key, color, layer, feature } = candidate;
   const { x, y } = anchor.position;
@@ -71,10 +98,11 @@ function createLabel(
     Math.min(TITLE_WIDTH_RANGE_PX.max, estimateTextWidthPx(layer.name)),
     estimateTextWidthPx(depthText ?? ''),
   );
-  const hasStem = getGeometryType(feature.geometry) !== 'point';
+  const hasStem = !isPoint(candidate);
+  const maxWidthPx = Math.floor(computeFreeSize(camera, insets).widthPx);
   const box = createLabelBox(
-    textWidthPx * fontScale + PADDING_PX.horizontal,
-    (depthText === null ? 1 : 2) * LABEL_LINE_HEIGHT_PX * fontScale + PADDING_PX.vertical,
+    Math.min(textWidthPx * fontScale + PADDING_PX.horizontal, maxWidthPx),
+    (depthText === null ? 1 : 2) * LINE_HEIGHT_PX * fontScale + PADDING_PX.vertical,
     hasStem ? STEM_LENGTH_PX : PIN_HEIGHT_PX,
   );
   return { key, feature, title: layer.name, depthText, color, hasStem, anchor, box };
@@ -84,43 +112,53 @@ function createLabel(
 export function selectLabels(
   candidates: LabelCandidate[],
   previousLabels: AssetLabel[],
-  view: { camera: ViewCamera; frame: LocalFrame },
+  view: LabelView,
   options: LabelOptions,
 ): AssetLabel[] {
+  const { camera } = view;
   const labels: AssetLabel[] = [];
-  const isTablet = view.camera.viewSizePx.x >= TABLET_MIN_WIDTH_PX;
-
-  /** Moves `box` to `anchor` and returns whether it fits there. */
-  function tryMoveBox(box: LabelBox, anchor: LabelAnchor, gapPx: number): boolean {
-    return (
-      anchor.distanceM <= LABEL_RANGE_M &&
-      moveLabelBox(box, anchor.position, view.camera, options.insets) &&
-      !labels.some((label) => areBoxesColliding(box, label.box, gapPx))
-    );
-  }
+  const labeledKinds = new Set<string>();
+  const maxCount =
+    MAX_LABEL_COUNTS[camera.viewSizePx.x >= TABLET_MIN_WIDTH_PX ? 'tablet' : 'phone'];
+  const obstacles = projectObstacles(view.obstacles, camera);
+  let remainingAreaPx2 =
+    MAX_COVERED_RATIO * computeAreaPx2(computeFreeSize(camera, options.insets));
 
   function tryAddLabel(candidate: LabelCandidate, anchors: LabelAnchor[], gapPx: number): boolean {
+    const hasDot = !isPoint(candidate);
+    const dotGapPx = ANCHOR_DOT_RADIUS_PX + gapPx;
+
+    /** Moves `box` to `anchor` and returns whether it fits there. */
+    function tryMoveBox(box: LabelBox, anchor: LabelAnchor): boolean {
+      return (
+        anchor.distanceM <= LABEL_RANGE_M &&
+        moveLabelBox(box, anchor.position, camera, options.insets) &&
+        !labels.some((label) => areBoxesColliding(box, label.box, gapPx)) &&
+        obstacles.isBoxClear(box.bounds, candidate, gapPx)
+      );
+    }
+
     // The last size stands in for the next, so text is formatted only where it is likely to fit.
-    let probeBox = createLabelBox(TITLE_WIDTH_RANGE_PX.min, LABEL_LINE_HEIGHT_PX, STEM_LENGTH_PX);
+    let probeBox = createLabelBox(TITLE_WIDTH_RANGE_PX.min, LINE_HEIGHT_PX, STEM_LENGTH_PX);
     for (const anchor of anchors) {
-      if (!tryMoveBox(probeBox, anchor, gapPx)) continue;
-      const label = createLabel(candidate, anchor, view.frame, options);
+      if (!tryMoveBox(probeBox, anchor)) continue;
+      if (hasDot && !obstacles.isDotClear(probeBox.anchorPoint, candidate, dotGapPx)) continue;
+      const label = createLabel(candidate, anchor, view, options);
+      if (labels.length > 0 && computeAreaPx2(label.box) > remainingAreaPx2) return false;
       probeBox = label.box;
-      if (!tryMoveBox(label.box, anchor, gapPx)) continue;
+      if (!tryMoveBox(label.box, anchor)) continue;
       label.box.isVisible = true;
       labels.push(label);
+      labeledKinds.add(candidate.kind);
+      remainingAreaPx2 -= computeAreaPx2(label.box);
       return true;
     }
     return false;
   }
 
   for (const candidate of candidates) {
-    if (labels.length === MAX_LABEL_COUNTS[isTablet ? 'tablet' : 'phone']) break;
-    const isKindLabeled = labels.some(
-      ({ title, color }) =>
-        title === candidate.layer.name && areColorsEqual(color, candidate.color),
-    );
-    if (isKindLabeled) continue;
+    if (labels.length === maxCount) break;
+    if (labeledKinds.has(candidate.kind)) continue;
     const previousLabel = previousLabels.find(({ feature }) => feature === candidate.feature);
     if (previousLabel && tryAddLabel(candidate, [previousLabel.anchor], 0)) continue;
     tryAddLabel(candidate, candidate.anchors, PLACEMENT_GAP_PX);

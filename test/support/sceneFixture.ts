@@ -68,6 +68,7 @@ export function buildLabelInputs(overrides: Partial<LabelInputs> = {}): LabelInp
     areLabelsVisible: true,
     insets: { left: 6, top: 120, right: 6, bottom: 140 },
     fontScale: 1,
+    getGroundPoint: () => null,
     formatDepthAt: (asset, point) => formatLabelDepth(asset, point, null, formatter),
     ...overrides,
   };
