@@ -63,6 +63,7 @@ export class MapScene extends Scene {
       viewSizePx: new Uniform(this.camera.viewSizePx),
       pixelScale: new Uniform(this.camera.pixelScale),
       anchorPosition: new Uniform(this.camera.anchorPosition),
+      rangeM: new Uniform(this.camera.rangeM),
       pixelRatio: new Uniform(1),
       positionUncertaintyM: new Uniform(0),
       headingUncertaintyRatio: new Uniform(0),
@@ -109,6 +110,7 @@ export class MapScene extends Scene {
     const hasMoved = isVisible && this.camera.moveTo(sceneCamera, viewSize);
     if (hasMoved || isVisible !== this.visible) this.needsDraw = true;
     this.visible = isVisible;
+    this.uniforms.rangeM.value = this.camera.rangeM;
     const { frame } = this.camera;
     if (frame && frame !== this.contentFrame) this.buildContent(frame);
   }

@@ -6,6 +6,7 @@ import type { LocalFrame } from '@/domain/geodesy/localFrame';
 
 import type { SceneAnnotation } from './annotations';
 import type { BuildSettings } from './buffers/buildSettings';
+import { UNLIMITED_RANGE_M } from './cameras/sceneCamera';
 import { LayerGroup } from './LayerGroup';
 import type { SceneStyle } from './sceneStyles';
 
@@ -62,7 +63,11 @@ export function createAnnotationGroups(
   style: SceneStyle,
   sceneUniforms: Record<string, IUniform>,
 ): AnnotationGroups {
-  const uniforms = { ...sceneUniforms, haloColor: new Uniform(style.backgroundColor) };
+  const uniforms = {
+    ...sceneUniforms,
+    haloColor: new Uniform(style.backgroundColor),
+    rangeM: new Uniform(UNLIMITED_RANGE_M),
+  };
   const entries = ANNOTATION_SYMBOLS.map(([annotationStyle, symbol]) => {
     const group = new LayerGroup(style.annotationPasses, uniforms);
     group.renderOrder = Number.MAX_SAFE_INTEGER;

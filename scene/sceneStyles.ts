@@ -2,6 +2,7 @@ import { Color, LinearSRGBColorSpace } from 'three';
 
 import { COLORS, type ColorToken } from '@/constants/theme';
 
+import { UNLIMITED_RANGE_M } from './cameras/sceneCamera';
 import type { PassName } from './drawPasses';
 
 export interface SceneStyle {
@@ -54,7 +55,7 @@ export const SCENE_STYLES = {
     annotationPasses: ['planLine', 'flatMarker'],
     isFlat: true,
     hasGrid: false,
-    detailRangeM: 1e9,
+    detailRangeM: UNLIMITED_RANGE_M,
     maxFillAlpha: 1,
     foregroundColor: readThemeColor('text'),
     backgroundColor: readThemeColor('on-overlay'),

@@ -4,7 +4,12 @@ import { normalizeSignedDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles'
 import { createLocalFrame, type LocalFrame } from '@/domain/geodesy/localFrame';
 import type { ScreenPoint, ViewSize } from '@/domain/viewport/screenGeometry';
 
-import type { CameraLens, SceneCamera } from './sceneCamera';
+import {
+  RANGE_FADE_END_RATIO,
+  UNLIMITED_RANGE_M,
+  type CameraLens,
+  type SceneCamera,
+} from './sceneCamera';
 
 /** Within this distance of the origin, float32 resolves 0.06 mm. */
 const MAX_ORIGIN_DISTANCE_M = 500;
@@ -34,6 +39,7 @@ export class ViewCamera extends Camera {
   readonly viewSizePx = new Vector2();
   /** The size of a pixel in metres is `x + y × depth`, for either lens. */
   readonly pixelScale = new Vector2();
+  rangeM = UNLIMITED_RANGE_M;
 
   constructor() {
     super();
@@ -42,8 +48,10 @@ export class ViewCamera extends Camera {
 
   /** Returns whether the image changes. */
   moveTo(camera: SceneCamera, viewSize: ViewSize): boolean {
-    const { anchor, offset, orientation } = camera;
+    const { anchor, offset, orientation, rangeM = UNLIMITED_RANGE_M } = camera;
     const hasLensChanged = this.setLens(camera.lens, viewSize);
+    const hasRangeChanged = rangeM !== this.rangeM;
+    this.rangeM = rangeM;
     const previousFrame = this.frame;
     const frame = this.projectAnchor(camera);
     const { eastM, northM } = anchorEnu;
@@ -59,7 +67,7 @@ export class ViewCamera extends Camera {
       frame !== previousFrame ||
       scratchVector.distanceTo(this.position) > MIN_MOVEMENT_M ||
       scratchRotation.angleTo(this.quaternion) > MIN_ROTATION_RAD;
-    if (!hasMoved) return hasLensChanged;
+    if (!hasMoved) return hasLensChanged || hasRangeChanged;
 
     this.anchorPosition.set(eastM, northM);
     this.position.copy(scratchVector);
@@ -67,6 +75,12 @@ export class ViewCamera extends Camera {
     this.matrixWorld.compose(this.position, this.quaternion, this.scale);
     this.matrixWorldInverse.copy(this.matrixWorld).invert();
     return true;
+  }
+
+  /** The counterpart of `getRangeFade` in the shaders. */
+  isFadedOut({ x, y }: Vector3): boolean {
+    const distanceM = Math.hypot(x - this.anchorPosition.x, y - this.anchorPosition.y);
+    return distanceM >= RANGE_FADE_END_RATIO * this.rangeM;
   }
 
   /** Returns 0 or less for a point that is behind the eye. */

@@ -1,6 +1,7 @@
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '@/domain/geodesy/angles';
 import { clamp } from '@/domain/math/numberRange';
 import { addHeading } from '@/domain/positioning/quaternion';
+import { computePerspectiveRadiusPx } from '@/domain/viewport/loadArea';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import type { Viewport } from '@/domain/viewport/viewport';
 
@@ -14,7 +15,7 @@ export interface Orbit {
 }
 
 /** Slightly off north, so that pipes along a north-south street do not hide behind each other. */
-export const INITIAL_ORBIT: Orbit = { headingDeg: 18, depressionDeg: 19 };
+export const INITIAL_ORBIT: Orbit = { headingDeg: 18, depressionDeg: 30 };
 
 const MIN_DEPRESSION_DEG = 2;
 const MAX_DEPRESSION_DEG = 85;
@@ -56,6 +57,7 @@ export function createOrbitCamera(viewport: Viewport, orbit: Orbit, size: ViewSi
     },
     orientation,
     lens: { type: 'perspective', focalLengthPx: size.heightPx },
+    rangeM: computePerspectiveRadiusPx(size) * viewport.metersPerPx,
   };
 }
 

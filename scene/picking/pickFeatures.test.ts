@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import type { Feature } from '@/contract/features';
+import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { MapLayer } from '@/domain/layers/mapLayer';
 import type { ScreenPoint } from '@/domain/viewport/screenGeometry';
 import { buildLineFeature, buildSquareRing } from '@/test/builders/geometryBuilders';
@@ -14,6 +15,9 @@ import {
 import { buildPose } from '@/test/builders/positioningBuilders';
 import { projectThroughPinhole } from '@/test/support/projectThroughPinhole';
 import { createSceneFixture, DEFAULT_CONDITIONS, VIEW_SIZE } from '@/test/support/sceneFixture';
+
+import { createOrbitCamera } from '../cameras/orbitCamera';
+import { projectGroundPosition } from '../cameras/projectGroundPosition';
 
 function buildCrossingPipe(objectId: number, northM: number, z = -2) {
   return buildLineFeature(objectId, buildPosition(-300, northM, z), buildPosition(300, northM, z));
@@ -67,6 +71,20 @@ it.each([{ visible: false }, { opacity: 0 }])('ignores a layer with %p', (settin
   const { pickIds } = createPicker([buildCrossingPipe(1, 6)], settings);
 
   expect(pickIds(projectThroughPinhole([0, 6, 0]))).toEqual([]);
+});
+
+it.each([
+  [80, [1]],
+  [110, []],
+])('picks only within the 84 m range of an orbit: %p m gives %p', (northM, expectedIds) => {
+  const { scene, pickIds } = createPicker([buildCrossingPipe(1, northM)]);
+  const orbit = { headingDeg: 0, depressionDeg: 20 };
+  const camera = createOrbitCamera({ center: TEST_ORIGIN, metersPerPx: 0.1 }, orbit, VIEW_SIZE);
+
+  scene.setCamera(camera, VIEW_SIZE);
+
+  const point = projectGroundPosition(camera, VIEW_SIZE, translatePosition(TEST_ORIGIN, 0, northM));
+  expect(pickIds(point!)).toEqual(expectedIds);
 });
 
 it('picks an elevation at its true height once the ground is known', () => {

@@ -77,7 +77,7 @@ function rankCapsule(ray: Ray, camera: ViewCamera, radiusM: number): number {
   const squaredDistance = ray.distanceSqToSegment(start, end, undefined, nearestPoint);
   const metersPerPx = camera.getMetersPerPx(nearestPoint);
   const gapM = Math.max(Math.sqrt(Math.abs(squaredDistance)) - radiusM, 0);
-  if (gapM >= PICK_TOLERANCE_PX * metersPerPx) return Infinity;
+  if (gapM >= PICK_TOLERANCE_PX * metersPerPx || camera.isFadedOut(nearestPoint)) return Infinity;
   return gapM / metersPerPx + RANK_PER_METER * nearestPoint.distanceTo(ray.origin);
 }
 
@@ -88,10 +88,14 @@ function createUpperPlane({ point, camera }: PickQuery): Plane {
   return new Plane().setFromNormalAndCoplanarPoint(right.cross(direction).normalize(), origin);
 }
 
-function findContainingPolygons({ features, frame, buffers }: LayerBuild, ray: Ray): Feature[] {
+function findContainingPolygons(
+  { features, frame, buffers }: LayerBuild,
+  { point, camera }: PickQuery,
+): Feature[] {
   const groundHit =
-    buffers.boundaries.records.length > 0 && ray.intersectPlane(GROUND_PLANE, new Vector3());
-  if (!groundHit) return [];
+    buffers.boundaries.records.length > 0 &&
+    camera.createRay(point).intersectPlane(GROUND_PLANE, new Vector3());
+  if (!groundHit || camera.isFadedOut(groundHit)) return [];
   const position = frame.convertToGeodetic({ eastM: groundHit.x, northM: groundHit.y, upM: 0 });
   const polygons: Feature[] = [];
   visitFeaturesNear(features, position, 0, (feature) => {
@@ -159,7 +163,7 @@ function rankPoints(
 
 function rankFeatures({ layer, build }: PickTarget, query: PickQuery): Map<Feature, number> {
   const { lines, boundaries, points } = build.buffers;
-  const polygons = findContainingPolygons(build, query.camera.createRay(query.point));
+  const polygons = findContainingPolygons(build, query);
   const ranks = new Map(polygons.map((polygon) => [polygon, INTERIOR_RANK]));
   const readHeightM = query.isFlat ? readGroundHeightM : createHeightReader(layer, query);
 

@@ -2,6 +2,7 @@ import { MAX_ELEVATION_DIFFERENCE_M } from '@/domain/depth/depthRules';
 
 import { WIDTH_STEPS_PER_PX } from '../buffers/packSymbol';
 import { HEIGHT_KIND } from '../buffers/vertexLayouts';
+import { RANGE_FADE_END_RATIO } from '../cameras/sceneCamera';
 
 export interface ShaderSource {
   vertexShader: string;
@@ -17,6 +18,7 @@ const COMMON_SOURCE = /* glsl */ `
   uniform float pixelRatio;
   uniform vec2 anchorPosition;
   uniform float detailRangeM;
+  uniform float rangeM;
   uniform float opacity;
 
   const float WIDTH_STEPS_PER_PX = float(${WIDTH_STEPS_PER_PX});
@@ -34,10 +36,15 @@ const COMMON_SOURCE = /* glsl */ `
     return mix(1.0, MIN_OVERVIEW_SCALE, smoothstep(0.5, 2.5, pixelScale.x));
   }
 
-  // Dims an asset with distance, but never hides it. groundOffset is measured from the anchor.
+  // Removes what is past the camera's range. groundOffset is measured from the anchor.
+  float getRangeFade(vec2 groundOffset) {
+    return 1.0 - smoothstep(1.0, float(${RANGE_FADE_END_RATIO}), length(groundOffset) / rangeM);
+  }
+
+  // Dims an asset with distance, but never hides it within the camera's range.
   float getAssetFade(vec2 groundOffset) {
     float ratio = smoothstep(0.25 * detailRangeM, 1.25 * detailRangeM, length(groundOffset));
-    return mix(1.0, MIN_DISTANCE_FADE, ratio);
+    return mix(1.0, MIN_DISTANCE_FADE, ratio) * getRangeFade(groundOffset);
   }
 
   // Removes a reading aid, such as a band or a drop line, at the end of the detail range.

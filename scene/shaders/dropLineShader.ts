@@ -38,7 +38,8 @@ export const DROP_LINE_SHADER = createShaderSource({
       float dots = getCoverage(dotDistanceM / getChangePerPixel(heightM));
       // Lines that crowd together on the screen would read as a wall.
       float separation = smoothstep(5.0, 16.0, DROP_LINE_SPACING_M / alongPerPixelM);
-      float alpha = line * dots * separation * opacity * getDetailFade(1.5 * groundOffset);
+      float fade = getDetailFade(1.5 * groundOffset) * getRangeFade(groundOffset);
+      float alpha = line * dots * separation * opacity * fade;
       fragmentColor = premultiply(lineColor, alpha);
     }
   `,

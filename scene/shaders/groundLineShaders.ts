@@ -24,7 +24,8 @@ export const TRACE_SHADER = createSegmentShader({
     vec4 shadeStroke(vec4 approach, vec3 ray) {
       float dash = getDashCoverage(getAlongM(approach) / DASH_UNIT_M, ${DASH_STYLES.indexOf('dash')});
       vec4 paint = applyShadedEdge(vec4(strokeColor.rgb, 1.0), getOutsideDistancePx(approach));
-      return paint * dash * opacity * getDetailFade(getGroundOffset(approach));
+      vec2 groundOffset = getGroundOffset(approach);
+      return paint * dash * opacity * getDetailFade(groundOffset) * getRangeFade(groundOffset);
     }
   `,
 });
@@ -63,11 +64,27 @@ export const PLAN_LINE_SHADER = createSegmentShader({
     }
   `,
   fragment: /* glsl */ `
+    const float CASING_WIDTH_PX = 0.9;
+    const float CASING_ALPHA = 0.55;
+    // ITU-R BT.709.
+    const vec3 LUMA_WEIGHTS = vec3(0.2126, 0.7152, 0.0722);
+
+    // A pale line, such as a yellow gas main, has little contrast with the grey background.
+    float getCasingAlpha(float outsideDistancePx) {
+      float paleRatio = smoothstep(0.58, 0.68, dot(strokeColor.rgb, LUMA_WEIGHTS));
+      float widthPx = CASING_WIDTH_PX * getOverviewScale();
+      float coverage = getCoverage(outsideDistancePx - widthPx) - getCoverage(outsideDistancePx);
+      return CASING_ALPHA * paleRatio * coverage;
+    }
+
     vec4 shadeStroke(vec4 approach, vec3 ray) {
       float dashUnitM = max(2.0 * minRadiusPx, 2.0) * getPixelSizeM(approach);
       float dash = getDashCoverage(getAlongM(approach) / dashUnitM, int(dashStyleIndex));
       vec4 body = premultiply(strokeColor.rgb, strokeColor.a * dash);
-      return applyEdge(body, getOutsideDistancePx(approach), haloWidthPx) * opacity;
+      float outsideDistancePx = getOutsideDistancePx(approach);
+      vec4 line = applyEdge(body, outsideDistancePx, haloWidthPx);
+      line.a = min(line.a + body.a * getCasingAlpha(outsideDistancePx), 1.0);
+      return line * opacity;
     }
   `,
 });

@@ -41,6 +41,7 @@ const VERTEX_MAIN = /* glsl */ `
     centerOffsetPx = position.xy * (radiusPx + 2.0 * haloWidthPx + 2.0);
     if (position.y < 0.0) centerOffsetPx.y -= stemLengthPx;
     gl_Position.xy += (centerOffsetPx + vec2(0.0, liftPx)) * 2.0 / viewSizePx * gl_Position.w;
+    if (fade == 0.0) gl_Position = CULLED_POSITION;
   }
 `;
 

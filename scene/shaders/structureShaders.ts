@@ -20,7 +20,8 @@ export const SHAFT_SHADER = createShaderSource({
     uniform vec3 cameraPosition;
 
     void main() {
-      float fade = getDetailFade(0.6 * (pointVertex.xy - anchorPosition));
+      vec2 groundOffset = pointVertex.xy - anchorPosition;
+      float fade = getDetailFade(0.6 * groundOffset) * getRangeFade(groundOffset);
       vec2 wallPosition = pointVertex.xy + position.xy * feature.z;
       wallNormal = position.xy;
       eyeOffset = cameraPosition.xy - wallPosition;

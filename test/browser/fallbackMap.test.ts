@@ -3,11 +3,16 @@ import type { Color } from '@/contract/renderer';
 import { buildLineFeature } from '../builders/geometryBuilders';
 import { buildPosition, buildSimpleRenderer } from '../builders/layerBuilders';
 import { openPreview, type Preview } from '../support/openPreview';
-import { captureOverlay, type OverlayImage } from '../support/overlayPixels';
+import {
+  captureOverlay,
+  OVERLAY_CANVAS_SELECTOR,
+  type OverlayImage,
+} from '../support/overlayPixels';
 import { openMap, pressButton, signIn, waitForLayers } from '../support/previewActions';
 
 const BLUE: Color = [30, 136, 255, 255];
 const RED: Color = [235, 52, 52, 255];
+const YELLOW: Color = [255, 204, 26, 255];
 const WIDTH_PX = 390;
 const CENTER_X_PX = WIDTH_PX / 2;
 /** A row of the screen that no control covers. */
@@ -27,9 +32,12 @@ function buildMainLayer(name: string, color: Color, eastM: number) {
   return { name, features, renderer: buildSimpleRenderer({ color, sizePx: 4 }) };
 }
 
+function readRow(image: OverlayImage, yPx: number): number[][] {
+  return Array.from({ length: WIDTH_PX }, (_, xPx) => image.readPixel({ xPx, yPx }));
+}
+
 function findLineXPx(image: OverlayImage, color: Color): number {
-  const row = Array.from({ length: WIDTH_PX }, (_, xPx) => image.readPixel({ xPx, yPx: ROW_Y_PX }));
-  const xPx = row.findIndex((pixel) => pixel.join() === color.join());
+  const xPx = readRow(image, ROW_Y_PX).findIndex((pixel) => pixel.join() === color.join());
   const [startPx, endPx] = image.findRun({ xPx, yPx: ROW_Y_PX }, 'xPx', 128);
   return (startPx + endPx) / 2;
 }
@@ -76,7 +84,11 @@ async function flingMap(): Promise<void> {
 
 beforeAll(async () => {
   preview = await openPreview({ simulator: { hasDeviceFix: false, hasMotionSensors: false } });
-  const layers = [buildMainLayer('Water mains', BLUE, -4), buildMainLayer('Power', RED, 4)];
+  const layers = [
+    buildMainLayer('Water mains', BLUE, -4),
+    buildMainLayer('Power', RED, 4),
+    buildMainLayer('Gas', YELLOW, -2),
+  ];
   preview.portal.publishWebMap({ title: 'Two mains', layers });
   await preview.page.addInitScript(COUNT_COMMITS_SCRIPT);
   await preview.page.reload();
@@ -91,6 +103,25 @@ beforeEach(async () => {
 });
 afterEach(() => pressButton(preview.page, 'Back'));
 
+describe('BelowGroundView', () => {
+  it('draws the mains up to its stated range, and fades them out past it', async () => {
+    // At this scale the 30 m mains would reach the top of the pane.
+    await pressButton(preview.page, 'Zoom in');
+    await pressButton(preview.page, 'Zoom in');
+    await preview.page.getByRole('radio', { name: '2D + 3D' }).click();
+    const image = await captureOverlay(preview.page);
+    const pane = await preview.page.locator(OVERLAY_CANVAS_SELECTOR).last().boundingBox();
+    await preview.page.getByRole('radio', { name: '2D', exact: true }).click();
+
+    // These rows show the ground at about 0.8 and 1.7 times the range.
+    const areMainsDrawn = [35, 5].map((offsetPx) =>
+      readRow(image, pane!.y + offsetPx).some(([, , , alpha]) => alpha > 128),
+    );
+
+    expect(areMainsDrawn).toEqual([true, false]);
+  });
+});
+
 describe('FallbackMap', () => {
   it('draws two mains in their own colours, 8 m apart by the scale bar', async () => {
     const bar = await preview.page.getByLabel('Scale: 5 m').locator('div').last().boundingBox();
@@ -98,6 +129,24 @@ describe('FallbackMap', () => {
     const { gapPx } = await measureMains();
 
     expect(Math.abs(gapPx - (bar!.width * 8) / 5)).toBeLessThan(TOLERANCE_PX);
+  });
+
+  it.each([
+    ['yellow', true, YELLOW],
+    ['blue', false, BLUE],
+  ])('gives a %s line a dark casing: %p', async (_colorName, hasCasing, color) => {
+    const image = await captureOverlay(preview.page);
+    const lineXPx = findLineXPx(image, color);
+
+    const edgePixels = [1, 2, 3].map((offsetPx) =>
+      image.readPixel({ xPx: lineXPx + offsetPx, yPx: ROW_Y_PX }),
+    );
+
+    expect(
+      edgePixels.some(
+        ([red, green, blue, alpha]) => alpha > 50 && Math.max(red, green, blue) < 180,
+      ),
+    ).toBe(hasCasing);
   });
 
   it('moves with a drag', async () => {
