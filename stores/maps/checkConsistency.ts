@@ -11,8 +11,6 @@ import { planReads, type Snapshot } from '@/domain/layers/coverage';
 import { convertToExtent, type TileRange } from '@/domain/tiles/tileRange';
 import type { FeatureRepository, StoredSnapshot } from '@/repositories/maps/featureRepository';
 
-import { haveSameItems } from './haveSameItems';
-
 /** The object ids that the portal listed for `range`. */
 export interface IdList {
   range: TileRange;
@@ -30,7 +28,10 @@ interface MergedView {
   idLists: IdList[];
 }
 
-/** Whether `baseline` has an asset in `range` that is not among `objectIds`. */
+/**
+ * Whether `baseline` has an asset in `range` that is not among `objectIds`. Each snapshot is read
+ * also where a newer one covers it, because an asset may have moved from there to its other tiles.
+ */
 async function hasOtherAsset(
   repository: FeatureRepository,
   baseline: ReadableSnapshot[],
@@ -38,13 +39,13 @@ async function hasOtherAsset(
   objectIds: Set<number>,
 ): Promise<boolean> {
   const extent = convertToExtent(range);
-  for (const { snapshot, ranges } of planReads([range], baseline).reads) {
+  for (const snapshot of baseline) {
     const otherFeatures =
       'features' in snapshot
         ? snapshot.features.filter(({ objectId }) => !objectIds.has(objectId))
         : await repository.readFeatures({
             snapshotId: snapshot.id,
-            ranges,
+            ranges: [range],
             excludedRanges: [],
             excludedObjectIds: [...objectIds],
             maxCount: Number.MAX_SAFE_INTEGER,
@@ -61,8 +62,7 @@ async function checkRange(
   { snapshots, features, idLists }: MergedView,
 ): Promise<Consistency> {
   const { coveringSnapshots } = planReads([range], snapshots);
-  const baseline = selectBaseline(range, snapshots);
-  if (baseline && haveSameItems(baseline, coveringSnapshots)) return { status: 'verified' };
+  if (coveringSnapshots.length === 1) return { status: 'verified' };
 
   const objectIds = new Set(features.map(({ objectId }) => objectId));
   const oldestNumber = coveringSnapshots[coveringSnapshots.length - 1].sequenceNumber;
@@ -71,6 +71,7 @@ async function checkRange(
     const hasListedAssets = idList.objectIds.every((objectId) => objectIds.has(objectId));
     return { status: hasListedAssets ? 'verified' : 'contradicted' };
   }
+  const baseline = selectBaseline(range, snapshots);
   if (!baseline || (await hasOtherAsset(repository, baseline, range, objectIds))) {
     return { status: 'unverified' };
   }

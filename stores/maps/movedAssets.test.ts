@@ -223,6 +223,17 @@ describe('offline, where two packages meet', () => {
     expect([valves.state.status, listObjectIds(valves)]).toEqual(['cached', [1]]);
   });
 
+  it('is partial when a valve moved from their overlap into the rest of the first area', async () => {
+    const fixture = await createValveFixture(980);
+    await fixture.downloadPackage();
+    moveValve(fixture, 780);
+    await fixture.downloadPackage(
+      computeExtentAround(translatePosition(TEST_ORIGIN, 1900, 0), 1000),
+    );
+
+    expect((await loadOffline(fixture, 950)).state).toMatchObject(MIXED_AGES);
+  });
+
   it('is partial when a valve left an interrupted download after a third one completed', async () => {
     function buildUndatedLayers(eastM: number) {
       const features = [buildValve(1, 2000), buildValve(2, 2000), buildValve(3, eastM)];
