@@ -1,4 +1,4 @@
-import { computePositionUncertaintyM } from '@/domain/positioning/uncertainty';
+import { computeMapUncertaintyM } from '@/domain/measurement/viewpoint';
 import type { UserLocation } from '@/domain/viewport/mapOverlay';
 
 import { usePositionStatus } from './usePosition';
@@ -10,7 +10,7 @@ export function useUserLocation(): UserLocation | null {
   return {
     lat: fix.lat,
     lon: fix.lon,
-    accuracyM: computePositionUncertaintyM(fix.hAccM),
+    accuracyM: computeMapUncertaintyM(fix),
     headingDeg,
   };
 }

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Caption } from '@/components/ui/Caption';
 import { StatRow, StatTile } from '@/components/ui/StatTile';
 import { describeDepth } from '@/domain/depth/describeDepth';
 import { getFirstVertex } from '@/domain/geometry/geometryPoints';
@@ -59,6 +60,9 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
           value={formatter.formatDiameter(depth.diameterM)}
           className={TILE_CLASS}
         />
+      )}
+      {observation && proximity.detail !== undefined && (
+        <Caption className="-mt-1 w-full">{t('feature.accuracyNote')}</Caption>
       )}
     </StatRow>
   );

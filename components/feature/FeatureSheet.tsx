@@ -71,7 +71,7 @@ export function FeatureSheet({
             onPress={() => onOpenTool('guidance')}
             className="shrink"
           />
-          <AddToReportButton onPress={() => addFeature(asset)} />
+          <AddToReportButton hasSibling onPress={() => addFeature(asset)} />
         </>
       }
     >

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
-import { computePositionUncertaintyM } from '@/domain/positioning/uncertainty';
+import { computeMapUncertaintyM } from '@/domain/measurement/viewpoint';
 import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { usePositionStatus } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
@@ -43,7 +43,7 @@ function ArrowCard({ asset: { layer, feature }, angleDeg }: ArrowCardProps): Rea
   if (!position) return null;
 
   const { distanceM } = findNearestPoint(feature.geometry, position);
-  const accuracyM = Math.hypot(computePositionUncertaintyM(fix?.hAccM ?? 0), layer.recordAccuracyM);
+  const accuracyM = Math.hypot(fix ? computeMapUncertaintyM(fix) : 0, layer.recordAccuracyM);
   const distance = t('scene.distanceAway', { distance: formatDistance(distanceM, accuracyM) });
   return (
     <View

@@ -15,9 +15,8 @@ export interface BoundaryCheck {
 }
 
 export function checkBoundary(polygon: Geometry, viewpoint: Viewpoint): BoundaryCheck {
-  const { position, datumAllowanceM } = viewpoint;
+  const { position, accuracyM, datumAllowanceM } = viewpoint;
   const edge = findNearestPoint(polygon, position);
-  const accuracyM = viewpoint.accuracyM + datumAllowanceM;
   const side = edge.isInside ? 'inside' : 'outside';
   const verdict = edge.distanceM > accuracyM ? side : 'inconclusive';
   return { verdict, edge, accuracyM, datumAllowanceM };

@@ -53,6 +53,29 @@ it('measures between snapped points with the accuracy of their records', () => {
   });
 });
 
+describe('an unconfirmed datum', () => {
+  function projectPoint(eastM: number, datumAllowanceM: number) {
+    const viewpoint = buildViewpoint({ accuracyM: 0.03 + datumAllowanceM, datumAllowanceM });
+    return createProjectedPoint(buildTarget(eastM, 2), viewpoint, CAMERA_HEIGHT_M);
+  }
+
+  it('cancels between two projected points', () => {
+    const confirmed = measureGroundDistance([projectPoint(0, 0), projectPoint(3, 0)]);
+    const unconfirmed = measureGroundDistance([projectPoint(0, 2), projectPoint(3, 2)]);
+
+    expect(unconfirmed.accuracyM).toBeCloseTo(confirmed.accuracyM);
+  });
+
+  it('adds in full between a projected point and a snapped one', () => {
+    const snappedPoint = snapToAsset(layers, buildTarget(1.1, 2), 'en-GB')!;
+
+    const confirmed = measureGroundDistance([snappedPoint, projectPoint(3, 0)]);
+    const unconfirmed = measureGroundDistance([snappedPoint, projectPoint(3, 2)]);
+
+    expect(unconfirmed.accuracyM - confirmed.accuracyM).toBeCloseTo(2);
+  });
+});
+
 it('adds up the segments of a path', () => {
   const targets = [buildTarget(0, 1), buildTarget(3, 1), buildTarget(3, 5)];
 

@@ -32,6 +32,8 @@ interface ProjectedPoint extends LatLon {
   rangeErrorM: number;
   /** Caused by the user's position and heading. */
   poseErrorM: number;
+  /** Absent in a report that version 1.0 stored. */
+  datumAllowanceM?: number;
 }
 
 export type MeasuredPoint = SnappedPoint | ProjectedPoint;
@@ -52,6 +54,7 @@ export function createProjectedPoint(
   // The range is cameraHeightM / tan(depression); these are its two partial derivatives.
   const rangePerHeight = distanceM / cameraHeightM;
   const rangePerRadian = cameraHeightM + distanceM ** 2 / cameraHeightM;
+  const { accuracyM, datumAllowanceM } = viewpoint;
   return {
     type: 'projected',
     lat,
@@ -61,7 +64,8 @@ export function createProjectedPoint(
       rangePerHeight * CAMERA_HEIGHT_ERROR_M,
       rangePerRadian * PITCH_ERROR_DEG * RADIANS_PER_DEGREE,
     ),
-    poseErrorM: Math.hypot(viewpoint.accuracyM, computeHeadingErrorM(viewpoint, distanceM)),
+    poseErrorM: Math.hypot(accuracyM - datumAllowanceM, computeHeadingErrorM(viewpoint, distanceM)),
+    datumAllowanceM,
   };
 }
 
@@ -95,11 +99,17 @@ function getPointErrors(point: MeasuredPoint): { correlatedM: number; independen
     : { correlatedM: 0, independentM: point.recordAccuracyM };
 }
 
+/** A datum shift moves every projected point alike, and no snapped point. */
+function getDatumShiftM(point: MeasuredPoint): number {
+  return point.type === 'projected' ? (point.datumAllowanceM ?? 0) : 0;
+}
+
 function computeSegmentErrorM(start: MeasuredPoint, end: MeasuredPoint): number {
   const startErrors = getPointErrors(start);
   const endErrors = getPointErrors(end);
   const correlatedM = startErrors.correlatedM + endErrors.correlatedM;
-  return Math.hypot(correlatedM, startErrors.independentM, endErrors.independentM);
+  const datumErrorM = Math.abs(getDatumShiftM(start) - getDatumShiftM(end));
+  return Math.hypot(correlatedM, startErrors.independentM, endErrors.independentM) + datumErrorM;
 }
 
 /** From one spot the pose error moves both points alike, and any change of position is drift. */

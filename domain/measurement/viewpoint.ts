@@ -16,8 +16,9 @@ const FALLBACK_ACCURACY_M = 0.1;
 /** Where the user stands and faces. Accuracies are at 95%. */
 export interface Viewpoint {
   position: LatLon;
+  /** Against the map, so it includes `datumAllowanceM`. */
   accuracyM: number;
-  /** Added to the accuracy of a verdict while the position's datum is unconfirmed. */
+  /** Zero once the position's datum is confirmed. */
   datumAllowanceM: number;
   headingDeg: number | null;
   headingUncertaintyDeg: number;
@@ -48,7 +49,7 @@ export function createViewpoint({
 }: ViewpointInput): Viewpoint {
   return {
     position: { lat: position.lat, lon: position.lon },
-    accuracyM: fix ? computePositionUncertaintyM(fix.hAccM) : FALLBACK_ACCURACY_M,
+    accuracyM: fix ? computeMapUncertaintyM(fix) : FALLBACK_ACCURACY_M,
     datumAllowanceM: fix ? getDatumAllowanceM(fix) : 0,
     headingDeg,
     headingUncertaintyDeg: computeHeadingUncertaintyDeg(headingAccDeg),

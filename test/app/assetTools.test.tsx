@@ -26,7 +26,7 @@ describe('Guide me', () => {
     const { body } = await sendResult(app);
 
     expect(body).toContain('MH-20801 (Manholes) is 10 m north');
-    expect(body).toContain('Accuracy (95%): ±5.3 m');
+    expect(body).toContain('Accuracy (95%): ±7.3 m');
     expect(body).toMatch(/Position source: device, ±3\.0 m\s+Time: .*UTC/);
   });
 

@@ -10,7 +10,13 @@ import { createTestDevice } from '../support/createTestDevice';
 import { renderMap2d, tapBasemap, waitForLayers } from '../support/mapActions';
 import type { RenderedApp } from '../support/renderApp';
 import { tapMapPosition } from '../support/sceneActions';
-import { moveDevice, renderAr, saveEastNudge } from '../support/toolActions';
+import {
+  moveDevice,
+  moveReceiver,
+  renderAr,
+  renderArWithReceiver,
+  saveEastNudge,
+} from '../support/toolActions';
 
 async function tapAsset(app: RenderedApp, eastM: number, northM: number) {
   await waitForLayers();
@@ -20,13 +26,22 @@ async function tapAsset(app: RenderedApp, eastM: number, northM: number) {
 
 describe('Feature sheet', () => {
   it('gives the distance without the nudge', async () => {
-    const app = await renderAr();
-    moveDevice(app, 0, 0, 0.1);
+    const app = await renderArWithReceiver();
     await saveEastNudge();
 
     await tapMapPosition(app.device, translatePosition(TEST_ORIGIN, -1.2, 5), -1.5);
 
     expect(await screen.findByText('1.2 m')).toBeOnTheScreen();
+  });
+
+  it('adds 2 m to the accuracy of a position whose datum is unconfirmed', async () => {
+    const app = await renderMap2d();
+    moveDevice(app, 0, 0, 0.01);
+
+    await tapAsset(app, -1.2, 0);
+
+    // The position's 2.02 m combines with the record's 0.6 m, and is rounded up.
+    expect(await screen.findByText('±2.2 m')).toBeOnTheScreen();
   });
 
   it('steps to the next asset under the tap', async () => {
@@ -46,10 +61,12 @@ describe('Feature sheet', () => {
   });
 
   it('says Inside once the user has walked into an area', async () => {
-    const app = await renderMap2d();
+    const app = await renderArWithReceiver();
+    await pressButton('2D');
+    await screen.findByRole('button', { name: 'Zoom in' });
     await tapAsset(app, 5, 0);
 
-    moveDevice(app, 4, 0, 0.1);
+    moveReceiver(app, 4, 0);
 
     expect(await screen.findByText('Inside')).toBeOnTheScreen();
   });

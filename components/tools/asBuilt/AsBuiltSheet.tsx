@@ -27,7 +27,7 @@ function AsBuiltInstructions({ viewpoint }: { viewpoint: Viewpoint }): ReactElem
   const { t } = useTranslation();
   const { formatAccuracy, formatLength } = useFormatter();
   const { asBuiltToleranceM } = useSettings();
-  const accuracyM = viewpoint.accuracyM + viewpoint.datumAllowanceM;
+  const { accuracyM } = viewpoint;
   return (
     <>
       <StatusCard
@@ -101,7 +101,7 @@ export function AsBuiltSheet({ asset, nudge, onAnnotate, onClose }: AssetToolPro
           variant="secondary"
           onPress={startAveraging}
         />
-        <AddToReportButton onPress={addToReport} />
+        <AddToReportButton hasSibling onPress={addToReport} />
       </>
     ),
   };

@@ -20,7 +20,7 @@ import { useAddToReport } from '@/hooks/useAddToReport';
 import { useObservation, type Observation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 
-import { NoPositionCard, NothingFoundCard, NudgeFootnote } from '../ToolNotices';
+import { DatumFootnote, NoPositionCard, NothingFoundCard, NudgeFootnote } from '../ToolNotices';
 import type { ToolProps } from '../toolPanel';
 import { useAnnotations } from '../useAnnotations';
 import { CrossingList } from './CrossingList';
@@ -107,7 +107,7 @@ export function CrossSectionSheet({
             onPress={() => setHeldObservation(heldObservation ? null : liveObservation)}
             className="min-w-28"
           />
-          <AddToReportButton onPress={addToReport} isDisabled={!section} />
+          <AddToReportButton hasSibling onPress={addToReport} isDisabled={!section} />
         </>
       }
     >
@@ -126,6 +126,7 @@ export function CrossSectionSheet({
           <CrossingList section={section} />
         </>
       )}
+      <DatumFootnote allowanceM={observation?.viewpoint.datumAllowanceM ?? 0} />
       <NudgeFootnote nudge={nudge} isApplied={isViewNudged} />
     </Sheet>
   );

@@ -18,7 +18,7 @@ import { useObservation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatDirection } from '@/lib/measurement/formatMeasurement';
 
-import { NoPositionCard, NudgeFootnote } from '../ToolNotices';
+import { DatumFootnote, NoPositionCard, NudgeFootnote } from '../ToolNotices';
 import type { AssetToolProps } from '../toolPanel';
 import { createLeaderAnnotations, useAnnotations } from '../useAnnotations';
 import { GuidanceDial } from './GuidanceDial';
@@ -65,15 +65,13 @@ export function GuidanceSheet({
   onClose,
 }: AssetToolProps): ReactElement {
   const { t } = useTranslation();
-  const { locale, formatLength } = useFormatter();
+  const { locale } = useFormatter();
   const { addMeasurement } = useAddToReport();
   const observation = useObservation(nudge, isViewNudged);
   const guidance = useMemo(
     () => observation && computeGuidance(asset, observation.viewpoint),
     [asset, observation],
   );
-  const isReceiverFix = observation?.context.fix?.source === 'receiver';
-  const datumAllowanceM = isReceiverFix ? observation.viewpoint.datumAllowanceM : 0;
   useArrivalHaptic(guidance);
   useAnnotations(
     createLeaderAnnotations(observation?.viewpoint.position, guidance?.target),
@@ -97,11 +95,7 @@ export function GuidanceSheet({
       footer={<AddToReportButton onPress={addToReport} isDisabled={!guidance} />}
     >
       {guidance ? <GuidanceReadout guidance={guidance} /> : <NoPositionCard />}
-      {datumAllowanceM > 0 && (
-        <Caption>
-          {t('tools.guidance.datumNote', { allowance: formatLength(datumAllowanceM) })}
-        </Caption>
-      )}
+      <DatumFootnote allowanceM={observation?.viewpoint.datumAllowanceM ?? 0} />
       <NudgeFootnote nudge={nudge} isApplied={isViewNudged} />
     </Sheet>
   );

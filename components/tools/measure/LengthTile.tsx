@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatTile } from '@/components/ui/StatTile';
 import { measureGroundDistance, type MeasuredPoint } from '@/domain/measurement/groundDistance';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatGroundLength } from '@/lib/measurement/describeGroundDistance';
 
@@ -15,7 +16,8 @@ export function LengthTile({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  if (points.length < 2) return <StatTile label={label} value={null} className="basis-0" />;
+  const widthClass = useHasLargeText() ? 'w-full' : 'basis-0';
+  if (points.length < 2) return <StatTile label={label} value={null} className={widthClass} />;
 
   const distance = measureGroundDistance(points);
   const accuracy = formatter.formatAccuracy(distance.accuracyM);
@@ -31,7 +33,7 @@ export function LengthTile({
       label={label}
       value={formatGroundLength(distance, formatter)}
       detail={detail}
-      className="basis-0"
+      className={widthClass}
     />
   );
 }

@@ -9,6 +9,7 @@ import { Caption } from '@/components/ui/Caption';
 import { Crosshair, CROSSHAIR_SHEET_HEIGHT_RATIO } from '@/components/ui/Crosshair';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { StatRow } from '@/components/ui/StatTile';
 import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { listMissingLayerNames } from '@/domain/layers/layerFilters';
@@ -84,6 +85,7 @@ export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps):
         footer={
           <>
             <AddToReportButton
+              hasSibling
               variant="secondary"
               onPress={addToReport}
               isDisabled={points.length < 2}
@@ -103,13 +105,13 @@ export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps):
           {points.length === 0 ? (
             <Text>{t('tools.distance.firstPoint')}</Text>
           ) : (
-            <View className="flex-row gap-2">
+            <StatRow>
               <LengthTile
                 label={t('tools.distance.total', { count: points.length })}
                 points={points}
               />
               <LengthTile label={t('tools.distance.toCrosshair')} points={nextSegment} />
-            </View>
+            </StatRow>
           )}
         </View>
         <MissingLayersBanner layerNames={listMissingLayerNames(snapLayers)} />

@@ -10,5 +10,7 @@ export const feature = {
   elevation: 'Elevation',
   diameter: 'Diameter',
   noAttributes: 'This layer has no attributes to show.',
+  accuracyNote: '± allows for your position and for the record.',
+  add: 'Add',
   addToReport: 'Add to report',
 } as const;

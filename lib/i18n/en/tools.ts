@@ -63,7 +63,6 @@ export const tools = {
     detail: 'Bearing {{bearingDeg}}° · {{accuracy}}',
     arrived: 'You have arrived',
     arrivedDetail: 'Search within {{accuracy}}',
-    datumNote: 'The receiver’s datum offset is not checked, which can add {{allowance}}.',
     summary: '{{asset}} is {{vector}}',
     arrivedSummary: 'Arrived at {{asset}}',
   },
