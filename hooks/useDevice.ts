@@ -20,3 +20,9 @@ export function useIsScreenVisible(): boolean {
 export function useIsTablet(): boolean {
   return useWindowDimensions().width >= TABLET_MIN_WIDTH_PX;
 }
+
+/** In portrait a side panel would reach the middle of the view, which is what the user aims at. */
+export function useHasSidePanels(): boolean {
+  const { width, height } = useWindowDimensions();
+  return useIsTablet() && width > height;
+}

@@ -28,8 +28,11 @@ export interface FeedbackActions {
 
 export interface FeedbackState extends FeedbackActions {
   toast: Toast | null;
+  toastClearancePx: number;
   confirmation: (ConfirmationRequest & { submitAnswer(isConfirmed: boolean): void }) | null;
   dismissToast(): void;
+  /** Keeps the current toast at least `clearancePx` above the bottom of the window. */
+  raiseToast(clearancePx: number): void;
   /** Removes the toast and cancels the dialog, either of which may name an account's data. */
   clearFeedback(): void;
 }
@@ -39,8 +42,11 @@ export type FeedbackStore = StoreApi<FeedbackState>;
 export function createFeedbackStore(): FeedbackStore {
   return createStore<FeedbackState>((set, get) => ({
     toast: null,
+    toastClearancePx: 0,
     confirmation: null,
-    showToast: (toast) => set({ toast }),
+    showToast: (toast) => set({ toast, toastClearancePx: 0 }),
+    raiseToast: (clearancePx) =>
+      set({ toastClearancePx: Math.max(clearancePx, get().toastClearancePx) }),
     dismissToast: () => set({ toast: null }),
     showError(error) {
       // A cancellation is deliberate, and an expired session has its own message.

@@ -12,6 +12,9 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useSession } from '@/hooks/useSession';
 import { useSignIn } from '@/hooks/useSignIn';
 
+/** Part of the logo, so it keeps its size at every text setting. */
+const WORDMARK_STYLE = { fontSize: 36, lineHeight: 46 };
+
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { startDemo } = useSession();
@@ -28,9 +31,10 @@ export function SignInScreen(): ReactElement {
             {/* The name is part of the logo, which keeps its size. */}
             <Text
               role="heading"
-              variant="display"
+              variant="title"
               color="primary-dark"
               allowFontScaling={false}
+              style={WORDMARK_STYLE}
               className="mt-3"
             >
               {t('common.appName')}

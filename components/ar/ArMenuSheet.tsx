@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconTile } from '@/components/ui/IconTile';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 
@@ -25,12 +25,12 @@ export function ArMenuSheet({ handlers, onClose }: ArMenuSheetProps): ReactEleme
           <ListRow
             key={action}
             title={t(AR_ACTIONS[action].labelKey)}
-            leading={<IconTile icon={AR_ACTIONS[action].icon} />}
+            leading={<Icon name={AR_ACTIONS[action].icon} size={32} color="heading" />}
             onPress={() => {
               onClose();
               handlers[action]();
             }}
-            className="py-1.5"
+            className="border-t border-secondary py-1.5"
           />
         ))}
       </View>

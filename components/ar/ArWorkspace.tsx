@@ -8,6 +8,7 @@ import { NudgeSheet } from '@/components/positioning/NudgeSheet';
 import { ArViewport } from '@/components/scene/ArViewport';
 import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
 import { useFieldTools } from '@/components/tools/useFieldTools';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { SheetLayoutContext } from '@/components/ui/Sheet';
 import type { LayerFeature } from '@/domain/layers/layerData';
@@ -103,7 +104,7 @@ export function ArWorkspace({
         </PassThroughView>
       </PassThroughView>
       {!isSheetOpen && (
-        <PassThroughView
+        <BottomBar
           className="absolute inset-x-0 bottom-0 items-center gap-2 px-2.5"
           style={{ paddingBottom: insets.bottom + 10 }}
           onLayout={onBottomLayout}
@@ -114,7 +115,7 @@ export function ArWorkspace({
             isRefreshing={layerData.isRefreshing}
             hasMenu={hasMenu}
           />
-        </PassThroughView>
+        </BottomBar>
       )}
       <SheetLayoutContext value={onBottomLayout}>
         {sheet === 'layers' && (

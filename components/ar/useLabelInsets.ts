@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import { SIDE_PANEL_MARGIN_PX, SIDE_PANEL_WIDTH_PX } from '@/constants/theme';
-import { useIsTablet } from '@/hooks/useDevice';
+import { useHasSidePanels } from '@/hooks/useDevice';
 
 interface LabelInsets {
   labelInsets: { top: number; bottom: number; right: number };
@@ -13,7 +13,7 @@ interface LabelInsets {
 
 /** Measures the edges of the AR view that controls cover, so that labels stay clear of them. */
 export function useLabelInsets(isSheetOpen: boolean): LabelInsets {
-  const hasSidePanel = useIsTablet() && isSheetOpen;
+  const hasSidePanel = useHasSidePanels() && isSheetOpen;
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   const labelInsets = useMemo(

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { PassThroughView } from '@/components/ui/PassThroughView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SHADOWS } from '@/constants/theme';
 import { useDevice } from '@/hooks/useDevice';
@@ -30,7 +30,7 @@ export function MapActionBar({
   const { bottom } = useSafeAreaInsets();
   const { isArSupported } = useDevice();
   return (
-    <PassThroughView
+    <BottomBar
       className="absolute inset-x-3 bottom-0 flex-row items-end gap-2"
       style={{ paddingBottom: bottom + 12 }}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
@@ -61,6 +61,6 @@ export function MapActionBar({
           onPress={onOpenAr}
         />
       )}
-    </PassThroughView>
+    </BottomBar>
   );
 }

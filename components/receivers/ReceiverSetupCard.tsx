@@ -34,6 +34,7 @@ export function ReceiverSetupCard({
   return (
     <Card className="gap-3">
       <LengthField
+        variant="setting"
         label={t('positioning.setup.antennaHeight')}
         hint={t('positioning.setup.antennaHint')}
         valueM={receiver.antennaHeightM}

@@ -28,6 +28,7 @@ export function CameraSection({ onOpenGuide }: { onOpenGuide(): void }): ReactEl
     <Section title={t('settings.camera.title')}>
       <Card className="gap-3">
         <LengthField
+          variant="setting"
           label={t('settings.camera.height')}
           hint={t('settings.camera.heightHint')}
           valueM={settings.cameraHeightM}
@@ -38,16 +39,20 @@ export function CameraSection({ onOpenGuide }: { onOpenGuide(): void }): ReactEl
           <ListRow
             title={t('settings.camera.fieldOfView')}
             subtitle={t('settings.camera.fieldOfViewHint')}
-            trailing={<Text variant="monoBold">{adjustmentText}</Text>}
           />
-          <Slider
-            label={t('settings.camera.fieldOfView')}
-            value={adjustmentDeg}
-            valueText={adjustmentText}
-            range={FIELD_OF_VIEW_ADJUSTMENT_RANGE_DEG}
-            step={1}
-            onChange={(fieldOfViewAdjustmentDeg) => updateSettings({ fieldOfViewAdjustmentDeg })}
-          />
+          <View className="flex-row items-center gap-1">
+            <Slider
+              label={t('settings.camera.fieldOfView')}
+              value={adjustmentDeg}
+              valueText={adjustmentText}
+              range={FIELD_OF_VIEW_ADJUSTMENT_RANGE_DEG}
+              step={1}
+              onChange={(fieldOfViewAdjustmentDeg) => updateSettings({ fieldOfViewAdjustmentDeg })}
+            />
+            <Text variant="monoBold" className="min-w-10 text-right">
+              {adjustmentText}
+            </Text>
+          </View>
         </View>
         <SwitchRow
           label={t('settings.camera.photoOverlay')}

@@ -25,6 +25,7 @@ export function MeasurementSection(): ReactElement {
           onChange={(units) => updateSettings({ units })}
         />
         <LengthField
+          variant="setting"
           label={t('settings.measurements.depth')}
           hint={t('settings.measurements.depthHint')}
           valueM={settings.defaultDepthOffsetM}
@@ -32,6 +33,7 @@ export function MeasurementSection(): ReactElement {
           onChange={(defaultDepthOffsetM) => updateSettings({ defaultDepthOffsetM })}
         />
         <LengthField
+          variant="setting"
           label={t('settings.measurements.tolerance')}
           hint={t('settings.measurements.toleranceHint')}
           valueM={settings.asBuiltToleranceM}

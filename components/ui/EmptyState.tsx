@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useFontScale';
+
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,10 +23,15 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="w-full max-w-md grow items-center justify-center gap-3 self-center p-4">
-      <View className="mb-2 h-28 w-28 items-center justify-center rounded-[38px] bg-panel">
-        <Icon name={icon} size={52} color="heading" />
+    <View
+      className={`w-full grow items-center justify-center gap-3 self-center ${hasLargeText ? 'max-w-xl' : 'max-w-md p-4'}`}
+    >
+      <View
+        className={`items-center justify-center bg-panel ${hasLargeText ? 'h-14 w-14 rounded-tile' : 'mb-2 h-28 w-28 rounded-[38px]'}`}
+      >
+        <Icon name={icon} size={hasLargeText ? 30 : 52} color="heading" />
       </View>
       <Text role="heading" variant="title" className="text-center">
         {title}

@@ -9,14 +9,12 @@ import { parseLength } from '@/domain/units/parseLength';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { Text } from './Text';
-import { TextField } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
-interface LengthFieldProps {
-  label: string;
+interface LengthFieldProps extends Pick<TextFieldProps, 'label' | 'hint' | 'variant'> {
   valueM: number;
   rangeM: NumberRange;
   onChange(valueM: number): void;
-  hint?: string;
 }
 
 interface Edit {

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 /** A layout container over the camera or a map. Touches between its children reach what is below. */
-export function PassThroughView({ style, ...props }: ViewProps): ReactElement {
+export function PassThroughView({
+  style,
+  ...props
+}: ComponentPropsWithRef<typeof View>): ReactElement {
   return <View style={[styles.passThrough, style]} {...props} />;
 }
 

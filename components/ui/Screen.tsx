@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
+import { BottomBar } from './BottomBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useBottomInsetPx } from './useBottomInsetPx';
 
@@ -52,10 +53,10 @@ export function ScreenBody({ children, isWide = false }: ScreenBodyProps): React
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = useBottomInsetPx();
   return (
-    <View className="border-t border-secondary bg-surface" style={{ paddingBottom }}>
+    <BottomBar className="border-t border-secondary bg-surface" style={{ paddingBottom }}>
       <View className="w-full max-w-2xl flex-row items-center gap-3 self-center px-4 py-3">
         {children}
       </View>
-    </View>
+    </BottomBar>
   );
 }

@@ -13,12 +13,19 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, SHADOWS, SIDE_PANEL_MARGIN_PX, SIDE_PANEL_WIDTH_PX } from '@/constants/theme';
+import {
+  COLORS,
+  SHADOWS,
+  SIDE_PANEL_MARGIN_PX,
+  SIDE_PANEL_WIDTH_PX,
+  TABLET_MIN_WIDTH_PX,
+} from '@/constants/theme';
 import { useServices } from '@/hooks/useAppScope';
-import { useIsScreenVisible, useIsTablet } from '@/hooks/useDevice';
+import { useHasSidePanels, useIsScreenVisible } from '@/hooks/useDevice';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useHasLargeText } from '@/hooks/useFontScale';
 
+import { BottomBar } from './BottomBar';
 import { IconButton } from './IconButton';
 import { SheetTitle, type SheetTitleProps } from './SheetTitle';
 import { useBottomInsetPx } from './useBottomInsetPx';
@@ -26,6 +33,8 @@ import { useSheetDrag } from './useSheetDrag';
 
 /** Keeps the AR status bar visible above the tallest sheet. */
 const TOP_CLEARANCE_PX = 84;
+/** On a taller screen, the extra height goes to the view. */
+const MAX_PHONE_HEIGHT_PX = 960;
 
 /** Lets a screen keep its own content clear of whichever sheet is open. */
 export const SheetLayoutContext = createContext<ViewProps['onLayout']>(undefined);
@@ -44,7 +53,7 @@ interface SheetProps extends SheetTitleProps {
 }
 
 /**
- * A bottom sheet on a phone and a side panel on a tablet. It is open while mounted, as the last
+ * A bottom sheet, or a side panel on a tablet in landscape. It is open while mounted, as the last
  * child of a screen, and leaves the rest of that screen visible and usable.
  */
 export function Sheet({
@@ -62,7 +71,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const bottomInsetPx = useBottomInsetPx();
   const { height } = useWindowDimensions();
-  const isTablet = useIsTablet();
+  const isSidePanel = useHasSidePanels();
   // A large title would leave little room for the content, so it scrolls with it.
   const isTitleScrolling = useHasLargeText() && !hasList;
   const isVisible = useIsScreenVisible();
@@ -77,7 +86,7 @@ export function Sheet({
     if (isVisible) return system.interceptBackButton(onClose);
   }, [system, isVisible, onClose]);
 
-  const layoutStyle = isTablet
+  const layoutStyle = isSidePanel
     ? [
         styles.sidePanel,
         {
@@ -85,7 +94,13 @@ export function Sheet({
           marginRight: insets.right + SIDE_PANEL_MARGIN_PX,
         },
       ]
-    : { maxHeight: height * maxHeightRatio, paddingBottom: bottomInsetPx };
+    : [
+        styles.bottomSheet,
+        {
+          maxHeight: Math.min(height, MAX_PHONE_HEIGHT_PX) * maxHeightRatio,
+          paddingBottom: bottomInsetPx,
+        },
+      ];
 
   const titleRow = <SheetTitle title={title} headerAction={headerAction} />;
 
@@ -124,15 +139,15 @@ export function Sheet({
           </ScrollView>
         )}
         {footer ? (
-          <View className="flex-row gap-3 border-t border-secondary px-[18px] py-2.5">
+          <BottomBar className="flex-row gap-3 border-t border-secondary px-[18px] py-2.5">
             {footer}
-          </View>
+          </BottomBar>
         ) : null}
         <IconButton
           icon="close"
           label={t('common.close')}
           onPress={onClose}
-          className="absolute right-1.5 top-[15px] rounded-full bg-surface"
+          className={`absolute right-1.5 top-[15px] rounded-full ${isTitleScrolling ? 'bg-panel' : 'bg-surface'}`}
         />
       </Animated.View>
     </KeyboardAvoidingView>
@@ -154,6 +169,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 26,
     borderTopRightRadius: 26,
   },
+  bottomSheet: { alignSelf: 'center', width: '100%', maxWidth: TABLET_MIN_WIDTH_PX },
   sidePanel: {
     alignSelf: 'flex-end',
     width: SIDE_PANEL_WIDTH_PX,

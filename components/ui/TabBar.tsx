@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
+import { BottomBar } from './BottomBar';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,7 +30,10 @@ export function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): ReactEle
   const insets = useSafeAreaInsets();
   const classes = LAYOUT_CLASSES[useHasLargeTextOnPhone() ? 'twoRows' : 'oneRow'];
   return (
-    <View className="border-t border-secondary bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <BottomBar
+      className="border-t border-secondary bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
       <View role="tablist" className="w-full max-w-2xl flex-row flex-wrap self-center">
         {tabs.map(({ label, icon }, index) => {
           const isSelected = index === selectedIndex;
@@ -55,6 +59,6 @@ export function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): ReactEle
           );
         })}
       </View>
-    </View>
+    </BottomBar>
   );
 }

@@ -5,7 +5,6 @@ import { COLORS, MAX_FONT_SCALE, type ColorToken } from '@/constants/theme';
 import { joinNumbersToUnits } from '@/lib/format/nonBreakingUnits';
 
 const VARIANT_CLASSES = {
-  display: 'font-display text-[36px] leading-[46px]',
   title: 'font-display text-[20px] leading-[28px]',
   label: 'font-display text-[15px] leading-[20px]',
   heading: 'font-body-bold text-[20px] leading-[25px]',

@@ -1,15 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE, SHADOWS } from '@/constants/theme';
 
 import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
 import { LiveText } from './LiveText';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
+  /** `setting` matches the rows of a card, and `floating` the buttons over a map. */
+  variant?: 'form' | 'setting' | 'floating';
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   /** For a long value without line breaks: the field grows instead of scrolling sideways. */
@@ -31,7 +33,7 @@ function getBorderClass(hasError: boolean, isFocused: boolean): string {
 function getHeightClass(isWrapped: boolean, isMultiline = false): string {
   // iOS draws multiline text from the top, so only the padding can centre its first line.
   if (isWrapped) return 'min-h-12 py-3';
-  return isMultiline ? 'min-h-[88px] py-2.5' : 'min-h-12 py-2.5';
+  return isMultiline ? 'min-h-[88px] py-2.5' : 'min-h-12 py-[3px]';
 }
 
 function createWrappedProps({ onChangeText }: TextInputProps): TextInputProps {
@@ -46,6 +48,7 @@ function createWrappedProps({ onChangeText }: TextInputProps): TextInputProps {
 
 export function TextField({
   label,
+  variant = 'form',
   isLabelHidden = false,
   isWrapped = false,
   icon,
@@ -59,15 +62,16 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const labelProps: TextProps =
+    variant === 'setting' ? { variant: 'bodyBold' } : { variant: 'label', color: 'heading' };
+  const isFloating = variant === 'floating';
+  const shapeClass = isFloating ? 'min-h-14 justify-center rounded-tile' : 'rounded-control';
   return (
     <View className={`gap-1.5 ${className}`}>
-      {!isLabelHidden && (
-        <Text variant="label" color="heading">
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <Text {...labelProps}>{label}</Text>}
       <View
-        className={`rounded-control border bg-input ${getBorderClass(Boolean(error), isFocused)}`}
+        className={`border bg-input ${shapeClass} ${getBorderClass(Boolean(error), isFocused)}`}
+        style={isFloating ? SHADOWS.floating : undefined}
       >
         {header}
         <View className="flex-row items-center gap-2 pl-3">

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -12,8 +12,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
-/** Places the toast below the header and the AR status bar, clear of sheets and the keyboard. */
-const TOP_OFFSET_PX = 78;
+const MARGIN_PX = 10;
 
 const ICON_BY_TONE = {
   success: { name: 'checkmark-circle', color: 'overlay-positive' },
@@ -21,8 +20,9 @@ const ICON_BY_TONE = {
   error: { name: 'alert-circle', color: 'overlay-negative' },
 } as const;
 
+/** Shows the toast at the bottom, where it covers no warning, above any `BottomBar` or keyboard. */
 export function ToastHost(): ReactElement | null {
-  const { toast, dismissToast } = useStore(useAppScope().feedbackStore);
+  const { toast, toastClearancePx, dismissToast } = useStore(useAppScope().feedbackStore);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -34,10 +34,12 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const { message, tone, action } = toast;
+  const keyboard = Keyboard.isVisible() ? Keyboard.metrics() : undefined;
+  const systemInsetPx = insets.bottom + (keyboard?.height ?? 0);
   return (
     <PassThroughView
       className="absolute inset-x-3 items-center"
-      style={{ top: insets.top + TOP_OFFSET_PX }}
+      style={{ bottom: Math.max(toastClearancePx, systemInsetPx) + MARGIN_PX }}
     >
       <View className="w-full max-w-md flex-row rounded-card bg-text" style={SHADOWS.floating}>
         <Touchable
