@@ -16,9 +16,10 @@ import { usePositionNotices } from './usePositionNotices';
 
 /** Holds what the status bar leaves out with large text. */
 function useSourceNotices(): Notice[] {
-  const { sourceText, detailText } = usePositionSummary();
+  const { sourceText, headingText } = usePositionSummary();
   if (!useHasLargeTextOnPhone()) return [];
-  return [{ severity: 'status', icon: 'locate-outline', message: `${sourceText}\n${detailText}` }];
+  const message = headingText ? `${sourceText} · ${headingText}` : sourceText;
+  return [{ severity: 'status', icon: 'locate-outline', message }];
 }
 
 interface ArNoticesProps {
@@ -31,10 +32,10 @@ interface ArNoticesProps {
 export function ArNotices({ webMapId, layerData, isSheetOpen }: ArNoticesProps): ReactElement {
   const notices = [
     ...usePositionNotices(),
-    ...useSourceNotices(),
     ...useOfflineNotices({ webMapId, ...layerData }),
     ...useAlignmentNotices(webMapId),
     ...useCalibrationNotices(),
+    ...useSourceNotices(),
   ];
   const noticeStack = <NoticeStack notices={notices} isViewSmall={isSheetOpen} />;
 

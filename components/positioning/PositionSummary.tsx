@@ -17,7 +17,7 @@ const DOT_CLASS_BY_LEVEL = {
  * has room for only the horizontal accuracy.
  */
 export function PositionSummary(): ReactElement {
-  const { level, sourceText, accuracyText, detailText } = usePositionSummary();
+  const { level, sourceText, accuracyText, headingText } = usePositionSummary();
   const isBrief = useHasLargeTextOnPhone();
   return (
     <View accessible className="flex-row items-center gap-2 py-1">
@@ -29,7 +29,7 @@ export function PositionSummary(): ReactElement {
           </Text>
         )}
         <Text variant={isBrief ? 'captionBold' : 'caption'} color="on-overlay">
-          {isBrief ? accuracyText : detailText}
+          {isBrief || !headingText ? accuracyText : `${accuracyText} · ${headingText}`}
         </Text>
       </View>
     </View>

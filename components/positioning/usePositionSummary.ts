@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { isAccuracyLow } from '@/domain/positioning/uncertainty';
+import { computeMapUncertaintyM } from '@/domain/measurement/viewpoint';
+import { isHeadingAccuracyLow } from '@/domain/positioning/uncertainty';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import {
@@ -10,33 +11,42 @@ import {
   describeHeadingAccuracy,
 } from '@/lib/positioning/describeFix';
 
+/** About the width of a trench. Only a corrected receiver with a datum offset achieves it. */
+const MAX_ACCURATE_UNCERTAINTY_M = 1;
+
 interface PositionSummaryParts {
   level: 'accurate' | 'approximate' | 'unknown';
   sourceText: string;
   accuracyText: string;
-  /** `accuracyText` with the heading accuracy, when there is a fix. */
-  detailText: string;
+  /** Null without a fix. */
+  headingText: string | null;
 }
 
 export function usePositionSummary(): PositionSummaryParts {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return usePositionValue(
-    useShallow(({ fix, position, headingAccDeg }): PositionSummaryParts => {
+    useShallow(({ fix, position, headingDeg, headingAccDeg }): PositionSummaryParts => {
       if (!fix) {
         return {
           level: position ? 'approximate' : 'unknown',
           sourceText: t(position ? 'positioning.summary.demo' : 'positioning.summary.waiting'),
           accuracyText: t('positioning.quality.none'),
-          detailText: t('positioning.quality.none'),
+          headingText: null,
         };
       }
-      const accuracyText = describeFixAccuracy(fix, formatter);
+      const hasHeading = headingDeg !== null;
+      const isAccurate =
+        hasHeading &&
+        !isHeadingAccuracyLow(headingAccDeg) &&
+        computeMapUncertaintyM(fix) <= MAX_ACCURATE_UNCERTAINTY_M;
       return {
-        level: isAccuracyLow(fix.hAccM) ? 'approximate' : 'accurate',
+        level: isAccurate ? 'accurate' : 'approximate',
         sourceText: describeFixSource(fix),
-        accuracyText,
-        detailText: `${accuracyText} · ${describeHeadingAccuracy(headingAccDeg)}`,
+        accuracyText: describeFixAccuracy(fix, formatter),
+        headingText: hasHeading
+          ? describeHeadingAccuracy(headingAccDeg)
+          : t('positioning.noHeading'),
       };
     }),
   );

@@ -4,6 +4,7 @@ const LINEAR_95_FACTOR = 1.96;
 /** At this error an asset can lie a whole distance to either side, so more adds nothing. */
 const MAX_HEADING_UNCERTAINTY_DEG = 90;
 const LOW_ACCURACY_THRESHOLD_M = 5;
+const LOW_HEADING_ACCURACY_THRESHOLD_DEG = 15;
 
 /** Returns the radius that holds the true position 95% of the time. */
 export function computePositionUncertaintyM(hAccM: number): number {
@@ -22,4 +23,8 @@ export function computeHeadingUncertaintyDeg(headingAccDeg: number | null | unde
 
 export function isAccuracyLow(hAccM: number): boolean {
   return hAccM > LOW_ACCURACY_THRESHOLD_M;
+}
+
+export function isHeadingAccuracyLow(headingAccDeg: number | null): boolean {
+  return headingAccDeg === null || headingAccDeg > LOW_HEADING_ACCURACY_THRESHOLD_DEG;
 }

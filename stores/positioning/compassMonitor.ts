@@ -1,3 +1,4 @@
+import { isHeadingAccuracyLow } from '@/domain/positioning/uncertainty';
 import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/subscription';
 
@@ -7,7 +8,6 @@ export interface CompassMonitor {
   isCalibrationNeeded(): boolean;
 }
 
-const MAX_HEADING_ACCURACY_DEG = 15;
 /** Both systems report a poor level for a moment after the compass starts. */
 const POOR_ACCURACY_DURATION_MS = 3000;
 
@@ -18,7 +18,7 @@ export function createCompassMonitor({ location, clock }: Services): CompassMoni
   return {
     watchCompass() {
       const unsubscribe = location.watchHeadingAccuracy((headingAccDeg) => {
-        const isPoor = headingAccDeg === null || headingAccDeg > MAX_HEADING_ACCURACY_DEG;
+        const isPoor = isHeadingAccuracyLow(headingAccDeg);
         accuracyDeg = headingAccDeg;
         poorSinceMs = isPoor ? Math.min(poorSinceMs, clock.getMonotonicMs()) : Infinity;
       });

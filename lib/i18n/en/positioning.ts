@@ -9,6 +9,7 @@ export const positioning = {
   },
   estimatedAccuracy: '{{accuracy}} (estimated)',
   headingAccuracy: 'heading ~{{degrees}}°',
+  noHeading: 'no heading',
   headingUnknown: 'heading unsure',
   shift: 'E {{east}} · N {{north}} · Up {{up}}',
   summary: {
@@ -43,8 +44,8 @@ export const positioning = {
       west: 'W',
       up: 'Up',
       down: 'Down',
-      left: 'Left',
-      right: 'Right',
+      left: 'Turn',
+      right: 'Turn',
     },
     keys: {
       north: 'Move north',
