@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { WebMapScreen } from '@/components/map2d/WebMapScreen';
 import { AreaPicker } from '@/components/offline/AreaPicker';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -12,10 +13,11 @@ export function DownloadAreaScreen({
 }: StackScreenProps<'DownloadArea'>): ReactElement {
   const { t } = useTranslation();
   const { webMapId, extent } = route.params;
+  const hasLargeText = useHasLargeTextOnPhone();
   return (
     <WebMapScreen
       webMapId={webMapId}
-      title={t('offline.area.title')}
+      title={t(hasLargeText ? 'offline.area.briefTitle' : 'offline.area.title')}
       onBack={navigation.goBack}
       renderMap={(map) => (
         <AreaPicker

@@ -4,14 +4,13 @@ import { View } from 'react-native';
 
 import { LayerList } from '@/components/layers/LayerList';
 import { LayerSettingsSheet } from '@/components/layerSettings/LayerSettingsSheet';
+import { MapDetailSkeleton } from '@/components/maps/MapDetailSkeleton';
 import { MapThumbnail } from '@/components/maps/MapThumbnail';
 import { OpenMapButtons } from '@/components/maps/OpenMapButtons';
 import { WebMapUnavailable } from '@/components/maps/WebMapUnavailable';
 import { OfflineSection } from '@/components/offline/OfflineSection';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
-import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { Text } from '@/components/ui/Text';
 import { useIsTablet } from '@/hooks/useDevice';
 import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
@@ -41,10 +40,7 @@ export function MapDetailScreen({
       <Screen title={headerTitle} onBack={navigation.goBack}>
         <ScreenBody isWide>
           {webMap.status === 'loading' ? (
-            <Columns
-              first={<SkeletonCards cardCount={2} />}
-              second={<SkeletonCards cardCount={4} />}
-            />
+            <MapDetailSkeleton />
           ) : (
             <WebMapUnavailable webMap={webMap} />
           )}
@@ -64,11 +60,14 @@ export function MapDetailScreen({
       )}
       {isTitleInBody && <Text variant="heading">{title}</Text>}
       <OpenMapButtons
+        hasLayers={layers.length > 0}
         onOpenAr={() => navigation.navigate('ArView', { webMapId })}
         onOpen2d={() => navigation.navigate('Map2d', { webMapId })}
       />
       <OfflineSection
         webMapId={webMapId}
+        hasLayers={layers.length > 0}
+
         onDownload={() => navigation.navigate('DownloadArea', { webMapId })}
         onShowArea={(extent) => navigation.navigate('Map2d', { webMapId, extent })}
       />

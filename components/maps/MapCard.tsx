@@ -23,11 +23,11 @@ export function MapCard({ map, onPress }: { map: LibraryMap; onPress(): void }):
   const isStacked = useIsTablet() || hasLargeText;
   return (
     <Card onPress={onPress} className="grow gap-3">
-      {isStacked && <MapThumbnail map={map} className="h-44" />}
+      {isStacked && <MapThumbnail map={map} className={hasLargeText ? 'h-28' : 'h-44'} />}
       <View className="flex-row items-center gap-3">
         {!isStacked && <MapThumbnail map={map} className="h-[88px] w-[88px]" />}
         <View className="flex-1 gap-0.5">
-          <Text variant="heading" numberOfLines={3}>
+          <Text variant="heading" numberOfLines={hasLargeText ? undefined : 3}>
             {map.title}
           </Text>
           <Caption>

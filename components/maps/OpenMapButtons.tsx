@@ -7,17 +7,23 @@ import { Caption } from '@/components/ui/Caption';
 import { useDevice } from '@/hooks/useDevice';
 
 interface OpenMapButtonsProps {
+  hasLayers: boolean;
   onOpenAr(): void;
   onOpen2d(): void;
 }
 
-export function OpenMapButtons({ onOpenAr, onOpen2d }: OpenMapButtonsProps): ReactElement {
+export function OpenMapButtons({
+  hasLayers,
+  onOpenAr,
+  onOpen2d,
+}: OpenMapButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { isArSupported } = useDevice();
+  const canOpenAr = isArSupported && hasLayers;
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-3">
-        {isArSupported && (
+        {canOpenAr && (
           <Button
             label={t('maps.openAr')}
             icon="scan-outline"
@@ -28,7 +34,7 @@ export function OpenMapButtons({ onOpenAr, onOpen2d }: OpenMapButtonsProps): Rea
         <Button
           label={t('maps.open2d')}
           icon="map-outline"
-          variant={isArSupported ? 'secondary' : 'primary'}
+          variant={canOpenAr ? 'secondary' : 'primary'}
           onPress={onOpen2d}
           className="grow"
         />

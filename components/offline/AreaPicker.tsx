@@ -1,25 +1,25 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createExtentOutline } from '@/components/map2d/highlights';
 import { MapControls } from '@/components/map2d/MapControls';
 import { PlaceSearch } from '@/components/map2d/PlaceSearch';
 import { PlanPane } from '@/components/map2d/PlanPane';
 import { Button } from '@/components/ui/Button';
-import { Caption } from '@/components/ui/Caption';
-import { ScreenFooter } from '@/components/ui/Screen';
+import { useBottomInsetPx } from '@/components/ui/useBottomInsetPx';
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
 import type { PackageRefusal } from '@/domain/offline/packageLimits';
 import { useAreaDownload } from '@/hooks/useAreaDownload';
+import { useHasSidePanels } from '@/hooks/useDevice';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useMapContent } from '@/hooks/useMapContent';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeFailure } from '@/lib/offline/describePackage';
 
-import { AreaNotice } from './AreaNotice';
-import { AreaSummary } from './AreaSummary';
+import { AreaPanel } from './AreaPanel';
+import { AreaStatus } from './AreaStatus';
 import { SelectionFrame } from './SelectionFrame';
 
 /** A day's work on foot. */
@@ -36,6 +36,8 @@ export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps)
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { showToast } = useFeedback();
+  const hasSidePanel = useHasSidePanels();
+  const bottomInsetPx = useBottomInsetPx();
   const content = useMapContent({ map, requestedExtent, focusRadiusM: FOCUS_RADIUS_M });
   const { store, downloadedExtents } = content;
   const { estimate, isStarting, startDownload } = useAreaDownload(map.id, store, showResult);
@@ -49,27 +51,22 @@ export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps)
   }
 
   return (
-    <View className="flex-1">
-      <PlanPane
-        content={content}
-        selection={null}
-        annotations={outlines}
-        bottomInsetPx={0}
-        controls={<MapControls store={store} prefersRow />}
-      >
-        <SelectionFrame store={store} isRefused={isRefused} />
-      </PlanPane>
-      <ScreenFooter>
-        <View className="flex-1 gap-2">
-          {/* A height that followed the text would resize the map, and so change the area. */}
-          <View className="h-[116px]">
-            <ScrollView persistentScrollbar>
-              <AreaSummary estimate={estimate} />
-              <Caption className="mt-2 text-center">
-                {t(outlines.length > 0 ? 'offline.area.existingHint' : 'offline.area.hint')}
-              </Caption>
-            </ScrollView>
-          </View>
+    <View className={`flex-1 ${hasSidePanel ? 'flex-row' : ''}`}>
+      <View className="flex-1">
+        <PlanPane
+          content={content}
+          selection={null}
+          annotations={outlines}
+          bottomInsetPx={hasSidePanel ? bottomInsetPx : 0}
+          controls={<MapControls store={store} prefersRow />}
+        >
+          <SelectionFrame store={store} isRefused={isRefused} />
+        </PlanPane>
+        <PlaceSearch store={store} />
+      </View>
+      <AreaPanel
+        status={<AreaStatus estimate={estimate} content={content} />}
+        button={
           <Button
             icon="cloud-download-outline"
             label={t('offline.area.start')}
@@ -77,11 +74,8 @@ export function AreaPicker({ map, requestedExtent, onStarted }: AreaPickerProps)
             isDisabled={isRefused || estimate.status !== 'ready'}
             onPress={startDownload}
           />
-        </View>
-      </ScreenFooter>
-      <PlaceSearch store={store}>
-        <AreaNotice estimate={estimate} content={content} />
-      </PlaceSearch>
+        }
+      />
     </View>
   );
 }

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatRow, StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
 import { MAX_PACKAGE_AREA_KM2 } from '@/domain/offline/packageLimits';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import type { PackageEstimateResult } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
 
@@ -19,6 +21,14 @@ export function AreaSummary({ estimate }: { estimate: PackageEstimateResult }): 
           }),
         }
       : { value: null, detail: t(`offline.area.estimate.${estimate.status}`) };
+  if (useHasLargeTextOnPhone()) {
+    return (
+      <Text
+        variant="bodyBold"
+        className="text-center"
+      >{`${formatArea(estimate.areaKm2)} · ${size.value ?? size.detail}`}</Text>
+    );
+  }
   return (
     <StatRow>
       <StatTile

@@ -16,6 +16,7 @@ import { PackageCard } from './PackageCard';
 
 interface OfflineSectionProps {
   webMapId: string;
+  hasLayers: boolean;
   onDownload(): void;
   onShowArea(extent: Extent): void;
 }
@@ -23,14 +24,16 @@ interface OfflineSectionProps {
 /** A map's downloaded areas, and the way to add one. */
 export function OfflineSection({
   webMapId,
+  hasLayers,
   onDownload,
   onShowArea,
-}: OfflineSectionProps): ReactElement {
+}: OfflineSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { isOnline } = useDevice();
   const isDemo = useIsDemo();
   const packages = useOfflinePackages(webMapId);
 
+  if (!hasLayers && packages.length === 0) return null;
   if (isDemo) {
     return (
       <Card>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -17,6 +18,7 @@ import { useFormatter } from '@/hooks/useSettings';
 import {
   convertToPercent,
   describeContents,
+  listOmissionNotes,
   listPackageNotes,
 } from '@/lib/offline/describePackage';
 
@@ -89,6 +91,7 @@ export function PackageCard({
           {notes.join('\n')}
         </Text>
       )}
+      {copy && listOmissionNotes(copy).map((note) => <Banner key={note} message={note} />)}
       <View className="flex-row flex-wrap gap-2.5">
         <PackageButtons offlinePackage={offlinePackage} onShow={onShow} />
       </View>

@@ -1,5 +1,5 @@
 import { computeAreaKm2 } from '@/domain/geodesy/extents';
-import type { OfflinePackage, PackageFailure } from '@/domain/offline/offlinePackage';
+import type { OfflinePackage, PackageCopy, PackageFailure } from '@/domain/offline/offlinePackage';
 
 import { describeError } from '../describeError';
 import type { Formatter } from '../format/formatter';
@@ -54,12 +54,18 @@ export function listPackageNotes(
   if (copy && status !== 'ready') {
     notes.push(i18n.t(status === 'stale' ? 'offline.card.stale' : 'offline.card.previousCopy'));
   }
-  if (copy?.deniedLayerNames.length) {
+  return notes;
+}
+
+/** Names the layers that `copy` lacks, by cause. */
+export function listOmissionNotes(copy: PackageCopy): string[] {
+  const notes: string[] = [];
+  if (copy.deniedLayerNames.length > 0) {
     notes.push(
       i18n.t('offline.card.deniedLayers', { layerNames: copy.deniedLayerNames.join(', ') }),
     );
   }
-  if (copy?.unavailableLayerNames.length) {
+  if (copy.unavailableLayerNames.length > 0) {
     const layerNames = copy.unavailableLayerNames.join(', ');
     notes.push(i18n.t('offline.card.unavailableLayers', { layerNames }));
   }

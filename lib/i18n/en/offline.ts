@@ -50,6 +50,7 @@ export const offline = {
   },
   area: {
     title: 'Download area',
+    briefTitle: 'Download',
     hint: 'Move the map to frame your work.',
     area: 'Area',
     areaLimit: 'Limit {{area}}',
@@ -65,7 +66,7 @@ export const offline = {
     estimateFailed: 'Cannot estimate the size. {{cause}}',
     empty: 'This map has no assets inside the frame.',
     existingHint: 'Dashed outlines are already downloaded.',
-    partialPreview: 'Zoom in to see everything. The download includes it all.',
+    partialPreview: 'The download holds more than is drawn here.',
     include: 'Include',
     shrink: 'Shrink',
     start: 'Download',

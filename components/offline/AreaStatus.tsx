@@ -2,23 +2,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { Caption } from '@/components/ui/Caption';
 import type { MapContent } from '@/hooks/useMapContent';
 import { usePackageActions, type PackageEstimateResult } from '@/hooks/useOfflinePackages';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeFailure } from '@/lib/offline/describePackage';
 
+import { AreaSummary } from './AreaSummary';
 import { ExcludeLayerButton } from './ExcludeLayerButton';
 
 /** Leaves the shrunken area clear of the limit despite the basemap's rounding of its zoom. */
 const SHRINK_TARGET_RATIO = 0.98;
 
-interface AreaNoticeProps {
+interface AreaStatusProps {
   estimate: PackageEstimateResult;
   content: MapContent;
 }
 
-/** The most important thing to know about the framed area, if there is anything. */
-export function AreaNotice({ estimate, content }: AreaNoticeProps): ReactElement | null {
+function selectHint({
+  needsZoom,
+  downloadedExtents,
+}: MapContent): 'partialPreview' | 'existingHint' | 'hint' {
+  if (needsZoom) return 'partialPreview';
+  return downloadedExtents.length > 0 ? 'existingHint' : 'hint';
+}
+
+/** Why the framed area cannot be downloaded, or else what it holds. */
+export function AreaStatus({ estimate, content }: AreaStatusProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { includeAllLayers } = usePackageActions();
@@ -59,11 +69,20 @@ export function AreaNotice({ estimate, content }: AreaNoticeProps): ReactElement
         estimate.retryEstimate();
       },
     };
-    return <Banner message={t('offline.card.unavailableLayers', { layerNames })} action={action} />;
+    return (
+      <>
+        <Banner message={t('offline.card.unavailableLayers', { layerNames })} action={action} />
+        <AreaSummary estimate={estimate} />
+      </>
+    );
   }
   if (estimate.status === 'ready' && estimate.featureCount === 0) {
     return <Banner message={t('offline.area.empty')} />;
   }
-  if (!content.needsZoom) return null;
-  return <Banner tone="neutral" icon="search-outline" message={t('offline.area.partialPreview')} />;
+  return (
+    <>
+      <AreaSummary estimate={estimate} />
+      <Caption className="text-center">{t(`offline.area.${selectHint(content)}`)}</Caption>
+    </>
+  );
 }
