@@ -7,28 +7,36 @@ import { isLayerComplete, type LayerData } from '@/domain/layers/layerData';
 
 interface CompletenessBadgeProps {
   layers: LayerData[];
+  /** Adds the word "layers", where there is room for it. */
+  isNamed: boolean;
   onPress(): void;
 }
 
 /** "5 of 7": how many layers are fully drawn, so that a missing layer never looks like a clear street. */
-export function CompletenessBadge({ layers, onPress }: CompletenessBadgeProps): ReactElement {
+export function CompletenessBadge({
+  layers,
+  isNamed,
+  onPress,
+}: CompletenessBadgeProps): ReactElement {
   const { t } = useTranslation();
   const counts = {
     completeCount: layers.filter(({ state }) => isLayerComplete(state)).length,
     layerCount: layers.length,
   };
   const isComplete = counts.layerCount > 0 && counts.completeCount === counts.layerCount;
+  const isLoading = layers.some(({ state }) => state.status === 'loading');
+  const countText = t(isNamed ? 'layers.namedCount' : 'layers.count', counts);
   return (
     <Touchable
       aria-label={t('layers.countLabel', counts)}
-      aria-busy={layers.some(({ state }) => state.status === 'loading')}
+      aria-busy={isLoading}
       onPress={() => onPress()}
       className="min-h-14 justify-center"
     >
       <Badge
-        label={t('layers.count', counts)}
+        label={isLoading ? t('layers.status.loading') : countText}
         tone={isComplete ? 'positive' : 'warning'}
-        icon={isComplete ? 'layers-outline' : 'warning-outline'}
+        icon="layers-outline"
       />
     </Touchable>
   );

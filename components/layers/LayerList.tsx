@@ -2,8 +2,8 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { useBottomInsetPx } from '@/components/ui/useBottomInsetPx';
 import type { MapLayer } from '@/domain/layers/mapLayer';
@@ -63,9 +63,15 @@ export function LayerList({ layers, header, ...actions }: LayerListProps): React
       ListHeaderComponent={
         <View className={`${COLUMN_CLASS} gap-4 pt-4`}>
           {header}
-          <Section title={t('layers.title')}>
-            {layers.length === 0 && <Banner message={t('layers.none')} />}
-          </Section>
+          {layers.length > 0 ? (
+            <Section title={t('layers.title')} />
+          ) : (
+            <EmptyState
+              icon="layers-outline"
+              title={t('layers.noneTitle')}
+              message={t('layers.none')}
+            />
+          )}
         </View>
       }
       windowSize={7}

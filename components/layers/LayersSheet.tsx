@@ -53,6 +53,11 @@ export function LayersSheet({
   const { t } = useTranslation();
   const layersFromTop = [...layers].reverse();
   const missingLayerNames = listMissingLayerNames(layersFromTop);
+  const failedLayers = layers.filter(({ state }) => state.status === 'failed');
+  const retryAction = {
+    label: t('layers.retryAll'),
+    onPress: () => failedLayers.forEach(({ layer }) => onRetryLayer(layer.id)),
+  };
   return (
     <Sheet title={t('layers.title')} onClose={onClose} maxHeightRatio={0.56} hasList>
       <FlatList
@@ -62,7 +67,11 @@ export function LayersSheet({
         ListHeaderComponent={
           missingLayerNames.length > 0 ? (
             <View className="mb-3">
-              <MissingLayersBanner isSummary layerNames={missingLayerNames} />
+              <MissingLayersBanner
+                isSummary
+                layerNames={missingLayerNames}
+                action={failedLayers.length > 0 ? retryAction : undefined}
+              />
             </View>
           ) : null
         }

@@ -11,7 +11,7 @@ const fetchedAt = new Date(Date.now() - 3 * 3_600_000).toISOString();
 function renderLayers(layers) {
   return renderInScope(
     <>
-      <CompletenessBadge layers={layers} onPress={jest.fn()} />
+      <CompletenessBadge isNamed={false} layers={layers} onPress={jest.fn()} />
       <LayersSheet layers={layers} onRetryLayer={jest.fn()} onClose={jest.fn()} />
     </>,
   );
@@ -20,7 +20,6 @@ function renderLayers(layers) {
 it.each([
   ['Complete', '1 of 1', { status: 'complete', fetchedAt }],
   ['Saved copy', '1 of 1', { status: 'cached', fetchedAt, hasRefreshFailed: false }],
-  ['Loading', '0 of 1', { status: 'loading', fetchedAt: null }],
   ['Partial', '0 of 1', { status: 'partial', fetchedAt, cause: 'missingGeometry' }],
   ['Failed', '0 of 1', { status: 'failed', fetchedAt: null }],
   ['Not downloaded', '0 of 1', { status: 'notDownloaded' }],
@@ -32,6 +31,14 @@ it.each([
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   expect(screen.getByText(expectedCount)).toBeOnTheScreen();
+});
+
+it('shows no count while a layer is loading', async () => {
+  await renderLayers([buildLayerData({ state: { status: 'loading', fetchedAt: null } })]);
+
+  expect(screen.getByRole('button', { name: '0 of 1 layers complete' })).toHaveTextContent(
+    /Loading$/,
+  );
 });
 
 it('gives the age of stored data', async () => {

@@ -7,7 +7,7 @@ import { useUserLocation } from '@/hooks/useUserLocation';
 import type { BasemapHandle } from '@/services/basemap/basemapService';
 
 import { createHighlights } from './highlights';
-import { SymbolIcon, UserIcon } from './mapIcons';
+import { PlaceIcon, SymbolIcon, UserIcon } from './mapIcons';
 import type { PaneProps } from './paneProps';
 import { usePickAtPosition } from './usePickAtPosition';
 
@@ -77,6 +77,8 @@ export function BasemapView({
       layerOpacities={layers.map(({ layer }) => layer.opacity)}
       highlights={highlights}
       userLocation={userLocation}
+      place={pane.place ?? null}
+      PlaceIcon={PlaceIcon}
       SymbolIcon={SymbolIcon}
       UserIcon={UserIcon}
       onLoad={() => setHasLoaded(true)}

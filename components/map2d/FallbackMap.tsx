@@ -9,6 +9,7 @@ import { createPlanCamera } from '@/scene/cameras/planCamera';
 
 import { LocationDot } from './LocationDot';
 import type { PaneProps } from './paneProps';
+import { PlacePin } from './PlacePin';
 import { usePickAtPosition } from './usePickAtPosition';
 import { usePlanGesture } from './usePlanGesture';
 
@@ -34,6 +35,7 @@ export function FallbackMap(pane: PaneProps): ReactElement {
           annotations={pane.annotations}
           readCamera={() => createPlanCamera(store.getState().viewport)}
         />
+        {pane.place && <PlacePin place={pane.place} store={store} />}
         <LocationDot
           isNorthUp
           cameraStores={[store]}

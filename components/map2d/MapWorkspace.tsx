@@ -8,11 +8,13 @@ import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
 import { useFieldTools } from '@/components/tools/useFieldTools';
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetLayoutContext } from '@/components/ui/Sheet';
+import { SIDE_PANEL_MARGIN_PX, SIDE_PANEL_WIDTH_PX } from '@/constants/theme';
 import type { Extent } from '@/contract/geometry';
 import type { WebMapRef } from '@/contract/maps';
 import type { Place } from '@/contract/places';
 import { computeVisibleExtent } from '@/domain/viewport/viewport';
 import { useAppScope } from '@/hooks/useAppScope';
+import { useHasSidePanels } from '@/hooks/useDevice';
 import { useMapContent } from '@/hooks/useMapContent';
 import type { SceneAnnotation } from '@/scene/annotations';
 
@@ -25,10 +27,11 @@ import { PerspectivePane } from './PerspectivePane';
 import { PlaceSearch } from './PlaceSearch';
 import { PlanPane } from './PlanPane';
 import { useGuidanceFraming } from './useGuidanceFraming';
-import { useMoveAboveSheet } from './useMoveAboveSheet';
+import { useUncoverPosition } from './useUncoverPosition';
 
 /** About a street's width on each side of the centre. */
 const FOCUS_RADIUS_M = 16;
+const SIDE_COLUMN_WIDTH_PX = SIDE_PANEL_WIDTH_PX + 2 * SIDE_PANEL_MARGIN_PX;
 
 interface MapWorkspaceProps {
   map: WebMapRef;
@@ -61,20 +64,29 @@ export function MapWorkspace({
   const { store, layers, downloadedExtents } = content;
   const tools = useFieldTools({ webMapId: map.id, layers, view: 'map' });
   if (tools.isOpen && sheet !== null) setSheet(null);
+  const isSheetOpen = sheet !== null || tools.isOpen;
+  // Over the split, a side panel would cover most of the 3D pane.
+  const hasSideColumn = useHasSidePanels() && isSplit && isSheetOpen;
 
   const annotations = useMemo((): SceneAnnotation[] => {
     const placeMarker: SceneAnnotation[] = place ? [{ style: 'marker', points: [place] }] : [];
     return [...downloadedExtents.map(createExtentOutline), ...placeMarker, ...tools.annotations];
   }, [downloadedExtents, place, tools.annotations]);
-  const pane = { content, annotations, selection: tools.selection, onPick: tools.showFeatures };
+  const pane = {
+    content,
+    annotations,
+    place,
+    selection: tools.selection,
+    onPick: tools.showFeatures,
+  };
 
   const { onTopLayout, onSheetLayout } = useGuidanceFraming(store, tools);
-  const moveAboveSheet = useMoveAboveSheet(store);
+  const uncoverPosition = useUncoverPosition(store);
   const isToolAtUser = tools.panel.type === 'crossSection' || tools.panel.type === 'boundary';
   useEffect(() => {
     const { position } = poseStore.getState();
-    if (isToolAtUser && position) moveAboveSheet(position);
-  }, [isToolAtUser, poseStore, moveAboveSheet]);
+    if (isToolAtUser && position) uncoverPosition(position);
+  }, [isToolAtUser, poseStore, uncoverPosition]);
 
   function openSheet(name: typeof sheet): void {
     tools.close();
@@ -89,52 +101,52 @@ export function MapWorkspace({
 
   return (
     <View className="flex-1">
-      <View className={`flex-1 gap-1 bg-header ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-        <PlanPane
-          {...pane}
-          bottomInsetPx={isSplit && !isLandscape ? 0 : barInsetPx}
-          controls={
-            <MapControls store={store}>
-              <IconButton
-                variant="floating"
-                icon="layers-outline"
-                label={t('layers.title')}
-                onPress={() => openSheet('layers')}
-              />
-            </MapControls>
-          }
-        />
-        {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}
-      </View>
-      <MapActionBar
-        isSplit={isSplit}
-        onSplitChange={setIsSplit}
-        onOpenTools={tools.showToolMenu}
-        onOpenAr={onOpenAr}
-        onHeightChange={setBarInsetPx}
-      />
-      <PlaceSearch
-        store={store}
-        isHalfWidth={isSplit && isLandscape}
-        onPlaceChange={setPlace}
-        action={
-          <IconButton
-            variant="floating"
-            icon="list-outline"
-            label={t('map2d.options.open')}
-            onPress={() => openSheet('options')}
+      <View className="flex-1" style={{ marginRight: hasSideColumn ? SIDE_COLUMN_WIDTH_PX : 0 }}>
+        <View className={`flex-1 gap-1 bg-header ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+          <PlanPane
+            {...pane}
+            bottomInsetPx={isSplit && !isLandscape ? 0 : barInsetPx}
+            controls={
+              !isSheetOpen && (
+                <MapControls store={store}>
+                  <IconButton
+                    variant="floating"
+                    icon="layers-outline"
+                    label={t('layers.title')}
+                    onPress={() => openSheet('layers')}
+                  />
+                </MapControls>
+              )
+            }
           />
-        }
-      >
-        <MapNotices
-          webMapId={map.id}
-          content={content}
-          isViewSmall={isSplit || sheet !== null || tools.isOpen}
-        />
-        <View className="-my-3 self-start" onLayout={onTopLayout}>
-          <CompletenessBadge layers={layers} onPress={() => openSheet('layers')} />
+          {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}
         </View>
-      </PlaceSearch>
+        <MapActionBar
+          isSplit={isSplit}
+          onSplitChange={setIsSplit}
+          onOpenTools={tools.showToolMenu}
+          onOpenAr={onOpenAr}
+          onHeightChange={setBarInsetPx}
+        />
+        <PlaceSearch
+          store={store}
+          isHalfWidth={isSplit && isLandscape}
+          onPlaceChange={setPlace}
+          action={
+            <IconButton
+              variant="floating"
+              icon="list-outline"
+              label={t('map2d.options.open')}
+              onPress={() => openSheet('options')}
+            />
+          }
+        >
+          <MapNotices webMapId={map.id} content={content} isViewSmall={isSplit || isSheetOpen} />
+          <View className="-my-3 self-start" onLayout={onTopLayout}>
+            <CompletenessBadge isNamed layers={layers} onPress={() => openSheet('layers')} />
+          </View>
+        </PlaceSearch>
+      </View>
       {sheet === 'layers' && (
         <LayersSheet
           layers={layers}

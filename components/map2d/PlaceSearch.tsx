@@ -6,6 +6,7 @@ import { PassThroughView } from '@/components/ui/PassThroughView';
 import { SearchField } from '@/components/ui/SearchField';
 import { SHADOWS } from '@/constants/theme';
 import type { Place } from '@/contract/places';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import type { ViewportStore } from '@/stores/viewportStore';
 
 import { PlaceResults } from './PlaceResults';
@@ -30,6 +31,7 @@ export function PlaceSearch({
   children,
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [text, setText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
 
@@ -41,6 +43,7 @@ export function PlaceSearch({
 
   function showPlace(place: Place): void {
     Keyboard.dismiss();
+    setText(place.name);
     setIsSearching(false);
     store.getState().showPosition(place, 'manual');
     onPlaceChange?.(place);
@@ -54,6 +57,8 @@ export function PlaceSearch({
         <SearchField
           label={t('map2d.search.label')}
           accessibilityHint={t('map2d.search.hint')}
+          placeholder={t(hasLargeText ? 'map2d.search.briefLabel' : 'map2d.search.label')}
+          variant="floating"
           value={text}
           onChangeText={startSearch}
           onSubmitEditing={() => startSearch(text)}

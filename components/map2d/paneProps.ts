@@ -1,3 +1,4 @@
+import type { Place } from '@/contract/places';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import type { MapContent } from '@/hooks/useMapContent';
 import type { SceneAnnotation } from '@/scene/annotations';
@@ -6,5 +7,7 @@ export interface PaneProps {
   content: MapContent;
   selection: LayerFeature | null;
   annotations: SceneAnnotation[];
+  /** The chosen search result. */
+  place?: Place | null;
   onPick?(hits: LayerFeature[]): void;
 }

@@ -6,7 +6,7 @@ import { pickAtPosition } from '@/domain/viewport/pickAtPosition';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import type { PaneProps } from './paneProps';
-import { useMoveAboveSheet } from './useMoveAboveSheet';
+import { useUncoverPosition } from './useUncoverPosition';
 
 /** Returns the handler of a tap on the ground, which the basemap and `FallbackMap` share. */
 export function usePickAtPosition({
@@ -17,7 +17,7 @@ export function usePickAtPosition({
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const { store, layers } = content;
-  const moveAboveSheet = useMoveAboveSheet(store);
+  const uncoverPosition = useUncoverPosition(store);
 
   return (position) => {
     Keyboard.dismiss();
@@ -28,6 +28,6 @@ export function usePickAtPosition({
     }
     onPick(result.hits);
     const opensSheet = result.hits.length > 0 && !selection;
-    if (opensSheet) moveAboveSheet(position);
+    if (opensSheet) uncoverPosition(position);
   };
 }

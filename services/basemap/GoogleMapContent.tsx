@@ -9,7 +9,14 @@ import { CENTER_ANCHOR, GoogleOverlays } from './GoogleOverlays';
 
 type ContentProps = Pick<
   BasemapProps,
-  'overlaysByLayer' | 'layerOpacities' | 'highlights' | 'userLocation' | 'SymbolIcon' | 'UserIcon'
+  | 'overlaysByLayer'
+  | 'layerOpacities'
+  | 'highlights'
+  | 'userLocation'
+  | 'place'
+  | 'SymbolIcon'
+  | 'UserIcon'
+  | 'PlaceIcon'
 > & { metersPerPx: number; isNorthUp: boolean };
 
 /** The time that a marker's view gets to lay out and to decode its picture. */
@@ -62,10 +69,31 @@ function UserGroup(props: ContentProps & { userLocation: UserLocation }): ReactE
   );
 }
 
-function HighlightGroup(props: ContentProps): ReactElement {
-  const { highlights, overlaysByLayer, userLocation, metersPerPx, SymbolIcon } = props;
-  const sharedProps = { metersPerPx, SymbolIcon, isTrackingIcon: useIsTrackingIcons() };
+function PlaceGroup(props: ContentProps): ReactElement {
+  const { place, PlaceIcon, overlaysByLayer, userLocation } = props;
+  const isTrackingIcon = useIsTrackingIcons();
   const userKey = userLocation?.headingDeg === null ? 'withoutHeading' : 'withHeading';
+  return (
+    <>
+      {place && (
+        <Marker
+          coordinate={{ latitude: place.lat, longitude: place.lon }}
+          anchor={CENTER_ANCHOR}
+          tappable={false}
+          tracksViewChanges={isTrackingIcon}
+          zIndex={overlaysByLayer.length}
+        >
+          <PlaceIcon />
+        </Marker>
+      )}
+      {userLocation && <UserGroup key={userKey} {...props} userLocation={userLocation} />}
+    </>
+  );
+}
+
+function HighlightGroup(props: ContentProps): ReactElement {
+  const { highlights, overlaysByLayer, place, metersPerPx, SymbolIcon } = props;
+  const sharedProps = { metersPerPx, SymbolIcon, isTrackingIcon: useIsTrackingIcons() };
   return (
     <>
       <GoogleOverlays
@@ -74,7 +102,7 @@ function HighlightGroup(props: ContentProps): ReactElement {
         zIndex={overlaysByLayer.length}
         {...sharedProps}
       />
-      {userLocation && <UserGroup key={userKey} {...props} userLocation={userLocation} />}
+      <PlaceGroup key={useIdentityKey(place)} {...props} />
     </>
   );
 }

@@ -25,9 +25,12 @@ export interface BasemapProps {
   /** Drawn above the layers: the selection, tool annotations and coverage outlines. */
   highlights: readonly MapOverlay[];
   userLocation: UserLocation | null;
+  /** The chosen search result. */
+  place: LatLon | null;
   /** Each icon is centred on its position. The user's points up for a heading of 0. */
   SymbolIcon: ComponentType<{ symbol: MapSymbol }>;
   UserIcon: ComponentType<{ hasHeading: boolean }>;
+  PlaceIcon: ComponentType;
   /** Called when the tiles in view have loaded. There is no event for a failure. */
   onLoad(): void;
   /** Called when the map comes to rest, whatever moved it. */

@@ -55,6 +55,8 @@ function renderBasemap(overrides: Partial<BasemapProps> = {}): BasemapProps {
     layerOpacities: [1],
     highlights: [],
     userLocation: null,
+    place: null,
+    PlaceIcon: () => null,
     SymbolIcon: () => null,
     UserIcon: () => null,
     onLoad: jest.fn(),
@@ -201,6 +203,12 @@ describe('overlays', () => {
     act(() => jest.advanceTimersByTime(1000));
 
     expect(getProps('marker').tracksViewChanges).toBe(false);
+  });
+
+  it('marks the chosen place', () => {
+    renderBasemap({ place: { lat: 61, lon: 11 } });
+
+    expect(getProps('marker').coordinate).toEqual({ latitude: 61, longitude: 11 });
   });
 
   it('shows the user with an accuracy circle and a heading', () => {

@@ -94,16 +94,19 @@ it('closes a sheet with the Android back button', async () => {
   expect(screen.queryByLabelText('Water mains opacity')).not.toBeOnTheScreen();
 });
 
-it('draws a failed layer after Retry in the Layers sheet', async () => {
-  const { device } = await renderSignedInApp();
-  await openMap();
-  device.portal.failLayer('Gas mains');
-  await openAr();
-  await pressButton(/layers complete/);
-  await screen.findByText('Failed');
-  device.portal.restoreLayer('Gas mains');
+it.each(['Retry all', 'Retry Gas mains'])(
+  'draws a failed layer after %s in Layers',
+  async (name) => {
+    const { device } = await renderSignedInApp();
+    await openMap();
+    device.portal.failLayer('Gas mains');
+    await openAr();
+    await pressButton(/layers complete/);
+    await screen.findByText('Failed');
+    device.portal.restoreLayer('Gas mains');
 
-  await pressButton('Retry Gas mains');
+    await pressButton(name);
 
-  expect((await waitForDrawnLayer(device, 'Gas mains')).segmentCount).toBeGreaterThan(0);
-});
+    expect((await waitForDrawnLayer(device, 'Gas mains')).segmentCount).toBeGreaterThan(0);
+  },
+);

@@ -23,6 +23,25 @@ describe('place search', () => {
     await waitForCenter(app, 30, 100);
   });
 
+  it('marks the chosen place', async () => {
+    const app = await renderMap2d();
+
+    await searchPlace(app, 'city hall');
+    await pressButton(/City Hall, Main Street/);
+
+    expect(getBasemap(app).props.place).toMatchObject({ name: 'City Hall, Main Street' });
+  });
+
+  it('names the chosen place in the field', async () => {
+    await searchPlace(await renderMap2d(), 'city hall');
+
+    await pressButton(/City Hall, Main Street/);
+
+    expect(screen.getByLabelText('Search for a place')).toHaveDisplayValue(
+      'City Hall, Main Street',
+    );
+  });
+
   it("biases the search to the map's centre", async () => {
     const app = await renderMap2d();
     moveBasemap(app, { center: { lat: 49.9, lon: -119.5 } });

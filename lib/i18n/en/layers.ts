@@ -1,5 +1,6 @@
 export const layers = {
   title: 'Layers',
+  noneTitle: 'No layers',
   none: 'This map has no layers besides its basemap, so there are no assets to show.',
   missing: 'Missing or incomplete: {{layerNames}}',
   more: '{{count}} more',
@@ -9,12 +10,14 @@ export const layers = {
   percent: '{{percent}}%',
   settingsOf: '{{name}} settings',
   retry: 'Retry {{name}}',
+  retryAll: 'Retry all',
   count: '{{completeCount}} of {{layerCount}}',
+  namedCount: '{{completeCount}} of {{layerCount}} layers',
   countLabel: '{{completeCount}} of {{layerCount}} layers complete',
   geometry: { point: 'Points', polyline: 'Lines', polygon: 'Areas' },
   depth: {
     recorded: 'recorded depth',
-    fromZ: 'depth from z values',
+    fromZ: 'depth from elevations',
     assumed: 'assumed depth {{depth}}',
   },
   status: {

@@ -39,6 +39,7 @@ export const map2d = {
   },
   search: {
     label: 'Search for a place',
+    briefLabel: 'Find a place',
     hint: 'Type an address, a place name, or coordinates such as 49.494, -119.603.',
     loading: 'Searching…',
     noResults: 'No place matches that. Check the spelling, or add the town.',
