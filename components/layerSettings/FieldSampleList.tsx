@@ -37,7 +37,7 @@ export function FieldSampleList({ fieldRole, samples }: FieldSampleListProps): R
             {sample.text}
           </Text>
           <Icon name="arrow-forward" size={16} color="text-muted" />
-          <Text variant="monoBold" className="flex-1 text-right">
+          <Text variant="monoBold" className="min-w-[44%] shrink text-right">
             {formatSample(sample)}
           </Text>
         </View>

@@ -26,8 +26,11 @@ export function NoticeSummary({ notices, hiddenCount, onPress }: NoticeSummaryPr
   const { severity } = notices[0];
   const { backgroundClass, color } = TONES[TONE_BY_SEVERITY[severity]];
   const MessageText = severity === 'warning' ? LiveText : Text;
+  const sentences = notices.map(({ message }) => message);
+  if (hiddenCount > 0) sentences.push(t('notices.hiddenCountLabel', { count: hiddenCount }));
   return (
     <Touchable
+      aria-label={sentences.join('. ')}
       accessibilityHint={t('notices.openHint')}
       onPress={() => onPress()}
       className={`min-h-14 flex-row items-center gap-1 rounded-control py-1.5 pl-3 pr-2 ${backgroundClass}`}
@@ -44,11 +47,7 @@ export function NoticeSummary({ notices, hiddenCount, onPress }: NoticeSummaryPr
       </View>
       <View className="items-center">
         {hiddenCount > 0 && (
-          <Text
-            variant="captionBold"
-            color={color}
-            aria-label={t('notices.hiddenCountLabel', { count: hiddenCount })}
-          >
+          <Text variant="captionBold" color={color}>
             {t('notices.hiddenCount', { count: hiddenCount })}
           </Text>
         )}

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PhotoItem } from '@/domain/reports/report';
 import { MAX_ITEM_COUNTS, MAX_MESSAGE_BYTES } from '@/domain/reports/reportLimits';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeItemLimit } from '@/lib/reports/describeReport';
 
@@ -64,6 +66,14 @@ function PhotoTile({
 
 function TakePhotoTile({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();
+  const label = t('reports.editor.addPhoto');
+  if (useHasLargeText()) {
+    return (
+      <View className="w-full p-1">
+        <Button variant="secondary" label={label} onPress={onPress} />
+      </View>
+    );
+  }
   return (
     <View className={CELL_CLASS}>
       <Touchable
@@ -71,8 +81,8 @@ function TakePhotoTile({ onPress }: { onPress(): void }): ReactElement {
         className="flex-1 items-center justify-center gap-0.5 rounded-control bg-panel px-1"
       >
         <Icon name="camera-outline" size={30} />
-        <Text variant="captionBold" color="on-secondary" numberOfLines={1} adjustsFontSizeToFit>
-          {t('reports.editor.addPhoto')}
+        <Text variant="captionBold" color="on-secondary" className="text-center">
+          {label}
         </Text>
       </Touchable>
     </View>

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ReportSummary } from '@/domain/reports/report';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useHasSaveFailed } from '@/hooks/useReports';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeSummary, getDisplayTitle } from '@/lib/reports/describeReport';
@@ -41,6 +42,7 @@ export function ReportCard({ report, nowMs, onOpen, onDelete }: ReportCardProps)
   const { t } = useTranslation();
   // The release at the end of a swipe must not count as a press.
   const [isSwiping, setIsSwiping] = useState(false);
+  const hasLargeText = useHasLargeText();
   const title = getDisplayTitle(report);
   const summary = describeSummary(report, nowMs, useFormatter());
   const badge = selectBadge(report, useHasSaveFailed(report.id));
@@ -58,13 +60,13 @@ export function ReportCard({ report, nowMs, onOpen, onDelete }: ReportCardProps)
         <IconTile icon={CATEGORY_ICONS[report.category]} />
         {/* With large text the badges wrap below the title. */}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="grow basis-[148px]">
-            <Text variant="heading" numberOfLines={2}>
+          <View className={hasLargeText ? 'w-full' : 'grow basis-[148px]'}>
+            <Text variant="heading" numberOfLines={hasLargeText ? 3 : 2}>
               {title}
             </Text>
             <Caption>{summary}</Caption>
           </View>
-          <View className="items-start gap-1">
+          <View className={`items-start gap-1 ${hasLargeText ? 'flex-row' : ''}`}>
             <Badge label={badgeLabel} tone={BADGE_TONES[badge]} />
             <DemoBadge />
           </View>

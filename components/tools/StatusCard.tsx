@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { TONES, type Tone } from '@/components/ui/tones';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
 export interface StatusAppearance {
   icon: IconName;
@@ -24,17 +25,24 @@ export function StatusCard({
   message,
 }: StatusCardProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
+  const hasLargeText = useHasLargeText();
+  const messageText = (
+    <Text variant="caption" color={color}>
+      {message}
+    </Text>
+  );
   return (
-    <View accessible className={`flex-row items-center gap-3 rounded-card p-3 ${backgroundClass}`}>
-      <Icon name={icon} size={32} color={color} />
-      <View className="flex-1">
-        <LiveText variant="heading" color={color}>
-          {title}
-        </LiveText>
-        <Text variant="caption" color={color}>
-          {message}
-        </Text>
+    <View accessible className={`rounded-card p-3 ${backgroundClass}`}>
+      <View className="flex-row items-center gap-3">
+        <Icon name={icon} size={32} color={color} />
+        <View className="flex-1">
+          <LiveText variant="heading" color={color}>
+            {title}
+          </LiveText>
+          {!hasLargeText && messageText}
+        </View>
       </View>
+      {hasLargeText && messageText}
     </View>
   );
 }

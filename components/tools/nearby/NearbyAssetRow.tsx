@@ -10,6 +10,7 @@ import { getFeatureTitle } from '@/domain/attributes/describeFeature';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
 import { createViewpoint } from '@/domain/measurement/viewpoint';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeProximity, type ProximityDescription } from '@/lib/measurement/describeProximity';
@@ -36,11 +37,20 @@ export function NearbyAssetRow({ asset, onPress }: NearbyAssetRowProps): ReactEl
   const formatter = useFormatter();
   const { layer, feature } = asset;
   const proximity = useProximity(asset);
+  const rowProps = {
+    title: getFeatureTitle(layer, feature, formatter.locale),
+    leading: <FeatureSwatch layer={layer} feature={feature} />,
+    onPress,
+    className: 'border-t border-secondary py-2',
+  };
+  if (useHasLargeText()) {
+    const distance = [proximity?.value, proximity?.detail].filter(Boolean).join(' ');
+    return <ListRow {...rowProps} subtitle={`${layer.name}\n${distance}`} trailing={null} />;
+  }
   return (
     <ListRow
-      title={getFeatureTitle(layer, feature, formatter.locale)}
+      {...rowProps}
       subtitle={layer.name}
-      leading={<FeatureSwatch layer={layer} feature={feature} />}
       trailing={
         <View className="max-w-40">
           <Text variant="monoBold" className="text-right">
@@ -49,8 +59,6 @@ export function NearbyAssetRow({ asset, onPress }: NearbyAssetRowProps): ReactEl
           <Caption className="text-right">{proximity?.detail}</Caption>
         </View>
       }
-      onPress={onPress}
-      className="border-t border-secondary py-2"
     />
   );
 }

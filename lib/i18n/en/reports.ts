@@ -79,7 +79,7 @@ export const reports = {
   },
   recipients: {
     label: 'Recipients',
-    placeholder: 'Type or paste email addresses',
+    placeholder: 'Email addresses',
     nextPlaceholder: 'Add another',
     invalid: '“{{entry}}” is not an email address.',
     recent: 'Recent',
