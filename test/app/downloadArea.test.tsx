@@ -28,7 +28,7 @@ describe('choosing an area', () => {
   it('downloads the framed area', async () => {
     await renderDownloadedMap();
 
-    expect(screen.getByText(/^0\.82 km² · [\d.]+ [kM]B · /)).toBeOnTheScreen();
+    expect(screen.getByText(/^0\.94 km² · [\d.]+ [kM]B · /)).toBeOnTheScreen();
   });
 
   it("starts from the 2D map's current extent", async () => {
@@ -45,7 +45,7 @@ describe('choosing an area', () => {
   it('refuses more than 25 km² with the numbers', async () => {
     const app = await renderDownloadArea();
 
-    moveBasemap(app, { metersPerPx: 7 });
+    moveBasemap(app, { metersPerPx: 13.2 });
 
     expect(
       await screen.findByText(/^This area is 40\.\d km² and the limit is 25\.0 km²/),
@@ -54,7 +54,7 @@ describe('choosing an area', () => {
   });
 
   it('shrinks a refused area to just under the limit', async () => {
-    moveBasemap(await renderDownloadArea(), { metersPerPx: 7 });
+    moveBasemap(await renderDownloadArea(), { metersPerPx: 13.2 });
 
     await pressButton('Shrink');
 
@@ -105,7 +105,7 @@ describe('package card', () => {
     await renderDownloadedMap();
 
     await pressButton('Delete offline copy');
-    expect(screen.getByText(/^This removes 0\.82 km² of map data/)).toBeOnTheScreen();
+    expect(screen.getByText(/^This removes 0\.94 km² of map data/)).toBeOnTheScreen();
     await pressDialogButton('Delete');
 
     expect(await screen.findByRole('button', { name: 'Download for offline' })).toBeOnTheScreen();

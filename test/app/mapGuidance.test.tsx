@@ -6,9 +6,10 @@ import { convertToScreenPoint } from '@/domain/viewport/viewport';
 import { TEST_ORIGIN } from '../builders/layerBuilders';
 import { getBasemap, moveBasemap, renderMap2d, waitForCenter } from '../support/mapActions';
 import type { RenderedApp } from '../support/renderApp';
+import { PHONE_WINDOW } from '../support/setWindow';
 import { moveDevice, openTool } from '../support/toolActions';
 
-const WINDOW_SIZE = { widthPx: 750, heightPx: 1334 };
+const WINDOW_SIZE = { widthPx: PHONE_WINDOW.width, heightPx: PHONE_WINDOW.height };
 const SHEET_TOP_PX = 400;
 /** Manhole MH-20801 is this far north of the user. */
 const TARGET_NORTH_M = 10;

@@ -10,6 +10,7 @@ import {
 } from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
 import { connectReceiver } from '../support/positioningActions';
+import { setWindow, TABLET_WINDOW } from '../support/setWindow';
 
 async function renderConnectedReceiver() {
   const app = await renderSignedInApp();
@@ -18,6 +19,8 @@ async function renderConnectedReceiver() {
 }
 
 describe('on a tablet', () => {
+  beforeEach(() => setWindow(TABLET_WINDOW));
+
   it("shows the device's accuracy while no receiver is connected", async () => {
     const { device } = await renderSignedInApp();
     device.services.location.setPosition({ ...buildLatLon(0, 0), hAccM: 4.2 });

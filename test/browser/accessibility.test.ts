@@ -1,4 +1,5 @@
 import { auditAccessibility } from '../support/auditAccessibility';
+import { auditTextLayout } from '../support/auditTextLayout';
 import { openPreview } from '../support/openPreview';
 import {
   openAr,
@@ -44,7 +45,7 @@ it('finds no violation on Sign-in', () => {
   expect(signInViolations).toEqual([]);
 });
 
-it.each([
+const SCREENS = [
   ['Map Library', (page) => openTab(page, 'Maps'), MAP_TITLE],
   ['Map Detail', (page) => openMap(page), 'Opacity'],
   ['2D Map', (page) => openMapAction(page, 'Open 2D'), '2D + 3D'],
@@ -59,11 +60,22 @@ it.each([
   ['the Report editor', openNewReport, 'Recipients'],
   ['Receivers', (page) => openTab(page, 'Receivers'), /^Connect$/],
   ['Settings', (page) => openTab(page, 'Settings'), 'Sign out'],
-])('finds no violation on %s', async (_name, openScreen, expectedText) => {
+];
+
+it.each(SCREENS)('finds no violation on %s', async (_name, openScreen, expectedText) => {
   await openScreen(preview.page);
   await waitForText(preview.page, expectedText);
 
   expect(await auditAccessibility(preview.page)).toEqual([]);
+});
+
+it.each(SCREENS)('fits the largest text on %s', async (_name, openScreen, expectedText) => {
+  await openScreen(preview.page);
+  await waitForText(preview.page, expectedText);
+
+  await preview.updateSimulator({ fontScale: 2 });
+
+  expect(await auditTextLayout(preview.page)).toEqual([]);
 });
 
 it('logs no warning or error on any of these screens', () => {
@@ -78,4 +90,15 @@ it('detects an unnamed control, a small target and faint text', async () => {
   const ruleIds = (await auditAccessibility(preview.page)).map((text) => text.split(':')[0]);
 
   expect(ruleIds).toEqual(['button-name', 'color-contrast', 'target-size']);
+});
+
+it('detects a broken word and clipped text', async () => {
+  await preview.page.setContent(`
+    <p class="text-[16px]" style="width: 40px; overflow-wrap: anywhere">Easements</p>
+    <p class="text-[16px]" style="width: 40px; overflow: hidden">Manholes</p>`);
+
+  expect(await auditTextLayout(preview.page)).toEqual([
+    'broken-word: "Easements" in "Easements"',
+    'clipped-text: "Manholes" in "Manholes"',
+  ]);
 });

@@ -12,10 +12,15 @@ const AUDIT_SCRIPT = String.raw`(() => {
     return isContainer || element === document.body ? element : findContainer(element.parentElement);
   }
 
+  function isInHorizontalScroller(element) {
+    if (!element) return false;
+    return getComputedStyle(element).overflowX === 'auto' || isInHorizontalScroller(element.parentElement);
+  }
+
   function isOutside(rectangle, container) {
     const { left, right, top, bottom } = container.getBoundingClientRect();
     const { overflowY, textOverflow } = getComputedStyle(container);
-    if (textOverflow === 'ellipsis') return false;
+    if (textOverflow === 'ellipsis' || isInHorizontalScroller(container)) return false;
     if (rectangle.left < Math.max(left, 0) - ${TOLERANCE_PX}) return true;
     if (rectangle.right > Math.min(right, innerWidth) + ${TOLERANCE_PX}) return true;
     const glyphInset = rectangle.height / 5;

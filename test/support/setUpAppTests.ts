@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 
+import { PHONE_WINDOW, setWindow } from './setWindow';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -15,3 +17,6 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// The preset's own window is a tablet with 200% text.
+beforeEach(() => setWindow(PHONE_WINDOW));

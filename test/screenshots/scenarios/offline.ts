@@ -28,7 +28,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Download for offline');
       await waitForText(page, /\d assets$/);
       await captureState('estimate', () => waitForText(page, /\d assets$/));
-      await updateSimulator({ freeBytes: 900_000 });
+      await updateSimulator({ freeBytes: 300_000 });
       await captureState('storage-refusal', () => waitForText(page, /of free storage/));
       for (let step = 0; step < 3; step++) await pressButton(page, 'Zoom out');
       await waitForText(page, /the limit is/);
@@ -81,7 +81,13 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'Calibrate the compass');
       await page.getByRole('alert').waitFor({ state: 'hidden' });
       await captureState('ar-all-warnings');
-      await pressButton(page, 'Nudge');
+      await pressButton(page, /Low accuracy/);
+      await captureState('ar-warnings-dialog');
+      await pressButton(page, 'Close');
+      await updateSimulator({ fontScale: 2 });
+      await pressButton(page, 'More');
+      await captureState('ar-menu');
+      await pressButton(page, /Nudge/);
       await captureState('ar-all-warnings-with-sheet');
     },
   },

@@ -159,7 +159,7 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'No crossing found here');
       await captureState('cross-section-empty');
       await updateSimulator({ hasDeviceFix: false });
-      await waitForText(page, /Move into the open, check/);
+      await waitForText(page, /Move to open sky, check/);
       await captureState('no-fix');
     },
   },
