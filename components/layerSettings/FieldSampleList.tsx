@@ -32,12 +32,12 @@ export function FieldSampleList({ fieldRole, samples }: FieldSampleListProps): R
     <View className="gap-1">
       <Caption>{t('layerSettings.field.samples')}</Caption>
       {samples.slice(0, SHOWN_SAMPLE_COUNT).map((sample) => (
-        <View key={sample.text} accessible className="flex-row items-center gap-3">
-          <Text variant="mono" numberOfLines={1} className="flex-1">
+        <View key={sample.text} accessible className="flex-row flex-wrap items-center gap-x-3">
+          <Text variant="mono" numberOfLines={1} className="max-w-full grow">
             {sample.text}
           </Text>
           <Icon name="arrow-forward" size={16} color="text-muted" />
-          <Text variant="monoBold" className="min-w-[44%] shrink text-right">
+          <Text variant="monoBold" className="min-w-[44%] max-w-full text-right">
             {formatSample(sample)}
           </Text>
         </View>

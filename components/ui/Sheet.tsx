@@ -1,5 +1,4 @@
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -26,7 +25,6 @@ import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useHasLargeText } from '@/hooks/useFontScale';
 
 import { BottomBar } from './BottomBar';
-import { IconButton } from './IconButton';
 import { SheetTitle, type SheetTitleProps } from './SheetTitle';
 import { useBottomInsetPx } from './useBottomInsetPx';
 import { useSheetDrag } from './useSheetDrag';
@@ -40,7 +38,6 @@ const MAX_PHONE_HEIGHT_PX = 960;
 export const SheetLayoutContext = createContext<ViewProps['onLayout']>(undefined);
 
 interface SheetProps extends SheetTitleProps {
-  onClose(): void;
   children: ReactNode;
   /** A row of buttons that stays visible while the content scrolls. */
   footer?: ReactNode;
@@ -66,7 +63,6 @@ export function Sheet({
   isModal = false,
   hasList = false,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const { system } = useServices();
   const insets = useSafeAreaInsets();
   const bottomInsetPx = useBottomInsetPx();
@@ -102,7 +98,7 @@ export function Sheet({
         },
       ];
 
-  const titleRow = <SheetTitle title={title} headerAction={headerAction} />;
+  const titleRow = <SheetTitle title={title} headerAction={headerAction} onClose={onClose} />;
 
   return (
     <KeyboardAvoidingView
@@ -143,12 +139,6 @@ export function Sheet({
             {footer}
           </BottomBar>
         ) : null}
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          onPress={onClose}
-          className={`absolute right-1.5 top-[15px] rounded-full ${isTitleScrolling ? 'bg-panel' : 'bg-surface'}`}
-        />
       </Animated.View>
     </KeyboardAvoidingView>
   );

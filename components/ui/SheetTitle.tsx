@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useHasLargeText } from '@/hooks/useFontScale';
 
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export interface SheetTitleProps {
@@ -10,17 +12,18 @@ export interface SheetTitleProps {
   title: ReactNode;
   /** Shown after the title. */
   headerAction?: ReactNode;
+  onClose(): void;
 }
 
-/** The first row of a sheet. Its right padding leaves room for the close button. */
-export function SheetTitle({ title, headerAction }: SheetTitleProps): ReactElement {
+export function SheetTitle({ title, headerAction, onClose }: SheetTitleProps): ReactElement {
+  const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   return (
-    <View className="pl-[18px] pr-[54px]">
-      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2">
+    <View className="flex-row items-start pl-[18px] pr-1.5">
+      <View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center gap-x-2">
         <View className={`max-w-full grow ${hasLargeText ? '' : 'basis-24'}`}>
           {typeof title === 'string' ? (
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={hasLargeText ? 'heading' : 'title'}>
               {title}
             </Text>
           ) : (
@@ -29,6 +32,7 @@ export function SheetTitle({ title, headerAction }: SheetTitleProps): ReactEleme
         </View>
         {headerAction}
       </View>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );
 }

@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
       await openMap(page);
       await pressButton(page, 'Download for offline');
       await waitForText(page, /\d assets$/);
-      await captureState('estimate', () => waitForText(page, /\d assets$/));
+      await captureState('estimate', () => waitForText(page, /\d\sMB$/));
       await updateSimulator({ freeBytes: 300_000 });
       await captureState('storage-refusal', () => waitForText(page, /of free storage/));
       for (let step = 0; step < 3; step++) await pressButton(page, 'Zoom out');
