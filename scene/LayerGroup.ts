@@ -83,6 +83,12 @@ export class LayerGroup extends Group {
     }
   }
 
+  /** Saves a draw call for opaque lines. Call after a change of the features or the opacity. */
+  updateTranslucentPass(): void {
+    const mesh = this.getObjectByName('translucentTube' satisfies PassName);
+    if (mesh) mesh.visible = this.uniforms.opacity.value < 1 || !this.build?.buffers.lines.isOpaque;
+  }
+
   /** The group stays usable: the next renderer that draws it uploads it again. */
   releaseGlResources(): void {
     this.releaseBuffers();

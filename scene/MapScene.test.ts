@@ -1,8 +1,16 @@
-import { createSyntheticFeatures } from '@/bench/syntheticFeatures';
+import { createSyntheticFeatures, createSyntheticLayers } from '@/bench/syntheticFeatures';
 import { createDemoFeatures, DEMO_WEB_MAP } from '@/domain/demo/demoMap';
-import { applyLayerOverrides } from '@/domain/layers/mapLayer';
+import { applyLayerOverrides, type MapLayer } from '@/domain/layers/mapLayer';
 import { ZERO_NUDGE } from '@/domain/positioning/nudge';
-import { buildFeature, buildLayerData, TEST_ORIGIN } from '@/test/builders/layerBuilders';
+import { buildLineFeature } from '@/test/builders/geometryBuilders';
+import {
+  buildFeature,
+  buildLayerData,
+  buildMapLayer,
+  buildPosition,
+  buildSimpleRenderer,
+  TEST_ORIGIN,
+} from '@/test/builders/layerBuilders';
 import { buildPose } from '@/test/builders/positioningBuilders';
 import { describeDrawnFrame } from '@/test/fakes/describeDrawnFrame';
 import { createFakeGlContext, createFakeRenderer } from '@/test/fakes/fakeGlContext';
@@ -119,8 +127,8 @@ describe('updates', () => {
 
     scene.setConditions({ ...DEFAULT_CONDITIONS, isTraceVisible: false, isBandVisible: false });
 
-    expect(drawFrame().drawCallCount).toBe(1);
-    expect(describeDrawnFrame(scene)?.layers[0].passNames).toEqual(['tube']);
+    expect(drawFrame().drawCallCount).toBe(2);
+    expect(describeDrawnFrame(scene)?.layers[0].passNames).toEqual(['tube', 'translucentTube']);
   });
 
   it.each([
@@ -132,6 +140,41 @@ describe('updates', () => {
     moveCamera(buildPose({ headingDeg }));
 
     expect(scene.needsDraw).toBe(needsDraw);
+  });
+});
+
+describe('the pass for translucent tubes', () => {
+  function countTubeDrawCalls(overrides: Partial<MapLayer>, endZ?: number): number {
+    const layer = buildMapLayer({ zMode: 'relative', ...overrides });
+    const features = [buildLineFeature(1, buildPosition(0, 0, -1), buildPosition(0, 9, endZ))];
+    const { scene, drawFrame } = createSceneFixture({
+      layers: [buildLayerData({ layer, features })],
+    });
+    scene.setConditions({ ...DEFAULT_CONDITIONS, isTraceVisible: false, isBandVisible: false });
+    return drawFrame().drawCallCount;
+  }
+
+  it('uploads nothing when a lower opacity adds it', () => {
+    const { scene, drawFrame, layerData } = createDrawnFixture(createSyntheticLayers(1, 1));
+
+    scene.setContent({ layers: [{ ...layerData, layer: { ...layerData.layer, opacity: 0.3 } }] });
+
+    expect(drawFrame().uploadedByteCount).toBe(0);
+  });
+
+  it('is skipped for an opaque layer with recorded depths', () => {
+    expect(countTubeDrawCalls({}, -2)).toBe(1);
+  });
+
+  it.each<[string, Partial<MapLayer>, number | undefined]>([
+    ['a vertex without z', {}, undefined],
+    ['a vertex with a z of 0', {}, 0],
+    ['an elevation', { zMode: null }, 340],
+    ['a layer at 30% opacity', { opacity: 0.3 }, -2],
+    ['a dashed symbol', { renderer: buildSimpleRenderer({ dashStyle: 'dash' }) }, -2],
+    ['a translucent symbol', { renderer: buildSimpleRenderer({ color: [255, 0, 0, 100] }) }, -2],
+  ])('is drawn for %s', (_condition, overrides, endZ) => {
+    expect(countTubeDrawCalls(overrides, endZ)).toBe(2);
   });
 });
 

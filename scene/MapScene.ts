@@ -185,5 +185,6 @@ export class MapScene extends Scene {
         ? features.findIndex(({ objectId }) => objectId === selection.feature.objectId)
         : -1;
     group.setFeatures(features, layer, frame);
+    group.updateTranslucentPass();
   }
 }

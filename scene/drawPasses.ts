@@ -18,7 +18,7 @@ import { GROUND_LINE_SHADER, PLAN_LINE_SHADER, TRACE_SHADER } from './shaders/gr
 import { FILL_SHADER } from './shaders/groundShaders';
 import { FLAT_MARKER_SHADER, PIN_SHADER } from './shaders/markerShaders';
 import { RIM_SHADER, SHAFT_SHADER } from './shaders/structureShaders';
-import { TUBE_SHADER } from './shaders/tubeShader';
+import { TRANSLUCENT_TUBE_SHADER, TUBE_SHADER } from './shaders/tubeShader';
 import { createBoxShape, createQuadShape, createShaftShape } from './templateShapes';
 
 /** three's visibility layers. The camera selects the channels that one render includes. */
@@ -66,6 +66,8 @@ export const DRAW_PASSES = {
   },
   fill: { geometry: { buffer: 'fills' }, material: FILL_SHADER },
   tube: createSegmentPass('lines', { ...TUBE_SHADER, depthTest: true, depthWrite: true }),
+  // It follows the solid tubes of every layer, so it blends over those that are behind it.
+  translucentTube: createSegmentPass('lines', { ...TRANSLUCENT_TUBE_SHADER, depthTest: true }),
   trace: { ...createSegmentPass('lines', TRACE_SHADER), channel: CHANNELS.traces },
   groundLine: createSegmentPass('lines', GROUND_LINE_SHADER),
   boundary: createSegmentPass('boundaries', GROUND_LINE_SHADER),

@@ -37,7 +37,7 @@ function createFillGeometry({ records, indices }: LayerBuffers['fills']): Buffer
   return addAttributes(geometry, new InterleavedBuffer(records, FILL_LAYOUT.stride), FILL_LAYOUT);
 }
 
-/** The geometries of one factory share their GL buffers: a line is uploaded once for four passes. */
+/** The geometries of one factory share their GL buffers: a line is uploaded once for all passes. */
 export function createGeometryFactory(buffers: LayerBuffers): GeometryFactory {
   const instanceBuffers = {
     lines: new InstancedInterleavedBuffer(buffers.lines.records, PATH_LAYOUT.stride),
@@ -45,12 +45,15 @@ export function createGeometryFactory(buffers: LayerBuffers): GeometryFactory {
     points: new InstancedInterleavedBuffer(buffers.points, POINT_LAYOUT.stride),
   };
 
+  const shapesByFactory = new Map<() => BufferGeometry, BufferGeometry>();
+
   return (description) => {
     if (description.buffer === 'fills') return createFillGeometry(buffers.fills);
     const buffer = instanceBuffers[description.buffer];
     if (buffer.count === 0) return null;
     const isPointBuffer = description.buffer === 'points';
-    const shape = description.createShape();
+    const shape = shapesByFactory.get(description.createShape) ?? description.createShape();
+    shapesByFactory.set(description.createShape, shape);
     const geometry = new InstancedBufferGeometry();
     geometry.setIndex(shape.index).setAttribute('position', shape.getAttribute('position'));
     geometry.instanceCount = isPointBuffer ? buffer.count : buffer.count - PATH_PADDING_COUNT - 1;

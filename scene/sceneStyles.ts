@@ -28,6 +28,7 @@ function readThemeColor(token: ColorToken): Color {
 const PERSPECTIVE_PASSES: PassName[] = [
   'fill',
   'tube',
+  'translucentTube',
   'shaft',
   'dropLine',
   'boundary',

@@ -12,7 +12,7 @@ import type { BuildSettings } from './buildSettings';
 import type { GroundProjector } from './groundProjector';
 import type { PathGroup } from './groupPaths';
 import { createHeightWriter } from './heightWriter';
-import type { PackedStroke } from './packSymbol';
+import { isStrokeOpaque, type PackedStroke } from './packSymbol';
 import { FIELD_OFFSETS, HEIGHT_KIND, PATH_PADDING_COUNT, PATH_STRIDE } from './vertexLayouts';
 
 export interface PathRecords {
@@ -23,6 +23,8 @@ export interface PathRecords {
   /** The lowest height in `records`, or 0. */
   minHeightM: number;
   maxRadiusM: number;
+  /** False when any path is dashed or translucent, or has a depth that can be assumed. */
+  isOpaque: boolean;
 }
 
 /** Keeps the distance along a path positive after a vertical or zero-length segment. */
@@ -48,6 +50,7 @@ export function buildPathRecords(
   let nextOffset = PATH_STRIDE;
   let minHeightM = 0;
   let maxRadiusM = 0;
+  let isOpaque = true;
 
   for (let pathIndex = 0; pathIndex < paths.length; pathIndex++) {
     const path = paths[pathIndex];
@@ -58,6 +61,7 @@ export function buildPathRecords(
     if (!stroke) {
       stroke = packStroke(symbol);
       strokesBySymbol.set(symbol, stroke);
+      isOpaque &&= isStrokeOpaque(stroke);
     }
     const { color, style, defaultRadiusM } = stroke;
     const fieldDepthM = readDepthM(attributes);
@@ -95,9 +99,12 @@ export function buildPathRecords(
       if (position.length > 2) {
         writeHeight(offset, position[2], fieldDepthM, centerOffsetM);
         minHeightM = Math.min(minHeightM, records[offset + FIELD_OFFSETS.heightM]);
+        isOpaque &&= records[offset + FIELD_OFFSETS.heightKind] === HEIGHT_KIND.relative;
+      } else if (fieldDepthM === null) {
+        isOpaque = false;
       }
     }
     lastOffsets[pathIndex] = nextOffset - PATH_STRIDE;
   }
-  return { records, lastOffsets, minHeightM, maxRadiusM };
+  return { records, lastOffsets, minHeightM, maxRadiusM, isOpaque };
 }

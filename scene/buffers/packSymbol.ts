@@ -53,6 +53,11 @@ function packStrokeStyle(color: Color, widthPx: number, { dashStyle }: MapSymbol
   return packBytes(alpha, widthPx * WIDTH_STEPS_PER_PX, DASH_STYLES.indexOf(dashStyle));
 }
 
+export function isStrokeOpaque({ style }: PackedStroke): boolean {
+  const [alpha, , dashStyleIndex] = unpackBytes(style);
+  return alpha === 255 && DASH_STYLES[dashStyleIndex] === 'solid';
+}
+
 export function packLine(symbol: MapSymbol): PackedStroke {
   const radiusM = symbol.sizePx * TUBE_RADIUS_PER_PX_M;
   return {

@@ -63,6 +63,7 @@ const VERTEX_MAIN = /* glsl */ `
     dashStyleIndex = style.z;
     assumedRatio = float(isHeightAssumed(startVertex) || isHeightAssumed(endVertex));
     setStrokeSize(style.y / WIDTH_STEPS_PER_PX);
+    if (isSegmentCulled()) return;
 
     float maxZ = pixelScale.y > 0.0 ? radiusM : 1e9;
     if (min(startInView.z, endInView.z) > maxZ) return;
@@ -150,12 +151,19 @@ const FRAGMENT_MAIN = /* glsl */ `
  *
  * `vertex` defines `vec3 getAxisPosition(vec4 vertex)` and `void setStrokeSize(float widthPx)`,
  * which sets `radiusM` and `minRadiusPx`. `fragment` defines
- * `vec4 shadeStroke(vec4 approach, vec3 ray)`.
+ * `vec4 shadeStroke(vec4 approach, vec3 ray)`. `cullCondition` is a GLSL expression on the
+ * varyings that skips a segment.
  */
-export function createSegmentShader(parts: { vertex: string; fragment: string }): ShaderSource {
+export function createSegmentShader(parts: {
+  vertex: string;
+  fragment: string;
+  cullCondition?: string;
+}): ShaderSource {
+  const { vertex, fragment, cullCondition = 'false' } = parts;
+  const cullFunction = `bool isSegmentCulled() { return ${cullCondition}; }`;
   return createShaderSource({
     varyings: VARYINGS,
-    vertex: VERTEX_INPUTS + parts.vertex + VERTEX_MAIN,
-    fragment: DASH_SOURCE + FRAGMENT_FUNCTIONS + parts.fragment + FRAGMENT_MAIN,
+    vertex: VERTEX_INPUTS + vertex + cullFunction + VERTEX_MAIN,
+    fragment: DASH_SOURCE + FRAGMENT_FUNCTIONS + fragment + FRAGMENT_MAIN,
   });
 }
