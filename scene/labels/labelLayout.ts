@@ -8,12 +8,16 @@ import type { ViewCamera } from '../cameras/ViewCamera';
 /** The width of the strip that controls cover along each edge of the view. */
 export type ViewInsets = Rectangle;
 
+/** The side of its stem on which a box lies. Outward is away from the middle of the view. */
+export type LabelSide = 'outward' | 'left' | 'right';
+
 /** Where a label is on the screen. It is overwritten in each frame. */
 export interface LabelBox {
   widthPx: number;
   heightPx: number;
   /** From the anchor up to the box. */
   liftPx: number;
+  side: LabelSide;
   anchorPoint: ScreenPoint;
   bounds: Rectangle;
   isVisible: boolean;
@@ -24,7 +28,15 @@ const CORNER_MARGIN_PX = 14;
 
 export function createLabelBox(widthPx: number, heightPx: number, liftPx: number): LabelBox {
   const bounds = { left: 0, top: 0, right: 0, bottom: 0 };
-  return { widthPx, heightPx, liftPx, anchorPoint: { xPx: 0, yPx: 0 }, bounds, isVisible: false };
+  return {
+    widthPx,
+    heightPx,
+    liftPx,
+    side: 'outward',
+    anchorPoint: { xPx: 0, yPx: 0 },
+    bounds,
+    isVisible: false,
+  };
 }
 
 export function isInsideInsets(
@@ -36,10 +48,13 @@ export function isInsideInsets(
   return isInsideX && yPx >= insets.top && yPx <= viewSizePx.y - insets.bottom;
 }
 
-/**
- * Moves `box` above `anchor`, leaning away from the middle of the view, where the pipes converge.
- * Returns whether it is clear of the insets.
- */
+/** An outward box slides along its stem, away from the middle, where the pipes converge. */
+function getLeftShiftRatio(side: LabelSide, xPx: number, viewWidthPx: number): number {
+  if (side === 'outward') return clamp(1.5 - (2 * xPx) / viewWidthPx, 0, 1);
+  return side === 'left' ? 1 : 0;
+}
+
+/** Moves `box` above `anchor` and returns whether it is clear of the insets. */
 export function moveLabelBox(
   box: LabelBox,
   anchor: Vector3,
@@ -52,7 +67,7 @@ export function moveLabelBox(
 
   const { xPx, yPx } = anchorPoint;
   const viewWidthPx = camera.viewSizePx.x;
-  const leftShiftRatio = clamp(1.5 - (2 * xPx) / viewWidthPx, 0, 1);
+  const leftShiftRatio = getLeftShiftRatio(box.side, xPx, viewWidthPx);
   const preferredLeft = xPx - CORNER_MARGIN_PX - (widthPx - 2 * CORNER_MARGIN_PX) * leftShiftRatio;
   bounds.left = clamp(preferredLeft, insets.left, viewWidthPx - insets.right - widthPx);
   bounds.right = bounds.left + widthPx;

@@ -2,6 +2,7 @@ import { createSyntheticFeatures, SYNTHETIC_LAYER } from '@/bench/syntheticFeatu
 import { translatePosition } from '@/domain/geodesy/groundOffsets';
 import type { LayerData } from '@/domain/layers/layerData';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import type { Rectangle } from '@/domain/viewport/screenGeometry';
 import { buildLineFeature, buildSquareRing } from '@/test/builders/geometryBuilders';
 import {
   buildFeature,
@@ -174,6 +175,53 @@ describe('label placement', () => {
     const getGroundPoint = () => ({ ...TEST_ORIGIN, elevationM: 340 });
 
     expect(findLabel([water, gas], 'Water', { getGroundPoint })).toBeUndefined();
+  });
+
+  describe('beside the tube of another layer', () => {
+    const main = buildMainLayer('Water', 0.3, -1.5);
+    const gas = buildMainLayer('Gas', 1, -1);
+
+    function isAcrossGasAxis({ left, top, right, bottom }: Rectangle): boolean {
+      return Array.from({ length: 400 }, (_, index) =>
+        projectThroughPinhole([1, 1 + index / 10, -1]),
+      ).some(({ xPx, yPx }) => xPx > left && xPx < right && yPx > top && yPx < bottom);
+    }
+
+    it('keeps a box off the tube', () => {
+      const coverings = [[main], [main, gas]].map((layers) =>
+        isAcrossGasAxis(findLabel(layers, 'Water')!.box.bounds),
+      );
+
+      expect(coverings).toEqual([true, false]);
+    });
+
+    it('moves a box off the tube when its layer loads', () => {
+      const { runFrame, inputs } = startTracker([main]);
+      runFrame();
+
+      inputs.layers = [main, gas];
+
+      expect(isAcrossGasAxis(runFrame().labels[0].box.bounds)).toBe(false);
+    });
+
+    it('keeps the placement while the phone turns 3° to each side', () => {
+      const { runFrame } = startTracker([main, gas]);
+
+      const placements = Array.from({ length: 40 }, (_, index) => {
+        const [{ anchor, box }] = runFrame(buildPose({ headingDeg: 3 * Math.sin(index) })).labels;
+        return `${anchor.position.y} ${box.side}`;
+      });
+
+      expect(new Set(placements).size).toBe(1);
+    });
+
+    it('keeps a label whose box is too wide to clear the tube', () => {
+      const formatDepthAt = () => 'est. 12.5 ft deep to centre';
+
+      const label = findLabel([main, gas], 'Water', { fontScale: 2, formatDepthAt });
+
+      expect(isAcrossGasAxis(label!.box.bounds)).toBe(true);
+    });
   });
 
   it('keeps a box off a manhole', () => {

@@ -47,6 +47,8 @@ interface Search {
 }
 
 const SELECTION_INTERVAL_MS = 250;
+/** Limits how often a label jumps when its only clear placement moves in and out of the view. */
+const TUBE_CHECK_INTERVAL_MS = 1000;
 /** The search for the nearest features visits every feature, so it waits for this much movement. */
 const SEARCH_STEP_M = 1.5;
 const NO_INSETS = { left: 0, top: 0, right: 0, bottom: 0 };
@@ -79,7 +81,8 @@ function computeArrowAngleDeg({ anchors }: LabelCandidate, camera: ViewCamera): 
 
 function areLabelsEqual(first: AssetLabel, second: AssetLabel): boolean {
   const isSameText = first.depthText === second.depthText && first.title === second.title;
-  return isSameText && first.anchor === second.anchor && first.box.widthPx === second.box.widthPx;
+  const isSameBox = first.box.widthPx === second.box.widthPx && first.box.side === second.box.side;
+  return isSameText && isSameBox && first.anchor === second.anchor;
 }
 
 /** Between selections, a label that would cover a control or a nearer label is hidden. */
@@ -120,12 +123,16 @@ export function createLabelTracker(): LabelTracker {
   const store = createStore(() => EMPTY_STATE);
   const moveListeners = new Set<() => void>();
   let selectedAtMs = -Infinity;
+  let tubesCheckedAtMs = -Infinity;
   let search: Search | null = null;
 
   function updateSelection(camera: ViewCamera, frame: LocalFrame, inputs: LabelInputs): void {
     const user = new Vector3(camera.anchorPosition.x, camera.anchorPosition.y, 0);
     const currentLabels = store.getState().labels;
     const isSameFrame = search?.frame === frame;
+    const canLeaveTubes =
+      search?.layers !== inputs.layers || selectedAtMs - tubesCheckedAtMs >= TUBE_CHECK_INTERVAL_MS;
+    if (canLeaveTubes) tubesCheckedAtMs = selectedAtMs;
     if (!search || !isSameFrame || !isSearchCurrent(search, user, inputs)) {
       search = runSearch(frame, user, inputs);
     }
@@ -135,7 +142,7 @@ export function createLabelTracker(): LabelTracker {
       ? selectLabels(
           candidates,
           isSameFrame ? currentLabels : [],
-          { camera, frame, obstacles },
+          { camera, frame, obstacles, canLeaveTubes },
           inputs,
         )
       : [];

@@ -13,6 +13,8 @@ export interface ScreenObstacles {
   isDotClear(point: ScreenPoint, candidate: LabelCandidate, gapPx: number): boolean;
   /** Whether `bounds` is `gapPx` from other assets' pins and rims. */
   isBoxClear(bounds: Rectangle, candidate: LabelCandidate, gapPx: number): boolean;
+  /** Whether `bounds` is `gapPx` from tubes of other kinds. */
+  isBoxClearOfTubes(bounds: Rectangle, candidate: LabelCandidate, gapPx: number): boolean;
 }
 
 interface PointBounds extends Rectangle {
@@ -95,9 +97,36 @@ function computeTubeGapPx({ xPx, yPx }: ScreenPoint, { start, end }: ScreenTube)
   return Math.hypot(offsetXPx - axisXPx * ratio, offsetYPx - axisYPx * ratio) - radiusPx;
 }
 
+/** Liang–Barsky clipping of the tube's axis, with `bounds` grown by `gapPx` and the local radius. */
+function isTubeInBounds({ start, end }: ScreenTube, bounds: Rectangle, gapPx: number): boolean {
+  let minRatio = 0;
+  let maxRatio = 1;
+
+  /** Takes each end's distance outside one edge, and returns whether any of the axis remains. */
+  function clipAxis(startDistancePx: number, endDistancePx: number): boolean {
+    const startGapPx = startDistancePx - start.radiusPx - gapPx;
+    const endGapPx = endDistancePx - end.radiusPx - gapPx;
+    if (startGapPx > 0 && endGapPx > 0) return false;
+    const ratio = startGapPx / (startGapPx - endGapPx);
+    if (startGapPx > 0) minRatio = Math.max(minRatio, ratio);
+    if (endGapPx > 0) maxRatio = Math.min(maxRatio, ratio);
+    return minRatio <= maxRatio;
+  }
+
+  return (
+    clipAxis(bounds.left - start.xPx, bounds.left - end.xPx) &&
+    clipAxis(start.xPx - bounds.right, end.xPx - bounds.right) &&
+    clipAxis(bounds.top - start.yPx, bounds.top - end.yPx) &&
+    clipAxis(start.yPx - bounds.bottom, end.yPx - bounds.bottom)
+  );
+}
+
 /** Projects `obstacles` once for all the anchors that a selection tries. */
 export function projectObstacles(obstacles: LabelObstacles, camera: ViewCamera): ScreenObstacles {
-  const tubes = obstacles.tubes.flatMap((tube) => projectTube(tube, camera));
+  const viewBounds = { left: 0, top: 0, right: camera.viewSizePx.x, bottom: camera.viewSizePx.y };
+  const tubes = obstacles.tubes
+    .flatMap((tube) => projectTube(tube, camera))
+    .filter((tube) => isTubeInBounds(tube, viewBounds, 0));
   const points = obstacles.points.flatMap((point) => projectPoint(point, camera));
 
   function isBoxClear(bounds: Rectangle, { key }: LabelCandidate, gapPx: number): boolean {
@@ -119,5 +148,9 @@ export function projectObstacles(obstacles: LabelObstacles, camera: ViewCamera):
     );
   }
 
-  return { isBoxClear, isDotClear };
+  function isBoxClearOfTubes(bounds: Rectangle, { kind }: LabelCandidate, gapPx: number): boolean {
+    return tubes.every((tube) => tube.kind === kind || !isTubeInBounds(tube, bounds, gapPx));
+  }
+
+  return { isBoxClear, isBoxClearOfTubes, isDotClear };
 }

@@ -13,8 +13,10 @@ import { LABEL_RANGE_M, type LabelAnchor, type LabelCandidate } from './labelCan
 import {
   areBoxesColliding,
   createLabelBox,
+  isInsideInsets,
   moveLabelBox,
   type LabelBox,
+  type LabelSide,
   type ViewInsets,
 } from './labelLayout';
 import type { LabelObstacles } from './labelObstacles';
@@ -43,6 +45,16 @@ interface LabelView {
   camera: ViewCamera;
   frame: LocalFrame;
   obstacles: LabelObstacles;
+  /** Whether a label that lies across another kind's tube looks for a clear placement. */
+  canLeaveTubes: boolean;
+}
+
+/** The placements to try for one label, the best first, and what they must keep clear of. */
+interface PlacementSearch {
+  anchors: LabelAnchor[];
+  sides: LabelSide[];
+  gapPx: number;
+  avoidsTubes: boolean;
 }
 
 /** That of the `caption` text variant. */
@@ -55,6 +67,8 @@ const STEM_LENGTH_PX = 14;
 const PIN_HEIGHT_PX = PIN_STEM_LENGTH_PX + (PIN_SIZE_RANGE_PX.min + PIN_SIZE_RANGE_PX.max) / 2;
 /** A label needs this much room to appear, so a small movement does not hide it again. */
 const PLACEMENT_GAP_PX = 6;
+/** The box of a further anchor lies over tubes that are too distant to be known as obstacles. */
+const MAX_CLEAR_ANCHOR_DISTANCE_M = LABEL_RANGE_M / 2;
 
 /** A box gets its size before its text is rendered, from the mean widths of the body font. */
 const CHARACTER_WIDTH_PX = 7;
@@ -62,6 +76,8 @@ const WIDE_CHARACTER_PATTERN = /[A-Zmw]/g;
 const WIDE_CHARACTER_EXTRA_PX = 3;
 const PADDING_PX = { horizontal: 18, vertical: 6 };
 const TITLE_WIDTH_RANGE_PX = { min: 44, max: 150 };
+
+const dotPoint = { xPx: 0, yPx: 0 };
 
 function estimateTextWidthPx(text: string): number {
   const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
@@ -81,6 +97,10 @@ function computeAreaPx2({ widthPx, heightPx }: ViewSize): number {
 
 function isPoint({ feature }: LabelCandidate): boolean {
   return getGeometryType(feature.geometry) === 'point';
+}
+
+function getLiftPx(candidate: LabelCandidate): number {
+  return isPoint(candidate) ? PIN_HEIGHT_PX : STEM_LENGTH_PX;
 }
 
 function createLabel(
@@ -103,12 +123,41 @@ function createLabel(
   const box = createLabelBox(
     Math.min(textWidthPx * fontScale + PADDING_PX.horizontal, maxWidthPx),
     (depthText === null ? 1 : 2) * LINE_HEIGHT_PX * fontScale + PADDING_PX.vertical,
-    hasStem ? STEM_LENGTH_PX : PIN_HEIGHT_PX,
+    getLiftPx(candidate),
   );
   return { key, feature, title: layer.name, depthText, color, hasStem, anchor, box };
 }
 
-/** Labels the nearest candidates that have room, one of each kind. A label keeps its anchor if it can. */
+/**
+ * A depth in a box that lies across another kind's tube is read as that tube's, so such a placement
+ * is the last resort. Among equally clear placements, a label keeps its previous one.
+ */
+function listPlacementSearches(
+  { anchors }: LabelCandidate,
+  previousLabel: AssetLabel | undefined,
+  canLeaveTubes: boolean,
+): PlacementSearch[] {
+  const clear: PlacementSearch = {
+    anchors: anchors.filter(({ distanceM }) => distanceM <= MAX_CLEAR_ANCHOR_DISTANCE_M),
+    sides: ['outward', 'left', 'right'],
+    gapPx: PLACEMENT_GAP_PX,
+    avoidsTubes: true,
+  };
+  const fallback: PlacementSearch = { ...clear, anchors, sides: ['outward'], avoidsTubes: false };
+  if (!previousLabel) return [clear, fallback];
+
+  const previous: PlacementSearch = {
+    anchors: [previousLabel.anchor],
+    sides: [previousLabel.box.side],
+    gapPx: 0,
+    avoidsTubes: false,
+  };
+  return canLeaveTubes
+    ? [{ ...previous, avoidsTubes: true }, clear, previous, fallback]
+    : [previous, clear, fallback];
+}
+
+/** Labels the nearest candidates that have room, one of each kind. */
 export function selectLabels(
   candidates: LabelCandidate[],
   previousLabels: AssetLabel[],
@@ -124,25 +173,32 @@ export function selectLabels(
   let remainingAreaPx2 =
     MAX_COVERED_RATIO * computeAreaPx2(computeFreeSize(camera, options.insets));
 
-  function tryAddLabel(candidate: LabelCandidate, anchors: LabelAnchor[], gapPx: number): boolean {
+  function tryAddLabel(candidate: LabelCandidate, search: PlacementSearch): boolean {
+    const { anchors, sides, gapPx, avoidsTubes } = search;
     const hasDot = !isPoint(candidate);
     const dotGapPx = ANCHOR_DOT_RADIUS_PX + gapPx;
 
-    /** Moves `box` to `anchor` and returns whether it fits there. */
+    /** Moves `box` to `anchor`, on the first side where it fits, and returns whether there is one. */
     function tryMoveBox(box: LabelBox, anchor: LabelAnchor): boolean {
-      return (
-        anchor.distanceM <= LABEL_RANGE_M &&
-        moveLabelBox(box, anchor.position, camera, options.insets) &&
-        !labels.some((label) => areBoxesColliding(box, label.box, gapPx)) &&
-        obstacles.isBoxClear(box.bounds, candidate, gapPx)
-      );
+      return sides.some((side) => {
+        box.side = side;
+        return (
+          moveLabelBox(box, anchor.position, camera, options.insets) &&
+          !labels.some((label) => areBoxesColliding(box, label.box, gapPx)) &&
+          obstacles.isBoxClear(box.bounds, candidate, gapPx) &&
+          (!avoidsTubes || obstacles.isBoxClearOfTubes(box.bounds, candidate, gapPx))
+        );
+      });
     }
 
     // The last size stands in for the next, so text is formatted only where it is likely to fit.
-    let probeBox = createLabelBox(TITLE_WIDTH_RANGE_PX.min, LINE_HEIGHT_PX, STEM_LENGTH_PX);
+    let probeBox = createLabelBox(TITLE_WIDTH_RANGE_PX.min, LINE_HEIGHT_PX, getLiftPx(candidate));
     for (const anchor of anchors) {
+      if (anchor.distanceM > LABEL_RANGE_M) continue;
+      if (!camera.projectToScreen(anchor.position, dotPoint)) continue;
+      if (!isInsideInsets(dotPoint, camera, options.insets)) continue;
       if (!tryMoveBox(probeBox, anchor)) continue;
-      if (hasDot && !obstacles.isDotClear(probeBox.anchorPoint, candidate, dotGapPx)) continue;
+      if (hasDot && !obstacles.isDotClear(dotPoint, candidate, dotGapPx)) continue;
       const label = createLabel(candidate, anchor, view, options);
       if (labels.length > 0 && computeAreaPx2(label.box) > remainingAreaPx2) return false;
       probeBox = label.box;
@@ -160,8 +216,9 @@ export function selectLabels(
     if (labels.length === maxCount) break;
     if (labeledKinds.has(candidate.kind)) continue;
     const previousLabel = previousLabels.find(({ feature }) => feature === candidate.feature);
-    if (previousLabel && tryAddLabel(candidate, [previousLabel.anchor], 0)) continue;
-    tryAddLabel(candidate, candidate.anchors, PLACEMENT_GAP_PX);
+    for (const search of listPlacementSearches(candidate, previousLabel, view.canLeaveTubes)) {
+      if (tryAddLabel(candidate, search)) break;
+    }
   }
   return labels;
 }
