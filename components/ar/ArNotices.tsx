@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { Notice } from '@/components/notices/notice';
 import { NoticeStack } from '@/components/notices/NoticeStack';
-import { useOfflineNotices } from '@/components/offline/useOfflineNotices';
-import { useAlignmentNotices } from '@/components/positioning/useAlignmentNotices';
-import { useCalibrationNotices } from '@/components/positioning/useCalibrationNotices';
 import { usePositionSummary } from '@/components/positioning/usePositionSummary';
 import { DemoBadge } from '@/components/ui/DemoBadge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
@@ -12,7 +9,7 @@ import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import type { LayerDataResult } from '@/hooks/useLayerData';
 
 import { Disclaimer } from './Disclaimer';
-import { usePositionNotices } from './usePositionNotices';
+import { useOverlayNotices } from './useOverlayNotices';
 
 /** Holds what the status bar leaves out with large text. */
 function useSourceNotices(): Notice[] {
@@ -30,13 +27,7 @@ interface ArNoticesProps {
 }
 
 export function ArNotices({ webMapId, layerData, isSheetOpen }: ArNoticesProps): ReactElement {
-  const notices = [
-    ...usePositionNotices(),
-    ...useOfflineNotices({ webMapId, ...layerData }),
-    ...useAlignmentNotices(webMapId),
-    ...useCalibrationNotices(),
-    ...useSourceNotices(),
-  ];
+  const notices = [...useOverlayNotices(webMapId, layerData), ...useSourceNotices()];
   const noticeStack = <NoticeStack notices={notices} isViewSmall={isSheetOpen} />;
 
   if (useHasLargeTextOnPhone() && isSheetOpen) {

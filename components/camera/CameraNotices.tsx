@@ -29,6 +29,7 @@ interface CameraNoticesProps {
   isCapturing: boolean;
   photoCount: number;
   missingLayerNames: string[];
+  overlayNotices: Notice[];
 }
 
 /** Shows the progress of a capture, or else what limits the next photo. */
@@ -36,6 +37,7 @@ export function CameraNotices({
   isCapturing,
   photoCount,
   missingLayerNames,
+  overlayNotices,
 }: CameraNoticesProps): ReactElement {
   const { t } = useTranslation();
   const photoNotices = usePhotoLimitNotices(photoCount);
@@ -45,5 +47,7 @@ export function CameraNotices({
 
   const layerNotices =
     missingLayerNames.length > 0 ? [createWarning(summarizeMissingLayers(missingLayerNames))] : [];
-  return <NoticeStack notices={[...photoNotices, ...layerNotices]} isViewSmall />;
+  return (
+    <NoticeStack notices={[...photoNotices, ...layerNotices, ...overlayNotices]} isViewSmall />
+  );
 }

@@ -6,13 +6,16 @@ import { useNearbyLayerData } from '@/hooks/useLayerData';
 import { usePositionValue } from '@/hooks/usePosition';
 
 import { ReportCamera, type ReportCameraProps } from './ReportCamera';
+import { useOverlayNotices } from '@/components/ar/useOverlayNotices';
 
 /** The camera with the overlay of a web map, which the user can switch off. */
 export function MapCamera({
   webMapId,
   ...cameraProps
 }: { webMapId: string } & ReportCameraProps): ReactElement {
-  const { layers } = useNearbyLayerData(webMapId);
+  const layerData = useNearbyLayerData(webMapId);
+  const { layers } = layerData;
+  const notices = useOverlayNotices(webMapId, layerData);
   const nudge = useActiveNudge(webMapId);
   const hasPose = usePositionValue(
     ({ position, headingDeg }) => position !== null && headingDeg !== null,
@@ -20,6 +23,6 @@ export function MapCamera({
   const missingLayerNames = listMissingLayerNames(layers);
   // An overlay that can draw nothing would pass for a clear street.
   const canDraw = hasPose && layers.length > 0;
-  const map = { webMapId, layers, overlay: { nudge, missingLayerNames } };
+  const map = { webMapId, layers, notices, overlay: { nudge, missingLayerNames } };
   return <ReportCamera {...cameraProps} map={canDraw ? map : undefined} />;
 }

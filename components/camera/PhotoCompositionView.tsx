@@ -4,7 +4,9 @@ import { PixelRatio, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { PHOTO_JPEG_TARGET } from '@/domain/reports/reportLimits';
 import { useServices } from '@/hooks/useAppScope';
-import type { PhotoComposition } from '@/hooks/usePhotoComposer';
+import type { PhotoComposition } from './usePhotoComposer';
+
+import { PhotoLabels } from './PhotoLabels';
 
 /** In pixels of the photo. A line of 62 characters fits across a portrait photo. */
 const STAMP_FONT_SIZE_PX = 38;
@@ -30,7 +32,8 @@ function StampText({ lines, color, fontSize }: StampTextProps): ReactElement[] {
  */
 export function PhotoCompositionView({
   imageUris,
-  aspectRatio,
+  labels,
+  viewSize,
   stamp,
   viewRef,
   onImageLoad,
@@ -39,6 +42,7 @@ export function PhotoCompositionView({
   const { ImageLayer } = useServices().photos;
   const longSide = PHOTO_JPEG_TARGET.longSidePx / PixelRatio.get();
   const fontSize = STAMP_FONT_SIZE_PX / PixelRatio.get();
+  const aspectRatio = viewSize.widthPx / viewSize.heightPx;
   const size = {
     width: PixelRatio.roundToNearestPixel(longSide * Math.min(1, aspectRatio)),
     height: PixelRatio.roundToNearestPixel(longSide / Math.max(1, aspectRatio)),
@@ -54,6 +58,7 @@ export function PhotoCompositionView({
       {imageUris.map((uri) => (
         <ImageLayer key={uri} uri={uri} onLoad={() => onImageLoad(uri)} onError={onImageError} />
       ))}
+      <PhotoLabels labels={labels} viewSize={viewSize} photoWidthPx={size.width} />
       <View
         className="bg-overlay"
         style={{ paddingHorizontal: fontSize, paddingVertical: fontSize / 2 }}

@@ -9,7 +9,7 @@ import { DemoBadge } from '@/components/ui/DemoBadge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import type { LayerData } from '@/domain/layers/layerData';
 import type { PhotoOverlay } from '@/domain/reports/report';
-import { usePhotoCapture } from '@/hooks/usePhotoCapture';
+import { usePhotoCapture } from './usePhotoCapture';
 import { usePhotoCount } from '@/hooks/useReports';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -17,15 +17,16 @@ import { CameraControls } from './CameraControls';
 import { CameraNotices } from './CameraNotices';
 import { PhotoCompositionView } from './PhotoCompositionView';
 import { ViewfinderFrame } from './ViewfinderFrame';
+import type { Notice } from '@/components/notices/notice';
 
 const NO_LAYERS: LayerData[] = [];
-/** Keeps the labels clear of a banner and of the disclaimer. */
-const LABEL_INSETS = { top: 76, bottom: 40 };
+/** The `inset-2` around the notices and the disclaimer. */
+const MARGIN_PX = 8;
 
 export interface ReportCameraProps {
   /** Without it the photo goes to the open draft. */
   reportId?: string;
-  map?: { webMapId: string; layers: LayerData[]; overlay: PhotoOverlay };
+  map?: { webMapId: string; layers: LayerData[]; notices: Notice[]; overlay: PhotoOverlay };
   onClose(): void;
 }
 
@@ -33,6 +34,8 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
   const { width, height } = useWindowDimensions();
   const viewportRef = useRef<ArViewportHandle>(null);
   const [isOverlayOn, setIsOverlayOn] = useState(useSettings().isPhotoOverlayEnabled);
+  const [noticesHeightPx, setNoticesHeightPx] = useState(0);
+  const [disclaimerHeightPx, setDisclaimerHeightPx] = useState(0);
   const photoCount = usePhotoCount(reportId);
   const { takePhoto, isCapturing, composition } = usePhotoCapture(reportId, onClose);
   const drawnMap = isOverlayOn ? map : undefined;
@@ -53,15 +56,27 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
               ref={viewportRef}
               webMapId={map?.webMapId}
               layers={drawnMap?.layers ?? NO_LAYERS}
-              labelInsets={LABEL_INSETS}
+              labelInsets={{
+                top: noticesHeightPx + MARGIN_PX,
+                bottom: disclaimerHeightPx + MARGIN_PX,
+              }}
             />
             <PassThroughView className="absolute inset-2 gap-2">
-              <CameraNotices
-                isCapturing={isCapturing}
-                photoCount={photoCount}
-                missingLayerNames={drawnMap?.overlay.missingLayerNames ?? []}
-              />
-              <View className="mt-auto flex-row flex-wrap justify-center gap-1">
+              <PassThroughView
+                className="gap-1.5"
+                onLayout={({ nativeEvent }) => setNoticesHeightPx(nativeEvent.layout.height)}
+              >
+                <CameraNotices
+                  isCapturing={isCapturing}
+                  photoCount={photoCount}
+                  missingLayerNames={drawnMap?.overlay.missingLayerNames ?? []}
+                  overlayNotices={drawnMap?.notices ?? []}
+                />
+              </PassThroughView>
+              <View
+                className="mt-auto flex-row flex-wrap justify-center gap-1"
+                onLayout={({ nativeEvent }) => setDisclaimerHeightPx(nativeEvent.layout.height)}
+              >
                 <DemoBadge />
                 {drawnMap && <Disclaimer />}
               </View>

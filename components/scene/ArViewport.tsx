@@ -29,11 +29,14 @@ import { useArConditions } from './useArConditions';
 import { useArFrame } from './useArFrame';
 import { useMapScene } from './useMapScene';
 import { useViewShift } from './useViewShift';
+import type { AssetLabel } from '@/scene/labels/selectLabels';
 
 export interface CapturedFrame {
   photo: StillPhoto;
   /** A temporary PNG that covers the view, which is the centre crop of `photo`. */
   overlayUri: string | null;
+  /** The labels that were visible, at their positions in the view. */
+  labels: AssetLabel[];
   viewSize: ViewSize;
 }
 
@@ -69,6 +72,16 @@ function addLabelMargin(insets: Partial<ViewInsets> = {}): ViewInsets {
   };
 }
 
+/** The tracker overwrites each box in every frame. */
+function copyVisibleLabels(labels: AssetLabel[]): AssetLabel[] {
+  return labels
+    .filter(({ box }) => box.isVisible)
+    .map(({ box, ...label }) => ({
+      ...label,
+      box: { ...box, bounds: { ...box.bounds }, anchorPoint: { ...box.anchorPoint } },
+    }));
+}
+
 /** Fills its parent with the camera and the overlay. Both run only while the screen is visible. */
 export function ArViewport({
   webMapId,
@@ -102,12 +115,13 @@ export function ArViewport({
       const surface = surfaceRef.current;
       if (!camera || !surface) throw new Error('captureFrame requires a running camera');
       const viewSize = surface.getViewSize();
+      const labels = withOverlay ? copyVisibleLabels(tracker.store.getState().labels) : [];
       // Both start in the same frame, so the overlay matches the pose of the photo.
       const [photo, overlayUri] = await Promise.all([
         camera.takePhoto(),
         withOverlay ? surface.takeSnapshot() : null,
       ]);
-      return { photo, overlayUri, viewSize };
+      return { photo, overlayUri, labels, viewSize };
     },
   }));
 

@@ -38,13 +38,16 @@ interface ArrowCardProps {
 
 function ArrowCard({ asset: { layer, feature }, angleDeg }: ArrowCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
+  const { formatDistance, formatAccuracy } = useFormatter();
   const { position, fix } = usePositionStatus();
   if (!position) return null;
 
   const { distanceM } = findNearestPoint(feature.geometry, position);
   const accuracyM = Math.hypot(fix ? computeMapUncertaintyM(fix) : 0, layer.recordAccuracyM);
-  const distance = t('scene.distanceAway', { distance: formatDistance(distanceM, accuracyM) });
+  const distance = t('scene.distanceAway', {
+    distance: formatDistance(distanceM, accuracyM),
+    accuracy: formatAccuracy(accuracyM),
+  });
   return (
     <View
       accessible

@@ -27,7 +27,7 @@ it('points to the nearest asset when the camera faces the sky', async () => {
 
   services.motion.setAttitude({ pitchDeg: 60 });
 
-  expect(await screen.findByText(/^Sewer mains · .* m away$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Sewer mains · .* m away, ±7.3 m$/)).toBeOnTheScreen();
 });
 
 it('draws again after the GL context is lost', async () => {

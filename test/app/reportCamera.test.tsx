@@ -13,6 +13,7 @@ import {
   takePhoto,
 } from '../support/reportActions';
 import { createStoredDraft } from '../support/reportScopeActions';
+import { moveDevice } from '../support/toolActions';
 
 async function renderArView() {
   const app = await renderSignedInApp();
@@ -47,6 +48,28 @@ describe('from AR View', () => {
 
     expect(photos.loadedUris).toEqual([camera.stillPhoto.uri, FAKE_SNAPSHOT_URI]);
     expect(await screen.findByRole('button', { name: 'Nudge' })).toBeOnTheScreen();
+  });
+
+  it("draws the viewfinder's labels into the photo", async () => {
+    const { photos } = (await renderArView()).device.services;
+    photos.captureJpeg = () => new Promise(() => {});
+    await openCameraWithOverlay();
+    await screen.findByText('1.5 m deep', { includeHiddenElements: true });
+
+    await pressButton('Shutter');
+
+    expect(
+      await screen.findByTestId('photo-labels', { includeHiddenElements: true }),
+    ).toHaveTextContent(/1\.5 m deep/);
+  });
+
+  it('keeps the warnings of the overlay', async () => {
+    const app = await renderArView();
+    await openCameraWithOverlay();
+
+    moveDevice(app, 0, 0, 20);
+
+    expect(await screen.findByText(/^Low accuracy/)).toBeOnTheScreen();
   });
 
   it('refuses to stack a portrait overlay on a landscape still', async () => {

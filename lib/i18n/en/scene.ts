@@ -10,7 +10,7 @@ export const scene = {
     short: { recorded: '{{value}}', estimated: 'est. {{value}}', assumed: 'depth assumed' },
   },
   nearestAsset: 'Nearest asset',
-  distanceAway: '{{distance}} away',
+  distanceAway: '{{distance}} away, {{accuracy}}',
   nearestAssetDetail: '{{name}} · {{distance}}',
   cameraFailed: {
     title: 'The camera did not start',

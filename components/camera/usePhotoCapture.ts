@@ -5,26 +5,18 @@ import { MIN_FREE_BYTES_FOR_PHOTO } from '@/domain/reports/reportLimits';
 import { createZonedTime } from '@/domain/reports/zonedTime';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
 import { createPhotoStamp } from '@/lib/reports/photoStamp';
-import type { StillPhoto } from '@/services/camera/cameraService';
 
-import { useAccountScope } from './useAccountScope';
-import { useShowAddResult } from './useAddToReport';
-import { useAppScope } from './useAppScope';
-import { useExclusiveMutation } from './useExclusiveMutation';
-import { useFeedback } from './useFeedback';
+import { useAccountScope } from '@/hooks/useAccountScope';
+import { useShowAddResult } from '@/hooks/useAddToReport';
+import { useAppScope } from '@/hooks/useAppScope';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
+import { useFeedback } from '@/hooks/useFeedback';
 import { usePhotoComposer, type PhotoComposition } from './usePhotoComposer';
-import { useFormatter } from './useSettings';
-
-interface FrameSource {
-  captureFrame(options: { withOverlay: boolean }): Promise<{
-    photo: StillPhoto;
-    overlayUri: string | null;
-    viewSize: ViewSize;
-  }>;
-}
+import { useFormatter } from '@/hooks/useSettings';
+import type { ArViewportHandle } from '@/components/scene/ArViewport';
 
 interface PhotoRequest {
-  source: FrameSource;
+  source: ArViewportHandle;
   overlay: PhotoOverlay | null;
 }
 
@@ -49,9 +41,12 @@ export function usePhotoCapture(reportId: string | undefined, onSaved: () => voi
   const showAddResult = useShowAddResult(reportId === undefined);
   const { composition, composePhoto } = usePhotoComposer();
 
-  async function createJpeg(source: FrameSource, metadata: PhotoMetadata): Promise<string | null> {
+  async function createJpeg(
+    source: ArViewportHandle,
+    metadata: PhotoMetadata,
+  ): Promise<string | null> {
     const withOverlay = metadata.overlay !== null;
-    const { photo, overlayUri, viewSize } = await source.captureFrame({ withOverlay });
+    const { photo, overlayUri, labels, viewSize } = await source.captureFrame({ withOverlay });
     const imageUris = overlayUri ? [photo.uri, overlayUri] : [photo.uri];
     try {
       // Cropping a still of the other shape, as in split screen, would magnify it under the overlay.
@@ -60,8 +55,7 @@ export function usePhotoCapture(reportId: string | undefined, onSaved: () => voi
         return null;
       }
       const stamp = createPhotoStamp(metadata, account.isDemo, formatter);
-      const aspectRatio = viewSize.widthPx / viewSize.heightPx;
-      return await composePhoto({ imageUris, aspectRatio, stamp });
+      return await composePhoto({ imageUris, labels, viewSize, stamp });
     } finally {
       await Promise.allSettled(imageUris.map((uri) => files.deleteTemporaryFile(uri)));
     }

@@ -4,13 +4,15 @@ import type { View } from 'react-native';
 import { PHOTO_JPEG_TARGET } from '@/domain/reports/reportLimits';
 import type { PhotoStamp } from '@/lib/reports/photoStamp';
 
-import { useServices } from './useAppScope';
+import { useServices } from '@/hooks/useAppScope';
+import type { ViewSize } from '@/domain/viewport/screenGeometry';
+import type { AssetLabel } from '@/scene/labels/selectLabels';
 
 interface PhotoContent {
-  /** From the bottom up. Each image is cropped to `aspectRatio` about its centre. */
+  /** From the bottom up. Each image is cropped to the shape of `viewSize` about its centre. */
   imageUris: string[];
-  /** Width over height. */
-  aspectRatio: number;
+  labels: AssetLabel[];
+  viewSize: ViewSize;
   stamp: PhotoStamp;
 }
 
