@@ -32,7 +32,7 @@ export function ReceiversScreen(): ReactElement {
     <>
       <PositionSourceSection />
       {connection && <ConnectionCard connection={connection} savedReceiver={activeReceiver} />}
-      {isTablet && !connection && <DeviceLocationCard />}
+      {!connection && <DeviceLocationCard />}
       {activeReceiver && (
         <ReceiverSetupCard
           key={activeReceiver.id}

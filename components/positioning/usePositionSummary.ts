@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { computeMapUncertaintyM } from '@/domain/measurement/viewpoint';
+import { computeMapUncertaintyM, MAX_ACCURATE_UNCERTAINTY_M } from '@/domain/measurement/viewpoint';
 import { isHeadingAccuracyLow } from '@/domain/positioning/uncertainty';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
@@ -10,9 +10,7 @@ import {
   describeFixSource,
   describeHeadingAccuracy,
 } from '@/lib/positioning/describeFix';
-
-/** About the width of a trench. Only a corrected receiver with a datum offset achieves it. */
-const MAX_ACCURATE_UNCERTAINTY_M = 1;
+import { useDevice } from '@/hooks/useDevice';
 
 interface PositionSummaryParts {
   level: 'accurate' | 'approximate' | 'unknown';
@@ -25,12 +23,13 @@ interface PositionSummaryParts {
 export function usePositionSummary(): PositionSummaryParts {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const missingFixCause = useDevice().permissions.location === 'granted' ? 'waiting' : 'notAllowed';
   return usePositionValue(
     useShallow(({ fix, position, headingDeg, headingAccDeg }): PositionSummaryParts => {
       if (!fix) {
         return {
           level: position ? 'approximate' : 'unknown',
-          sourceText: t(position ? 'positioning.summary.demo' : 'positioning.summary.waiting'),
+          sourceText: t(`positioning.summary.${position ? 'demo' : missingFixCause}`),
           accuracyText: t('positioning.quality.none'),
           headingText: null,
         };

@@ -1,47 +1,50 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { PropertyRow } from '@/components/ui/PropertyRow';
 import { Text } from '@/components/ui/Text';
-import type { Enu } from '@/domain/geodesy/localFrame';
-import { measureDatumOffset, type ControlPoint } from '@/domain/positioning/controlPoint';
-import { averageFixes, REQUIRED_FIX_COUNT } from '@/domain/positioning/fixAveraging';
-import { useFixAveraging } from '@/hooks/useFixAveraging';
-import { usePositionValue } from '@/hooks/usePosition';
+import { TextField } from '@/components/ui/TextField';
+import { BASE_UNIT_BY_SYSTEM } from '@/domain/units/lengthUnits';
+import { useFormatter } from '@/hooks/useSettings';
 import { formatCoordinates } from '@/lib/format/formatter';
 
-import { ControlPointFields } from './ControlPointFields';
 import { DatumMeasurementResult } from './DatumMeasurementResult';
+import type { ControlPointMeasurement } from './useControlPointMeasurement';
 
-/** Measures the datum offset by averaging RTK fixes on a point with known coordinates. */
-export function ControlPointForm({ onSave }: { onSave(datumOffset: Enu): void }): ReactElement {
+const FIELD_NAMES = ['lat', 'lon', 'elevation'] as const;
+
+/** The control point's coordinates, then the progress and the result of the measurement. */
+export function ControlPointForm({
+  step,
+  texts,
+  isRtkFixed,
+  setText,
+  getError,
+}: ControlPointMeasurement): ReactElement {
   const { t } = useTranslation();
-  const isRtkFixed = usePositionValue(({ fix }) => fix?.fixQuality === 'rtkFixed');
-  const { state, startAveraging, resetAveraging } = useFixAveraging();
-  const [texts, setTexts] = useState({ lat: '', lon: '', elevation: '' });
-  const [controlPoint, setControlPoint] = useState<ControlPoint | null>(null);
+  const unit = BASE_UNIT_BY_SYSTEM[useFormatter().units];
   const fixWarning = !isRtkFixed && <Banner message={t('positioning.datum.failures.notFixed')} />;
 
-  function startMeasuring(enteredPoint: ControlPoint): void {
-    setControlPoint(enteredPoint);
-    startAveraging();
-  }
-
-  if (state.status === 'idle' || !controlPoint) {
+  if (step.name === 'entry') {
     return (
       <>
         <Caption>{t('positioning.datum.measureHint')}</Caption>
         {fixWarning}
-        <ControlPointFields
-          texts={texts}
-          onChange={setTexts}
-          canMeasure={isRtkFixed}
-          onMeasure={startMeasuring}
-        />
+        {FIELD_NAMES.map((name) => (
+          <TextField
+            key={name}
+            label={t(`positioning.datum.fields.${name}`, { unit })}
+            placeholder={t(`positioning.datum.placeholders.${name}`)}
+            value={texts[name]}
+            onChangeText={(text) => setText(name, text)}
+            error={getError(name)}
+            autoCorrect={false}
+            keyboardType="numbers-and-punctuation"
+          />
+        ))}
       </>
     );
   }
@@ -49,31 +52,21 @@ export function ControlPointForm({ onSave }: { onSave(datumOffset: Enu): void })
     <>
       <PropertyRow
         label={t('positioning.datum.controlPoint')}
-        value={formatCoordinates(controlPoint)}
+        value={formatCoordinates(step.controlPoint)}
         isMeasurement
       />
-      {state.status === 'complete' ? (
+      {step.name === 'result' ? (
         <DatumMeasurementResult
-          measurement={measureDatumOffset(averageFixes(state.series.samples), controlPoint)}
-          onSave={onSave}
+          measurement={step.measurement}
+          hasElevation={step.controlPoint.elevationM !== null}
         />
       ) : (
         <>
           {fixWarning}
           <Text variant="bodyBold">{t('positioning.datum.measuring')}</Text>
-          <ProgressBar
-            label={t('positioning.datum.measuring')}
-            progress={state.series.samples.length / REQUIRED_FIX_COUNT}
-          />
+          <ProgressBar label={t('positioning.datum.measuring')} progress={step.progress} />
         </>
       )}
-      <Button
-        variant="secondary"
-        label={
-          state.status === 'complete' ? t('positioning.datum.measureAgain') : t('common.cancel')
-        }
-        onPress={resetAveraging}
-      />
     </>
   );
 }

@@ -2,20 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import type { Enu } from '@/domain/geodesy/localFrame';
 import type { DatumMeasurement } from '@/domain/positioning/controlPoint';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeDatumOffset } from '@/lib/positioning/describeOffsets';
 
 interface DatumMeasurementResultProps {
   measurement: DatumMeasurement;
-  onSave(datumOffset: Enu): void;
+  /** Without the control point's elevation, the previous height offset is kept. */
+  hasElevation: boolean;
 }
 
 export function DatumMeasurementResult({
   measurement,
-  onSave,
+  hasElevation,
 }: DatumMeasurementResultProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -27,15 +26,12 @@ export function DatumMeasurementResult({
   if (measurement.status !== 'measured') {
     return <Banner message={t(`positioning.datum.failures.${measurement.status}`)} />;
   }
-  const offset = describeDatumOffset(measurement.datumOffset, formatter);
-  return (
-    <>
-      <Banner
-        tone="positive"
-        icon="checkmark-circle-outline"
-        message={t('positioning.datum.measured', { offset })}
-      />
-      <Button label={t('common.save')} onPress={() => onSave(measurement.datumOffset)} />
-    </>
-  );
+  const { datumOffset } = measurement;
+  const message = hasElevation
+    ? t('positioning.datum.measured', { offset: describeDatumOffset(datumOffset, formatter) })
+    : t('positioning.datum.measuredWithoutHeight', {
+        east: formatter.formatSignedLength(datumOffset.eastM, 2),
+        north: formatter.formatSignedLength(datumOffset.northM, 2),
+      });
+  return <Banner tone="positive" icon="checkmark-circle-outline" message={message} />;
 }

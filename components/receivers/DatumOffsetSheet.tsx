@@ -17,6 +17,8 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useSavedReceivers } from '@/hooks/useReceivers';
 
 import { ControlPointForm } from './ControlPointForm';
+import { ControlPointActions } from './ControlPointActions';
+import { useControlPointMeasurement } from './useControlPointMeasurement';
 
 const METHODS = ['type', 'measure'] as const;
 const AXES = ['eastM', 'northM', 'upM'] as const;
@@ -32,6 +34,7 @@ export function DatumOffsetSheet({ receiver, onClose }: DatumOffsetSheetProps): 
   const { showToast } = useFeedback();
   const [method, setMethod] = useState<(typeof METHODS)[number]>('type');
   const [typedOffset, setTypedOffset] = useState(receiver.datumOffset ?? ZERO_DATUM_OFFSET);
+  const measurement = useControlPointMeasurement();
 
   async function saveOffset(datumOffset: Enu): Promise<void> {
     if (!(await updateReceiver(receiver.id, { datumOffset }))) return;
@@ -46,7 +49,12 @@ export function DatumOffsetSheet({ receiver, onClose }: DatumOffsetSheetProps): 
       onClose={onClose}
       maxHeightRatio={1}
       footer={
-        method === 'type' && (
+        method === 'measure' ? (
+          <ControlPointActions
+            {...measurement}
+            onSave={(datumOffset) => void saveOffset(datumOffset)}
+          />
+        ) : (
           <Button
             label={t('common.save')}
             onPress={() => void saveOffset(typedOffset)}
@@ -65,7 +73,7 @@ export function DatumOffsetSheet({ receiver, onClose }: DatumOffsetSheetProps): 
         onChange={setMethod}
       />
       {method === 'measure' ? (
-        <ControlPointForm onSave={(datumOffset) => void saveOffset(datumOffset)} />
+        <ControlPointForm {...measurement} />
       ) : (
         <>
           <Caption>{t('positioning.datum.typeHint')}</Caption>

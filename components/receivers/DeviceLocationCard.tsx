@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatRow, StatTile } from '@/components/ui/StatTile';
 import { computePositionUncertaintyM } from '@/domain/positioning/uncertainty';
-import { useDevice, useIsScreenVisible } from '@/hooks/useDevice';
+import { useDevice, useIsScreenVisible, useIsTablet } from '@/hooks/useDevice';
 import { usePositionTracking, usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 
@@ -17,13 +17,14 @@ export function DeviceLocationCard(): ReactElement {
   const { permissions } = useDevice();
   usePositionTracking(useIsScreenVisible());
   const hAccM = usePositionValue(({ fix }) => (fix?.source === 'device' ? fix.hAccM : null));
+  const icon = useIsTablet() ? 'tablet-portrait-outline' : 'phone-portrait-outline';
   const hasFix = hAccM !== null;
   const missingFixCause = permissions.location === 'granted' ? 'waiting' : 'notAllowed';
 
   return (
     <Card className="gap-3">
       <ListRow
-        leading={<IconTile icon="tablet-portrait-outline" tone={hasFix ? 'primary' : 'neutral'} />}
+        leading={<IconTile icon={icon} tone={hasFix ? 'primary' : 'neutral'} />}
         title={t('positioning.device.title')}
         subtitle={t(`positioning.device.states.${hasFix ? 'inUse' : missingFixCause}`)}
       />

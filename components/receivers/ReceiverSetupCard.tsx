@@ -9,6 +9,7 @@ import { ANTENNA_HEIGHT_RANGE_M, type GnssDevice } from '@/domain/positioning/gn
 import { useSavedReceivers } from '@/hooks/useReceivers';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeDatumOffset } from '@/lib/positioning/describeOffsets';
+import { DATUM_ALLOWANCE_M } from '@/domain/measurement/viewpoint';
 
 interface ReceiverSetupCardProps {
   receiver: GnssDevice;
@@ -24,7 +25,10 @@ export function ReceiverSetupCard({
   const { updateReceiver } = useSavedReceivers();
 
   function describeDatumState(datumOffset: Enu | null): string {
-    if (!datumOffset) return t('positioning.datum.notSet');
+    if (!datumOffset)
+      return t('positioning.datum.notSet', {
+        distance: formatter.formatLength(DATUM_ALLOWANCE_M, 0),
+      });
     const isZero = Object.values(datumOffset).every((lengthM) => lengthM === 0);
     return isZero
       ? t('positioning.datum.confirmedZero')

@@ -2,7 +2,7 @@ import { ZERO_NUDGE } from '@/domain/positioning/nudge';
 import { buildPointGeometry } from '@/test/builders/geometryBuilders';
 import { buildAsset, buildViewpoint } from '@/test/builders/measurementBuilders';
 
-import { computeGuidance } from './guidance';
+import { computeGuidance, computeSearchRadiusM } from './guidance';
 import { nudgeViewpoint } from './viewpoint';
 
 it('turns the shorter way across north', () => {
@@ -35,4 +35,10 @@ it('leads to where the nudged overlay draws the asset', () => {
   const viewpoint = nudgeViewpoint(buildViewpoint(), { ...ZERO_NUDGE, dEastM: 4, rotDeg: 10 });
 
   expect(computeGuidance(buildAsset(buildPointGeometry(0, 4)), viewpoint).turnDeg).toBeCloseTo(55);
+});
+
+it('adds the remaining distance to the search radius', () => {
+  const guidance = computeGuidance(buildAsset(buildPointGeometry(0, 4)), buildViewpoint());
+
+  expect(computeSearchRadiusM({ ...guidance, accuracyM: 5 })).toBeCloseTo(9);
 });

@@ -29,3 +29,8 @@ export function computeGuidance({ layer, feature }: LayerFeature, viewpoint: Vie
     hasArrived: target.isInside || target.distanceM <= arrivalRadiusM,
   };
 }
+
+/** Returns how far from the user the real asset can be: `accuracyM` surrounds the recorded point. */
+export function computeSearchRadiusM({ target, accuracyM }: Guidance): number {
+  return (target.isInside ? 0 : target.distanceM) + accuracyM;
+}

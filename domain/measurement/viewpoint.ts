@@ -9,7 +9,9 @@ import {
 } from '@/domain/positioning/uncertainty';
 
 /** Common national datums lie up to this far from WGS84. */
-const DATUM_ALLOWANCE_M = 2;
+export const DATUM_ALLOWANCE_M = 2;
+/** About the width of a trench. Only a corrected receiver with a datum offset achieves it. */
+export const MAX_ACCURATE_UNCERTAINTY_M = 1;
 /** The demo street is built around the fallback position, so this only sets the rounding. */
 const FALLBACK_ACCURACY_M = 0.1;
 

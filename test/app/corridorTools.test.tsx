@@ -54,6 +54,14 @@ describe('Cross-section', () => {
     expect(body).toMatch(/Missing layers: .*Gas mains/);
   });
 
+  it('warns when the position cannot support the offsets', async () => {
+    await renderAr();
+
+    await openTool('Cross-section');
+
+    expect(await screen.findByText('Lines may be ±7.3 m to either side')).toBeOnTheScreen();
+  });
+
   it('draws the section line only while it is open', async () => {
     const { gl } = (await renderAr()).device.services;
     await openTool('Cross-section');

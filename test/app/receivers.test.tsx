@@ -195,4 +195,17 @@ describe('datum offset', () => {
 
     expect(await screen.findByText('E −1.35 m · N +0.51 m · Up −0.86 m')).toBeOnTheScreen();
   });
+
+  it('reports no height for a control point without an elevation', async () => {
+    const { user } = await renderConnectedReceiver();
+    const { lat, lon } = buildLatLon(-1.35, 0.51);
+    await pressButton(/^Datum offset/);
+    await user.press(screen.getByRole('radio', { name: 'Measure it' }));
+    await enterText('Latitude', lat.toFixed(9));
+    await enterText('Longitude', lon.toFixed(9));
+
+    await pressButton('Measure');
+
+    expect(await screen.findByText(/The height was not measured/)).toBeOnTheScreen();
+  });
 });

@@ -36,7 +36,12 @@ interface BoundarySheetProps extends AssetToolProps {
   onSelect(area: LayerFeature): void;
 }
 
-function BoundaryResult({ check }: { check: BoundaryCheck }): ReactElement {
+interface BoundaryResultProps {
+  check: BoundaryCheck;
+  recordAccuracyM: number;
+}
+
+function BoundaryResult({ check, recordAccuracyM }: BoundaryResultProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatAccuracy } = useFormatter();
   const { verdict, edge, accuracyM, datumAllowanceM } = check;
@@ -53,7 +58,11 @@ function BoundaryResult({ check }: { check: BoundaryCheck }): ReactElement {
           value={formatDistance(edge.distanceM, accuracyM)}
           detail={verdict === 'inconclusive' ? undefined : formatDirection(edge.bearingDeg)}
         />
-        <StatTile label={t('tools.record.accuracy')} value={formatAccuracy(accuracyM)} />
+        <StatTile
+          label={t('tools.boundary.positionAccuracy')}
+          value={formatAccuracy(accuracyM)}
+          detail={t('tools.boundary.recordAccuracy', { accuracy: formatAccuracy(recordAccuracyM) })}
+        />
       </StatRow>
       <DatumFootnote allowanceM={datumAllowanceM} />
     </>
@@ -110,7 +119,11 @@ export function BoundarySheet({
           action={{ label: t('tools.boundary.checkOtherArea'), onPress: () => onSelect(otherArea) }}
         />
       )}
-      {check ? <BoundaryResult check={check} /> : <NoPositionCard />}
+      {check ? (
+        <BoundaryResult check={check} recordAccuracyM={asset.layer.recordAccuracyM} />
+      ) : (
+        <NoPositionCard />
+      )}
       <NudgeFootnote nudge={nudge} isApplied={false} />
     </Sheet>
   );

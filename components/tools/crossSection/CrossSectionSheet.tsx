@@ -113,16 +113,17 @@ export function CrossSectionSheet({
     >
       {!observation && <NoPositionCard />}
       {observation && !section && <NoLineNotice layers={layers} />}
-      {section?.crossings.length === 0 && (
-        <NothingFoundCard
-          layers={layers}
-          title={t('tools.crossSection.emptyTitle')}
-          message={t('tools.crossSection.emptyMessage')}
-        />
-      )}
       {section && (
         <>
-          <SectionProfile section={section} pictureRef={pictureRef} />
+          <SectionProfile section={section} pictureRef={pictureRef}>
+            {section.crossings.length === 0 && (
+              <NothingFoundCard
+                layers={layers}
+                title={t('tools.crossSection.emptyTitle')}
+                message={t('tools.crossSection.emptyMessage')}
+              />
+            )}
+          </SectionProfile>
           <CrossingList section={section} />
         </>
       )}

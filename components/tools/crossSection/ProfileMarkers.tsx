@@ -11,17 +11,26 @@ import {
 import { formatCssColor } from '@/domain/symbology/colors';
 
 const TAG_Y = TAG_RADIUS_PX + 1;
-const BAND_OPACITY = 0.14;
+const BAND_OPACITY = 0.12;
 
-interface MarkerProps {
-  marker: ProfileMarker;
+interface ProfileMarkersProps {
   layout: ProfileLayout;
+  positionAccuracyM: number;
 }
 
-/** The strip of ground in which the line lies, given the accuracy of its record. */
-function RecordBand({ marker: { crossing, x }, layout }: MarkerProps): ReactElement {
+interface MarkerProps extends ProfileMarkersProps {
+  marker: ProfileMarker;
+}
+
+/** The strip of ground in which the line lies, given the accuracy of its record and the position. */
+function UncertaintyBand({
+  marker: { crossing, x },
+  layout,
+  positionAccuracyM,
+}: MarkerProps): ReactElement {
   const { plot, offsetAxis } = layout;
-  const halfWidthPx = crossing.recordAccuracyM * offsetAxis.pxPerMeter;
+  const halfWidthPx =
+    Math.hypot(crossing.recordAccuracyM, positionAccuracyM) * offsetAxis.pxPerMeter;
   const left = Math.max(plot.left, x - halfWidthPx);
   const right = Math.min(plot.right, x + halfWidthPx);
   const fill = formatCssColor(crossing.color, BAND_OPACITY);
@@ -107,16 +116,18 @@ function DepthLabel({ marker: { label } }: MarkerProps): ReactElement | null {
 }
 
 /** From back to front, so that no band or leader covers a pipe or a label. */
-const MARKER_PARTS = [RecordBand, NumberTag, Pipe, DepthLabel];
+const MARKER_PARTS = [UncertaintyBand, NumberTag, Pipe, DepthLabel];
 
-export function ProfileMarkers({ layout }: { layout: ProfileLayout }): ReactElement {
+export function ProfileMarkers(props: ProfileMarkersProps): ReactElement {
   // A small pipe is drawn after a large one that it overlaps.
-  const markers = [...layout.markers].sort((first, second) => second.radiusPx - first.radiusPx);
+  const markers = [...props.layout.markers].sort(
+    (first, second) => second.radiusPx - first.radiusPx,
+  );
   return (
     <>
       {MARKER_PARTS.flatMap((Part, partIndex) =>
         markers.map((marker) => (
-          <Part key={`${partIndex}/${marker.ordinal}`} marker={marker} layout={layout} />
+          <Part key={`${partIndex}/${marker.ordinal}`} marker={marker} {...props} />
         )),
       )}
     </>

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement, type RefObject } from 'react';
+import { memo, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -15,6 +15,8 @@ import { MissingLayersBanner } from '../../layers/MissingLayersBanner';
 import { Caption } from '../../ui/Caption';
 import { ProfileGrid } from './ProfileGrid';
 import { ProfileMarkers } from './ProfileMarkers';
+import { Banner } from '@/components/ui/Banner';
+import { MAX_ACCURATE_UNCERTAINTY_M } from '@/domain/measurement/viewpoint';
 
 const MIN_WIDTH_PX = 280;
 
@@ -22,11 +24,14 @@ interface SectionProfileProps {
   section: CrossSection;
   /** The view that goes into the report as a picture, with its warnings. */
   pictureRef: RefObject<View | null>;
+  /** Shown between the warnings and the profile. */
+  children?: ReactNode;
 }
 
 export const SectionProfile = memo(function SectionProfile({
   section,
   pictureRef,
+  children,
 }: SectionProfileProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -38,6 +43,7 @@ export const SectionProfile = memo(function SectionProfile({
       : formatShortDepth(depth, formatter);
   }
 
+  const accuracy = formatter.formatAccuracy(section.accuracyM);
   const unitLengthM = METERS_PER_UNIT[BASE_UNIT_BY_SYSTEM[formatter.units]];
   const layout = computeProfileLayout(section, widthPx, unitLengthM, formatLabel);
 
@@ -49,16 +55,20 @@ export const SectionProfile = memo(function SectionProfile({
       className="gap-2 bg-surface"
     >
       <MissingLayersBanner layerNames={section.missingLayerNames} />
+      {section.line.accuracyM > MAX_ACCURATE_UNCERTAINTY_M && (
+        <Banner message={t('tools.crossSection.lowAccuracy', { accuracy })} />
+      )}
+      {children}
       <View accessible role="img" aria-label={summarizeCrossSection(section, formatter)}>
         <Svg width={widthPx} height={PROFILE_HEIGHT_PX}>
           <ProfileGrid layout={layout} />
-          <ProfileMarkers layout={layout} />
+          <ProfileMarkers layout={layout} positionAccuracyM={section.line.accuracyM} />
         </Svg>
       </View>
       <Caption>
         {t('tools.crossSection.caption', {
           placement: formatPlacement(section.line, formatter),
-          accuracy: formatter.formatAccuracy(section.accuracyM),
+          accuracy,
           disclaimer: t('ar.disclaimer'),
         })}
       </Caption>

@@ -10,7 +10,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getTurnDirection } from '@/domain/geodesy/directions';
 import { createAssetRef } from '@/domain/measurement/assetRef';
-import { computeGuidance, type Guidance } from '@/domain/measurement/guidance';
+import {
+  computeGuidance,
+  computeSearchRadiusM,
+  type Guidance,
+} from '@/domain/measurement/guidance';
 import { useAddToReport } from '@/hooks/useAddToReport';
 import { useArrivalHaptic } from '@/hooks/useArrivalHaptic';
 import { useHasLargeText } from '@/hooks/useFontScale';
@@ -46,7 +50,9 @@ function GuidanceReadout({ guidance }: { guidance: Guidance }): ReactElement {
         </LiveText>
         <Caption>
           {hasArrived
-            ? t('tools.guidance.arrivedDetail', { accuracy })
+            ? t('tools.guidance.arrivedDetail', {
+                radius: formatAccuracy(computeSearchRadiusM(guidance)),
+              })
             : t('tools.guidance.detail', {
                 bearingDeg: Math.round(target.bearingDeg) % 360,
                 accuracy,

@@ -14,6 +14,7 @@ export const positioning = {
   shift: 'E {{east}} · N {{north}} · Up {{up}}',
   summary: {
     waiting: 'Waiting for position',
+    notAllowed: 'Location not allowed',
     demo: 'Demo position',
   },
   alerts: {
@@ -62,6 +63,9 @@ export const positioning = {
     active: 'Offset on',
     apply: 'Apply',
     discard: 'Discard offset',
+    discardTitle: 'Discard the offset?',
+    discardMessage: 'The saved offset of {{offset}} is deleted. To get it back, align again.',
+    confirmDiscard: 'Discard',
     suspended: {
       distance: 'Offset paused: saved over {{distance}} away',
       age: 'Offset paused: it is over {{hours}} hours old',
@@ -213,7 +217,7 @@ export const positioning = {
   },
   datum: {
     title: 'Datum offset',
-    notSet: 'Not checked – the receiver and the map can be 1–2\u00A0m apart',
+    notSet: 'Not checked – the receiver and the map can be up to {{distance}} apart',
     confirmedZero: 'None – corrections and map share a datum',
     method: 'How to set the offset',
     methods: { type: 'Type it', measure: 'Measure it' },
@@ -239,7 +243,8 @@ export const positioning = {
     measure: 'Measure',
     measuring: 'Measuring – keep the pole still',
     measured: 'Measured {{offset}}',
-    measureAgain: 'Measure again',
+    measuredWithoutHeight: 'Measured E {{east}} · N {{north}}. The height was not measured.',
+    measureAgain: 'Repeat',
     failures: {
       notFixed: 'Measuring needs the receiver as the position source, with RTK fixed.',
       noAltitude: 'The receiver’s altitude is not accurate enough. Leave the elevation empty.',
