@@ -60,7 +60,7 @@ export function NudgePad({ onStep }: NudgePadProps): ReactElement {
         aria-label={t(`positioning.nudge.keys.${name}`)}
         onPress={() => onStep(axis, sign * NUDGE_STEPS[axis])}
         onLongPress={() => onStep(axis, sign * LONG_PRESS_NUDGE_STEPS[axis])}
-        className={`min-h-14 min-w-14 items-center justify-center rounded-card bg-panel ${hasLargeText ? 'flex-1' : ''}`}
+        className={`min-h-14 min-w-14 items-center justify-center rounded-card bg-panel ${hasLargeText ? 'grow px-1' : ''}`}
       >
         <Icon name={icon} />
         {hasCaption && (

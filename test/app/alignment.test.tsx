@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildLatLon } from '../builders/positioningBuilders';
 import { FAKE_VIEW_SIZE } from '../fakes/fakeGl';
-import { openAr, openDemoMap, pressButton } from '../support/appActions';
+import { openAr, openDemoMap, pressButton, pressDialogButton } from '../support/appActions';
 import { createTestDevice } from '../support/createTestDevice';
 import { expectOriginDrawnEast } from '../support/positioningActions';
 import { renderApp } from '../support/renderApp';
@@ -74,6 +74,31 @@ it('suspends an offset after four hours until the user applies it again', async 
   await pressButton('Apply');
 
   await expectOriginDrawnEast(app, 0.5);
+});
+
+describe('discarding a suspended offset', () => {
+  async function requestDiscard() {
+    const app = await renderAr();
+    await saveEastNudge();
+    app.device.services.clock.advanceTime(4.1 * 3_600_000);
+    await pressButton('Discard offset');
+  }
+
+  it('deletes it after a confirmation', async () => {
+    await requestDiscard();
+
+    await pressDialogButton('Discard');
+
+    await waitFor(() => expect(screen.queryByText(/^Offset paused/)).not.toBeOnTheScreen());
+  });
+
+  it('keeps it when the user cancels', async () => {
+    await requestDiscard();
+
+    await pressDialogButton('Cancel');
+
+    expect(await screen.findByText(/^Offset paused/)).toBeOnTheScreen();
+  });
 });
 
 describe('Align to an asset', () => {
