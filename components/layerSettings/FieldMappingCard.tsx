@@ -10,7 +10,7 @@ import type { Field, LengthUnit } from '@/contract/layers';
 import type { LengthFieldMapping } from '@/domain/layers/mapLayer';
 import type { FieldRole } from '@/domain/layerSettings/fieldNames';
 import { listFieldSamples, type LayerSample } from '@/domain/layerSettings/fieldSamples';
-import { hasNegativeValues, isLikelyElevation } from '@/domain/layerSettings/suggestFields';
+import { hasNegativeValues } from '@/domain/layerSettings/suggestFields';
 
 import { FieldSampleList } from './FieldSampleList';
 import { UnitControl } from './UnitControl';
@@ -23,6 +23,8 @@ interface FieldMappingCardProps {
   field: Field;
   mapping: LengthFieldMapping;
   badge: BadgeProps;
+  /** The field is chosen for depths, but seems to hold elevations. */
+  isElevation: boolean;
   onChange(mapping: LengthFieldMapping): void;
   /** The card's buttons. */
   children: ReactNode;
@@ -34,6 +36,7 @@ export function FieldMappingCard({
   field,
   mapping,
   badge,
+  isElevation,
   onChange,
   children,
 }: FieldMappingCardProps): ReactElement {
@@ -50,9 +53,7 @@ export function FieldMappingCard({
         </Text>
         <Badge {...badge} />
       </View>
-      {fieldRole === 'depthField' && isLikelyElevation(sample.features, field) && (
-        <Banner message={t('layerSettings.field.elevationWarning')} />
-      )}
+      {isElevation && <Banner message={t('layerSettings.field.elevationWarning')} />}
       <UnitControl
         label={t('layerSettings.field.unit', { fieldLabel })}
         units={FIELD_UNITS}

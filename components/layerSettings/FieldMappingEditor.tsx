@@ -8,7 +8,11 @@ import type { Field } from '@/contract/layers';
 import type { LengthFieldMapping } from '@/domain/layers/mapLayer';
 import type { FieldRole } from '@/domain/layerSettings/fieldNames';
 import type { LayerSample } from '@/domain/layerSettings/fieldSamples';
-import { suggestFields, suggestMapping } from '@/domain/layerSettings/suggestFields';
+import {
+  isLikelyElevation,
+  suggestFields,
+  suggestMapping,
+} from '@/domain/layerSettings/suggestFields';
 import { useFormatter } from '@/hooks/useSettings';
 
 import { FieldChooser } from './FieldChooser';
@@ -66,6 +70,7 @@ export function FieldMappingEditor({
   }
 
   const isInUse = mapping === savedMapping;
+  const isElevation = fieldRole === 'depthField' && isLikelyElevation(sample.features, field);
   const changeMapping = isInUse ? saveMapping : setDraft;
   const badge: BadgeProps = isInUse
     ? { label: t('layerSettings.field.inUse'), tone: 'positive', icon: 'checkmark' }
@@ -81,6 +86,7 @@ export function FieldMappingEditor({
       field={field}
       mapping={mapping}
       badge={badge}
+      isElevation={isElevation}
       onChange={changeMapping}
     >
       <Button
@@ -94,7 +100,7 @@ export function FieldMappingEditor({
       <Button
         label={isInUse ? t('layerSettings.field.remove') : t(`layerSettings.${fieldRole}.confirm`)}
         accessibilityLabel={t(`layerSettings.${fieldRole}.${isInUse ? 'remove' : 'confirm'}`)}
-        variant={isInUse ? 'secondary' : 'primary'}
+        variant={isInUse || isElevation ? 'secondary' : 'primary'}
         isCompact
         onPress={() => saveMapping(isInUse ? undefined : mapping)}
         className="grow"

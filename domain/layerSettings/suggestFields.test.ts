@@ -2,7 +2,7 @@ import type { AttributeValue } from '@/contract/features';
 import type { Field } from '@/contract/layers';
 import { buildFeature, buildField, buildMapLayer } from '@/test/builders/layerBuilders';
 
-import { suggestFields } from './suggestFields';
+import { suggestFields, suggestMapping } from './suggestFields';
 
 function buildSample(name: string, values: AttributeValue[], overrides: Partial<Field> = {}) {
   return {
@@ -55,6 +55,12 @@ describe('depth fields', () => {
     expect(
       suggestFields(buildSample('DEPTH', [349.8, 342.35, 358]), 'depthField', 'metric'),
     ).toEqual([]);
+  });
+
+  it('does not scale elevations down to plausible depths', () => {
+    const { layer, features } = buildSample('upelev', [349.8, 342.35]);
+
+    expect(suggestMapping(features, 'depthField', layer.fields[0], 'metric').unit).toBe('m');
   });
 
   it('does not suggest a field whose values are all missing', () => {

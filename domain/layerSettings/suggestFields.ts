@@ -54,6 +54,15 @@ function inferDiameterUnit(values: number[], units: UnitSystem): LengthUnit {
   return median < 2 && !areEighthsOfAnInch ? 'm' : 'in';
 }
 
+/** Nobody records a depth to fractions of a centimetre, so 342.35 is an elevation under any name. */
+export function isLikelyElevation(features: readonly Feature[], field: Field): boolean {
+  const values = listMagnitudes(features, field, 1);
+  const elevations = values.filter(
+    (value) => value > MAX_DEPTH_IN_LARGE_UNIT && !Number.isInteger(value),
+  );
+  return isElevationField(field) || elevations.length > values.length / 2;
+}
+
 /** Takes the unit from the field's name, else from the size of its values and the user's units. */
 export function suggestMapping(
   features: readonly Feature[],
@@ -65,18 +74,13 @@ export function suggestMapping(
   const negatedDepths = role === 'depthField' ? listNegatedDepths(features, field) : [];
   const isNegated = negatedDepths.length > positiveValues.length;
   const inferUnit = role === 'depthField' ? inferDepthUnit : inferDiameterUnit;
-  const unit =
-    findUnitInName(field) ?? inferUnit(isNegated ? negatedDepths : positiveValues, units);
+  // Read as centimetres, an elevation of 342.35 would pass for a depth of 3.42 m.
+  const inferredUnit =
+    role === 'depthField' && isLikelyElevation(features, field)
+      ? BASE_UNIT_BY_SYSTEM[units]
+      : inferUnit(isNegated ? negatedDepths : positiveValues, units);
+  const unit = findUnitInName(field) ?? inferredUnit;
   return { name: field.name, unit, ...(isNegated && { isNegated }) };
-}
-
-/** Nobody records a depth to fractions of a centimetre, so 342.35 is an elevation under any name. */
-export function isLikelyElevation(features: readonly Feature[], field: Field): boolean {
-  const values = listMagnitudes(features, field, 1);
-  const elevations = values.filter(
-    (value) => value > MAX_DEPTH_IN_LARGE_UNIT && !Number.isInteger(value),
-  );
-  return isElevationField(field) || elevations.length > values.length / 2;
 }
 
 /** Lists the fields that probably hold `role`. Without sample features, only names decide. */
