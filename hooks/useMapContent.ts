@@ -38,8 +38,9 @@ export interface MapContent extends LayerDataResult {
   downloadedExtents: Extent[];
   /** True when features are missing because the view is too large. */
   needsZoom: boolean;
-  /** True when features are missing because the view runs past the edge of a downloaded area. */
-  isPastDownloadEdge: boolean;
+  /** True when the centre of the view has data, but some of its surroundings have none. */
+  isPartlyCovered: boolean;
+  isDownloadEdgeInView: boolean;
 }
 
 type PartialCause = Extract<LayerState, { status: 'partial' }>['cause'];
@@ -110,10 +111,8 @@ export function useMapContent({
   const needsZoom =
     (basemap.status === 'available' && basemap.isCapped) ||
     hasPartialLayer(layerData.layers, 'tooManyFeatures');
-  const isPastDownloadEdge =
-    isEdgeInView &&
-    !layerData.isOutsideDownloadedArea &&
-    hasPartialLayer(layerData.layers, 'incompleteCoverage');
+  const isPartlyCovered =
+    !layerData.isOutsideDownloadedArea && hasPartialLayer(layerData.layers, 'incompleteCoverage');
   return {
     ...layerData,
     store,
@@ -121,6 +120,7 @@ export function useMapContent({
     basemap,
     downloadedExtents,
     needsZoom,
-    isPastDownloadEdge,
+    isPartlyCovered,
+    isDownloadEdgeInView: isEdgeInView,
   };
 }

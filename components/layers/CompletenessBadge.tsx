@@ -25,7 +25,10 @@ export function CompletenessBadge({
   };
   const isComplete = counts.layerCount > 0 && counts.completeCount === counts.layerCount;
   const isLoading = layers.some(({ state }) => state.status === 'loading');
-  const countText = t(isNamed ? 'layers.namedCount' : 'layers.count', counts);
+  // A partial layer is drawn but not counted, so "0 of 9 layers" would contradict the picture.
+  const hasPartialLayer = layers.some(({ state }) => state.status === 'partial');
+  const namedKey = hasPartialLayer ? 'layers.completeCount' : 'layers.namedCount';
+  const countText = t(isNamed ? namedKey : 'layers.count', counts);
   return (
     <Touchable
       aria-label={t('layers.countLabel', counts)}

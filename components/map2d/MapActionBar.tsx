@@ -12,6 +12,8 @@ import { useDevice } from '@/hooks/useDevice';
 
 interface MapActionBarProps {
   isSplit: boolean;
+  /** The width that a side panel covers. */
+  rightInsetPx: number;
   onSplitChange(isSplit: boolean): void;
   onOpenTools(): void;
   onOpenAr(): void;
@@ -21,6 +23,7 @@ interface MapActionBarProps {
 
 export function MapActionBar({
   isSplit,
+  rightInsetPx,
   onSplitChange,
   onOpenTools,
   onOpenAr,
@@ -32,7 +35,7 @@ export function MapActionBar({
   return (
     <BottomBar
       className="absolute inset-x-3 bottom-0 flex-row items-end gap-2"
-      style={{ paddingBottom: bottom + 12 }}
+      style={{ paddingBottom: bottom + 12, marginRight: rightInsetPx }}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <View className="mr-auto max-w-xs flex-1 rounded-control" style={SHADOWS.floating}>

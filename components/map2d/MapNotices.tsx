@@ -31,8 +31,11 @@ export function MapNotices({ webMapId, content, isViewSmall }: MapNoticesProps):
   });
   const notices: Notice[] = [];
   if (content.needsZoom) notices.push(createWarning(t('map2d.zoomInToSee'), 'search-outline'));
-  if (content.isPastDownloadEdge) {
-    notices.push(createWarning(t('offline.banner.pastEdge'), 'cloud-offline-outline'));
+  if (content.isPartlyCovered) {
+    const message = t(
+      `offline.banner.${content.isDownloadEdgeInView ? 'pastEdge' : 'partlyCovered'}`,
+    );
+    notices.push(createWarning(message, 'cloud-offline-outline'));
   }
   notices.push(...offlineNotices);
   if (basemap.status === 'failed') {

@@ -28,6 +28,7 @@ import { PlaceSearch } from './PlaceSearch';
 import { PlanPane } from './PlanPane';
 import { useGuidanceFraming } from './useGuidanceFraming';
 import { useUncoverPosition } from './useUncoverPosition';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 /** About a street's width on each side of the centre. */
 const FOCUS_RADIUS_M = 16;
@@ -65,8 +66,10 @@ export function MapWorkspace({
   const tools = useFieldTools({ webMapId: map.id, layers, view: 'map' });
   if (tools.isOpen && sheet !== null) setSheet(null);
   const isSheetOpen = sheet !== null || tools.isOpen;
+  const isSidePanelOpen = useHasSidePanels() && isSheetOpen;
   // Over the split, a side panel would cover most of the 3D pane.
-  const hasSideColumn = useHasSidePanels() && isSplit && isSheetOpen;
+  const hasSideColumn = isSidePanelOpen && isSplit;
+  const hasLargeTextOnPhone = useHasLargeTextOnPhone();
 
   const annotations = useMemo((): SceneAnnotation[] => {
     const placeMarker: SceneAnnotation[] = place ? [{ style: 'marker', points: [place] }] : [];
@@ -123,6 +126,7 @@ export function MapWorkspace({
         </View>
         <MapActionBar
           isSplit={isSplit}
+          rightInsetPx={isSidePanelOpen && !hasSideColumn ? SIDE_COLUMN_WIDTH_PX : 0}
           onSplitChange={setIsSplit}
           onOpenTools={tools.showToolMenu}
           onOpenAr={onOpenAr}
@@ -131,6 +135,7 @@ export function MapWorkspace({
         <PlaceSearch
           store={store}
           isHalfWidth={isSplit && isLandscape}
+          isFieldHidden={isSheetOpen && hasLargeTextOnPhone}
           onPlaceChange={setPlace}
           action={
             <IconButton

@@ -14,6 +14,8 @@ import { PlaceResults } from './PlaceResults';
 interface PlaceSearchProps {
   store: ViewportStore;
   isHalfWidth?: boolean;
+  /** Leaves only `children`, where a sheet covers most of the map. */
+  isFieldHidden?: boolean;
   /** Receives the chosen place, and null once the text changes again. */
   onPlaceChange?(place: Place | null): void;
   /** Shown beside the field. */
@@ -26,6 +28,7 @@ interface PlaceSearchProps {
 export function PlaceSearch({
   store,
   isHalfWidth = false,
+  isFieldHidden = false,
   onPlaceChange,
   action,
   children,
@@ -53,20 +56,22 @@ export function PlaceSearch({
     <PassThroughView
       className={`absolute inset-y-0 left-0 max-w-md gap-2 p-3 ${isHalfWidth ? 'w-1/2' : 'w-full'}`}
     >
-      <PassThroughView className="flex-row items-center gap-2">
-        <SearchField
-          label={t('map2d.search.label')}
-          accessibilityHint={t('map2d.search.hint')}
-          placeholder={t(hasLargeText ? 'map2d.search.briefLabel' : 'map2d.search.label')}
-          variant="floating"
-          value={text}
-          onChangeText={startSearch}
-          onSubmitEditing={() => startSearch(text)}
-          className="flex-1"
-        />
-        {action}
-      </PassThroughView>
-      {isSearching ? (
+      {!isFieldHidden && (
+        <PassThroughView className="flex-row items-center gap-2">
+          <SearchField
+            label={t('map2d.search.label')}
+            accessibilityHint={t('map2d.search.hint')}
+            placeholder={t(hasLargeText ? 'map2d.search.briefLabel' : 'map2d.search.label')}
+            variant="floating"
+            value={text}
+            onChangeText={startSearch}
+            onSubmitEditing={() => startSearch(text)}
+            className="flex-1"
+          />
+          {action}
+        </PassThroughView>
+      )}
+      {isSearching && !isFieldHidden ? (
         <View className="shrink rounded-card bg-surface" style={SHADOWS.floating}>
           <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
             <View className="gap-2 px-3.5 py-2">

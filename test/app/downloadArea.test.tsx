@@ -77,6 +77,7 @@ describe('choosing an area', () => {
 describe('package card', () => {
   it('cancels a running download', async () => {
     const { device } = await renderDownloadArea();
+    await screen.findByRole('button', { name: 'Download', disabled: false });
     device.proxy.setFaultSelector((url) =>
       url.includes('/features') ? new Promise(() => {}) : null,
     );
@@ -161,6 +162,16 @@ describe('the 2D map offline', () => {
 
     expect(await screen.findByText('Not downloaded past the dashed line')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: /^0 of/, busy: false })).toBeOnTheScreen();
+  });
+
+  it('says when a view runs past data that was only browsed', async () => {
+    const app = await renderMap2d();
+    await waitForLayers();
+    await act(async () => app.device.setAirplaneMode(true));
+
+    for (let step = 0; step < 4; step++) await pressButton('Zoom out');
+
+    expect(await screen.findByText('Part of this area is not downloaded')).toBeOnTheScreen();
   });
 
   it('says when nothing is downloaded here, and leads to the nearest area', async () => {

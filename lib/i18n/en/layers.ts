@@ -13,6 +13,7 @@ export const layers = {
   retryAll: 'Retry all',
   count: '{{completeCount}} of {{layerCount}}',
   namedCount: '{{completeCount}} of {{layerCount}} layers',
+  completeCount: '{{completeCount}} of {{layerCount}} complete',
   countLabel: '{{completeCount}} of {{layerCount}} layers complete',
   geometry: { point: 'Points', polyline: 'Lines', polygon: 'Areas' },
   depth: {

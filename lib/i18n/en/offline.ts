@@ -42,6 +42,7 @@ export const offline = {
   },
   banner: {
     outside: 'No data downloaded here',
+    partlyCovered: 'Part of this area is not downloaded',
     pastEdge: 'Not downloaded past the dashed line',
     showArea: 'Nearest area',
     stale: 'This offline copy is out of date',
