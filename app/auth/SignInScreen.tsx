@@ -11,9 +11,32 @@ import { TextField } from '@/components/ui/TextField';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSession } from '@/hooks/useSession';
 import { useSignIn } from '@/hooks/useSignIn';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 /** Part of the logo, so it keeps its size at every text setting. */
 const WORDMARK_STYLE = { fontSize: 36, lineHeight: 46 };
+
+function Brand(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="mb-5 items-center">
+      <Logo size={104} />
+      <Text
+        role="heading"
+        variant="title"
+        color="primary-dark"
+        allowFontScaling={false}
+        style={WORDMARK_STYLE}
+        className="mt-3"
+      >
+        {t('common.appName')}
+      </Text>
+      <Text color="text-muted" className="text-center">
+        {t('auth.tagline')}
+      </Text>
+    </View>
+  );
+}
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,28 +44,14 @@ export function SignInScreen(): ReactElement {
   const { showError } = useFeedback();
   const { attempt, submitSignIn } = useSignIn();
   const [organizationUrl, setOrganizationUrl] = useState('');
+  // Under the logo, the error would be where the toast appears.
+  const needsRoomForError = useHasLargeTextOnPhone() && attempt.status === 'failed';
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <MessageScreen>
         <View className="w-full max-w-md grow justify-center gap-3.5 self-center">
-          <View className="mb-5 items-center">
-            <Logo size={104} />
-            {/* The name is part of the logo, which keeps its size. */}
-            <Text
-              role="heading"
-              variant="title"
-              color="primary-dark"
-              allowFontScaling={false}
-              style={WORDMARK_STYLE}
-              className="mt-3"
-            >
-              {t('common.appName')}
-            </Text>
-            <Text color="text-muted" className="text-center">
-              {t('auth.tagline')}
-            </Text>
-          </View>
+          {!needsRoomForError && <Brand />}
           <View className="gap-4 rounded-[22px] bg-panel p-4">
             <TextField
               label={t('auth.organizationUrl')}

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import type { MapLibrary } from '@/hooks/useMapLibrary';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
 interface LibraryPlaceholderProps {
   library: MapLibrary;
@@ -22,6 +23,7 @@ export function LibraryPlaceholder({
   onClearSearch,
 }: LibraryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const refreshAction = {
     icon: 'refresh-outline',
     isBusy: library.isRefreshing,
@@ -29,8 +31,12 @@ export function LibraryPlaceholder({
   } as const;
 
   if (library.status === 'loading' || library.isLoadingMore) {
-    return columnCount > 1 ? (
-      <SkeletonCards isGridRow cardCount={columnCount} leadingClass="h-44" />
+    return columnCount > 1 || hasLargeText ? (
+      <SkeletonCards
+        isGridRow
+        cardCount={columnCount}
+        leadingClass={hasLargeText ? 'h-28' : 'h-44'}
+      />
     ) : (
       <SkeletonCards cardCount={4} leadingClass="h-[88px] w-[88px]" />
     );

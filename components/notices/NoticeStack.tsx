@@ -28,10 +28,11 @@ export function NoticeStack({
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const warnings = notices.filter(({ severity }) => severity === 'warning');
   const statuses = notices.filter(({ severity }) => severity === 'status');
+  const isTablet = useIsTablet();
   const layout = selectNoticeLayout({
     warningCount: warnings.length,
     isViewSmall,
-    isTablet: useIsTablet(),
+    isTablet,
     hasLargeText: useHasLargeText(),
   });
 
@@ -45,7 +46,9 @@ export function NoticeStack({
   const closeDialog = (): void => setIsDialogOpen(false);
   return (
     <>
-      {layout === 'full' && <NoticeList notices={[...warnings, ...statuses]} />}
+      {layout === 'full' && (
+        <NoticeList notices={[...warnings, ...statuses]} isBrief={isViewSmall && !isTablet} />
+      )}
       {layout === 'summary' && (
         <>
           <NoticeSummary notices={warnings} hiddenCount={0} onPress={openDialog} />

@@ -46,9 +46,12 @@ export function PhotoViewer({ photos, initialPhotoId, onBack }: PhotoViewerProps
     <DarkScreen
       onBack={onBack}
       header={
-        <Text role="heading" variant="title" color="on-overlay">
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" variant="title" color="on-overlay">
+            {title}
+          </Text>
+          <DemoBadge />
+        </View>
       }
     >
       <View className="flex-1">
@@ -60,7 +63,6 @@ export function PhotoViewer({ photos, initialPhotoId, onBack }: PhotoViewerProps
             accessibilityLabel={title}
           />
         </ZoomableView>
-        <DemoBadge className="absolute right-3 top-2" />
       </View>
       <View className="w-full max-w-lg flex-row items-center gap-2 self-center p-3">
         <IconButton

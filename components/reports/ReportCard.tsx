@@ -66,7 +66,7 @@ export function ReportCard({ report, nowMs, onOpen, onDelete }: ReportCardProps)
             </Text>
             <Caption>{summary}</Caption>
           </View>
-          <View className={`items-start gap-1 ${hasLargeText ? 'flex-row' : ''}`}>
+          <View className={`items-end gap-1 ${hasLargeText ? 'flex-row' : ''}`}>
             <Badge label={badgeLabel} tone={BADGE_TONES[badge]} />
             <DemoBadge />
           </View>

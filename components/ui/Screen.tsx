@@ -41,7 +41,7 @@ export function ScreenBody({ children, isWide = false }: ScreenBodyProps): React
       <View
         ref={contentRef}
         collapsable={false}
-        className={`w-full grow gap-4 self-center p-4 ${isWide ? 'max-w-6xl' : 'max-w-2xl'}`}
+        className={`w-full grow gap-4 self-center p-4 ${isWide ? 'max-w-7xl' : 'max-w-2xl'}`}
       >
         {children}
       </View>

@@ -28,7 +28,7 @@ export function SegmentedControl<const Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row flex-wrap rounded-control bg-secondary ${className}`}
+      className={`flex-row flex-wrap content-stretch rounded-control bg-secondary ${className}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

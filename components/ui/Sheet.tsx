@@ -91,7 +91,8 @@ export function Sheet({
         },
       ]
     : [
-        styles.bottomSheet,
+        // AR slides its view up behind a sheet, which must therefore cover the whole bottom edge.
+        isModal && styles.modalSheet,
         {
           maxHeight: Math.min(height, MAX_PHONE_HEIGHT_PX) * maxHeightRatio,
           paddingBottom: bottomInsetPx,
@@ -159,7 +160,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 26,
     borderTopRightRadius: 26,
   },
-  bottomSheet: { alignSelf: 'center', width: '100%', maxWidth: TABLET_MIN_WIDTH_PX },
+  modalSheet: { alignSelf: 'center', width: '100%', maxWidth: TABLET_MIN_WIDTH_PX },
   sidePanel: {
     alignSelf: 'flex-end',
     width: SIDE_PANEL_WIDTH_PX,

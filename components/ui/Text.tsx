@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE, type ColorToken } from '@/constants/theme';
 import { joinNumbersToUnits } from '@/lib/format/nonBreakingUnits';
@@ -35,8 +35,14 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   // On a phone, NativeWind resolves every class again and renders twice for each new `style`.
+  // In a browser it appends the classes to an array, so a memoized one would keep outdated classes.
   const mergedStyle = useMemo(
-    () => [{ color: COLORS[color] }, props.adjustsFontSizeToFit && AUTO_FIT_STYLE, style],
+    () =>
+      StyleSheet.flatten([
+        { color: COLORS[color] },
+        props.adjustsFontSizeToFit && AUTO_FIT_STYLE,
+        style,
+      ]),
     [color, props.adjustsFontSizeToFit, style],
   );
   return (

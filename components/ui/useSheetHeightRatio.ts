@@ -4,7 +4,7 @@ import { clamp } from '@/domain/math/numberRange';
 
 /** Leaves the highlighted asset or the section line visible above the sheet. */
 const PREFERRED_RATIO = 0.54;
-const MAX_RATIO = 0.75;
+const MAX_RATIO = 0.64;
 /** A heading, a warning, the profile and the buttons need this much at the normal text size. */
 const MIN_HEIGHT_PX = 410;
 
