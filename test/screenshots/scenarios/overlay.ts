@@ -46,7 +46,7 @@ export const scenarios: Scenario[] = [
       await captureState('rtk');
 
       await updateSimulator({ pitchDeg: 50 });
-      await waitForText(page, /away$/);
+      await waitForText(page, /away, ±/);
       await captureState('nearest-asset');
 
       await updateSimulator({ pitchDeg: -16, isReceiverOn: false, headingAccDeg: 35 });
