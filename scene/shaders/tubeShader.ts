@@ -17,6 +17,8 @@ const FRAGMENT = /* glsl */ `
   const vec3 LIGHT_DIRECTION = vec3(-0.5, 0.866, 0.0);
   const float DASH_UNIT_M = 0.35;
   const float HOOP_SPACING_M = 0.25;
+  const float HOOP_HALF_WIDTH_M = 0.018;
+  const float MIN_HOOP_SPACING_PX = 8.0;
   const float HOLLOW_ALPHA = 0.42;
   const float DASH_GAP_ALPHA = 0.22;
   const float MAX_TRANSLUCENT_ALPHA = 0.5;
@@ -38,6 +40,18 @@ const FRAGMENT = /* glsl */ `
     return mix(coverage, meanCoverage, smoothstep(halfWidthM, 3.0 * halfWidthM, metersPerPx));
   }
 
+  // Hoops thin out and widen with distance, so that an assumed depth never looks solid.
+  float getHoopCoverage(float alongM) {
+    float metersPerPx = getChangePerPixel(alongM);
+    float level = max(log2(metersPerPx * MIN_HOOP_SPACING_PX / HOOP_SPACING_M), 0.0);
+    float spacingM = HOOP_SPACING_M * exp2(floor(level));
+    float halfWidthM = max(HOOP_HALF_WIDTH_M, 1.2 * metersPerPx);
+    float everyHoop = getCoverage((getMarkDistance(alongM, spacingM) - halfWidthM) / metersPerPx);
+    float everySecondHoop =
+      getCoverage((getMarkDistance(alongM, 2.0 * spacingM) - halfWidthM) / metersPerPx);
+    return mix(everyHoop, everySecondHoop, fract(level));
+  }
+
   vec4 shadeStroke(vec4 approach, vec3 ray) {
     float facing = sqrt(max(1.0 - dot(approach.xyz, approach.xyz), 0.0));
     vec3 segment = endInView - startInView;
@@ -50,10 +64,12 @@ const FRAGMENT = /* glsl */ `
 
     vec3 litColor = applyLight(strokeColor.rgb, approach.xyz - ray * facing, ray);
     float collar = getRingCoverage(wallAlongM, DROP_LINE_SPACING_M, 0.018);
-    float hoop = assumedRatio * getRingCoverage(wallAlongM, HOOP_SPACING_M, 0.018);
+    float hoop = assumedRatio * getHoopCoverage(wallAlongM);
     float rail = assumedRatio * getCoverage(-outsideDistancePx - max(1.5, 0.14 * radiusPx));
-    vec3 wallColor = mix(litColor * (1.0 - 0.3 * collar), vec3(1.0), 0.45 * hoop);
+    vec3 wallColor = litColor * (1.0 - 0.3 * collar);
     vec3 color = mix(strokeColor.rgb, wallColor, smoothstep(1.0, 4.0, radiusPx) * (1.0 - rail));
+    // A tube of a few pixels needs all of them to show its colour.
+    color = mix(color, vec3(1.0), 0.55 * hoop * smoothstep(1.0, 2.0, radiusPx));
 
     float wallAlpha = mix(1.0, HOLLOW_ALPHA, assumedRatio * (1.0 - max(hoop, rail)));
     float dash = getDashCoverage(wallAlongM / DASH_UNIT_M, int(dashStyleIndex));
