@@ -46,7 +46,7 @@ export interface LabelCandidate extends LayerFeature {
 
 export const LABEL_RANGE_M = 20;
 const LABEL_RANGE_DEG = LABEL_RANGE_M / MIN_METERS_PER_DEGREE;
-const CANDIDATE_COUNT = 16;
+const CANDIDATE_COUNT = 32;
 /** The ground that the user works on, where the pipes are furthest apart on the screen. */
 const PREFERRED_DISTANCE_M = 3;
 const MIN_ANCHOR_SPACING_M = 0.3;

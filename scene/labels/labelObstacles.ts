@@ -18,6 +18,7 @@ import { LABEL_RANGE_M, projectPosition, type LabelCandidate } from './labelCand
 /** One segment of a tube, at the depth at which it is drawn. */
 export interface TubeObstacle {
   kind: LabelCandidate['kind'];
+  centerDepthM: LabelCandidate['centerDepthM'];
   start: Vector3;
   end: Vector3;
   radiusM: number;
@@ -52,6 +53,7 @@ export function listTubeObstacles(
 
   return segments.map(({ start, end, trace }) => ({
     kind,
+    centerDepthM,
     start: new Vector3(trace.start.x, trace.start.y, getHeightM(start)),
     end: new Vector3(trace.end.x, trace.end.y, getHeightM(end)),
     radiusM: tubeRadiusM,

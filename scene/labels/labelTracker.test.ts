@@ -195,6 +195,13 @@ describe('label placement', () => {
       expect(coverings).toEqual([true, false]);
     });
 
+    it('keeps a box off a tube of its own layer at another depth', () => {
+      const shallowMain = { ...gas.features[0], objectId: 2 };
+      const layer = { ...main, features: [...main.features, shallowMain] };
+
+      expect(isAcrossGasAxis(findLabel([layer], 'Water')!.box.bounds)).toBe(false);
+    });
+
     it('moves a box off the tube when its layer loads', () => {
       const { runFrame, inputs } = startTracker([main]);
       runFrame();

@@ -13,7 +13,7 @@ export interface ScreenObstacles {
   isDotClear(point: ScreenPoint, candidate: LabelCandidate, gapPx: number): boolean;
   /** Whether `bounds` is `gapPx` from other assets' pins and rims. */
   isBoxClear(bounds: Rectangle, candidate: LabelCandidate, gapPx: number): boolean;
-  /** Whether `bounds` is `gapPx` from tubes of other kinds. */
+  /** Whether `bounds` is `gapPx` from tubes of other kinds or depths. */
   isBoxClearOfTubes(bounds: Rectangle, candidate: LabelCandidate, gapPx: number): boolean;
 }
 
@@ -25,8 +25,7 @@ interface TubeEnd extends ScreenPoint {
   radiusPx: number;
 }
 
-interface ScreenTube {
-  kind: TubeObstacle['kind'];
+interface ScreenTube extends Pick<TubeObstacle, 'kind' | 'centerDepthM'> {
   start: TubeEnd;
   end: TubeEnd;
 }
@@ -34,10 +33,13 @@ interface ScreenTube {
 /** A segment that passes the eye is cut where a pixel is this small, about 0.1 m ahead. */
 const MIN_METERS_PER_PX = 1e-4;
 
+/** A label's depth has one decimal. */
+const SAME_DEPTH_TOLERANCE_M = 0.1;
+
 const scratchVector = new Vector3();
 
 function projectTube(
-  { kind, start, end, radiusM }: TubeObstacle,
+  { kind, centerDepthM, start, end, radiusM }: TubeObstacle,
   camera: ViewCamera,
 ): ScreenTube[] {
   const startScale = camera.getMetersPerPx(start);
@@ -59,7 +61,9 @@ function projectTube(
     return tubeEnd;
   }
 
-  return [{ kind, start: projectEnd(start, startScale), end: projectEnd(end, endScale) }];
+  return [
+    { kind, centerDepthM, start: projectEnd(start, startScale), end: projectEnd(end, endScale) },
+  ];
 }
 
 /** Returns the bounds of the pin and of the rim. */
@@ -121,6 +125,10 @@ function isTubeInBounds({ start, end }: ScreenTube, bounds: Rectangle, gapPx: nu
   );
 }
 
+function isDescribedByLabel(tube: ScreenTube, { kind, centerDepthM }: LabelCandidate): boolean {
+  return tube.kind === kind && Math.abs(tube.centerDepthM - centerDepthM) <= SAME_DEPTH_TOLERANCE_M;
+}
+
 /** Projects `obstacles` once for all the anchors that a selection tries. */
 export function projectObstacles(obstacles: LabelObstacles, camera: ViewCamera): ScreenObstacles {
   const viewBounds = { left: 0, top: 0, right: camera.viewSizePx.x, bottom: camera.viewSizePx.y };
@@ -148,8 +156,10 @@ export function projectObstacles(obstacles: LabelObstacles, camera: ViewCamera):
     );
   }
 
-  function isBoxClearOfTubes(bounds: Rectangle, { kind }: LabelCandidate, gapPx: number): boolean {
-    return tubes.every((tube) => tube.kind === kind || !isTubeInBounds(tube, bounds, gapPx));
+  function isBoxClearOfTubes(bounds: Rectangle, candidate: LabelCandidate, gapPx: number): boolean {
+    return tubes.every(
+      (tube) => isDescribedByLabel(tube, candidate) || !isTubeInBounds(tube, bounds, gapPx),
+    );
   }
 
   return { isBoxClear, isBoxClearOfTubes, isDotClear };

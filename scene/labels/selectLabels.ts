@@ -54,7 +54,8 @@ interface PlacementSearch {
   anchors: LabelAnchor[];
   sides: LabelSide[];
   gapPx: number;
-  avoidsTubes: boolean;
+  /** From the box to other tubes. A negative gap allows an overlap, and null any. */
+  tubeGapPx: number | null;
 }
 
 /** That of the `caption` text variant. */
@@ -67,6 +68,8 @@ const STEM_LENGTH_PX = 14;
 const PIN_HEIGHT_PX = PIN_STEM_LENGTH_PX + (PIN_SIZE_RANGE_PX.min + PIN_SIZE_RANGE_PX.max) / 2;
 /** A label needs this much room to appear, so a small movement does not hide it again. */
 const PLACEMENT_GAP_PX = 6;
+/** A tube that passes behind a corner or an edge by this much is not read as the label's own. */
+const MAX_TUBE_OVERLAP_PX = 10;
 /** The box of a further anchor lies over tubes that are too distant to be known as obstacles. */
 const MAX_CLEAR_ANCHOR_DISTANCE_M = LABEL_RANGE_M / 2;
 
@@ -141,20 +144,27 @@ function listPlacementSearches(
     anchors: anchors.filter(({ distanceM }) => distanceM <= MAX_CLEAR_ANCHOR_DISTANCE_M),
     sides: ['outward', 'left', 'right'],
     gapPx: PLACEMENT_GAP_PX,
-    avoidsTubes: true,
+    tubeGapPx: PLACEMENT_GAP_PX,
   };
-  const fallback: PlacementSearch = { ...clear, anchors, sides: ['outward'], avoidsTubes: false };
-  if (!previousLabel) return [clear, fallback];
+  const touching: PlacementSearch = { ...clear, tubeGapPx: -MAX_TUBE_OVERLAP_PX };
+  const fallback: PlacementSearch = { ...clear, anchors, sides: ['outward'], tubeGapPx: null };
+  if (!previousLabel) return [clear, touching, fallback];
 
   const previous: PlacementSearch = {
     anchors: [previousLabel.anchor],
     sides: [previousLabel.box.side],
     gapPx: 0,
-    avoidsTubes: false,
+    tubeGapPx: null,
   };
   return canLeaveTubes
-    ? [{ ...previous, avoidsTubes: true }, clear, previous, fallback]
-    : [previous, clear, fallback];
+    ? [
+        { ...previous, tubeGapPx: -MAX_TUBE_OVERLAP_PX - PLACEMENT_GAP_PX },
+        clear,
+        touching,
+        previous,
+        fallback,
+      ]
+    : [previous, clear, touching, fallback];
 }
 
 /** Labels the nearest candidates that have room, one of each kind. */
@@ -174,7 +184,7 @@ export function selectLabels(
     MAX_COVERED_RATIO * computeAreaPx2(computeFreeSize(camera, options.insets));
 
   function tryAddLabel(candidate: LabelCandidate, search: PlacementSearch): boolean {
-    const { anchors, sides, gapPx, avoidsTubes } = search;
+    const { anchors, sides, gapPx, tubeGapPx } = search;
     const hasDot = !isPoint(candidate);
     const dotGapPx = ANCHOR_DOT_RADIUS_PX + gapPx;
 
@@ -186,7 +196,7 @@ export function selectLabels(
           moveLabelBox(box, anchor.position, camera, options.insets) &&
           !labels.some((label) => areBoxesColliding(box, label.box, gapPx)) &&
           obstacles.isBoxClear(box.bounds, candidate, gapPx) &&
-          (!avoidsTubes || obstacles.isBoxClearOfTubes(box.bounds, candidate, gapPx))
+          (tubeGapPx === null || obstacles.isBoxClearOfTubes(box.bounds, candidate, tubeGapPx))
         );
       });
     }
