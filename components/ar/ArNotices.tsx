@@ -10,6 +10,7 @@ import type { LayerDataResult } from '@/hooks/useLayerData';
 
 import { Disclaimer } from './Disclaimer';
 import { useOverlayNotices } from './useOverlayNotices';
+import { useFailedLayerNotices } from '@/components/layers/useFailedLayerNotices';
 
 /** Holds what the status bar leaves out with large text. */
 function useSourceNotices(): Notice[] {
@@ -27,13 +28,17 @@ interface ArNoticesProps {
 }
 
 export function ArNotices({ webMapId, layerData, isSheetOpen }: ArNoticesProps): ReactElement {
-  const notices = [...useOverlayNotices(webMapId, layerData), ...useSourceNotices()];
+  const notices = [
+    ...useFailedLayerNotices(layerData),
+    ...useOverlayNotices(webMapId, layerData),
+    ...useSourceNotices(),
+  ];
   const noticeStack = <NoticeStack notices={notices} isViewSmall={isSheetOpen} />;
 
   if (useHasLargeTextOnPhone() && isSheetOpen) {
     return (
       <PassThroughView className="flex-1 flex-row items-start justify-between gap-1.5">
-        <Disclaimer className="shrink" />
+        <Disclaimer isBrief className="shrink" />
         <PassThroughView className="items-end gap-1.5">
           <DemoBadge />
           <PassThroughView>{noticeStack}</PassThroughView>

@@ -15,6 +15,7 @@ import { useUpdateLayer } from '@/hooks/useWebMap';
 import { describeLayer } from '@/lib/layers/describeLayer';
 
 import { OpacitySlider } from './OpacitySlider';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
 interface LayerControlsProps {
   layer: MapLayer;
@@ -30,6 +31,20 @@ export function LayerControls({ layer, status, onOpenSettings }: LayerControlsPr
   const updateLayer = useUpdateLayer(layer.webMapId);
   const { name } = layer;
   const isAvailable = layer.status === 'available';
+  const hasLargeText = useHasLargeText();
+  const subtitle = describeLayer(layer, formatter);
+  const swatch = isAvailable ? (
+    <LayerSwatch layer={layer} />
+  ) : (
+    <Icon name="layers-outline" size={32} />
+  );
+  const visibilitySwitch = isAvailable && (
+    <Switch
+      label={t('layers.show', { name })}
+      isOn={layer.visible}
+      onChange={(visible) => updateLayer(layer.id, { visible })}
+    />
+  );
 
   return (
     <View>
@@ -38,22 +53,19 @@ export function LayerControls({ layer, status, onOpenSettings }: LayerControlsPr
           {layer.groupNames.join(' › ')}
         </Text>
       )}
-      <ListRow
-        title={name}
-        subtitle={describeLayer(layer, formatter)}
-        leading={
-          isAvailable ? <LayerSwatch layer={layer} /> : <Icon name="layers-outline" size={32} />
-        }
-        trailing={
-          isAvailable && (
-            <Switch
-              label={t('layers.show', { name })}
-              isOn={layer.visible}
-              onChange={(visible) => updateLayer(layer.id, { visible })}
-            />
-          )
-        }
-      />
+      {hasLargeText ? (
+        <>
+          <ListRow title={name} subtitle={subtitle} />
+          {isAvailable && (
+            <View className="flex-row items-center justify-between">
+              {swatch}
+              {visibilitySwitch}
+            </View>
+          )}
+        </>
+      ) : (
+        <ListRow title={name} subtitle={subtitle} leading={swatch} trailing={visibilitySwitch} />
+      )}
       {status}
       {isAvailable && layer.visible && (
         <>

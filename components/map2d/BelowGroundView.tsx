@@ -22,7 +22,8 @@ export function BelowGroundView({
   selection,
   annotations,
   onPick,
-}: PaneProps): ReactElement {
+  hasCompass,
+}: PaneProps & { hasCompass: boolean }): ReactElement {
   const { t } = useTranslation();
   const { store, layers } = content;
   const groundElevationM = useGroundElevationM(content.loadArea.viewport.center);
@@ -72,7 +73,7 @@ export function BelowGroundView({
           />
         </View>
       </GestureDetector>
-      <CompassButton orbitStore={orbitStore} />
+      {hasCompass && <CompassButton orbitStore={orbitStore} />}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createWarning, type Notice } from '@/components/notices/notice';
+import { createWarning } from '@/components/notices/notice';
 import { NoticeStack } from '@/components/notices/NoticeStack';
 import { useOfflineNotices } from '@/components/offline/useOfflineNotices';
 import { findNearestExtent, fitViewInExtent } from '@/domain/viewport/framing';
 import type { MapContent } from '@/hooks/useMapContent';
+import { useFailedLayerNotices } from '@/components/layers/useFailedLayerNotices';
 
 interface MapNoticesProps {
   webMapId: string;
@@ -29,7 +30,7 @@ export function MapNotices({ webMapId, content, isViewSmall }: MapNoticesProps):
     isOutsideDownloadedArea: content.isOutsideDownloadedArea,
     onShowNearestArea: showNearestArea,
   });
-  const notices: Notice[] = [];
+  const notices = useFailedLayerNotices(content);
   if (content.needsZoom) notices.push(createWarning(t('map2d.zoomInToSee'), 'search-outline'));
   if (content.isPartlyCovered) {
     const message = t(

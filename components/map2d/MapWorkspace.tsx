@@ -122,7 +122,13 @@ export function MapWorkspace({
               )
             }
           />
-          {isSplit && <PerspectivePane {...pane} bottomInsetPx={barInsetPx} />}
+          {isSplit && (
+            <PerspectivePane
+              {...pane}
+              hasControls={!isSheetOpen || isSidePanelOpen}
+              bottomInsetPx={barInsetPx}
+            />
+          )}
         </View>
         <MapActionBar
           isSplit={isSplit}

@@ -25,11 +25,18 @@ function RangeCaption({ store }: { store: ViewportStore }): ReactElement {
   return <Caption>{t('map2d.perspectiveRange', { distance })}</Caption>;
 }
 
+interface PerspectivePaneProps extends PaneProps {
+  bottomInsetPx: number;
+  /** False under a bottom sheet, whose edge would cut through them. */
+  hasControls: boolean;
+}
+
 /** The 3D half of the split: the pitched basemap, or the below-ground view, which needs none. */
 export function PerspectivePane({
   bottomInsetPx,
+  hasControls,
   ...pane
-}: PaneProps & { bottomInsetPx: number }): ReactElement {
+}: PerspectivePaneProps): ReactElement {
   const { t } = useTranslation();
   const { store, basemap } = pane.content;
   const isVisible = useIsScreenVisible();
@@ -38,23 +45,25 @@ export function PerspectivePane({
 
   return (
     <View className="flex-1 overflow-hidden bg-basemap">
-      {!isPitchedMap && <BelowGroundView {...pane} />}
+      {!isPitchedMap && <BelowGroundView {...pane} hasCompass={hasControls} />}
       {isPitchedMap && isVisible && (
         <BasemapView {...pane} basemap={basemap} isPitched logoInsetPx={bottomInsetPx} />
       )}
-      <View className="absolute right-3 top-3 min-h-12 max-w-[75%] flex-row items-center gap-3 rounded-control bg-surface px-3">
-        <View className="shrink py-0.5">
-          <Text variant="captionBold">{t('map2d.belowGround')}</Text>
-          <RangeCaption store={store} />
+      {hasControls && (
+        <View className="absolute right-3 top-3 min-h-12 max-w-[75%] flex-row items-center gap-3 rounded-control bg-surface px-3">
+          <View className="shrink py-0.5">
+            <Text variant="captionBold">{t('map2d.belowGround')}</Text>
+            <RangeCaption store={store} />
+          </View>
+          {basemap.status === 'available' && (
+            <Switch
+              label={t('map2d.belowGround')}
+              isOn={prefersBelowGround}
+              onChange={setPrefersBelowGround}
+            />
+          )}
         </View>
-        {basemap.status === 'available' && (
-          <Switch
-            label={t('map2d.belowGround')}
-            isOn={prefersBelowGround}
-            onChange={setPrefersBelowGround}
-          />
-        )}
-      </View>
+      )}
     </View>
   );
 }

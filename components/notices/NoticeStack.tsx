@@ -58,7 +58,7 @@ export function NoticeStack({
       {layout === 'first' && (
         <NoticeSummary
           notices={topNotices.slice(0, 1)}
-          hiddenCount={notices.length - 1}
+          hiddenCount={topNotices.length - 1}
           onPress={openDialog}
         />
       )}

@@ -14,7 +14,7 @@ import { TONE_BY_SEVERITY, type Notice } from './notice';
 interface NoticeSummaryProps {
   /** At least one notice, all of one severity. */
   notices: Notice[];
-  /** The number of notices that are neither in `notices` nor elsewhere on the screen. */
+  /** The number of further notices of that severity. */
   hiddenCount: number;
   onPress(): void;
 }

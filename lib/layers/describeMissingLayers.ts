@@ -7,9 +7,13 @@ export function describeMissingLayers(layerNames: string[]): string {
   return i18n.t('layers.missing', { layerNames: layerNames.join(', ') });
 }
 
-export function summarizeMissingLayers(layerNames: string[]): string {
+export function summarizeLayerNames(layerNames: string[]): string {
   const names = layerNames.slice(0, MAX_SUMMARY_NAME_COUNT);
   const count = layerNames.length - names.length;
   if (count > 0) names.push(i18n.t('layers.more', { count }));
-  return describeMissingLayers(names);
+  return names.join(', ');
+}
+
+export function summarizeMissingLayers(layerNames: string[]): string {
+  return i18n.t('layers.missing', { layerNames: summarizeLayerNames(layerNames) });
 }

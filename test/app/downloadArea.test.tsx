@@ -171,7 +171,7 @@ describe('the 2D map offline', () => {
 
     for (let step = 0; step < 4; step++) await pressButton('Zoom out');
 
-    expect(await screen.findByText('Part of this area is not downloaded')).toBeOnTheScreen();
+    expect(await screen.findByText('Saved data ends in or near this view')).toBeOnTheScreen();
   });
 
   it('says when nothing is downloaded here, and leads to the nearest area', async () => {

@@ -10,8 +10,34 @@ import {
   renderArWithReceiver,
   saveEastNudge,
 } from '../support/toolActions';
+import { createTestDevice } from '../support/createTestDevice';
 
 const MAP_TITLE = 'Main Street as-builts';
+
+describe('a layer that fails to load', () => {
+  async function renderArWithoutWater() {
+    const device = await createTestDevice();
+    device.portal.failLayer('Water mains');
+    return renderAr(device, MAP_TITLE);
+  }
+
+  it('is named over the view', async () => {
+    await renderArWithoutWater();
+
+    expect(await screen.findByText('Did not load: Water mains')).toBeOnTheScreen();
+  });
+
+  it('loads with the Retry of its warning', async () => {
+    const { device } = await renderArWithoutWater();
+    device.portal.restoreLayer('Water mains');
+
+    await pressButton('Retry');
+
+    expect(
+      await screen.findByRole('button', { name: /^(\d) of \1 layers complete/ }),
+    ).toBeOnTheScreen();
+  });
+});
 
 describe('when the motion sensors stop', () => {
   it('says why AR shows no assets', async () => {

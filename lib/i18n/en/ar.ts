@@ -1,5 +1,6 @@
 export const ar = {
   title: 'AR view',
+  briefDisclaimer: 'Not a locate',
   disclaimer: 'Records only – not a locate',
   lowAccuracy: 'Low accuracy – overlay may be misplaced',
   noPosition: 'Assets are hidden until your position is known. Move to open sky.',
@@ -28,7 +29,7 @@ export const ar = {
     band: {
       title: 'Allow for the whole band',
       message:
-        'The asset can be anywhere in the hatched band. A GNSS receiver narrows it. Always get a locate before digging.',
+        'The asset can be anywhere in the hatched band, which can cover all the ground. A GNSS receiver narrows it. Always get a locate before digging.',
     },
     depth: {
       title: 'Check the depth label',

@@ -14,6 +14,7 @@ export const layers = {
   count: '{{completeCount}} of {{layerCount}}',
   namedCount: '{{completeCount}} of {{layerCount}} layers',
   completeCount: '{{completeCount}} of {{layerCount}} complete',
+  failedToLoad: 'Did not load: {{layerNames}}',
   countLabel: '{{completeCount}} of {{layerCount}} layers complete',
   geometry: { point: 'Points', polyline: 'Lines', polygon: 'Areas' },
   depth: {

@@ -42,7 +42,7 @@ export const offline = {
   },
   banner: {
     outside: 'No data downloaded here',
-    partlyCovered: 'Part of this area is not downloaded',
+    partlyCovered: 'Saved data ends in or near this view',
     pastEdge: 'Not downloaded past the dashed line',
     showArea: 'Nearest area',
     stale: 'This offline copy is out of date',
