@@ -33,7 +33,10 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
   const variesAlongLine = layer.geometryType === 'polyline' && depthPoint.z !== null;
   const locationKey = nearestPoint ? 'nearest' : 'start';
   const location = variesAlongLine ? t(`feature.depthLocation.${locationKey}`) : undefined;
-  const reference = depth.depthReference && t(`scene.depth.reference.${depth.depthReference}`);
+  const mayBeToInvert = layer.geometryType === 'polyline' && depth.depthSource !== 'assumed';
+  const reference = depth.depthReference
+    ? t(`scene.depth.reference.${depth.depthReference}`)
+    : mayBeToInvert && t('feature.unknownDepthReference');
 
   return (
     <StatRow>
@@ -42,7 +45,7 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
         <StatTile
           label={formatDepthTitle(depth)}
           value={formatDepthValue({ ...depth, depthReference: null }, formatter)}
-          detail={[reference, location].filter(Boolean).join(', ') || undefined}
+          detail={[location, reference].filter(Boolean).join(', ') || undefined}
           className={TILE_CLASS}
         />
       )}

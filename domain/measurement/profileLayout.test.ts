@@ -99,3 +99,11 @@ it('puts imperial ticks at round numbers of feet', () => {
 
   expect(offsetAxis.ticksM).toEqual([-3.048, 0, 3.048]);
 });
+
+it('numbers the labels when a neighbour has no room for its own', () => {
+  const ductBank = [-2.1, -2, -1.9, -1.8, -1.7].map((eastM) => [eastM, -0.6]);
+
+  const { markers } = layOutMains([...ductBank, [2, -1.5]]);
+
+  expect(markers[5].label?.text).toBe('6: 1.5 m');
+});

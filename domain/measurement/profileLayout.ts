@@ -73,13 +73,13 @@ function listLabelCandidates({ x, y, radiusPx }: ProfileMarker, text: string): R
 function positionLabels(
   markers: ProfileMarker[],
   plot: Rectangle,
-  formatLabel: (crossing: Crossing) => string,
+  formatLabel: (marker: ProfileMarker) => string,
 ): void {
   const exclusionZones = markers.map((marker) =>
     getMarkerBounds({ ...marker, radiusPx: marker.radiusPx + 3 * LABEL_GAP_PX }),
   );
   markers.forEach((marker, markerIndex) => {
-    const text = formatLabel(marker.crossing);
+    const text = formatLabel(marker);
     const bounds = listLabelCandidates(marker, text).find(
       (candidate) =>
         isContained(candidate, plot) &&
@@ -87,8 +87,8 @@ function positionLabels(
           (zone, index) => index === markerIndex || !areOverlapping(candidate, zone),
         ),
     );
+    marker.label = bounds ? { ...bounds, text } : null;
     if (!bounds) return;
-    marker.label = { ...bounds, text };
     exclusionZones.push({
       ...bounds,
       left: bounds.left - CHARACTER_WIDTH_PX,
@@ -150,6 +150,14 @@ export function computeProfileLayout(
     };
   });
   positionTags(markers, widthPx);
-  positionLabels(markers, plot, formatLabel);
+  positionLabels(markers, plot, ({ crossing }) => formatLabel(crossing));
+  // A label could be taken for that of a neighbour that has none, so it then names its crossing.
+  if (markers.some(({ label }) => label === null)) {
+    positionLabels(
+      markers,
+      plot,
+      ({ crossing, ordinal }) => `${ordinal}: ${formatLabel(crossing)}`,
+    );
+  }
   return { plot, offsetAxis, depthAxis, markers };
 }

@@ -26,7 +26,7 @@ it('lists each crossing with the clearance to its neighbour between them', () =>
       label: '1. 1 (Sewers)',
       value: '1.0 m left, depth 3.0 m to invert (recorded), diameter 1,200 mm',
     },
-    { label: 'Clearance, 1 to 2', value: '1.8 m ±0.85 m' },
+    { label: 'Horizontal clearance, 1 to 2', value: '1.8 m ±0.85 m' },
     { label: '2. 2 (Sewers)', value: '2.0 m right, depth 1.0 m (assumed), diameter 1,200 mm' },
   ]);
 });

@@ -38,7 +38,7 @@ describe('Cross-section', () => {
     const { body, attachments } = await sendResult(app);
 
     expect(body).toContain('2. WM-20801 (Water mains): 1.2 m left, depth 1.5 m (recorded)');
-    expect(body).toContain('Between centres, 2 to 3: 1.5 m ±0.85 m');
+    expect(body).toContain('Horizontally between centres, 2 to 3: 1.5 m ±0.85 m');
     expect(body).toContain('4. GM-20801 (Gas mains): 1.6 m right, depth 1.0 m (assumed)');
     expect(attachments.filter(({ fileName }) => fileName.endsWith('.jpg'))).toHaveLength(1);
   });

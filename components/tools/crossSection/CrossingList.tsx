@@ -17,15 +17,18 @@ import {
   formatCrossing,
 } from '@/lib/measurement/describeCrossSection';
 import { formatAsset } from '@/lib/measurement/formatMeasurement';
+import { useFontScale } from '@/hooks/useFontScale';
 
 /** The list is rendered again with every position update. */
 const MAX_LISTED_COUNT = 40;
+const NUMBER_SIZE_PX = 32;
 
 function CrossingNumber({ number, color }: { number: number; color: Color }): ReactElement {
+  const sizePx = NUMBER_SIZE_PX * useFontScale();
   return (
     <View
-      className="min-h-8 min-w-8 items-center justify-center rounded-full border-[3px]"
-      style={{ borderColor: formatCssColor(color) }}
+      className="items-center justify-center rounded-full border-[3px]"
+      style={{ minWidth: sizePx, minHeight: sizePx, borderColor: formatCssColor(color) }}
     >
       <Text variant="monoBold">{number}</Text>
     </View>

@@ -7,6 +7,7 @@ export const feature = {
   edgeDistance: 'Edge {{distance}} {{accuracy}}',
   farAway: 'Far away',
   depthLocation: { nearest: 'nearest you', start: 'at its start' },
+  unknownDepthReference: 'top may be shallower',
   elevation: 'Elevation',
   diameter: 'Diameter',
   noAttributes: 'This layer has no attributes to show.',

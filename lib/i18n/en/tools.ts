@@ -82,7 +82,7 @@ export const tools = {
     progress: 'Averaging: {{fixCount}} of {{requiredCount}} positions',
     restarted: 'The position source or fix quality changed, so averaging started again.',
     verdictDetail: 'Horizontal tolerance {{tolerance}}',
-    withinAccuracy: 'less than the accuracy',
+    withinAccuracy: 'direction uncertain',
     spreadDetail: 'spread {{spread}}',
     offset: 'Offset from record',
     height: 'Height',
@@ -130,8 +130,8 @@ export const tools = {
     unknownDiameter:
       'A clearance needs both diameters. Choose each layer’s diameter field in its settings.',
     spacing: {
-      clearance: 'Clearance, {{leftNumber}} to {{rightNumber}}',
-      centers: 'Between centres, {{leftNumber}} to {{rightNumber}}',
+      clearance: 'Horizontal clearance, {{leftNumber}} to {{rightNumber}}',
+      centers: 'Horizontally between centres, {{leftNumber}} to {{rightNumber}}',
     },
     adjacent: 'Within {{distance}}, not crossing',
     moreAssets: '{{assets}} and {{count}} more',
