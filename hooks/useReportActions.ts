@@ -10,6 +10,7 @@ import { useAccountScope } from './useAccountScope';
 import { useDevice } from './useDevice';
 import { useExclusiveMutation, type ExclusiveMutation } from './useExclusiveMutation';
 import { useFeedback } from './useFeedback';
+import { Platform } from 'react-native';
 
 type DeletedReport = Pick<ReportSummary, 'id' | 'title' | 'status' | 'photoCount'>;
 
@@ -86,7 +87,9 @@ export function useSendReport(reportId: string): ExclusiveMutation<void> {
       case 'noMailAccount':
         return void requestConfirmation({
           title: t('reports.sending.noAccountTitle'),
-          message: t('reports.sending.noAccountMessage'),
+          message: t(
+            `reports.sending.noAccountMessage.${Platform.OS === 'ios' ? 'ios' : 'android'}`,
+          ),
           confirmLabel: t('reports.sending.noAccountConfirm'),
           cancelLabel: null,
         });

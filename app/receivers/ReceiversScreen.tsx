@@ -15,11 +15,13 @@ import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useIsTablet } from '@/hooks/useDevice';
 import { useReceiverConnection, useSavedReceivers } from '@/hooks/useReceivers';
+import { usePositionValue } from '@/hooks/usePosition';
 
 export function ReceiversScreen(): ReactElement {
   const { t } = useTranslation();
   const { connection } = useReceiverConnection();
   const { receivers } = useSavedReceivers();
+  const hasReceiverFix = usePositionValue(({ fix }) => fix?.source === 'receiver');
   const isTablet = useIsTablet();
   const [editedReceiverId, setEditedReceiverId] = useState<string | null>(null);
 
@@ -32,7 +34,7 @@ export function ReceiversScreen(): ReactElement {
     <>
       <PositionSourceSection />
       {connection && <ConnectionCard connection={connection} savedReceiver={activeReceiver} />}
-      {!connection && <DeviceLocationCard />}
+      {!hasReceiverFix && <DeviceLocationCard />}
       {activeReceiver && (
         <ReceiverSetupCard
           key={activeReceiver.id}

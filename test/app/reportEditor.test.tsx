@@ -5,6 +5,7 @@ import { enterText, pressButton, pressDialogButton } from '../support/appActions
 import { renderApp } from '../support/renderApp';
 import { openReport, renderAppWithDraft, sendReport, startReport } from '../support/reportActions';
 import { createStoredDraft } from '../support/reportScopeActions';
+import { Platform } from 'react-native';
 
 async function renderEditor(photoCount = 0) {
   const app = await renderAppWithDraft(photoCount);
@@ -153,6 +154,7 @@ describe('sending', () => {
 
     await pressButton('Send');
 
-    expect(await screen.findByText(/open Apple’s Mail app and add your account/)).toBeOnTheScreen();
+    const expectedStep = Platform.OS === 'ios' ? /open Apple’s Mail app/ : /install a mail app/;
+    expect(await screen.findByText(expectedStep)).toBeOnTheScreen();
   });
 });

@@ -75,7 +75,7 @@ export const positioning = {
   align: {
     choose: 'Choose an asset that you can see, such as a manhole or a valve.',
     nearest: 'Nearest',
-    distant: 'Far enough to aim at',
+    distant: 'Further away',
     noTargets: 'No mapped points are nearby. Switch on a layer of manholes, valves or hydrants.',
     targetDetail: '{{layer}} · {{distance}} {{direction}}',
     change: 'Change',

@@ -105,8 +105,11 @@ export const reports = {
     askConfirm: 'Yes, mark as sent',
     askCancel: 'No, not yet',
     noAccountTitle: 'No mail account',
-    noAccountMessage:
-      'Your report is kept. To send it, set up email on this device first.\n\niPhone or iPad: open Apple’s Mail app and add your account.\n\nAndroid: install a mail app, such as Gmail or Outlook, and sign in.',
+    noAccountMessage: {
+      ios: 'Your report is kept. To send it, open Apple’s Mail app and add your account.',
+      android:
+        'Your report is kept. To send it, install a mail app, such as Gmail or Outlook, and sign in.',
+    },
     noAccountConfirm: 'OK',
   },
   adding: {
