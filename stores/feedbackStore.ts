@@ -29,10 +29,13 @@ export interface FeedbackActions {
 export interface FeedbackState extends FeedbackActions {
   toast: Toast | null;
   toastClearancePx: number;
+  /** While a side panel is open, the toast leaves the centre for the opposite corner. */
+  isSidePanelOpen: boolean;
   confirmation: (ConfirmationRequest & { submitAnswer(isConfirmed: boolean): void }) | null;
   dismissToast(): void;
   /** Keeps the current toast at least `clearancePx` above the bottom of the window. */
   raiseToast(clearancePx: number): void;
+  setSidePanelOpen(isOpen: boolean): void;
   /** Removes the toast and cancels the dialog, either of which may name an account's data. */
   clearFeedback(): void;
 }
@@ -43,10 +46,12 @@ export function createFeedbackStore(): FeedbackStore {
   return createStore<FeedbackState>((set, get) => ({
     toast: null,
     toastClearancePx: 0,
+    isSidePanelOpen: false,
     confirmation: null,
     showToast: (toast) => set({ toast, toastClearancePx: 0 }),
     raiseToast: (clearancePx) =>
       set({ toastClearancePx: Math.max(clearancePx, get().toastClearancePx) }),
+    setSidePanelOpen: (isSidePanelOpen) => set({ isSidePanelOpen }),
     dismissToast: () => set({ toast: null }),
     showError(error) {
       // A cancellation is deliberate, and an expired session has its own message.

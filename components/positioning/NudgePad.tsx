@@ -85,7 +85,7 @@ export function NudgePad({ onStep }: NudgePadProps): ReactElement {
   }
   if (!hasThreeRows) {
     return (
-      <View className="flex-row items-center justify-between">
+      <View className="w-full max-w-md flex-row items-center justify-between self-center">
         <View className="flex-row items-center gap-1">
           {renderKey('west')}
           <View className="gap-1">
@@ -106,7 +106,7 @@ export function NudgePad({ onStep }: NudgePadProps): ReactElement {
     );
   }
   return (
-    <View className="flex-row items-center justify-between">
+    <View className="w-full max-w-md flex-row items-center justify-between self-center">
       <View className="items-center">
         {renderKey('north')}
         <View className="flex-row items-center gap-0.5">

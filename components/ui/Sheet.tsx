@@ -19,7 +19,7 @@ import {
   SIDE_PANEL_WIDTH_PX,
   TABLET_MIN_WIDTH_PX,
 } from '@/constants/theme';
-import { useServices } from '@/hooks/useAppScope';
+import { useAppScope, useServices } from '@/hooks/useAppScope';
 import { useHasSidePanels, useIsScreenVisible } from '@/hooks/useDevice';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { useHasLargeText } from '@/hooks/useFontScale';
@@ -64,6 +64,7 @@ export function Sheet({
   hasList = false,
 }: SheetProps): ReactElement {
   const { system } = useServices();
+  const { setSidePanelOpen } = useAppScope().feedbackStore.getInitialState();
   const insets = useSafeAreaInsets();
   const bottomInsetPx = useBottomInsetPx();
   const { height } = useWindowDimensions();
@@ -81,6 +82,12 @@ export function Sheet({
   useEffect(() => {
     if (isVisible) return system.interceptBackButton(onClose);
   }, [system, isVisible, onClose]);
+
+  useEffect(() => {
+    if (!isSidePanel || !isVisible) return;
+    setSidePanelOpen(true);
+    return () => setSidePanelOpen(false);
+  }, [isSidePanel, isVisible, setSidePanelOpen]);
 
   const layoutStyle = isSidePanel
     ? [

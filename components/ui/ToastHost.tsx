@@ -10,7 +10,6 @@ import { Icon } from './Icon';
 import { PassThroughView } from './PassThroughView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useHasSidePanels } from '@/hooks/useDevice';
 
 const TOAST_DURATION_MS = 5000;
 const MARGIN_PX = 10;
@@ -23,9 +22,10 @@ const ICON_BY_TONE = {
 
 /** Shows the toast at the bottom, where it covers no warning, above any `BottomBar` or keyboard. */
 export function ToastHost(): ReactElement | null {
-  const { toast, toastClearancePx, dismissToast } = useStore(useAppScope().feedbackStore);
+  const { toast, toastClearancePx, isSidePanelOpen, dismissToast } = useStore(
+    useAppScope().feedbackStore,
+  );
   const insets = useSafeAreaInsets();
-  const hasSidePanels = useHasSidePanels();
 
   useEffect(() => {
     if (!toast) return;
@@ -40,7 +40,7 @@ export function ToastHost(): ReactElement | null {
   const systemInsetPx = insets.bottom + (keyboard?.height ?? 0);
   return (
     <PassThroughView
-      className={`absolute inset-x-3 ${hasSidePanels ? 'items-start' : 'items-center'}`}
+      className={`absolute inset-x-3 ${isSidePanelOpen ? 'items-start' : 'items-center'}`}
       style={{ bottom: Math.max(toastClearancePx, systemInsetPx) + MARGIN_PX }}
     >
       <View className="w-full max-w-md flex-row rounded-card bg-text" style={SHADOWS.floating}>

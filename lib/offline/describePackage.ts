@@ -35,9 +35,9 @@ export function describeFailure(failure: PackageFailure, formatter: Formatter): 
 export function describeContents({ extent, copy }: OfflinePackage, formatter: Formatter): string {
   const area = formatter.formatArea(computeAreaKm2(extent));
   if (!copy) return area;
-  return [area, formatter.formatBytes(copy.byteCount), formatter.formatDate(copy.createdAt)].join(
-    ' · ',
-  );
+  // A day that wraps away from its month would read as another figure.
+  const date = formatter.formatDate(copy.createdAt).replaceAll(' ', '\u00A0');
+  return [area, formatter.formatBytes(copy.byteCount), date].join(' · ');
 }
 
 /** Returns the sentences that explain a package's state. A ready, complete package has none. */

@@ -57,6 +57,7 @@ async function runScenario(areaName: string, scenario: Scenario): Promise<void> 
       reportViolations(fileName, await auditAccessibility(page));
     }
     await applySize(preview, `${scenarioSize.width}x${scenarioSize.height}`);
+    await waitUntilDrawn(page);
     console.log(`screenshots/${areaName}/${stateName}`);
   }
 

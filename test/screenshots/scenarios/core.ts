@@ -97,7 +97,11 @@ const settingsScenario: Scenario = {
     await openTab(page, 'Settings');
     await captureState('settings');
     await page.getByLabel('Default pipe depth').fill('12');
-    await captureState('settings-invalid-depth');
+    await captureState('settings-invalid-depth', () =>
+      page
+        .getByLabel('Default pipe depth')
+        .evaluate((field) => field.scrollIntoView({ block: 'center' })),
+    );
     await captureState('settings-privacy', () =>
       page.getByText(/^Undersight \d/).scrollIntoViewIfNeeded(),
     );

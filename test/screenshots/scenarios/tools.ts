@@ -145,6 +145,8 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Set point');
       await updateSimulator({ headingDeg: 70, pitchDeg: -20 });
       await captureState('measure');
+      await pressButton(page, 'Set point');
+      await captureState('measure-result');
       await updateSimulator({ headingDeg: 0, pitchDeg: 4 });
       await captureState('measure-above-horizon');
       await updateSimulator({ pitchDeg: -16 });
