@@ -38,6 +38,7 @@ export interface LabelCandidate extends LayerFeature {
   tubeRadiusM: number;
   /** Those within `LABEL_RANGE_M` of the user. */
   segments: NearbySegment[];
+  distanceM: number;
   /** At the nearest point; 0 for a polygon. */
   centerDepthM: number;
   /** The best first. */
@@ -49,6 +50,7 @@ const LABEL_RANGE_DEG = LABEL_RANGE_M / MIN_METERS_PER_DEGREE;
 const CANDIDATE_COUNT = 32;
 /** The ground that the user works on, where the pipes are furthest apart on the screen. */
 const PREFERRED_DISTANCE_M = 3;
+const BUNDLE_WIDTH_M = 1;
 const MIN_ANCHOR_SPACING_M = 0.3;
 /** Anchors thin out with distance, as the ground does on the screen. */
 const ANCHOR_SPACING_RATIO = 0.15;
@@ -138,8 +140,23 @@ export function findLabelCandidates(
       color,
       tubeRadiusM: diameterM === null ? packLine(symbol).defaultRadiusM : diameterM / 2,
       segments,
+      distanceM,
       centerDepthM: isPolygon ? 0 : centerDepthM,
       anchors,
     };
   });
+}
+
+/** One label is read for a whole bundle of one kind, so the bundle's shallowest member comes first. */
+export function orderForLabeling(candidates: LabelCandidate[]): LabelCandidate[] {
+  function findShallowestInBundle(candidate: LabelCandidate): LabelCandidate {
+    return candidates
+      .filter(({ kind }) => kind === candidate.kind)
+      .filter(({ distanceM }) => Math.abs(distanceM - candidate.distanceM) <= BUNDLE_WIDTH_M)
+      .reduce((best, other) => (other.centerDepthM < best.centerDepthM ? other : best), candidate);
+  }
+
+  return [
+    ...new Set(candidates.flatMap((candidate) => [findShallowestInBundle(candidate), candidate])),
+  ];
 }

@@ -196,10 +196,28 @@ describe('label placement', () => {
     });
 
     it('keeps a box off a tube of its own layer at another depth', () => {
+      const shallowMain = buildMainLayer('Water', 0.3, -0.5);
+      const layer = {
+        ...main,
+        features: [...shallowMain.features, { ...gas.features[0], objectId: 2 }],
+      };
+
+      expect(isAcrossGasAxis(findLabel([layer], 'Water')!.box.bounds)).toBe(false);
+    });
+
+    it('leaves out the depth of a box that can only lie across the tube', () => {
+      const { labels } = startTracker([main, gas, buildMainLayer('Power', -0.3, -1)], {
+        fontScale: 2,
+      }).runFrame();
+
+      expect(labels[0]).toMatchObject({ title: 'Water', depthText: null });
+    });
+
+    it('labels the shallowest of a bundle, although another member is nearer', () => {
       const shallowMain = { ...gas.features[0], objectId: 2 };
       const layer = { ...main, features: [...main.features, shallowMain] };
 
-      expect(isAcrossGasAxis(findLabel([layer], 'Water')!.box.bounds)).toBe(false);
+      expect(findLabel([layer], 'Water')!.feature).toBe(shallowMain);
     });
 
     it('moves a box off the tube when its layer loads', () => {
@@ -251,12 +269,12 @@ describe('label placement', () => {
     expect(startTracker(street).runFrame().labels).toHaveLength(4);
   });
 
-  it('shows only the nearest label when large text leaves little of the view', () => {
+  it('shows only the nearest labels when large text leaves little of the view', () => {
     const insets = { left: 6, top: 260, right: 6, bottom: 320 };
 
     const { labels } = startTracker(street, { fontScale: 2, insets }).runFrame();
 
-    expect(labels.map(({ title }) => title)).toEqual(['Main 2']);
+    expect(labels.map(({ title }) => title)).toEqual(['Main 2', 'Main 1']);
   });
 
   it('fits a long depth at 200% text within the view', () => {

@@ -7,7 +7,7 @@ import type { LayerData, LayerFeature } from '@/domain/layers/layerData';
 import type { GroundPoint } from '@/domain/positioning/positionFix';
 
 import type { ViewCamera } from '../cameras/ViewCamera';
-import { findLabelCandidates, type LabelCandidate } from './labelCandidates';
+import { findLabelCandidates, orderForLabeling, type LabelCandidate } from './labelCandidates';
 import { areBoxesColliding, isInsideInsets, moveLabelBox } from './labelLayout';
 import { findPointObstacles, listTubeObstacles, type LabelObstacles } from './labelObstacles';
 import { selectLabels, type AssetLabel, type LabelOptions } from './selectLabels';
@@ -42,7 +42,9 @@ interface Search {
   frame: LocalFrame;
   user: Vector3;
   hasGroundPoint: boolean;
+  /** Nearest first. */
   candidates: LabelCandidate[];
+  labelOrder: LabelCandidate[];
   obstacles: LabelObstacles;
 }
 
@@ -104,7 +106,15 @@ function runSearch(frame: LocalFrame, user: Vector3, inputs: LabelInputs): Searc
     tubes: candidates.flatMap((candidate) => listTubeObstacles(candidate, groundPoint)),
     points: findPointObstacles(layers, frame, user),
   };
-  return { layers, frame, user, hasGroundPoint: groundPoint !== null, candidates, obstacles };
+  return {
+    layers,
+    frame,
+    user,
+    hasGroundPoint: groundPoint !== null,
+    candidates,
+    labelOrder: orderForLabeling(candidates),
+    obstacles,
+  };
 }
 
 function isSearchCurrent(search: Search, user: Vector3, inputs: LabelInputs): boolean {
@@ -136,11 +146,11 @@ export function createLabelTracker(): LabelTracker {
     if (!search || !isSameFrame || !isSearchCurrent(search, user, inputs)) {
       search = runSearch(frame, user, inputs);
     }
-    const { candidates, obstacles } = search;
+    const { candidates, labelOrder, obstacles } = search;
 
     const labels = inputs.areLabelsVisible
       ? selectLabels(
-          candidates,
+          labelOrder,
           isSameFrame ? currentLabels : [],
           { camera, frame, obstacles, canLeaveTubes },
           inputs,

@@ -56,6 +56,7 @@ interface PlacementSearch {
   gapPx: number;
   /** From the box to other tubes. A negative gap allows an overlap, and null any. */
   tubeGapPx: number | null;
+  hasDepth: boolean;
 }
 
 /** That of the `caption` text variant. */
@@ -109,13 +110,14 @@ function getLiftPx(candidate: LabelCandidate): number {
 function createLabel(
   candidate: LabelCandidate,
   anchor: LabelAnchor,
+  hasDepth: boolean,
   { camera, frame }: LabelView,
   { fontScale, insets, formatDepthAt }: LabelOptions,
 ): AssetLabel {
   const { key, color, layer, feature } = candidate;
   const { x, y } = anchor.position;
   const { lat, lon } = frame.convertToGeodetic({ eastM: x, northM: y, upM: 0 });
-  const depthText = formatDepthAt(candidate, { lat, lon, z: anchor.z });
+  const depthText = hasDepth ? formatDepthAt(candidate, { lat, lon, z: anchor.z }) : null;
   const textWidthPx = Math.max(
     TITLE_WIDTH_RANGE_PX.min,
     Math.min(TITLE_WIDTH_RANGE_PX.max, estimateTextWidthPx(layer.name)),
@@ -133,7 +135,7 @@ function createLabel(
 
 /**
  * A depth in a box that lies across another kind's tube is read as that tube's, so such a placement
- * is the last resort. Among equally clear placements, a label keeps its previous one.
+ * is the last resort and shows only the name. Among equally clear placements, a label keeps its previous one.
  */
 function listPlacementSearches(
   { anchors }: LabelCandidate,
@@ -145,9 +147,16 @@ function listPlacementSearches(
     sides: ['outward', 'left', 'right'],
     gapPx: PLACEMENT_GAP_PX,
     tubeGapPx: PLACEMENT_GAP_PX,
+    hasDepth: true,
   };
   const touching: PlacementSearch = { ...clear, tubeGapPx: -MAX_TUBE_OVERLAP_PX };
-  const fallback: PlacementSearch = { ...clear, anchors, sides: ['outward'], tubeGapPx: null };
+  const fallback: PlacementSearch = {
+    ...clear,
+    anchors,
+    sides: ['outward'],
+    tubeGapPx: null,
+    hasDepth: false,
+  };
   if (!previousLabel) return [clear, touching, fallback];
 
   const previous: PlacementSearch = {
@@ -155,13 +164,14 @@ function listPlacementSearches(
     sides: [previousLabel.box.side],
     gapPx: 0,
     tubeGapPx: null,
+    hasDepth: previousLabel.depthText !== null,
   };
   return canLeaveTubes
     ? [
-        { ...previous, tubeGapPx: -MAX_TUBE_OVERLAP_PX - PLACEMENT_GAP_PX },
+        { ...previous, tubeGapPx: -MAX_TUBE_OVERLAP_PX - PLACEMENT_GAP_PX, hasDepth: true },
         clear,
         touching,
-        previous,
+        { ...previous, hasDepth: false },
         fallback,
       ]
     : [previous, clear, touching, fallback];
@@ -184,7 +194,7 @@ export function selectLabels(
     MAX_COVERED_RATIO * computeAreaPx2(computeFreeSize(camera, options.insets));
 
   function tryAddLabel(candidate: LabelCandidate, search: PlacementSearch): boolean {
-    const { anchors, sides, gapPx, tubeGapPx } = search;
+    const { anchors, sides, gapPx, tubeGapPx, hasDepth } = search;
     const hasDot = !isPoint(candidate);
     const dotGapPx = ANCHOR_DOT_RADIUS_PX + gapPx;
 
@@ -209,7 +219,7 @@ export function selectLabels(
       if (!isInsideInsets(dotPoint, camera, options.insets)) continue;
       if (!tryMoveBox(probeBox, anchor)) continue;
       if (hasDot && !obstacles.isDotClear(dotPoint, candidate, dotGapPx)) continue;
-      const label = createLabel(candidate, anchor, view, options);
+      const label = createLabel(candidate, anchor, hasDepth, view, options);
       if (labels.length > 0 && computeAreaPx2(label.box) > remainingAreaPx2) return false;
       probeBox = label.box;
       if (!tryMoveBox(label.box, anchor)) continue;
