@@ -176,7 +176,9 @@ export class MapScene extends Scene {
     this.add(group);
     group.name = layer.name;
     group.visible = isLayerDrawn(layer);
-    group.renderOrder = this.style.isFlat ? index : 0;
+    // As on the basemap, markers lie above every line, whose halo would otherwise hide them.
+    const markerOffset = layer.geometryType === 'point' ? this.content.layers.length : 0;
+    group.renderOrder = this.style.isFlat ? index + markerOffset : 0;
     group.uniforms.opacity.value = layer.opacity;
     group.uniforms.depthOffsetM.value = layer.depthOffsetM;
     group.uniforms.recordAccuracyM.value = layer.recordAccuracyM;

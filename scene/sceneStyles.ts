@@ -9,7 +9,7 @@ export interface SceneStyle {
   /** In drawing order. */
   layerPasses: PassName[];
   annotationPasses: PassName[];
-  /** A flat scene stacks whole layers in the map's order and ignores depth. */
+  /** A flat scene stacks whole layers in the map's order, points last, and ignores depth. */
   isFlat: boolean;
   hasGrid: boolean;
   /** Traces and bands end at this distance from the camera's anchor, and assets start to dim. */
