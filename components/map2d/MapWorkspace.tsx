@@ -28,7 +28,7 @@ import { PlaceSearch } from './PlaceSearch';
 import { PlanPane } from './PlanPane';
 import { useGuidanceFraming } from './useGuidanceFraming';
 import { useUncoverPosition } from './useUncoverPosition';
-import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
+import { useHasLargeText, useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 /** About a street's width on each side of the centre. */
 const FOCUS_RADIUS_M = 16;
@@ -69,6 +69,7 @@ export function MapWorkspace({
   const isSidePanelOpen = useHasSidePanels() && isSheetOpen;
   // Over the split, a side panel would cover most of the 3D pane.
   const hasSideColumn = isSidePanelOpen && isSplit;
+  const hasLargeText = useHasLargeText();
   const hasLargeTextOnPhone = useHasLargeTextOnPhone();
 
   const annotations = useMemo((): SceneAnnotation[] => {
@@ -153,7 +154,7 @@ export function MapWorkspace({
           }
         >
           <MapNotices webMapId={map.id} content={content} isViewSmall={isSplit || isSheetOpen} />
-          <View className="-my-3 self-start" onLayout={onTopLayout}>
+          <View className={`self-start ${hasLargeText ? '' : '-my-3'}`} onLayout={onTopLayout}>
             <CompletenessBadge isNamed layers={layers} onPress={() => openSheet('layers')} />
           </View>
         </PlaceSearch>

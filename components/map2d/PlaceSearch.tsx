@@ -20,7 +20,7 @@ interface PlaceSearchProps {
   onPlaceChange?(place: Place | null): void;
   /** Shown beside the field. */
   action?: ReactNode;
-  /** Shown under the field, except while it lists results. */
+  /** Shown under the field and its results. */
   children?: ReactNode;
 }
 
@@ -71,7 +71,7 @@ export function PlaceSearch({
           {action}
         </PassThroughView>
       )}
-      {isSearching && !isFieldHidden ? (
+      {isSearching && !isFieldHidden && (
         <View className="shrink rounded-card bg-surface" style={SHADOWS.floating}>
           <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
             <View className="gap-2 px-3.5 py-2">
@@ -79,9 +79,8 @@ export function PlaceSearch({
             </View>
           </ScrollView>
         </View>
-      ) : (
-        children
       )}
+      {children}
     </PassThroughView>
   );
 }
