@@ -50,11 +50,11 @@ it('never puts a label over a pipe or another label', () => {
     fc.property(corridors, (mains) => {
       const { markers } = layOutMains(mains);
       const labels = markers.flatMap(({ label }) => label ?? []);
-      const pipes = markers.map(({ x, y, radiusPx }) => ({
-        left: x - radiusPx,
-        right: x + radiusPx,
-        top: y - radiusPx,
-        bottom: y + radiusPx,
+      const pipes = markers.map(({ x, y, radiusXPx, radiusYPx }) => ({
+        left: x - radiusXPx,
+        right: x + radiusXPx,
+        top: y - radiusYPx,
+        bottom: y + radiusYPx,
       }));
 
       const gapsPx = labels.flatMap((label, index) =>

@@ -21,7 +21,8 @@ export interface ProfileMarker {
   ordinal: number;
   x: number;
   y: number;
-  radiusPx: number;
+  radiusXPx: number;
+  radiusYPx: number;
   /** The centre of the numbered tag above the plot; null when there is no room for it. */
   tagX: number | null;
   /** Null when the label would cover a marker or another label. */
@@ -53,19 +54,24 @@ function isContained(inner: Rectangle, outer: Rectangle): boolean {
   );
 }
 
-function getMarkerBounds({ x, y, radiusPx }: ProfileMarker): Rectangle {
-  return { left: x - radiusPx, top: y - radiusPx, right: x + radiusPx, bottom: y + radiusPx };
+function getMarkerBounds(
+  { x, y, radiusXPx, radiusYPx }: ProfileMarker,
+  marginPx: number,
+): Rectangle {
+  const [reachXPx, reachYPx] = [radiusXPx + marginPx, radiusYPx + marginPx];
+  return { left: x - reachXPx, top: y - reachYPx, right: x + reachXPx, bottom: y + reachYPx };
 }
 
 /** Lists the positions right of, left of, below and above the marker. */
-function listLabelCandidates({ x, y, radiusPx }: ProfileMarker, text: string): Rectangle[] {
+function listLabelCandidates(marker: ProfileMarker, text: string): Rectangle[] {
   const widthPx = (text.length + 0.5) * CHARACTER_WIDTH_PX;
-  const reachPx = radiusPx + LABEL_GAP_PX;
+  const { x, y } = marker;
+  const bounds = getMarkerBounds(marker, LABEL_GAP_PX);
   return [
-    [x + reachPx, y - LABEL_HEIGHT_PX / 2],
-    [x - reachPx - widthPx, y - LABEL_HEIGHT_PX / 2],
-    [x - widthPx / 2, y + reachPx],
-    [x - widthPx / 2, y - reachPx - LABEL_HEIGHT_PX],
+    [bounds.right, y - LABEL_HEIGHT_PX / 2],
+    [bounds.left - widthPx, y - LABEL_HEIGHT_PX / 2],
+    [x - widthPx / 2, bounds.bottom],
+    [x - widthPx / 2, bounds.top - LABEL_HEIGHT_PX],
   ].map(([left, top]) => ({ left, top, right: left + widthPx, bottom: top + LABEL_HEIGHT_PX }));
 }
 
@@ -75,9 +81,7 @@ function positionLabels(
   plot: Rectangle,
   formatLabel: (marker: ProfileMarker) => string,
 ): void {
-  const exclusionZones = markers.map((marker) =>
-    getMarkerBounds({ ...marker, radiusPx: marker.radiusPx + 3 * LABEL_GAP_PX }),
-  );
+  const exclusionZones = markers.map((marker) => getMarkerBounds(marker, 3 * LABEL_GAP_PX));
   markers.forEach((marker, markerIndex) => {
     const text = formatLabel(marker);
     const bounds = listLabelCandidates(marker, text).find(
@@ -143,8 +147,9 @@ export function computeProfileLayout(
       ordinal: index + 1,
       x: offsetAxis.convertToPx(crossing.offsetM),
       y: depthAxis.convertToPx(crossing.depth.centerDepthM),
-      // The depth scale sets the size, so that the top of a large pipe is drawn at its cover.
-      radiusPx: Math.max(MIN_MARKER_RADIUS_PX, radiusM * depthAxis.pxPerMeter),
+      // The axes differ in scale, and a large pipe must show both its cover and its clearance.
+      radiusXPx: Math.max(MIN_MARKER_RADIUS_PX, radiusM * offsetAxis.pxPerMeter),
+      radiusYPx: Math.max(MIN_MARKER_RADIUS_PX, radiusM * depthAxis.pxPerMeter),
       tagX: null,
       label: null,
     };

@@ -19,6 +19,7 @@ import {
   formatWithAccuracy,
   type ResultDescription,
 } from './formatMeasurement';
+import { MAX_ACCURATE_UNCERTAINTY_M } from '@/domain/measurement/viewpoint';
 
 const MAX_NAMED_ASSET_COUNT = 8;
 
@@ -33,8 +34,10 @@ export function formatPlacement(line: SectionLine, formatter: Formatter): string
 
 function formatOffset(offsetM: number, accuracyM: number, { formatDistance }: Formatter): string {
   const distance = formatDistance(Math.abs(offsetM), accuracyM);
-  if (distance === formatDistance(0, accuracyM)) return i18n.t('tools.crossSection.offset.center');
-  return i18n.t(`tools.crossSection.offset.${offsetM < 0 ? 'left' : 'right'}`, { distance });
+  // The spacings are more precise than a rounded offset, and would seem to contradict it.
+  const key = accuracyM >= MAX_ACCURATE_UNCERTAINTY_M ? 'roughOffset' : 'offset';
+  if (distance === formatDistance(0, accuracyM)) return i18n.t(`tools.crossSection.${key}.center`);
+  return i18n.t(`tools.crossSection.${key}.${offsetM < 0 ? 'left' : 'right'}`, { distance });
 }
 
 /** `1.2 m left, depth 1.5 m (recorded), diameter 200 mm`. */

@@ -104,7 +104,9 @@ describe('Cross-section', () => {
 
     await screen.findByText(/^Across the nearest line/);
     await screen.findByText('Missing or incomplete: Fibre ducts');
-    expect(await screen.findByText(/^at the centre, depth 2\.4 m \(recorded\)/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^near the centre, depth 2\.4 m \(recorded\)/),
+    ).toBeOnTheScreen();
   });
 
   it('works in the demo without a fix or a network', async () => {

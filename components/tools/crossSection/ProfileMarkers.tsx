@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { Circle, Ellipse, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { COLORS, FONT_FAMILIES } from '@/constants/theme';
 import {
@@ -70,18 +70,19 @@ function NumberTag({ marker, layout: { plot } }: MarkerProps): ReactElement | nu
 }
 
 /** A disc, or a ring when the depth is assumed. The outline keeps pale colours visible. */
-function Pipe({ marker: { crossing, x, y, radiusPx } }: MarkerProps): ReactElement {
+function Pipe({ marker: { crossing, x, y, radiusXPx, radiusYPx } }: MarkerProps): ReactElement {
   return (
     <>
-      <Circle
+      <Ellipse
         cx={x}
         cy={y}
-        r={radiusPx}
+        rx={radiusXPx}
+        ry={radiusYPx}
         fill={formatCssColor(crossing.color)}
         stroke={COLORS.scrim}
       />
       {crossing.depth.depthSource === 'assumed' && (
-        <Circle cx={x} cy={y} r={radiusPx - 3} fill={COLORS.surface} />
+        <Ellipse cx={x} cy={y} rx={radiusXPx - 3} ry={radiusYPx - 3} fill={COLORS.surface} />
       )}
     </>
   );
@@ -121,7 +122,7 @@ const MARKER_PARTS = [UncertaintyBand, NumberTag, Pipe, DepthLabel];
 export function ProfileMarkers(props: ProfileMarkersProps): ReactElement {
   // A small pipe is drawn after a large one that it overlaps.
   const markers = [...props.layout.markers].sort(
-    (first, second) => second.radiusPx - first.radiusPx,
+    (first, second) => second.radiusYPx - first.radiusYPx,
   );
   return (
     <>

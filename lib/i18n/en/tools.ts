@@ -125,6 +125,11 @@ export const tools = {
     caption: '{{placement}}. Offsets {{accuracy}}.\n{{disclaimer}}.',
     crossing: '{{number}}. {{asset}}',
     offset: { left: '{{distance}} left', right: '{{distance}} right', center: 'at the centre' },
+    roughOffset: {
+      left: 'about {{distance}} left',
+      right: 'about {{distance}} right',
+      center: 'near the centre',
+    },
     depth: 'depth {{depth}}',
     diameter: 'diameter {{diameter}}',
     unknownDiameter:
