@@ -61,8 +61,10 @@ async function startDrag(): Promise<void> {
 /** Drags 60 px to the right, with timestamps that do not depend on the machine's speed. */
 async function dragMap(speedPxPerS: number): Promise<void> {
   const session = await preview.page.context().newCDPSession(preview.page);
+  await startDrag();
+  await preview.page.waitForTimeout(200);
   const startTimeS = Date.now() / 1000;
-  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', offsetPx: number) =>
+  const sendEvent = (type: 'mouseMoved' | 'mouseReleased', offsetPx: number) =>
     session.send('Input.dispatchMouseEvent', {
       type,
       button: 'left',
@@ -71,8 +73,7 @@ async function dragMap(speedPxPerS: number): Promise<void> {
       timestamp: startTimeS + offsetPx / speedPxPerS,
     });
 
-  await sendEvent('mousePressed', 0);
-  for (let offsetPx = 5; offsetPx < 60; offsetPx += 5) await sendEvent('mouseMoved', offsetPx);
+  for (let offsetPx = 5; offsetPx <= 60; offsetPx += 5) await sendEvent('mouseMoved', offsetPx);
   await sendEvent('mouseReleased', 60);
 }
 
@@ -148,14 +149,13 @@ describe('FallbackMap', () => {
 
     const { middleXPx } = await measureMains();
 
-    // The first 10 px tell a drag from a tap.
-    expect(Math.abs(middleXPx - (CENTER_X_PX + 50))).toBeLessThan(TOLERANCE_PX);
+    expect(Math.abs(middleXPx - (CENTER_X_PX + 60))).toBeLessThan(TOLERANCE_PX);
   });
 
   it('glides on after a fling', async () => {
     await dragMap(350);
 
-    expect((await measureMains()).middleXPx).toBeGreaterThan(CENTER_X_PX + 60);
+    expect((await measureMains()).middleXPx).toBeGreaterThan(CENTER_X_PX + 70);
   });
 
   it('doubles the scale about a double tap', async () => {
