@@ -10,6 +10,7 @@ import { usePermissionAction } from '@/hooks/usePermissionAction';
 import { usePositionValue } from '@/hooks/usePosition';
 import { summarizeMissingLayers } from '@/lib/layers/describeMissingLayers';
 import { describeItemLimit } from '@/lib/reports/describeReport';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
 function usePhotoLimitNotices(photoCount: number): Notice[] {
   const { t } = useTranslation();
@@ -41,6 +42,8 @@ export function CameraNotices({
 }: CameraNoticesProps): ReactElement {
   const { t } = useTranslation();
   const photoNotices = usePhotoLimitNotices(photoCount);
+  // A small view with large text shows only a count, and the camera has no layer badge beside it.
+  const hasLargeText = useHasLargeText();
   if (isCapturing) {
     return <Banner tone="overlay" icon="camera-outline" message={t('reports.camera.holdStill')} />;
   }
@@ -48,6 +51,9 @@ export function CameraNotices({
   const layerNotices =
     missingLayerNames.length > 0 ? [createWarning(summarizeMissingLayers(missingLayerNames))] : [];
   return (
-    <NoticeStack notices={[...photoNotices, ...layerNotices, ...overlayNotices]} isViewSmall />
+    <NoticeStack
+      notices={[...photoNotices, ...layerNotices, ...overlayNotices]}
+      isViewSmall={!hasLargeText}
+    />
   );
 }

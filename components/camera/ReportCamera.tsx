@@ -18,6 +18,7 @@ import { CameraNotices } from './CameraNotices';
 import { PhotoCompositionView } from './PhotoCompositionView';
 import { ViewfinderFrame } from './ViewfinderFrame';
 import type { Notice } from '@/components/notices/notice';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 const NO_LAYERS: LayerData[] = [];
 /** The `inset-2` around the notices and the disclaimer. */
@@ -36,6 +37,7 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
   const [isOverlayOn, setIsOverlayOn] = useState(useSettings().isPhotoOverlayEnabled);
   const [noticesHeightPx, setNoticesHeightPx] = useState(0);
   const [disclaimerHeightPx, setDisclaimerHeightPx] = useState(0);
+  const hasLargeText = useHasLargeTextOnPhone();
   const photoCount = usePhotoCount(reportId);
   const { takePhoto, isCapturing, composition } = usePhotoCapture(reportId, onClose);
   const drawnMap = isOverlayOn ? map : undefined;
@@ -78,7 +80,7 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
                 onLayout={({ nativeEvent }) => setDisclaimerHeightPx(nativeEvent.layout.height)}
               >
                 <DemoBadge />
-                {drawnMap && <Disclaimer />}
+                {drawnMap && <Disclaimer isBrief={hasLargeText} />}
               </View>
             </PassThroughView>
           </ViewfinderFrame>

@@ -11,13 +11,13 @@ import { useObservation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatDepthTitle, formatDepthValue } from '@/lib/depth/formatDepth';
 import { describeProximity } from '@/lib/measurement/describeProximity';
-
-const TILE_CLASS = 'min-w-36';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
 /** The live distance, and the depth at the point of the asset that is nearest to the user. */
 export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const tileClass = useHasLargeText() ? 'w-full' : 'basis-36';
   const observation = useObservation();
   const nearestPoint = useMemo(
     () => observation && findNearestPoint(feature.geometry, observation.viewpoint.position),
@@ -40,13 +40,13 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
 
   return (
     <StatRow>
-      <StatTile label={t('feature.distance')} {...proximity} className={TILE_CLASS} />
+      <StatTile label={t('feature.distance')} {...proximity} className={tileClass} />
       {layer.geometryType !== 'polygon' && (
         <StatTile
           label={formatDepthTitle(depth)}
           value={formatDepthValue({ ...depth, depthReference: null }, formatter)}
           detail={[location, reference].filter(Boolean).join(', ') || undefined}
-          className={TILE_CLASS}
+          className={tileClass}
         />
       )}
       {depth.elevationM !== null && (
@@ -54,14 +54,14 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
           label={t('feature.elevation')}
           value={formatter.formatLength(depth.elevationM, 2)}
           detail={location}
-          className={TILE_CLASS}
+          className={tileClass}
         />
       )}
       {depth.diameterM !== null && (
         <StatTile
           label={t('feature.diameter')}
           value={formatter.formatDiameter(depth.diameterM)}
-          className={TILE_CLASS}
+          className={tileClass}
         />
       )}
       {observation && proximity.detail !== undefined && (

@@ -11,6 +11,7 @@ import type { MapLayer } from '@/domain/layers/mapLayer';
 import { LayerControls } from './LayerControls';
 import { LayerStateRow } from './LayerStateRow';
 import { LayerStatusBadge } from './LayerStatusBadge';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
 const COLUMN_CLASS = 'w-full max-w-2xl self-center px-4';
 
@@ -31,10 +32,12 @@ const LayerCard = memo(function LayerCard({
   onOpenSettings,
   onRetry,
 }: LayerActions & { layer: MapLayer }): ReactElement {
+  const indentClass = useHasLargeText() ? '' : 'ml-11';
+
   function renderStatus({ name, status }: MapLayer): ReactElement | null {
     if (status === 'available') return null;
     if (status !== 'failed') {
-      return <LayerStatusBadge status={status} className="ml-11 mt-1 self-start" />;
+      return <LayerStatusBadge status={status} className={`mt-1 self-start ${indentClass}`} />;
     }
     return <LayerStateRow layerName={name} state={{ status, fetchedAt: null }} onRetry={onRetry} />;
   }

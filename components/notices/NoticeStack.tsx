@@ -59,6 +59,7 @@ export function NoticeStack({
         <NoticeSummary
           notices={topNotices.slice(0, 1)}
           hiddenCount={topNotices.length - 1}
+          hiddenStatusCount={notices.length - topNotices.length}
           onPress={openDialog}
         />
       )}

@@ -16,18 +16,26 @@ interface NoticeSummaryProps {
   notices: Notice[];
   /** The number of further notices of that severity. */
   hiddenCount: number;
+  /** The number of statuses that are folded behind a warning. */
+  hiddenStatusCount?: number;
   onPress(): void;
 }
 
 /** One button that lists the messages of `notices`, without their own buttons and details. */
-export function NoticeSummary({ notices, hiddenCount, onPress }: NoticeSummaryProps): ReactElement {
+export function NoticeSummary({
+  notices,
+  hiddenCount,
+  hiddenStatusCount = 0,
+  onPress,
+}: NoticeSummaryProps): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const { severity } = notices[0];
   const { backgroundClass, color } = TONES[TONE_BY_SEVERITY[severity]];
   const MessageText = severity === 'warning' ? LiveText : Text;
   const sentences = notices.map(({ message }) => message);
-  if (hiddenCount > 0) sentences.push(t('notices.hiddenCountLabel', { count: hiddenCount }));
+  const foldedCount = hiddenCount + hiddenStatusCount;
+  if (foldedCount > 0) sentences.push(t('notices.hiddenCountLabel', { count: foldedCount }));
   return (
     <Touchable
       aria-label={sentences.join('. ')}
@@ -51,7 +59,16 @@ export function NoticeSummary({ notices, hiddenCount, onPress }: NoticeSummaryPr
             {t('notices.hiddenCount', { count: hiddenCount })}
           </Text>
         )}
-        <Icon name="chevron-forward" size={18} color={color} />
+        {hiddenStatusCount > 0 ? (
+          <View className="flex-row items-center gap-0.5">
+            <Icon name="information-circle-outline" size={22} color={color} />
+            <Text variant="captionBold" color={color}>
+              {hiddenStatusCount}
+            </Text>
+          </View>
+        ) : (
+          <Icon name="chevron-forward" size={18} color={color} />
+        )}
       </View>
     </Touchable>
   );

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -23,6 +22,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeAlignmentRefusal } from '@/lib/positioning/describeAlignmentRefusal';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
 interface AlignActionSheetProps {
   target: NearestFeature;
@@ -43,6 +43,7 @@ export function AlignActionSheet({
   const { services, positioning } = useAppScope();
   const { showToast } = useFeedback();
   const formatter = useFormatter();
+  const hasLargeText = useHasLargeText();
   // Without a fix, only the demo has a position, and that position is exact.
   const hAccM = usePositionValue(({ fix }) => fix?.hAccM ?? 0);
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
@@ -85,6 +86,22 @@ export function AlignActionSheet({
           </>
         }
         onClose={onClose}
+        footer={
+          <>
+            <Button
+              label={t(hasLargeText ? 'positioning.align.briefStand' : 'positioning.align.stand')}
+              accessibilityLabel={t('positioning.align.stand')}
+              onPress={setShift}
+              className="shrink grow"
+            />
+            <Button
+              label={t(hasLargeText ? 'positioning.align.briefAim' : 'positioning.align.aim')}
+              accessibilityLabel={t('positioning.align.aim')}
+              onPress={setRotation}
+              className="shrink grow"
+            />
+          </>
+        }
         maxHeightRatio={CROSSHAIR_SHEET_HEIGHT_RATIO}
         headerAction={
           <Chip
@@ -103,20 +120,6 @@ export function AlignActionSheet({
         ) : (
           <Banner message={refusalMessage} />
         )}
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            icon="footsteps-outline"
-            label={t('positioning.align.stand')}
-            onPress={setShift}
-            className="max-w-full grow"
-          />
-          <Button
-            icon="locate-outline"
-            label={t('positioning.align.aim')}
-            onPress={setRotation}
-            className="max-w-full grow"
-          />
-        </View>
       </Sheet>
     </>
   );

@@ -12,15 +12,15 @@ import { useFormatter } from '@/hooks/useSettings';
 import { formatCoordinates } from '@/lib/format/formatter';
 
 import { DatumMeasurementResult } from './DatumMeasurementResult';
-import type { ControlPointMeasurement } from './useControlPointMeasurement';
-
-const FIELD_NAMES = ['lat', 'lon', 'elevation'] as const;
+import { FIELD_NAMES, type ControlPointMeasurement } from './useControlPointMeasurement';
 
 /** The control point's coordinates, then the progress and the result of the measurement. */
 export function ControlPointForm({
   step,
   texts,
   isRtkFixed,
+  firstInvalidName,
+  invalidFieldRef,
   setText,
   getError,
 }: ControlPointMeasurement): ReactElement {
@@ -36,6 +36,7 @@ export function ControlPointForm({
         {FIELD_NAMES.map((name) => (
           <TextField
             key={name}
+            ref={name === firstInvalidName ? invalidFieldRef : undefined}
             label={t(`positioning.datum.fields.${name}`, { unit })}
             placeholder={t(`positioning.datum.placeholders.${name}`)}
             value={texts[name]}

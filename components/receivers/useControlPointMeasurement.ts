@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 
 import { ELEVATION_RANGE_M } from '@/domain/depth/depthRules';
 import {
@@ -14,10 +14,13 @@ import { useFixAveraging } from '@/hooks/useFixAveraging';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 const NO_ELEVATION = { status: 'valid', lengthM: null } as const;
 
-type FieldName = 'lat' | 'lon' | 'elevation';
+export const FIELD_NAMES = ['lat', 'lon', 'elevation'] as const;
+
+type FieldName = (typeof FIELD_NAMES)[number];
 
 type MeasurementStep =
   | { name: 'entry' }
@@ -28,6 +31,9 @@ export interface ControlPointMeasurement {
   step: MeasurementStep;
   texts: Record<FieldName, string>;
   isRtkFixed: boolean;
+  /** The field that `invalidFieldRef` belongs on, so that `startMeasuring` can focus it. */
+  firstInvalidName: FieldName | undefined;
+  invalidFieldRef: RefObject<TextInput | null>;
   setText(name: FieldName, text: string): void;
   /** Returns null until `startMeasuring` has been called. */
   getError(name: FieldName): string | null;
@@ -43,6 +49,7 @@ export function useControlPointMeasurement(): ControlPointMeasurement {
   const { state, startAveraging, resetAveraging } = useFixAveraging();
   const [texts, setTexts] = useState({ lat: '', lon: '', elevation: '' });
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const invalidFieldRef = useRef<TextInput>(null);
 
   const lat = parseSurveyedAngle(texts.lat, 'lat');
   const lon = parseSurveyedAngle(texts.lon, 'lon');
@@ -53,6 +60,7 @@ export function useControlPointMeasurement(): ControlPointMeasurement {
     lat.status === 'valid' && lon.status === 'valid' && elevation.status === 'valid'
       ? { lat: lat.angleDeg, lon: lon.angleDeg, elevationM: elevation.lengthM }
       : null;
+  const values = { lat, lon, elevation };
 
   function getStep(): MeasurementStep {
     if (state.status === 'idle' || !controlPoint) return { name: 'entry' };
@@ -68,18 +76,21 @@ export function useControlPointMeasurement(): ControlPointMeasurement {
     step: getStep(),
     texts,
     isRtkFixed,
+    firstInvalidName: FIELD_NAMES.find((name) => values[name].status !== 'valid'),
+    invalidFieldRef,
     setText: (name, text) => setTexts({ ...texts, [name]: text }),
     getError(name) {
       if (!areErrorsVisible) return null;
       if (name === 'elevation') {
         return elevation.status === 'valid' ? null : t('positioning.datum.invalidElevation');
       }
-      const { status } = name === 'lat' ? lat : lon;
+      const { status } = values[name];
       return status === 'valid' ? null : t(`positioning.datum.coordinateErrors.${status}`);
     },
     startMeasuring() {
       setAreErrorsVisible(true);
       if (controlPoint) startAveraging();
+      else invalidFieldRef.current?.focus();
     },
     resetMeasuring: resetAveraging,
   };

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE, SHADOWS } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { Text, type TextProps } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
+  ref?: Ref<TextInput>;
   /** `setting` matches the rows of a card, and `floating` the buttons over a map. */
   variant?: 'form' | 'setting' | 'floating';
   /** Keeps `label` for screen readers only. */

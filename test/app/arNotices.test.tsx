@@ -49,7 +49,7 @@ describe('with the largest text on a phone', () => {
   async function renderWarnings() {
     setWindow({ ...PHONE_WINDOW, fontScale: 2 });
     degradePose(await renderAr(undefined, MAP_TITLE));
-    await screen.findByText('+2');
+    await screen.findByText('+1');
   }
 
   it('shows only the most important warning', async () => {
@@ -82,6 +82,6 @@ describe('with the largest text on a phone', () => {
 
     await pressButton('Layers');
 
-    expect(screen.getByText('Records only – not a locate')).toBeOnTheScreen();
+    expect(screen.getByText('Not a locate')).toBeOnTheScreen();
   });
 });

@@ -94,7 +94,9 @@ describe('the datum of an RTK receiver', () => {
   it('gets a warning in AR while it is unknown', async () => {
     await renderArWithUnknownDatum();
 
-    expect(await screen.findByText('No datum offset – may be 2 m off')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('May be 2 m off – set the datum offset in Receivers'),
+    ).toBeOnTheScreen();
   });
 
   it('is named as unknown beside a photo in the email', async () => {

@@ -108,9 +108,6 @@ export function BoundarySheet({
       onClose={onClose}
       footer={<AddToReportButton onPress={addToReport} isDisabled={!check} />}
     >
-      <MissingLayersBanner
-        layerNames={listMissingLayerNames(filterLayersByType(layers, ['polygon']))}
-      />
       {otherArea && (
         <Banner
           message={t('tools.boundary.otherArea', {
@@ -124,6 +121,9 @@ export function BoundarySheet({
       ) : (
         <NoPositionCard />
       )}
+      <MissingLayersBanner
+        layerNames={listMissingLayerNames(filterLayersByType(layers, ['polygon']))}
+      />
       <NudgeFootnote nudge={nudge} isApplied={false} />
     </Sheet>
   );

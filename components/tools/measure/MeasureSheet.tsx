@@ -24,6 +24,7 @@ import { useAnnotations } from '../useAnnotations';
 import { AimStatus } from './AimStatus';
 import { LengthTile } from './LengthTile';
 import { useAim, type ValidAim } from './useAim';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +68,9 @@ export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps):
     });
   }
 
+  // With large text only the first row is in view.
+  const isLengthFirst = useHasLargeTextOnPhone() && points.length > 0 && aim.status === 'valid';
+
   return (
     <>
       <Crosshair />
@@ -100,7 +104,7 @@ export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps):
           </>
         }
       >
-        <View className="gap-2">
+        <View className={`gap-2 ${isLengthFirst ? 'flex-col-reverse' : ''}`}>
           <AimStatus aim={aim} />
           {points.length === 0 ? (
             <Text>{t('tools.distance.firstPoint')}</Text>

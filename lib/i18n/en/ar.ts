@@ -5,7 +5,7 @@ export const ar = {
   lowAccuracy: 'Low accuracy – overlay may be misplaced',
   noPosition: 'Assets are hidden until your position is known. Move to open sky.',
   noHeading: 'Assets are hidden until the compass responds. If this lasts, use 2D.',
-  unknownDatum: 'No datum offset – may be {{distance}} off',
+  unknownDatum: 'May be {{distance}} off – set the datum offset in Receivers',
   continueWithoutLocation: 'Continue without location',
   map2d: '2D',
   menu: 'More',

@@ -84,6 +84,8 @@ export const positioning = {
       'Stand on it to set the shift. Then aim the crosshair at it from {{distance}} or more to set the rotation.',
     stand: 'I’m standing on it',
     aim: 'Crosshair is on it',
+    briefStand: 'I’m on it',
+    briefAim: 'Aimed',
     shiftSet: 'Shift set. Save it, or aim at an asset to set the rotation.',
     rotationSet: 'Rotation set. Save to keep it.',
     refusal: {
@@ -238,7 +240,7 @@ export const positioning = {
     coordinateErrors: {
       notACoordinate: 'Enter decimal degrees, or degrees, minutes and seconds.',
       outOfRange: 'Latitude runs to 90°, longitude to 180°, minutes and seconds to 60.',
-      imprecise: 'A control point needs 7 decimals of a degree, or 3 of a second.',
+      imprecise: 'Enter at least 7 decimal places, or 3 if you use seconds.',
     },
     measure: 'Measure',
     measuring: 'Measuring – keep the pole still',

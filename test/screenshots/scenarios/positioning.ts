@@ -79,7 +79,9 @@ export const scenarios: Scenario[] = [
       await page.getByLabel('Latitude').fill(lat.toFixed(3));
       await page.getByLabel('Longitude').fill(lon.toFixed(8));
       await pressButton(page, 'Measure');
-      await captureState('invalid-control-point');
+      await captureState('invalid-control-point', () =>
+        page.getByText(/^Enter at least/).scrollIntoViewIfNeeded(),
+      );
 
       await page.getByLabel('Latitude').fill(lat.toFixed(8));
       await pressButton(page, 'Measure');

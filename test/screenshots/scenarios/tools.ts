@@ -135,7 +135,13 @@ export const scenarios: Scenario[] = [
       await pressButton(page, /WM-20801/);
       await captureState('as-built-low-accuracy');
       await pressButton(page, 'Start averaging');
-      await captureState('as-built-averaging');
+      await waitForText(page, 'Accuracy too low to tell');
+      await captureState('as-built-inconclusive');
+      await captureState('as-built-averaging', async () => {
+        for (const name of ['Repeat', 'Start averaging']) {
+          if (await page.getByRole('button', { name }).isVisible()) await pressButton(page, name);
+        }
+      });
       await pressButton(page, 'Close');
 
       await openTool(page, 'Measure');
