@@ -28,7 +28,7 @@ export function PhotoLabels({ labels, viewSize, photoWidthPx }: PhotoLabelsProps
               style={{ left: bounds.left, top: bounds.top }}
             >
               <LabelCard label={label} />
-              <View style={{ marginLeft: anchorPoint.xPx - bounds.left }}>
+              <View className="absolute top-0" style={{ left: anchorPoint.xPx - bounds.left }}>
                 <LabelStem label={label} />
               </View>
             </View>

@@ -40,9 +40,9 @@ function AssetLabelView({ label, tracker }: AssetLabelViewProps): ReactElement {
   }));
 
   return (
-    <Animated.View style={[styles.label, boxStyle]}>
+    <Animated.View style={[styles.origin, boxStyle]}>
       <LabelCard label={label} />
-      <Animated.View style={stemStyle}>
+      <Animated.View style={[styles.origin, stemStyle]}>
         <LabelStem label={label} />
       </Animated.View>
     </Animated.View>
@@ -62,5 +62,5 @@ export function AssetLabels({ tracker }: { tracker: LabelTracker }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', left: 0, top: 0 },
+  origin: { position: 'absolute', left: 0, top: 0 },
 });

@@ -25,17 +25,23 @@ export function LabelCard({ label }: { label: AssetLabel }): ReactElement {
   );
 }
 
-/** The line down to the anchor's dot, centred on the left edge of its parent. */
+/** The line to the anchor's dot. Its parent's origin is on the card's top edge, at the dot's x. */
 export function LabelStem({ label }: { label: AssetLabel }): ReactElement | null {
   if (!label.hasStem) return null;
+  const { isBelow, heightPx, liftPx } = label.box;
   const backgroundColor = formatCssColor(label.color);
+  const lineTopPx = isBelow ? -liftPx : heightPx;
+  const dotTopPx = isBelow ? -liftPx : heightPx + liftPx;
   return (
-    <View className="-ml-[5px] w-2.5 items-center">
-      <View className="w-0.5" style={{ height: label.box.liftPx, backgroundColor }} />
+    <>
       <View
-        className="-mt-[5px] h-2.5 w-2.5 rounded-full border-2 border-on-overlay"
-        style={{ backgroundColor }}
+        className="absolute -left-px w-0.5"
+        style={{ top: lineTopPx, height: liftPx, backgroundColor }}
       />
-    </View>
+      <View
+        className="absolute -left-[5px] -mt-[5px] h-2.5 w-2.5 rounded-full border-2 border-on-overlay"
+        style={{ top: dotTopPx, backgroundColor }}
+      />
+    </>
   );
 }

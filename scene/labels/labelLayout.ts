@@ -15,9 +15,11 @@ export type LabelSide = 'outward' | 'left' | 'right';
 export interface LabelBox {
   widthPx: number;
   heightPx: number;
-  /** From the anchor up to the box. */
+  /** From the anchor to the box. */
   liftPx: number;
   side: LabelSide;
+  /** The box hangs under its anchor, towards its own tube. */
+  isBelow: boolean;
   anchorPoint: ScreenPoint;
   bounds: Rectangle;
   isVisible: boolean;
@@ -33,6 +35,7 @@ export function createLabelBox(widthPx: number, heightPx: number, liftPx: number
     heightPx,
     liftPx,
     side: 'outward',
+    isBelow: false,
     anchorPoint: { xPx: 0, yPx: 0 },
     bounds,
     isVisible: false,
@@ -54,7 +57,7 @@ function getLeftShiftRatio(side: LabelSide, xPx: number, viewWidthPx: number): n
   return side === 'left' ? 1 : 0;
 }
 
-/** Moves `box` above `anchor` and returns whether it is clear of the insets. */
+/** Moves `box` to `anchor` and returns whether it is clear of the insets. */
 export function moveLabelBox(
   box: LabelBox,
   anchor: Vector3,
@@ -71,12 +74,23 @@ export function moveLabelBox(
   const preferredLeft = xPx - CORNER_MARGIN_PX - (widthPx - 2 * CORNER_MARGIN_PX) * leftShiftRatio;
   bounds.left = clamp(preferredLeft, insets.left, viewWidthPx - insets.right - widthPx);
   bounds.right = bounds.left + widthPx;
-  bounds.bottom = yPx - box.liftPx;
-  bounds.top = bounds.bottom - box.heightPx;
+  bounds.top = box.isBelow ? yPx + box.liftPx : yPx - box.liftPx - box.heightPx;
+  bounds.bottom = bounds.top + box.heightPx;
   const stemMarginPx = Math.min(xPx - bounds.left, bounds.right - xPx);
   return (
-    bounds.top >= insets.top && bounds.left >= insets.left && stemMarginPx > CORNER_MARGIN_PX / 2
+    bounds.top >= insets.top &&
+    bounds.bottom <= camera.viewSizePx.y - insets.bottom &&
+    bounds.left >= insets.left &&
+    stemMarginPx > CORNER_MARGIN_PX / 2
   );
+}
+
+function getTopPx({ isBelow, anchorPoint, bounds }: LabelBox): number {
+  return isBelow ? anchorPoint.yPx : bounds.top;
+}
+
+function getBottomPx({ isBelow, anchorPoint, bounds }: LabelBox): number {
+  return isBelow ? bounds.bottom : anchorPoint.yPx;
 }
 
 /** A box's stem counts as part of it. */
@@ -85,7 +99,7 @@ export function areBoxesColliding(box: LabelBox, otherBox: LabelBox, gapPx: numb
     otherBox.isVisible &&
     box.bounds.left < otherBox.bounds.right + gapPx &&
     otherBox.bounds.left < box.bounds.right + gapPx &&
-    box.bounds.top < otherBox.anchorPoint.yPx + gapPx &&
-    otherBox.bounds.top < box.anchorPoint.yPx + gapPx
+    getTopPx(box) < getBottomPx(otherBox) + gapPx &&
+    getTopPx(otherBox) < getBottomPx(box) + gapPx
   );
 }

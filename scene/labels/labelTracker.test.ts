@@ -213,6 +213,16 @@ describe('label placement', () => {
       expect(labels[0]).toMatchObject({ title: 'Water', depthText: null });
     });
 
+    it('hangs a box under its dot when the tube is in the way above', () => {
+      const water = buildMainLayer('Water', -1.2, -1.5);
+      const power = buildMainLayer('Power', -2.8, -1);
+
+      const { box, depthText } = findLabel([water, power], 'Water')!;
+
+      expect(box.bounds.top).toBeGreaterThan(box.anchorPoint.yPx);
+      expect(depthText).toContain('1.5 m');
+    });
+
     it('labels the shallowest of a bundle, although another member is nearer', () => {
       const shallowMain = { ...gas.features[0], objectId: 2 };
       const layer = { ...main, features: [...main.features, shallowMain] };

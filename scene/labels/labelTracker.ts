@@ -83,7 +83,10 @@ function computeArrowAngleDeg({ anchors }: LabelCandidate, camera: ViewCamera): 
 
 function areLabelsEqual(first: AssetLabel, second: AssetLabel): boolean {
   const isSameText = first.depthText === second.depthText && first.title === second.title;
-  const isSameBox = first.box.widthPx === second.box.widthPx && first.box.side === second.box.side;
+  const isSameBox =
+    first.box.widthPx === second.box.widthPx &&
+    first.box.side === second.box.side &&
+    first.box.isBelow === second.box.isBelow;
   return isSameText && isSameBox && first.anchor === second.anchor;
 }
 

@@ -16,11 +16,11 @@ import {
   isInsideInsets,
   moveLabelBox,
   type LabelBox,
-  type LabelSide,
   type ViewInsets,
 } from './labelLayout';
 import type { LabelObstacles } from './labelObstacles';
 import { projectObstacles } from './screenObstacles';
+import { listPlacementSearches, type PlacementSearch } from './placementSearches';
 
 export interface AssetLabel {
   key: string;
@@ -49,16 +49,6 @@ interface LabelView {
   canLeaveTubes: boolean;
 }
 
-/** The placements to try for one label, the best first, and what they must keep clear of. */
-interface PlacementSearch {
-  anchors: LabelAnchor[];
-  sides: LabelSide[];
-  gapPx: number;
-  /** From the box to other tubes. A negative gap allows an overlap, and null any. */
-  tubeGapPx: number | null;
-  hasDepth: boolean;
-}
-
 /** That of the `caption` text variant. */
 const LINE_HEIGHT_PX = 21;
 const MAX_LABEL_COUNTS = { phone: 4, tablet: 5 };
@@ -67,12 +57,6 @@ const MAX_COVERED_RATIO = 0.25;
 const ANCHOR_DOT_RADIUS_PX = 5;
 const STEM_LENGTH_PX = 14;
 const PIN_HEIGHT_PX = PIN_STEM_LENGTH_PX + (PIN_SIZE_RANGE_PX.min + PIN_SIZE_RANGE_PX.max) / 2;
-/** A label needs this much room to appear, so a small movement does not hide it again. */
-const PLACEMENT_GAP_PX = 6;
-/** A tube that passes behind a corner or an edge by this much is not read as the label's own. */
-const MAX_TUBE_OVERLAP_PX = 10;
-/** The box of a further anchor lies over tubes that are too distant to be known as obstacles. */
-const MAX_CLEAR_ANCHOR_DISTANCE_M = LABEL_RANGE_M / 2;
 
 /** A box gets its size before its text is rendered, from the mean widths of the body font. */
 const CHARACTER_WIDTH_PX = 7;
@@ -133,50 +117,6 @@ function createLabel(
   return { key, feature, title: layer.name, depthText, color, hasStem, anchor, box };
 }
 
-/**
- * A depth in a box that lies across another kind's tube is read as that tube's, so such a placement
- * is the last resort and shows only the name. Among equally clear placements, a label keeps its previous one.
- */
-function listPlacementSearches(
-  { anchors }: LabelCandidate,
-  previousLabel: AssetLabel | undefined,
-  canLeaveTubes: boolean,
-): PlacementSearch[] {
-  const clear: PlacementSearch = {
-    anchors: anchors.filter(({ distanceM }) => distanceM <= MAX_CLEAR_ANCHOR_DISTANCE_M),
-    sides: ['outward', 'left', 'right'],
-    gapPx: PLACEMENT_GAP_PX,
-    tubeGapPx: PLACEMENT_GAP_PX,
-    hasDepth: true,
-  };
-  const touching: PlacementSearch = { ...clear, tubeGapPx: -MAX_TUBE_OVERLAP_PX };
-  const fallback: PlacementSearch = {
-    ...clear,
-    anchors,
-    sides: ['outward'],
-    tubeGapPx: null,
-    hasDepth: false,
-  };
-  if (!previousLabel) return [clear, touching, fallback];
-
-  const previous: PlacementSearch = {
-    anchors: [previousLabel.anchor],
-    sides: [previousLabel.box.side],
-    gapPx: 0,
-    tubeGapPx: null,
-    hasDepth: previousLabel.depthText !== null,
-  };
-  return canLeaveTubes
-    ? [
-        { ...previous, tubeGapPx: -MAX_TUBE_OVERLAP_PX - PLACEMENT_GAP_PX, hasDepth: true },
-        clear,
-        touching,
-        { ...previous, hasDepth: false },
-        fallback,
-      ]
-    : [previous, clear, touching, fallback];
-}
-
 /** Labels the nearest candidates that have room, one of each kind. */
 export function selectLabels(
   candidates: LabelCandidate[],
@@ -194,12 +134,14 @@ export function selectLabels(
     MAX_COVERED_RATIO * computeAreaPx2(computeFreeSize(camera, options.insets));
 
   function tryAddLabel(candidate: LabelCandidate, search: PlacementSearch): boolean {
-    const { anchors, sides, gapPx, tubeGapPx, hasDepth } = search;
+    const { anchors, sides, gapPx, tubeGapPx, hasDepth, isBelow } = search;
     const hasDot = !isPoint(candidate);
+    if (isBelow && !hasDot) return false;
     const dotGapPx = ANCHOR_DOT_RADIUS_PX + gapPx;
 
     /** Moves `box` to `anchor`, on the first side where it fits, and returns whether there is one. */
     function tryMoveBox(box: LabelBox, anchor: LabelAnchor): boolean {
+      box.isBelow = isBelow;
       return sides.some((side) => {
         box.side = side;
         return (
