@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
@@ -20,7 +20,7 @@ interface PlaceSearchProps {
   onPlaceChange?(place: Place | null): void;
   /** Shown beside the field. */
   action?: ReactNode;
-  /** Shown under the field and its results. */
+  /** Shown under the field, except while it lists results. */
   children?: ReactNode;
 }
 
@@ -37,6 +37,15 @@ export function PlaceSearch({
   const hasLargeText = useHasLargeText();
   const [text, setText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
+
+  // The results take the place of the map's warnings, which must be visible on any other ground.
+  useEffect(
+    () =>
+      store.subscribe(({ viewport, mode }, previous) => {
+        if (mode === 'manual' && viewport !== previous.viewport) setIsSearching(false);
+      }),
+    [store],
+  );
 
   function startSearch(newText: string): void {
     setText(newText);
@@ -71,7 +80,7 @@ export function PlaceSearch({
           {action}
         </PassThroughView>
       )}
-      {isSearching && !isFieldHidden && (
+      {isSearching && !isFieldHidden ? (
         <View className="shrink rounded-card bg-surface" style={SHADOWS.floating}>
           <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
             <View className="gap-2 px-3.5 py-2">
@@ -79,8 +88,9 @@ export function PlaceSearch({
             </View>
           </ScrollView>
         </View>
+      ) : (
+        children
       )}
-      {children}
     </PassThroughView>
   );
 }

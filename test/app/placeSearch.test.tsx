@@ -23,13 +23,14 @@ describe('place search', () => {
     await waitForCenter(app, 30, 100);
   });
 
-  it('keeps the layer count in view while it lists results', async () => {
+  it('gives way to the layer count once the map moves', async () => {
     const app = await renderMap2d();
-
     await searchPlace(app, 'city hall');
     await screen.findByRole('button', { name: /City Hall, Main Street/ });
 
-    expect(screen.getByRole('button', { name: /layers complete$/ })).toBeOnTheScreen();
+    await pressButton('Zoom out');
+
+    expect(await screen.findByRole('button', { name: /layers complete$/ })).toBeOnTheScreen();
   });
 
   it('marks the chosen place', async () => {
