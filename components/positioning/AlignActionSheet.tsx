@@ -77,9 +77,11 @@ export function AlignActionSheet({
         key={refusalMessage}
         title={
           <>
-            <Text variant="label" color="heading" numberOfLines={1}>
-              {target.layer.name}
-            </Text>
+            {!hasLargeText && (
+              <Text variant="label" color="heading" numberOfLines={1}>
+                {target.layer.name}
+              </Text>
+            )}
             <Text role="heading" variant="heading" numberOfLines={1}>
               {getFeatureTitle(target.layer, target.feature, formatter.locale)}
             </Text>

@@ -108,10 +108,10 @@ describe('Align to an asset', () => {
     await pressButton('Nudge');
 
     moveDevice(app, MANHOLE.eastM + 1.5, MANHOLE.northM, 0.5);
-    await alignToManhole('I’m standing on it');
+    await alignToManhole('Standing on it');
     moveDevice(app, MANHOLE.eastM + 1.5, MANHOLE.northM - 7, 0.5);
     motion.setAttitude({ headingDeg: 8 });
-    await alignToManhole('Crosshair is on it');
+    await alignToManhole('Aiming at it');
     await pressButton('Save');
     await screen.findByText('Offset on · 1.5 m · +8.0°');
 
@@ -142,7 +142,7 @@ describe('Align to an asset', () => {
     moveDevice(app, MANHOLE.eastM, MANHOLE.northM - 7, 3);
     await pressButton('Nudge');
 
-    await alignToManhole('Crosshair is on it');
+    await alignToManhole('Aiming at it');
 
     expect(
       await screen.findByText(/at ±3.0 m accuracy. Aim from at least 35 m away/),

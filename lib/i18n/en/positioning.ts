@@ -82,10 +82,10 @@ export const positioning = {
     changeLabel: 'Change asset',
     instructions:
       'Stand on it to set the shift. Then aim the crosshair at it from {{distance}} or more to set the rotation.',
-    stand: 'I’m standing on it',
-    aim: 'Crosshair is on it',
-    briefStand: 'I’m on it',
-    briefAim: 'Aimed',
+    stand: 'Standing on it',
+    aim: 'Aiming at it',
+    briefStand: 'On it',
+    briefAim: 'Aiming',
     shiftSet: 'Shift set. Save it, or aim at an asset to set the rotation.',
     rotationSet: 'Rotation set. Save to keep it.',
     refusal: {

@@ -108,7 +108,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, /MH-20801/);
       await captureState('align');
 
-      await pressButton(page, 'Crosshair is on it');
+      await pressButton(page, 'Aiming at it');
       await captureState('too-close');
 
       await pressButton(page, 'Close');
