@@ -1,4 +1,4 @@
-import { LABEL_RANGE_M, type LabelAnchor, type LabelCandidate } from './labelCandidates';
+import { LABEL_RANGE_M, type LabelAnchor } from './labelCandidates';
 import type { LabelBox, LabelSide } from './labelLayout';
 
 /** The placements to try for one label, the best first, and what they must keep clear of. */
@@ -30,7 +30,7 @@ const NEAR_ANCHOR_DISTANCE_M = LABEL_RANGE_M / 2;
  * is the last resort and shows only the name. A label keeps its previous placement while it can.
  */
 export function listPlacementSearches(
-  { anchors }: LabelCandidate,
+  anchors: LabelAnchor[],
   previousLabel: PreviousLabel | undefined,
   canLeaveTubes: boolean,
 ): PlacementSearch[] {

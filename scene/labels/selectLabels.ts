@@ -133,6 +133,14 @@ export function selectLabels(
   let remainingAreaPx2 =
     MAX_COVERED_RATIO * computeAreaPx2(computeFreeSize(camera, options.insets));
 
+  function isAnchorInView({ position, distanceM }: LabelAnchor): boolean {
+    return (
+      distanceM <= LABEL_RANGE_M &&
+      camera.projectToScreen(position, dotPoint) &&
+      isInsideInsets(dotPoint, camera, options.insets)
+    );
+  }
+
   function tryAddLabel(candidate: LabelCandidate, search: PlacementSearch): boolean {
     const { anchors, sides, gapPx, tubeGapPx, hasDepth, isBelow } = search;
     const hasDot = !isPoint(candidate);
@@ -156,11 +164,8 @@ export function selectLabels(
     // The last size stands in for the next, so text is formatted only where it is likely to fit.
     let probeBox = createLabelBox(TITLE_WIDTH_RANGE_PX.min, LINE_HEIGHT_PX, getLiftPx(candidate));
     for (const anchor of anchors) {
-      if (anchor.distanceM > LABEL_RANGE_M) continue;
-      if (!camera.projectToScreen(anchor.position, dotPoint)) continue;
-      if (!isInsideInsets(dotPoint, camera, options.insets)) continue;
       if (!tryMoveBox(probeBox, anchor)) continue;
-      if (hasDot && !obstacles.isDotClear(dotPoint, candidate, dotGapPx)) continue;
+      if (hasDot && !obstacles.isDotClear(probeBox.anchorPoint, candidate, dotGapPx)) continue;
       const label = createLabel(candidate, anchor, hasDepth, view, options);
       if (labels.length > 0 && computeAreaPx2(label.box) > remainingAreaPx2) return false;
       probeBox = label.box;
@@ -177,8 +182,10 @@ export function selectLabels(
   for (const candidate of candidates) {
     if (labels.length === maxCount) break;
     if (labeledKinds.has(candidate.kind)) continue;
+    const anchors = candidate.anchors.filter(isAnchorInView);
+    if (anchors.length === 0) continue;
     const previousLabel = previousLabels.find(({ feature }) => feature === candidate.feature);
-    for (const search of listPlacementSearches(candidate, previousLabel, view.canLeaveTubes)) {
+    for (const search of listPlacementSearches(anchors, previousLabel, view.canLeaveTubes)) {
       if (tryAddLabel(candidate, search)) break;
     }
   }
