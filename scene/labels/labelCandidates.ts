@@ -10,6 +10,7 @@ import { getGeometryType } from '@/domain/geometry/geometryType';
 import { getFeatureKey, type LayerData, type LayerFeature } from '@/domain/layers/layerData';
 import { isLayerDrawn } from '@/domain/layers/mapLayer';
 import { findNearestFeatures } from '@/domain/layers/nearestFeatures';
+import type { GroundPoint } from '@/domain/positioning/positionFix';
 import { getDisplayColor } from '@/domain/symbology/colors';
 import { createSymbolResolver } from '@/domain/symbology/resolveSymbol';
 
@@ -38,7 +39,8 @@ export interface LabelCandidate extends LayerFeature {
   tubeRadiusM: number;
   /** Those within `LABEL_RANGE_M` of the user. */
   segments: NearbySegment[];
-  distanceM: number;
+  /** On the ground. */
+  nearestPosition: Vector3;
   /** At the nearest point; 0 for a polygon. */
   centerDepthM: number;
   /** The best first. */
@@ -111,6 +113,7 @@ export function findLabelCandidates(
   layers: readonly LayerData[],
   frame: LocalFrame,
   user: Vector3,
+  groundPoint: GroundPoint | null,
 ): LabelCandidate[] {
   const drawnLayers = layers.filter(({ layer }) => isLayerDrawn(layer));
   const userPosition = frame.convertToGeodetic({ eastM: user.x, northM: user.y, upM: 0 });
@@ -125,12 +128,13 @@ export function findLabelCandidates(
     const isPolygon = getGeometryType(feature.geometry) === 'polygon';
     const symbol = createSymbolResolver(layer.renderer)(feature.attributes);
     const color = getDisplayColor(symbol);
-    const { centerDepthM, diameterM } = describeDepth(layer, feature, nearestPoint, null);
+    const { centerDepthM, diameterM } = describeDepth(layer, feature, nearestPoint, groundPoint);
     const segments = listPaths(feature.geometry).flatMap((path) =>
       listNearbySegments(path, frame, user, userPosition.lat),
     );
+    const nearestPosition = projectPosition([lon, lat], frame);
     const anchors = sampleSegments(segments, user)
-      .concat({ position: projectPosition([lon, lat], frame), z, distanceM })
+      .concat({ position: nearestPosition, z, distanceM })
       .sort((first, second) => rankAnchor(first) - rankAnchor(second));
     return {
       layer,
@@ -140,11 +144,15 @@ export function findLabelCandidates(
       color,
       tubeRadiusM: diameterM === null ? packLine(symbol).defaultRadiusM : diameterM / 2,
       segments,
-      distanceM,
+      nearestPosition,
       centerDepthM: isPolygon ? 0 : centerDepthM,
       anchors,
     };
   });
+}
+
+function getCoverM({ centerDepthM, tubeRadiusM }: LabelCandidate): number {
+  return centerDepthM - tubeRadiusM;
 }
 
 /** One label is read for a whole bundle of one kind, so the bundle's shallowest member comes first. */
@@ -152,8 +160,11 @@ export function orderForLabeling(candidates: LabelCandidate[]): LabelCandidate[]
   function findShallowestInBundle(candidate: LabelCandidate): LabelCandidate {
     return candidates
       .filter(({ kind }) => kind === candidate.kind)
-      .filter(({ distanceM }) => Math.abs(distanceM - candidate.distanceM) <= BUNDLE_WIDTH_M)
-      .reduce((best, other) => (other.centerDepthM < best.centerDepthM ? other : best), candidate);
+      .filter(
+        ({ nearestPosition }) =>
+          nearestPosition.distanceTo(candidate.nearestPosition) <= BUNDLE_WIDTH_M,
+      )
+      .reduce((best, other) => (getCoverM(other) < getCoverM(best) ? other : best), candidate);
   }
 
   return [

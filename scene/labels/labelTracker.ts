@@ -104,7 +104,7 @@ function moveLabels(labels: AssetLabel[], camera: ViewCamera, { insets }: LabelI
 function runSearch(frame: LocalFrame, user: Vector3, inputs: LabelInputs): Search {
   const { layers } = inputs;
   const groundPoint = inputs.getGroundPoint();
-  const candidates = findLabelCandidates(layers, frame, user);
+  const candidates = findLabelCandidates(layers, frame, user, groundPoint);
   const obstacles = {
     tubes: candidates.flatMap((candidate) => listTubeObstacles(candidate, groundPoint)),
     points: findPointObstacles(layers, frame, user),
@@ -143,9 +143,9 @@ export function createLabelTracker(): LabelTracker {
     const user = new Vector3(camera.anchorPosition.x, camera.anchorPosition.y, 0);
     const currentLabels = store.getState().labels;
     const isSameFrame = search?.frame === frame;
-    const canLeaveTubes =
+    const isTubeCheckDue =
       search?.layers !== inputs.layers || selectedAtMs - tubesCheckedAtMs >= TUBE_CHECK_INTERVAL_MS;
-    if (canLeaveTubes) tubesCheckedAtMs = selectedAtMs;
+    if (isTubeCheckDue) tubesCheckedAtMs = selectedAtMs;
     if (!search || !isSameFrame || !isSearchCurrent(search, user, inputs)) {
       search = runSearch(frame, user, inputs);
     }
@@ -155,7 +155,7 @@ export function createLabelTracker(): LabelTracker {
       ? selectLabels(
           labelOrder,
           isSameFrame ? currentLabels : [],
-          { camera, frame, obstacles, canLeaveTubes },
+          { camera, frame, obstacles, isTubeCheckDue },
           inputs,
         )
       : [];

@@ -32,9 +32,9 @@ const NEAR_ANCHOR_DISTANCE_M = LABEL_RANGE_M / 2;
 export function listPlacementSearches(
   anchors: LabelAnchor[],
   previousLabel: PreviousLabel | undefined,
-  canLeaveTubes: boolean,
+  isTubeCheckDue: boolean,
 ): PlacementSearch[] {
-  const clear: PlacementSearch = {
+  const clearSearch: PlacementSearch = {
     anchors: anchors.filter(({ distanceM }) => distanceM <= NEAR_ANCHOR_DISTANCE_M),
     sides: ['outward', 'left', 'right'],
     isBelow: false,
@@ -42,24 +42,27 @@ export function listPlacementSearches(
     tubeGapPx: PLACEMENT_GAP_PX,
     hasDepth: true,
   };
-  const touching = { ...clear, tubeGapPx: -MAX_TUBE_OVERLAP_PX };
-  const withDepth = [
-    clear,
-    { ...clear, isBelow: true },
-    touching,
-    { ...touching, isBelow: true },
-    { ...touching, anchors: anchors.filter(({ distanceM }) => distanceM > NEAR_ANCHOR_DISTANCE_M) },
+  const touchingSearch = { ...clearSearch, tubeGapPx: -MAX_TUBE_OVERLAP_PX };
+  const depthSearches = [
+    clearSearch,
+    { ...clearSearch, isBelow: true },
+    touchingSearch,
+    { ...touchingSearch, isBelow: true },
+    {
+      ...touchingSearch,
+      anchors: anchors.filter(({ distanceM }) => distanceM > NEAR_ANCHOR_DISTANCE_M),
+    },
   ];
-  const nameOnly: PlacementSearch = {
-    ...clear,
+  const nameOnlySearch: PlacementSearch = {
+    ...clearSearch,
     anchors,
     sides: ['outward'],
     tubeGapPx: null,
     hasDepth: false,
   };
-  if (!previousLabel) return [...withDepth, nameOnly];
+  if (!previousLabel) return [...depthSearches, nameOnlySearch];
 
-  const previous: PlacementSearch = {
+  const previousSearch: PlacementSearch = {
     anchors: [previousLabel.anchor],
     sides: [previousLabel.box.side],
     isBelow: previousLabel.box.isBelow,
@@ -67,11 +70,11 @@ export function listPlacementSearches(
     tubeGapPx: null,
     hasDepth: previousLabel.depthText !== null,
   };
-  if (!canLeaveTubes) return [previous, ...withDepth, nameOnly];
+  if (!isTubeCheckDue) return [previousSearch, ...depthSearches, nameOnlySearch];
   return [
-    { ...previous, tubeGapPx: touching.tubeGapPx - PLACEMENT_GAP_PX, hasDepth: true },
-    ...withDepth,
-    { ...previous, hasDepth: false },
-    nameOnly,
+    { ...previousSearch, tubeGapPx: touchingSearch.tubeGapPx - PLACEMENT_GAP_PX, hasDepth: true },
+    ...depthSearches,
+    { ...previousSearch, hasDepth: false },
+    nameOnlySearch,
   ];
 }

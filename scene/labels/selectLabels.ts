@@ -19,8 +19,8 @@ import {
   type ViewInsets,
 } from './labelLayout';
 import type { LabelObstacles } from './labelObstacles';
-import { projectObstacles } from './screenObstacles';
 import { listPlacementSearches, type PlacementSearch } from './placementSearches';
+import { projectObstacles } from './screenObstacles';
 
 export interface AssetLabel {
   key: string;
@@ -46,7 +46,7 @@ interface LabelView {
   frame: LocalFrame;
   obstacles: LabelObstacles;
   /** Whether a label that lies across another kind's tube looks for a clear placement. */
-  canLeaveTubes: boolean;
+  isTubeCheckDue: boolean;
 }
 
 /** That of the `caption` text variant. */
@@ -117,7 +117,7 @@ function createLabel(
   return { key, feature, title: layer.name, depthText, color, hasStem, anchor, box };
 }
 
-/** Labels the nearest candidates that have room, one of each kind. */
+/** Labels the first candidates that have room, one of each kind. */
 export function selectLabels(
   candidates: LabelCandidate[],
   previousLabels: AssetLabel[],
@@ -185,7 +185,7 @@ export function selectLabels(
     const anchors = candidate.anchors.filter(isAnchorInView);
     if (anchors.length === 0) continue;
     const previousLabel = previousLabels.find(({ feature }) => feature === candidate.feature);
-    for (const search of listPlacementSearches(anchors, previousLabel, view.canLeaveTubes)) {
+    for (const search of listPlacementSearches(anchors, previousLabel, view.isTubeCheckDue)) {
       if (tryAddLabel(candidate, search)) break;
     }
   }
