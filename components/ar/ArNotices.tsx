@@ -10,7 +10,6 @@ import type { LayerDataResult } from '@/hooks/useLayerData';
 
 import { Disclaimer } from './Disclaimer';
 import { useOverlayNotices } from './useOverlayNotices';
-import { useFailedLayerNotices } from '@/components/layers/useFailedLayerNotices';
 
 /** Holds what the status bar leaves out with large text. */
 function useSourceNotices(): Notice[] {
@@ -28,11 +27,7 @@ interface ArNoticesProps {
 }
 
 export function ArNotices({ webMapId, layerData, isSheetOpen }: ArNoticesProps): ReactElement {
-  const notices = [
-    ...useFailedLayerNotices(layerData),
-    ...useOverlayNotices(webMapId, layerData),
-    ...useSourceNotices(),
-  ];
+  const notices = [...useOverlayNotices(webMapId, layerData), ...useSourceNotices()];
   const noticeStack = <NoticeStack notices={notices} isViewSmall={isSheetOpen} />;
 
   if (useHasLargeTextOnPhone() && isSheetOpen) {

@@ -109,7 +109,7 @@ export function ArWorkspace({
           style={{ paddingBottom: insets.bottom + 10 }}
           onLayout={onBottomLayout}
         >
-          <Disclaimer />
+          <Disclaimer isBrief={hasMenu} />
           <ArControlBar
             handlers={handlers}
             isRefreshing={layerData.isRefreshing}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 
 interface DisclaimerProps {
-  /** Fits one line of large text, where little of the view is left. */
+  /** For where the whole text would take a second line. */
   isBrief?: boolean;
   className?: string;
 }

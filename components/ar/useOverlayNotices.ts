@@ -1,3 +1,4 @@
+import { useFailedLayerNotices } from '@/components/layers/useFailedLayerNotices';
 import type { Notice } from '@/components/notices/notice';
 import { useOfflineNotices } from '@/components/offline/useOfflineNotices';
 import { useAlignmentNotices } from '@/components/positioning/useAlignmentNotices';
@@ -10,6 +11,7 @@ import { usePositionNotices } from './usePositionNotices';
 export function useOverlayNotices(webMapId: string, layerData: LayerDataResult): Notice[] {
   return [
     ...usePositionNotices(),
+    ...useFailedLayerNotices(layerData),
     ...useOfflineNotices({ webMapId, ...layerData }),
     ...useAlignmentNotices(webMapId),
     ...useCalibrationNotices(),

@@ -6,11 +6,11 @@ import { NoticeStack } from '@/components/notices/NoticeStack';
 import { Banner } from '@/components/ui/Banner';
 import { MAX_ITEM_COUNTS } from '@/domain/reports/reportLimits';
 import { useDevice } from '@/hooks/useDevice';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { usePermissionAction } from '@/hooks/usePermissionAction';
 import { usePositionValue } from '@/hooks/usePosition';
 import { summarizeMissingLayers } from '@/lib/layers/describeMissingLayers';
 import { describeItemLimit } from '@/lib/reports/describeReport';
-import { useHasLargeText } from '@/hooks/useFontScale';
 
 function usePhotoLimitNotices(photoCount: number): Notice[] {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useOverlayNotices } from '@/components/ar/useOverlayNotices';
 import { listMissingLayerNames } from '@/domain/layers/layerFilters';
 import { useActiveNudge } from '@/hooks/useAlignment';
 import { useNearbyLayerData } from '@/hooks/useLayerData';
 import { usePositionValue } from '@/hooks/usePosition';
 
 import { ReportCamera, type ReportCameraProps } from './ReportCamera';
-import { useOverlayNotices } from '@/components/ar/useOverlayNotices';
 
 /** The camera with the overlay of a web map, which the user can switch off. */
 export function MapCamera({
@@ -23,6 +23,6 @@ export function MapCamera({
   const missingLayerNames = listMissingLayerNames(layers);
   // An overlay that can draw nothing would pass for a clear street.
   const canDraw = hasPose && layers.length > 0;
-  const map = { webMapId, layers, notices, overlay: { nudge, missingLayerNames } };
-  return <ReportCamera {...cameraProps} map={canDraw ? map : undefined} />;
+  const map = { webMapId, layers, overlay: { nudge, missingLayerNames } };
+  return <ReportCamera {...cameraProps} map={canDraw ? map : undefined} overlayNotices={notices} />;
 }

@@ -4,9 +4,9 @@ import { PixelRatio, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { PHOTO_JPEG_TARGET } from '@/domain/reports/reportLimits';
 import { useServices } from '@/hooks/useAppScope';
-import type { PhotoComposition } from './usePhotoComposer';
 
 import { PhotoLabels } from './PhotoLabels';
+import type { PhotoComposition } from './usePhotoComposer';
 
 /** In pixels of the photo. A line of 62 characters fits across a portrait photo. */
 const STAMP_FONT_SIZE_PX = 38;

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Disclaimer } from '@/components/ar/Disclaimer';
+import type { Notice } from '@/components/notices/notice';
 import { PositionSummary } from '@/components/positioning/PositionSummary';
 import { ArViewport, type ArViewportHandle } from '@/components/scene/ArViewport';
 import { DarkScreen } from '@/components/ui/DarkScreen';
@@ -9,35 +10,44 @@ import { DemoBadge } from '@/components/ui/DemoBadge';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import type { LayerData } from '@/domain/layers/layerData';
 import type { PhotoOverlay } from '@/domain/reports/report';
-import { usePhotoCapture } from './usePhotoCapture';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { usePhotoCount } from '@/hooks/useReports';
 import { useSettings } from '@/hooks/useSettings';
 
 import { CameraControls } from './CameraControls';
 import { CameraNotices } from './CameraNotices';
 import { PhotoCompositionView } from './PhotoCompositionView';
+import { usePhotoCapture } from './usePhotoCapture';
 import { ViewfinderFrame } from './ViewfinderFrame';
-import type { Notice } from '@/components/notices/notice';
-import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 const NO_LAYERS: LayerData[] = [];
 /** The `inset-2` around the notices and the disclaimer. */
 const MARGIN_PX = 8;
+/** The height of a stamp of six lines, as a share of the photo's long side. */
+const STAMP_HEIGHT_RATIO = 0.18;
 
 export interface ReportCameraProps {
   /** Without it the photo goes to the open draft. */
   reportId?: string;
-  map?: { webMapId: string; layers: LayerData[]; notices: Notice[]; overlay: PhotoOverlay };
+  map?: { webMapId: string; layers: LayerData[]; overlay: PhotoOverlay };
+  /** Also without `map`, since they then say why there is no overlay. */
+  overlayNotices?: Notice[];
   onClose(): void;
 }
 
-export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): ReactElement {
+export function ReportCamera({
+  reportId,
+  map,
+  overlayNotices = [],
+  onClose,
+}: ReportCameraProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const viewportRef = useRef<ArViewportHandle>(null);
   const [isOverlayOn, setIsOverlayOn] = useState(useSettings().isPhotoOverlayEnabled);
   const [noticesHeightPx, setNoticesHeightPx] = useState(0);
+  const [stampHeightPx, setStampHeightPx] = useState(0);
   const [disclaimerHeightPx, setDisclaimerHeightPx] = useState(0);
-  const hasLargeText = useHasLargeTextOnPhone();
+  const hasLargeTextOnPhone = useHasLargeTextOnPhone();
   const photoCount = usePhotoCount(reportId);
   const { takePhoto, isCapturing, composition } = usePhotoCapture(reportId, onClose);
   const drawnMap = isOverlayOn ? map : undefined;
@@ -60,10 +70,15 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
               layers={drawnMap?.layers ?? NO_LAYERS}
               labelInsets={{
                 top: noticesHeightPx + MARGIN_PX,
-                bottom: disclaimerHeightPx + MARGIN_PX,
+                bottom: Math.max(disclaimerHeightPx, stampHeightPx) + MARGIN_PX,
               }}
             />
-            <PassThroughView className="absolute inset-2 gap-2">
+            <PassThroughView
+              className="absolute inset-2 gap-2"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setStampHeightPx(STAMP_HEIGHT_RATIO * Math.max(layout.width, layout.height))
+              }
+            >
               <PassThroughView
                 className="gap-1.5"
                 onLayout={({ nativeEvent }) => setNoticesHeightPx(nativeEvent.layout.height)}
@@ -72,7 +87,7 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
                   isCapturing={isCapturing}
                   photoCount={photoCount}
                   missingLayerNames={drawnMap?.overlay.missingLayerNames ?? []}
-                  overlayNotices={drawnMap?.notices ?? []}
+                  overlayNotices={isOverlayOn ? overlayNotices : []}
                 />
               </PassThroughView>
               <View
@@ -80,7 +95,7 @@ export function ReportCamera({ reportId, map, onClose }: ReportCameraProps): Rea
                 onLayout={({ nativeEvent }) => setDisclaimerHeightPx(nativeEvent.layout.height)}
               >
                 <DemoBadge />
-                {drawnMap && <Disclaimer isBrief={hasLargeText} />}
+                {drawnMap && <Disclaimer isBrief={hasLargeTextOnPhone} />}
               </View>
             </PassThroughView>
           </ViewfinderFrame>

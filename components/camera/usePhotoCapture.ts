@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ArViewportHandle } from '@/components/scene/ArViewport';
 import type { PhotoMetadata, PhotoOverlay } from '@/domain/reports/report';
 import { MIN_FREE_BYTES_FOR_PHOTO } from '@/domain/reports/reportLimits';
 import { createZonedTime } from '@/domain/reports/zonedTime';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
-import { createPhotoStamp } from '@/lib/reports/photoStamp';
-
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { useShowAddResult } from '@/hooks/useAddToReport';
 import { useAppScope } from '@/hooks/useAppScope';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useFeedback } from '@/hooks/useFeedback';
-import { usePhotoComposer, type PhotoComposition } from './usePhotoComposer';
 import { useFormatter } from '@/hooks/useSettings';
-import type { ArViewportHandle } from '@/components/scene/ArViewport';
+import { createPhotoStamp } from '@/lib/reports/photoStamp';
+
+import { usePhotoComposer, type PhotoComposition } from './usePhotoComposer';
 
 interface PhotoRequest {
   source: ArViewportHandle;

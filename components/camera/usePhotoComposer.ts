@@ -2,10 +2,9 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import { PHOTO_JPEG_TARGET } from '@/domain/reports/reportLimits';
-import type { PhotoStamp } from '@/lib/reports/photoStamp';
-
-import { useServices } from '@/hooks/useAppScope';
 import type { ViewSize } from '@/domain/viewport/screenGeometry';
+import { useServices } from '@/hooks/useAppScope';
+import type { PhotoStamp } from '@/lib/reports/photoStamp';
 import type { AssetLabel } from '@/scene/labels/selectLabels';
 
 interface PhotoContent {

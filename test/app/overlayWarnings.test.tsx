@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openTab, pressButton, renderSignedInApp } from '../support/appActions';
+import { createTestDevice } from '../support/createTestDevice';
 import { connectReceiver } from '../support/positioningActions';
 import { sendOpenDraft } from '../support/reportActions';
 import {
@@ -10,7 +11,6 @@ import {
   renderArWithReceiver,
   saveEastNudge,
 } from '../support/toolActions';
-import { createTestDevice } from '../support/createTestDevice';
 
 const MAP_TITLE = 'Main Street as-builts';
 
@@ -42,6 +42,16 @@ describe('a layer that fails to load', () => {
 describe('when the motion sensors stop', () => {
   it('says why AR shows no assets', async () => {
     const { device } = await renderAr(undefined, MAP_TITLE);
+
+    device.services.motion.setAvailable(false);
+
+    expect(await screen.findByText(/^Assets are hidden until the compass/)).toBeOnTheScreen();
+  });
+
+  it('says in the camera why the overlay is gone', async () => {
+    const { device } = await renderAr(undefined, MAP_TITLE);
+    await pressButton('Camera');
+    await screen.findByRole('switch', { name: 'Overlay' });
 
     device.services.motion.setAvailable(false);
 
@@ -112,6 +122,6 @@ describe('the datum of an RTK receiver', () => {
     await renderArWithReceiver();
     await screen.findByText('receiver, RTK fixed');
 
-    expect(screen.queryByText(/^No datum offset/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/set the datum offset/)).not.toBeOnTheScreen();
   });
 });
