@@ -57,6 +57,12 @@ describe('depth fields', () => {
     ).toEqual([]);
   });
 
+  it('takes fractional inches for depths', () => {
+    expect(
+      suggestFields(buildSample('COVER', [30.5, 36.5, 42.25]), 'depthField', 'imperial'),
+    ).toEqual([{ name: 'COVER', unit: 'in' }]);
+  });
+
   it('does not scale elevations down to plausible depths', () => {
     const { layer, features } = buildSample('upelev', [349.8, 342.35]);
 

@@ -54,11 +54,11 @@ function inferDiameterUnit(values: number[], units: UnitSystem): LengthUnit {
   return median < 2 && !areEighthsOfAnInch ? 'm' : 'in';
 }
 
-/** Nobody records a depth to fractions of a centimetre, so 342.35 is an elevation under any name. */
+/** No depth is finer than a centimetre or an eighth of an inch, so 342.35 is an elevation. */
 export function isLikelyElevation(features: readonly Feature[], field: Field): boolean {
   const values = listMagnitudes(features, field, 1);
   const elevations = values.filter(
-    (value) => value > MAX_DEPTH_IN_LARGE_UNIT && !Number.isInteger(value),
+    (value) => value > MAX_DEPTH_IN_LARGE_UNIT && !Number.isInteger(value * 8),
   );
   return isElevationField(field) || elevations.length > values.length / 2;
 }

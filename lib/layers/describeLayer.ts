@@ -1,5 +1,6 @@
 import type { LayerState } from '@/domain/layers/layerData';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import { suggestFields } from '@/domain/layerSettings/suggestFields';
 
 import type { Formatter } from '../format/formatter';
 import { i18n } from '../i18n/i18n';
@@ -9,7 +10,11 @@ function describeLayerDepth(layer: MapLayer, formatter: Formatter): string {
     return i18n.t('layers.depth.recorded');
   }
   if (layer.hasZ) return i18n.t('layers.depth.fromZ');
-  return i18n.t('layers.depth.assumed', { depth: formatter.formatLength(layer.depthOffsetM) });
+  const hasDepthField =
+    suggestFields({ layer, features: [] }, 'depthField', formatter.units).length > 0;
+  return i18n.t(`layers.depth.${hasDepthField ? 'unconfirmed' : 'assumed'}`, {
+    depth: formatter.formatLength(layer.depthOffsetM),
+  });
 }
 
 /** Says what a layer holds, or why it cannot be drawn. */

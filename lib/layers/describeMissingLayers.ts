@@ -15,5 +15,5 @@ export function summarizeLayerNames(layerNames: string[]): string {
 }
 
 export function summarizeMissingLayers(layerNames: string[]): string {
-  return i18n.t('layers.missing', { layerNames: summarizeLayerNames(layerNames) });
+  return describeMissingLayers([summarizeLayerNames(layerNames)]);
 }

@@ -21,6 +21,8 @@ export const layers = {
     recorded: 'recorded depth',
     fromZ: 'depth from elevations',
     assumed: 'assumed depth {{depth}}',
+    unconfirmed:
+      'assumed depth {{depth}} until you confirm its depth field in the layer’s settings',
   },
   status: {
     loading: 'Loading',
