@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFailedLayerNotices } from '@/components/layers/useFailedLayerNotices';
 import { createWarning } from '@/components/notices/notice';
 import { NoticeStack } from '@/components/notices/NoticeStack';
 import { useOfflineNotices } from '@/components/offline/useOfflineNotices';
 import { findNearestExtent, fitViewInExtent } from '@/domain/viewport/framing';
 import type { MapContent } from '@/hooks/useMapContent';
-import { useFailedLayerNotices } from '@/components/layers/useFailedLayerNotices';
 
 interface MapNoticesProps {
   webMapId: string;

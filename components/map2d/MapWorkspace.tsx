@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { Disclaimer } from '@/components/ar/Disclaimer';
 import { CompletenessBadge } from '@/components/layers/CompletenessBadge';
 import { LayersSheet } from '@/components/layers/LayersSheet';
 import { FieldToolsHost } from '@/components/tools/FieldToolsHost';
@@ -14,7 +15,8 @@ import type { WebMapRef } from '@/contract/maps';
 import type { Place } from '@/contract/places';
 import { computeVisibleExtent } from '@/domain/viewport/viewport';
 import { useAppScope } from '@/hooks/useAppScope';
-import { useHasSidePanels } from '@/hooks/useDevice';
+import { useHasSidePanels, useIsTablet } from '@/hooks/useDevice';
+import { useHasLargeText, useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { useMapContent } from '@/hooks/useMapContent';
 import type { SceneAnnotation } from '@/scene/annotations';
 
@@ -28,7 +30,6 @@ import { PlaceSearch } from './PlaceSearch';
 import { PlanPane } from './PlanPane';
 import { useGuidanceFraming } from './useGuidanceFraming';
 import { useUncoverPosition } from './useUncoverPosition';
-import { useHasLargeText, useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 /** About a street's width on each side of the centre. */
 const FOCUS_RADIUS_M = 16;
@@ -69,6 +70,7 @@ export function MapWorkspace({
   const isSidePanelOpen = useHasSidePanels() && isSheetOpen;
   // Over the split, a side panel would cover most of the 3D pane.
   const hasSideColumn = isSidePanelOpen && isSplit;
+  const isTablet = useIsTablet();
   const hasLargeText = useHasLargeText();
   const hasLargeTextOnPhone = useHasLargeTextOnPhone();
 
@@ -154,8 +156,16 @@ export function MapWorkspace({
           }
         >
           <MapNotices webMapId={map.id} content={content} isViewSmall={isSplit || isSheetOpen} />
-          <View className={`self-start ${hasLargeText ? '' : '-my-3'}`} onLayout={onTopLayout}>
-            <CompletenessBadge isNamed layers={layers} onPress={() => openSheet('layers')} />
+          <View
+            className={`flex-row flex-wrap items-center gap-x-2 self-start ${hasLargeText ? '' : '-my-3'}`}
+            onLayout={onTopLayout}
+          >
+            <CompletenessBadge
+              isNamed={!hasLargeTextOnPhone}
+              layers={layers}
+              onPress={() => openSheet('layers')}
+            />
+            <Disclaimer isBrief={!isTablet} />
           </View>
         </PlaceSearch>
       </View>

@@ -38,11 +38,13 @@ export function PlaceSearch({
   const [text, setText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
 
-  // The results take the place of the map's warnings, which must be visible on any other ground.
+  // The results take the place of the map's warnings, which a user who moves the map needs back.
   useEffect(
     () =>
       store.subscribe(({ viewport, mode }, previous) => {
-        if (mode === 'manual' && viewport !== previous.viewport) setIsSearching(false);
+        const isPanned = mode === 'manual' && viewport !== previous.viewport;
+        const isZoomed = viewport.metersPerPx !== previous.viewport.metersPerPx;
+        if (isPanned || isZoomed) setIsSearching(false);
       }),
     [store],
   );
