@@ -26,3 +26,7 @@ export function useHasSidePanels(): boolean {
   const { width, height } = useWindowDimensions();
   return useIsTablet() && width > height;
 }
+
+export function useMissingFixCause(): 'waiting' | 'notAllowed' {
+  return useDevice().permissions.location === 'granted' ? 'waiting' : 'notAllowed';
+}

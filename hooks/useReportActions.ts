@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import type { ReportItem, ReportSummary } from '@/domain/reports/report';
 import { describeError } from '@/lib/describeError';
@@ -10,7 +11,6 @@ import { useAccountScope } from './useAccountScope';
 import { useDevice } from './useDevice';
 import { useExclusiveMutation, type ExclusiveMutation } from './useExclusiveMutation';
 import { useFeedback } from './useFeedback';
-import { Platform } from 'react-native';
 
 type DeletedReport = Pick<ReportSummary, 'id' | 'title' | 'status' | 'photoCount'>;
 

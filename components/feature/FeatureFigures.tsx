@@ -7,17 +7,19 @@ import { describeDepth } from '@/domain/depth/describeDepth';
 import { getFirstVertex } from '@/domain/geometry/geometryPoints';
 import { findNearestPoint } from '@/domain/geometry/nearestPoint';
 import type { LayerFeature } from '@/domain/layers/layerData';
+import { useMissingFixCause } from '@/hooks/useDevice';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useObservation } from '@/hooks/useObservation';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatDepthTitle, formatDepthValue } from '@/lib/depth/formatDepth';
 import { describeProximity } from '@/lib/measurement/describeProximity';
-import { useHasLargeText } from '@/hooks/useFontScale';
 
 /** The live distance, and the depth at the point of the asset that is nearest to the user. */
 export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const tileClass = useHasLargeText() ? 'w-full' : 'basis-36';
+  const missingFixCause = useMissingFixCause();
   const observation = useObservation();
   const nearestPoint = useMemo(
     () => observation && findNearestPoint(feature.geometry, observation.viewpoint.position),
@@ -27,7 +29,7 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
   const proximity =
     observation && nearestPoint
       ? describeProximity(nearestPoint, layer, observation.viewpoint.accuracyM, formatter)
-      : { value: null, detail: t('positioning.summary.waiting') };
+      : { value: null, detail: t(`positioning.summary.${missingFixCause}`) };
   const depthPoint = nearestPoint ?? getFirstVertex(feature.geometry);
   const depth = describeDepth(layer, feature, depthPoint, observation?.groundPoint ?? null);
   const variesAlongLine = layer.geometryType === 'polyline' && depthPoint.z !== null;

@@ -19,10 +19,10 @@ import {
 import type { Nudge } from '@/domain/positioning/nudge';
 import { useAppScope } from '@/hooks/useAppScope';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeAlignmentRefusal } from '@/lib/positioning/describeAlignmentRefusal';
-import { useHasLargeText } from '@/hooks/useFontScale';
 
 interface AlignActionSheetProps {
   target: NearestFeature;

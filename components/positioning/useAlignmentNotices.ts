@@ -4,9 +4,9 @@ import { createWarning, type Notice } from '@/components/notices/notice';
 import { MAX_OFFSET_AGE_HOURS, MAX_OFFSET_DISTANCE_M } from '@/domain/positioning/alignmentOffset';
 import { ZERO_NUDGE, type Nudge } from '@/domain/positioning/nudge';
 import { useAlignment, useSaveNudge } from '@/hooks/useAlignment';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatter } from '@/hooks/useSettings';
 import { summarizeNudge } from '@/lib/positioning/describeOffsets';
-import { useFeedback } from '@/hooks/useFeedback';
 
 /** Says that a saved offset is moving the overlay, or why it is not. */
 export function useAlignmentNotices(webMapId: string): Notice[] {

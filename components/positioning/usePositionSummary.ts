@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { computeMapUncertaintyM, MAX_ACCURATE_UNCERTAINTY_M } from '@/domain/measurement/viewpoint';
+import { computeMapUncertaintyM, isUncertaintyLow } from '@/domain/measurement/viewpoint';
 import { isHeadingAccuracyLow } from '@/domain/positioning/uncertainty';
+import { useMissingFixCause } from '@/hooks/useDevice';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 import {
@@ -10,7 +11,6 @@ import {
   describeFixSource,
   describeHeadingAccuracy,
 } from '@/lib/positioning/describeFix';
-import { useDevice } from '@/hooks/useDevice';
 
 interface PositionSummaryParts {
   level: 'accurate' | 'approximate' | 'unknown';
@@ -23,7 +23,7 @@ interface PositionSummaryParts {
 export function usePositionSummary(): PositionSummaryParts {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const missingFixCause = useDevice().permissions.location === 'granted' ? 'waiting' : 'notAllowed';
+  const missingFixCause = useMissingFixCause();
   return usePositionValue(
     useShallow(({ fix, position, headingDeg, headingAccDeg }): PositionSummaryParts => {
       if (!fix) {
@@ -38,7 +38,7 @@ export function usePositionSummary(): PositionSummaryParts {
       const isAccurate =
         hasHeading &&
         !isHeadingAccuracyLow(headingAccDeg) &&
-        computeMapUncertaintyM(fix) <= MAX_ACCURATE_UNCERTAINTY_M;
+        isUncertaintyLow(computeMapUncertaintyM(fix));
       return {
         level: isAccurate ? 'accurate' : 'approximate',
         sourceText: describeFixSource(fix),

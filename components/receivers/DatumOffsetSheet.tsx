@@ -16,8 +16,8 @@ import {
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSavedReceivers } from '@/hooks/useReceivers';
 
-import { ControlPointForm } from './ControlPointForm';
 import { ControlPointActions } from './ControlPointActions';
+import { ControlPointForm } from './ControlPointForm';
 import { useControlPointMeasurement } from './useControlPointMeasurement';
 
 const METHODS = ['type', 'measure'] as const;

@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatRow, StatTile } from '@/components/ui/StatTile';
 import { computePositionUncertaintyM } from '@/domain/positioning/uncertainty';
-import { useDevice, useIsScreenVisible, useIsTablet } from '@/hooks/useDevice';
+import { useIsScreenVisible, useIsTablet, useMissingFixCause } from '@/hooks/useDevice';
 import { usePositionTracking, usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
 
@@ -14,12 +14,11 @@ import { useFormatter } from '@/hooks/useSettings';
 export function DeviceLocationCard(): ReactElement {
   const { t } = useTranslation();
   const { formatAccuracy } = useFormatter();
-  const { permissions } = useDevice();
   usePositionTracking(useIsScreenVisible());
   const hAccM = usePositionValue(({ fix }) => (fix?.source === 'device' ? fix.hAccM : null));
   const icon = useIsTablet() ? 'tablet-portrait-outline' : 'phone-portrait-outline';
   const hasFix = hAccM !== null;
-  const missingFixCause = permissions.location === 'granted' ? 'waiting' : 'notAllowed';
+  const missingFixCause = useMissingFixCause();
 
   return (
     <Card className="gap-3">

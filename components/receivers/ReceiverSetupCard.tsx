@@ -5,11 +5,11 @@ import { Card } from '@/components/ui/Card';
 import { LengthField } from '@/components/ui/LengthField';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Enu } from '@/domain/geodesy/localFrame';
+import { DATUM_ALLOWANCE_M } from '@/domain/measurement/viewpoint';
 import { ANTENNA_HEIGHT_RANGE_M, type GnssDevice } from '@/domain/positioning/gnssDevice';
 import { useSavedReceivers } from '@/hooks/useReceivers';
 import { useFormatter } from '@/hooks/useSettings';
 import { describeDatumOffset } from '@/lib/positioning/describeOffsets';
-import { DATUM_ALLOWANCE_M } from '@/domain/measurement/viewpoint';
 
 interface ReceiverSetupCardProps {
   receiver: GnssDevice;

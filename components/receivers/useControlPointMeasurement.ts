@@ -1,4 +1,6 @@
 import { useRef, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { ELEVATION_RANGE_M } from '@/domain/depth/depthRules';
 import {
@@ -13,8 +15,6 @@ import { parseLength } from '@/domain/units/parseLength';
 import { useFixAveraging } from '@/hooks/useFixAveraging';
 import { usePositionValue } from '@/hooks/usePosition';
 import { useFormatter } from '@/hooks/useSettings';
-import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 const NO_ELEVATION = { status: 'valid', lengthM: null } as const;
 

@@ -11,7 +11,7 @@ import {
 /** Common national datums lie up to this far from WGS84. */
 export const DATUM_ALLOWANCE_M = 2;
 /** About the width of a trench. Only a corrected receiver with a datum offset achieves it. */
-export const MAX_ACCURATE_UNCERTAINTY_M = 1;
+const MAX_ACCURATE_UNCERTAINTY_M = 1;
 /** The demo street is built around the fallback position, so this only sets the rounding. */
 const FALLBACK_ACCURACY_M = 0.1;
 
@@ -41,6 +41,10 @@ export function getDatumAllowanceM(fix: PositionFix): number {
 /** Returns how far `fix` can be from the map at 95%. A datum shift is a bias, so it adds in full. */
 export function computeMapUncertaintyM(fix: PositionFix): number {
   return computePositionUncertaintyM(fix.hAccM) + getDatumAllowanceM(fix);
+}
+
+export function isUncertaintyLow(uncertaintyM: number): boolean {
+  return uncertaintyM <= MAX_ACCURATE_UNCERTAINTY_M;
 }
 
 export function createViewpoint({

@@ -3,7 +3,7 @@ import { buildLayerData } from '@/test/builders/layerBuilders';
 import { buildCrossSection, buildLayerOf } from '@/test/builders/measurementBuilders';
 
 import { createFormatter } from '../format/formatter';
-import { describeCrossSection } from './describeCrossSection';
+import { describeCrossSection, describeShallowestCrossing } from './describeCrossSection';
 
 const formatter = createFormatter('metric', 'en-GB');
 
@@ -40,4 +40,13 @@ it('qualifies an empty section in its summary when a layer is missing', () => {
   const { summary } = describeCrossSection(buildCrossSection([failedLayer]), formatter);
 
   expect(summary).toBe('No line was found crossing the 10 m section, but layers are missing');
+});
+
+it('names the shallowest crossing by its number', () => {
+  const mains = [buildMainGeometry(-1, -3), buildMainGeometry(2, -0.6)];
+  const section = buildCrossSection([buildLayerOf(mains, { zMode: 'relative' })]);
+
+  expect(describeShallowestCrossing(section, formatter)).toBe(
+    'Shallowest: line 2, 0.6 m (recorded)',
+  );
 });

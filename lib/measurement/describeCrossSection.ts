@@ -6,6 +6,7 @@ import {
 } from '@/domain/measurement/crossSection';
 import { ADJACENT_DISTANCE_M } from '@/domain/measurement/sectionIntersections';
 import type { SectionLine } from '@/domain/measurement/sectionLine';
+import { isUncertaintyLow } from '@/domain/measurement/viewpoint';
 
 import { formatDepth } from '../depth/formatDepth';
 import type { Formatter } from '../format/formatter';
@@ -19,7 +20,6 @@ import {
   formatWithAccuracy,
   type ResultDescription,
 } from './formatMeasurement';
-import { MAX_ACCURATE_UNCERTAINTY_M } from '@/domain/measurement/viewpoint';
 
 const MAX_NAMED_ASSET_COUNT = 8;
 
@@ -35,7 +35,7 @@ export function formatPlacement(line: SectionLine, formatter: Formatter): string
 function formatOffset(offsetM: number, accuracyM: number, { formatDistance }: Formatter): string {
   const distance = formatDistance(Math.abs(offsetM), accuracyM);
   // The spacings are more precise than a rounded offset, and would seem to contradict it.
-  const key = accuracyM >= MAX_ACCURATE_UNCERTAINTY_M ? 'roughOffset' : 'offset';
+  const key = isUncertaintyLow(accuracyM) ? 'offset' : 'roughOffset';
   if (distance === formatDistance(0, accuracyM)) return i18n.t(`tools.crossSection.${key}.center`);
   return i18n.t(`tools.crossSection.${key}.${offsetM < 0 ? 'left' : 'right'}`, { distance });
 }
@@ -72,6 +72,17 @@ export function createSpacingRow(
     label: i18n.t(`tools.crossSection.spacing.${type}`, numbers),
     value: formatWithAccuracy(distanceM, accuracyM, formatter),
   };
+}
+
+/** `Shallowest: line 1, 0.6 m (recorded)`. The section must have a crossing. */
+export function describeShallowestCrossing(
+  { crossings }: CrossSection,
+  formatter: Formatter,
+): string {
+  const covers = crossings.map(({ depth }) => depth.centerDepthM - (depth.diameterM ?? 0) / 2);
+  const index = covers.indexOf(Math.min(...covers));
+  const depth = formatDepth(crossings[index].depth, formatter);
+  return i18n.t('tools.crossSection.shallowest', { number: index + 1, depth });
 }
 
 export function createAdjacentAssetsRow(

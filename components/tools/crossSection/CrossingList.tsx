@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Color } from '@/contract/renderer';
 import type { CrossSection } from '@/domain/measurement/crossSection';
 import { formatCssColor } from '@/domain/symbology/colors';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useSettings';
 import type { LabeledValue } from '@/lib/format/labeledValue';
 import {
@@ -17,7 +18,6 @@ import {
   formatCrossing,
 } from '@/lib/measurement/describeCrossSection';
 import { formatAsset } from '@/lib/measurement/formatMeasurement';
-import { useFontScale } from '@/hooks/useFontScale';
 
 /** The list is rendered again with every position update. */
 const MAX_LISTED_COUNT = 40;

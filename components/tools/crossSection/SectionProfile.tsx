@@ -3,20 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
 import { METERS_PER_UNIT } from '@/contract/layers';
 import type { Crossing, CrossSection } from '@/domain/measurement/crossSection';
 import { computeProfileLayout, PROFILE_HEIGHT_PX } from '@/domain/measurement/profileLayout';
+import { isUncertaintyLow } from '@/domain/measurement/viewpoint';
 import { BASE_UNIT_BY_SYSTEM } from '@/domain/units/lengthUnits';
 import { useFormatter } from '@/hooks/useSettings';
 import { formatShortDepth } from '@/lib/depth/formatDepth';
-import { formatPlacement, summarizeCrossSection } from '@/lib/measurement/describeCrossSection';
+import {
+  describeShallowestCrossing,
+  formatPlacement,
+  summarizeCrossSection,
+} from '@/lib/measurement/describeCrossSection';
 
 import { MissingLayersBanner } from '../../layers/MissingLayersBanner';
 import { Caption } from '../../ui/Caption';
 import { ProfileGrid } from './ProfileGrid';
 import { ProfileMarkers } from './ProfileMarkers';
-import { Banner } from '@/components/ui/Banner';
-import { MAX_ACCURATE_UNCERTAINTY_M } from '@/domain/measurement/viewpoint';
 
 const MIN_WIDTH_PX = 280;
 
@@ -55,7 +60,7 @@ export const SectionProfile = memo(function SectionProfile({
       className="gap-2 bg-surface"
     >
       <MissingLayersBanner layerNames={section.missingLayerNames} />
-      {section.line.accuracyM > MAX_ACCURATE_UNCERTAINTY_M && (
+      {!isUncertaintyLow(section.line.accuracyM) && (
         <Banner message={t('tools.crossSection.lowAccuracy', { accuracy })} />
       )}
       {children}
@@ -65,6 +70,9 @@ export const SectionProfile = memo(function SectionProfile({
           <ProfileMarkers layout={layout} positionAccuracyM={section.line.accuracyM} />
         </Svg>
       </View>
+      {layout.markers.some(({ label }) => label === null) && (
+        <Text variant="captionBold">{describeShallowestCrossing(section, formatter)}</Text>
+      )}
       <Caption>
         {t('tools.crossSection.caption', {
           placement: formatPlacement(section.line, formatter),

@@ -16,6 +16,7 @@ import { listMissingLayerNames } from '@/domain/layers/layerFilters';
 import { measureGroundDistance } from '@/domain/measurement/groundDistance';
 import { useAddToReport } from '@/hooks/useAddToReport';
 import { useServices } from '@/hooks/useAppScope';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { useFormatter, useSettings } from '@/hooks/useSettings';
 
 import { NudgeFootnote } from '../ToolNotices';
@@ -24,7 +25,6 @@ import { useAnnotations } from '../useAnnotations';
 import { AimStatus } from './AimStatus';
 import { LengthTile } from './LengthTile';
 import { useAim, type ValidAim } from './useAim';
-import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps):
   }
 
   // With large text only the first row is in view.
-  const isLengthFirst = useHasLargeTextOnPhone() && points.length > 0 && aim.status === 'valid';
+  const isLengthFirst = useHasLargeTextOnPhone() && points.length > 1 && aim.status === 'valid';
 
   return (
     <>

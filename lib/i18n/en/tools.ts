@@ -123,6 +123,7 @@ export const tools = {
     },
     lowAccuracy: 'Lines may be {{accuracy}} to either side',
     caption: '{{placement}}. Offsets {{accuracy}}.\n{{disclaimer}}.',
+    shallowest: 'Shallowest: line {{number}}, {{depth}}',
     crossing: '{{number}}. {{asset}}',
     offset: { left: '{{distance}} left', right: '{{distance}} right', center: 'at the centre' },
     roughOffset: {
