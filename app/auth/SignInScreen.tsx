@@ -9,9 +9,9 @@ import { MessageScreen } from '@/components/ui/MessageScreen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import { useSession } from '@/hooks/useSession';
 import { useSignIn } from '@/hooks/useSignIn';
-import { useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 
 /** Part of the logo, so it keeps its size at every text setting. */
 const WORDMARK_STYLE = { fontSize: 36, lineHeight: 46 };

@@ -14,8 +14,8 @@ import { Columns } from '@/components/ui/Columns';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useIsTablet } from '@/hooks/useDevice';
-import { useReceiverConnection, useSavedReceivers } from '@/hooks/useReceivers';
 import { usePositionValue } from '@/hooks/usePosition';
+import { useReceiverConnection, useSavedReceivers } from '@/hooks/useReceivers';
 
 export function ReceiversScreen(): ReactElement {
   const { t } = useTranslation();

@@ -10,12 +10,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useFormatter } from '@/hooks/useSettings';
 import { useUpdateLayer } from '@/hooks/useWebMap';
 import { describeLayer } from '@/lib/layers/describeLayer';
 
 import { OpacitySlider } from './OpacitySlider';
-import { useHasLargeText } from '@/hooks/useFontScale';
 
 interface LayerControlsProps {
   layer: MapLayer;

@@ -7,11 +7,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { useBottomInsetPx } from '@/components/ui/useBottomInsetPx';
 import type { MapLayer } from '@/domain/layers/mapLayer';
+import { useHasLargeText } from '@/hooks/useFontScale';
 
 import { LayerControls } from './LayerControls';
 import { LayerStateRow } from './LayerStateRow';
 import { LayerStatusBadge } from './LayerStatusBadge';
-import { useHasLargeText } from '@/hooks/useFontScale';
 
 const COLUMN_CLASS = 'w-full max-w-2xl self-center px-4';
 

@@ -5,8 +5,8 @@ import { Caption } from '@/components/ui/Caption';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
-import type { MapLibrary } from '@/hooks/useMapLibrary';
 import { useHasLargeText } from '@/hooks/useFontScale';
+import type { MapLibrary } from '@/hooks/useMapLibrary';
 
 interface LibraryPlaceholderProps {
   library: MapLibrary;

@@ -1,11 +1,12 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 
 import { TONE_BY_SEVERITY, type Notice } from './notice';
 
-function NoticeBanner({ severity, ...bannerProps }: Notice): ReactElement {
+function NoticeView({ severity, content, ...bannerProps }: Notice): ReactElement {
+  if (content) return content;
   const { icon, message, action } = bannerProps;
   const tone = TONE_BY_SEVERITY[severity];
   if (severity === 'status' && !action) {
@@ -14,17 +15,7 @@ function NoticeBanner({ severity, ...bannerProps }: Notice): ReactElement {
   return <Banner tone={tone} {...bannerProps} />;
 }
 
-interface NoticeListProps {
-  notices: Notice[];
-  /** Shows a plain banner in place of a notice's `content`. */
-  isBrief?: boolean;
-}
-
-/** Each notice with its buttons. */
-export function NoticeList({ notices, isBrief = false }: NoticeListProps): ReactElement[] {
-  return notices.map(({ content, ...notice }) => (
-    <Fragment key={notice.message}>
-      {content && !isBrief ? content : <NoticeBanner {...notice} />}
-    </Fragment>
-  ));
+/** Each notice in full, with its buttons. */
+export function NoticeList({ notices }: { notices: Notice[] }): ReactElement[] {
+  return notices.map((notice) => <NoticeView key={notice.message} {...notice} />);
 }

@@ -28,11 +28,11 @@ export function NoticeStack({
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const warnings = notices.filter(({ severity }) => severity === 'warning');
   const statuses = notices.filter(({ severity }) => severity === 'status');
-  const isTablet = useIsTablet();
   const layout = selectNoticeLayout({
     warningCount: warnings.length,
     isViewSmall,
-    isTablet,
+    hasIllustration: warnings.some(({ content }) => content !== undefined),
+    isTablet: useIsTablet(),
     hasLargeText: useHasLargeText(),
   });
 
@@ -46,19 +46,17 @@ export function NoticeStack({
   const closeDialog = (): void => setIsDialogOpen(false);
   return (
     <>
-      {layout === 'full' && (
-        <NoticeList notices={[...warnings, ...statuses]} isBrief={isViewSmall && !isTablet} />
-      )}
+      {layout === 'full' && <NoticeList notices={[...warnings, ...statuses]} />}
       {layout === 'summary' && (
         <>
-          <NoticeSummary notices={warnings} hiddenCount={0} onPress={openDialog} />
+          <NoticeSummary notices={warnings} hiddenSameSeverityCount={0} onPress={openDialog} />
           <NoticeList notices={statuses} />
         </>
       )}
       {layout === 'first' && (
         <NoticeSummary
           notices={topNotices.slice(0, 1)}
-          hiddenCount={topNotices.length - 1}
+          hiddenSameSeverityCount={topNotices.length - 1}
           hiddenStatusCount={notices.length - topNotices.length}
           onPress={openDialog}
         />

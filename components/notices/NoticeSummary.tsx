@@ -15,7 +15,7 @@ interface NoticeSummaryProps {
   /** At least one notice, all of one severity. */
   notices: Notice[];
   /** The number of further notices of that severity. */
-  hiddenCount: number;
+  hiddenSameSeverityCount: number;
   /** The number of statuses that are folded behind a warning. */
   hiddenStatusCount?: number;
   onPress(): void;
@@ -24,7 +24,7 @@ interface NoticeSummaryProps {
 /** One button that lists the messages of `notices`, without their own buttons and details. */
 export function NoticeSummary({
   notices,
-  hiddenCount,
+  hiddenSameSeverityCount,
   hiddenStatusCount = 0,
   onPress,
 }: NoticeSummaryProps): ReactElement {
@@ -34,7 +34,7 @@ export function NoticeSummary({
   const { backgroundClass, color } = TONES[TONE_BY_SEVERITY[severity]];
   const MessageText = severity === 'warning' ? LiveText : Text;
   const sentences = notices.map(({ message }) => message);
-  const foldedCount = hiddenCount + hiddenStatusCount;
+  const foldedCount = hiddenSameSeverityCount + hiddenStatusCount;
   if (foldedCount > 0) sentences.push(t('notices.hiddenCountLabel', { count: foldedCount }));
   return (
     <Touchable
@@ -54,9 +54,9 @@ export function NoticeSummary({
         ))}
       </View>
       <View className="items-center">
-        {hiddenCount > 0 && (
+        {hiddenSameSeverityCount > 0 && (
           <Text variant="captionBold" color={color}>
-            {t('notices.hiddenCount', { count: hiddenCount })}
+            {t('notices.hiddenCount', { count: hiddenSameSeverityCount })}
           </Text>
         )}
         {hiddenStatusCount > 0 ? (

@@ -8,6 +8,8 @@ export type NoticeLayout = 'full' | 'summary' | 'first' | 'count';
 
 interface NoticeConditions {
   warningCount: number;
+  /** A warning is taller than a banner. */
+  hasIllustration: boolean;
   isViewSmall: boolean;
   isTablet: boolean;
   hasLargeText: boolean;
@@ -19,12 +21,14 @@ const MAX_SMALL_VIEW_BANNER_COUNT = 1;
 
 export function selectNoticeLayout({
   warningCount,
+  hasIllustration,
   isViewSmall,
   isTablet,
   hasLargeText,
 }: NoticeConditions): NoticeLayout {
   if (isTablet) return hasLargeText && warningCount > MAX_BANNER_COUNT ? 'summary' : 'full';
   if (hasLargeText) return isViewSmall ? 'count' : 'first';
+  if (isViewSmall && hasIllustration) return 'summary';
   const maxBannerCount = isViewSmall ? MAX_SMALL_VIEW_BANNER_COUNT : MAX_BANNER_COUNT;
   return warningCount > maxBannerCount ? 'summary' : 'full';
 }

@@ -32,7 +32,7 @@ export function SendFooter({ editor }: { editor: ReportEditorState }): ReactElem
   const { icon, text } = describeStatus(editor);
   const hasLargeText = useHasLargeTextOnPhone();
   return (
-    <ScreenFooter>
+    <ScreenFooter isWide>
       <View className="flex-1 flex-row items-center gap-1.5">
         {!hasLargeText && <Icon name={icon} size={20} color="text-muted" />}
         <LiveText variant="caption" color="text-muted" className="flex-1">

@@ -17,6 +17,7 @@ import { useIsScreenVisible } from '@/hooks/useDevice';
 import { usePositionTracking } from '@/hooks/usePosition';
 import type { ViewInsets } from '@/scene/labels/labelLayout';
 import { createLabelTracker } from '@/scene/labels/labelTracker';
+import type { AssetLabel } from '@/scene/labels/selectLabels';
 import type { SceneContent } from '@/scene/MapScene';
 import type { CameraHandle, StillPhoto } from '@/services/camera/cameraService';
 
@@ -29,7 +30,6 @@ import { useArConditions } from './useArConditions';
 import { useArFrame } from './useArFrame';
 import { useMapScene } from './useMapScene';
 import { useViewShift } from './useViewShift';
-import type { AssetLabel } from '@/scene/labels/selectLabels';
 
 export interface CapturedFrame {
   photo: StillPhoto;

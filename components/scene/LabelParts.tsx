@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { AssetLabel } from '@/scene/labels/selectLabels';
 import { formatCssColor } from '@/domain/symbology/colors';
+import type { AssetLabel } from '@/scene/labels/selectLabels';
 
 export function LabelCard({ label }: { label: AssetLabel }): ReactElement {
   const { title, depthText, color, box } = label;

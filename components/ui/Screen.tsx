@@ -22,14 +22,18 @@ export function Screen({
   );
 }
 
-interface ScreenBodyProps {
+interface ScreenContentProps {
   children: ReactNode;
   /** Uses a tablet's whole width, for content in columns. */
   isWide?: boolean;
 }
 
+function getWidthClass(isWide: boolean): string {
+  return isWide ? 'max-w-7xl' : 'max-w-2xl';
+}
+
 /** The scrolling content of a screen, centred on a tablet. */
-export function ScreenBody({ children, isWide = false }: ScreenBodyProps): ReactElement {
+export function ScreenBody({ children, isWide = false }: ScreenContentProps): ReactElement {
   const paddingBottom = useBottomInsetPx();
   const { scrollViewProps, contentRef } = useFocusedInputScroll();
   return (
@@ -41,7 +45,7 @@ export function ScreenBody({ children, isWide = false }: ScreenBodyProps): React
       <View
         ref={contentRef}
         collapsable={false}
-        className={`w-full grow gap-4 self-center p-4 ${isWide ? 'max-w-7xl' : 'max-w-2xl'}`}
+        className={`w-full grow gap-4 self-center p-4 ${getWidthClass(isWide)}`}
       >
         {children}
       </View>
@@ -50,11 +54,13 @@ export function ScreenBody({ children, isWide = false }: ScreenBodyProps): React
 }
 
 /** A bar below the body that keeps the main action within reach of the thumb. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+export function ScreenFooter({ children, isWide = false }: ScreenContentProps): ReactElement {
   const paddingBottom = useBottomInsetPx();
   return (
     <BottomBar className="border-t border-secondary bg-surface" style={{ paddingBottom }}>
-      <View className="w-full max-w-2xl flex-row items-center gap-3 self-center px-4 py-3">
+      <View
+        className={`w-full flex-row items-center gap-3 self-center px-4 py-3 ${getWidthClass(isWide)}`}
+      >
         {children}
       </View>
     </BottomBar>

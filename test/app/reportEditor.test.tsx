@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildMeasurementRecord } from '../builders/measurementBuilders';
 import { enterText, pressButton, pressDialogButton } from '../support/appActions';
 import { renderApp } from '../support/renderApp';
 import { openReport, renderAppWithDraft, sendReport, startReport } from '../support/reportActions';
 import { createStoredDraft } from '../support/reportScopeActions';
-import { Platform } from 'react-native';
 
 async function renderEditor(photoCount = 0) {
   const app = await renderAppWithDraft(photoCount);

@@ -20,6 +20,8 @@ export const errors = {
     diskFull: 'This device is out of storage. Free some space and try again.',
     unknown: 'That did not work on this device. Try again.',
   },
+  unknownStorageFailure:
+    'Undersight could not read its storage. Restart the device and try again. Reinstalling would delete unsent reports.',
   storageTitle: 'Cannot open your data',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your reports and offline maps are still on this device.',

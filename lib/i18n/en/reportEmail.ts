@@ -37,6 +37,6 @@ export const reportEmail = {
   aboutCoordinates:
     'Coordinates are WGS 84 latitude and longitude. Paste them into any map to see the place. They never include a nudge, the crew’s manual alignment of the overlay.',
   aboutAssets:
-    'Assets are copied from the map records and are not a locate. A recorded depth comes from the map, an estimated one is derived from it, and an assumed one is a default that nobody measured.',
+    'Assets are copied from the map records and are not a locate. A recorded depth comes from the map, an estimated one is derived from it, and an assumed one is a default that nobody measured. Unless a depth says “to top”, the top of the pipe may be shallower.',
   signature: 'Sent from the field with Undersight.',
 } as const;

@@ -15,6 +15,7 @@ import {
   waitForText,
 } from '../../support/previewActions';
 import type { Scenario } from '../scenario';
+import { waitUntilDrawn } from '../waitUntilDrawn';
 
 const LONG_ATTRIBUTES = {
   'Inspection notes':
@@ -214,7 +215,12 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Close');
       await openTool(page, 'Cross-section');
       await waitForText(page, /^Missing or incomplete: Fibre ducts$/);
-      await captureState('cross-section-2d-imperial');
+      await captureState('cross-section-2d-imperial', async () => {
+        // The map is framed for the size at which the tool opens.
+        for (const name of ['Close', 'Show my location']) await pressButton(page, name);
+        await openTool(page, 'Cross-section');
+        await waitUntilDrawn(page);
+      });
     },
   },
 ];
