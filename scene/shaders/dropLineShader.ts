@@ -29,13 +29,17 @@ export const DROP_LINE_SHADER = createShaderSource({
   `,
   fragment: /* glsl */ `
     const float HALF_WIDTH_PX = 0.9;
-    const float DOT_SPACING_M = 0.1;
+    const float DOT_SPACING_M = 0.08;
+    // A longer dot would read as the dash of a trace.
+    const float MAX_DOT_HALF_LENGTH_PX = 1.2;
 
     void main() {
       float alongPerPixelM = getChangePerPixel(alongM);
       float line = getCoverage(getMarkDistance(alongM, DROP_LINE_SPACING_M) / alongPerPixelM - HALF_WIDTH_PX);
-      float dotDistanceM = getMarkDistance(heightM, DOT_SPACING_M) - 0.3 * DOT_SPACING_M;
-      float dots = getCoverage(dotDistanceM / getChangePerPixel(heightM));
+      float heightPerPixelM = getChangePerPixel(heightM);
+      float dotHalfLengthM = min(0.3 * DOT_SPACING_M, MAX_DOT_HALF_LENGTH_PX * heightPerPixelM);
+      float dotDistanceM = getMarkDistance(heightM, DOT_SPACING_M) - dotHalfLengthM;
+      float dots = getCoverage(dotDistanceM / heightPerPixelM);
       // Lines that crowd together on the screen would read as a wall.
       float separation = smoothstep(5.0, 16.0, DROP_LINE_SPACING_M / alongPerPixelM);
       float fade = getDetailFade(1.5 * groundOffset) * getRangeFade(groundOffset);

@@ -65,11 +65,12 @@ const FRAGMENT = /* glsl */ `
     vec3 litColor = applyLight(strokeColor.rgb, approach.xyz - ray * facing, ray);
     float collar = getRingCoverage(wallAlongM, DROP_LINE_SPACING_M, 0.018);
     float hoop = assumedRatio * getHoopCoverage(wallAlongM);
-    float rail = assumedRatio * getCoverage(-outsideDistancePx - max(1.5, 0.14 * radiusPx));
+    // Opaque edges keep the symbol's colour where the hollow middle mixes with a pipe behind.
+    float rail = assumedRatio * getCoverage(-outsideDistancePx - max(2.0, 0.34 * radiusPx));
     vec3 wallColor = litColor * (1.0 - 0.3 * collar);
     vec3 color = mix(strokeColor.rgb, wallColor, smoothstep(1.0, 4.0, radiusPx) * (1.0 - rail));
     // A tube of a few pixels needs all of them to show its colour.
-    color = mix(color, vec3(1.0), 0.55 * hoop * smoothstep(1.0, 2.0, radiusPx));
+    color = mix(color, vec3(1.0), 0.5 * hoop * smoothstep(1.0, 2.0, radiusPx));
 
     float wallAlpha = mix(1.0, HOLLOW_ALPHA, assumedRatio * (1.0 - max(hoop, rail)));
     float dash = getDashCoverage(wallAlongM / DASH_UNIT_M, int(dashStyleIndex));
