@@ -47,7 +47,7 @@ export function FeatureFigures({ layer, feature }: LayerFeature): ReactElement {
         <StatTile
           label={formatDepthTitle(depth)}
           value={formatDepthValue({ ...depth, depthReference: null }, formatter)}
-          detail={[location, reference].filter(Boolean).join(', ') || undefined}
+          detail={[location, reference].filter(Boolean).join('\n') || undefined}
           className={tileClass}
         />
       )}

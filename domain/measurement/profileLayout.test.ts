@@ -107,3 +107,11 @@ it('numbers the labels when a neighbour has no room for its own', () => {
 
   expect(markers[5].label?.text).toBe('6: 1.5 m');
 });
+
+it('puts no label under an unlabelled shallower line', () => {
+  const ductBank = [-2.1, -2, -1.9, -1.8, -1.7].map((eastM) => [eastM, -0.6]);
+
+  const { markers } = layOutMains([...ductBank, [-1.9, -2.5]]);
+
+  expect(markers.find(({ crossing }) => crossing.depth.depthM === 2.5)?.label).toBeNull();
+});

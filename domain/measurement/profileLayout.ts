@@ -75,13 +75,14 @@ function listLabelCandidates(marker: ProfileMarker, text: string): Rectangle[] {
   ].map(([left, top]) => ({ left, top, right: left + widthPx, bottom: top + LABEL_HEIGHT_PX }));
 }
 
-/** A label keeps further from other markers than from its own, so that its owner is evident. */
+/** `markerZones` has the area of each marker that the labels of the others stay out of. */
 function positionLabels(
   markers: ProfileMarker[],
   plot: Rectangle,
+  markerZones: Rectangle[],
   formatLabel: (marker: ProfileMarker) => string,
 ): void {
-  const exclusionZones = markers.map((marker) => getMarkerBounds(marker, 3 * LABEL_GAP_PX));
+  const exclusionZones = [...markerZones];
   markers.forEach((marker, markerIndex) => {
     const text = formatLabel(marker);
     const bounds = listLabelCandidates(marker, text).find(
@@ -155,12 +156,16 @@ export function computeProfileLayout(
     };
   });
   positionTags(markers, widthPx);
-  positionLabels(markers, plot, ({ crossing }) => formatLabel(crossing));
-  // A label could be taken for that of a neighbour that has none, so it then names its crossing.
+  // A label keeps further from other markers than from its own, so that its owner is evident.
+  const zones = markers.map((marker) => getMarkerBounds(marker, 3 * LABEL_GAP_PX));
+  positionLabels(markers, plot, zones, ({ crossing }) => formatLabel(crossing));
+  // An unlabelled marker must not borrow a label, least of all a deeper one from under it.
   if (markers.some(({ label }) => label === null)) {
+    const columns = zones.map((zone) => ({ ...zone, bottom: plot.bottom }));
     positionLabels(
       markers,
       plot,
+      columns,
       ({ crossing, ordinal }) => `${ordinal}: ${formatLabel(crossing)}`,
     );
   }

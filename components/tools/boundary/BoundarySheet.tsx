@@ -122,6 +122,7 @@ export function BoundarySheet({
         <NoPositionCard />
       )}
       <MissingLayersBanner
+        layers={layers}
         layerNames={listMissingLayerNames(filterLayersByType(layers, ['polygon']))}
       />
       <NudgeFootnote nudge={nudge} isApplied={false} />

@@ -38,6 +38,7 @@ function NoLineNotice({ layers }: Pick<ToolProps, 'layers'>): ReactElement {
   return (
     <>
       <MissingLayersBanner
+        layers={layers}
         layerNames={listMissingLayerNames(filterLayersByType(layers, ['polyline']))}
       />
       <NothingFoundCard
@@ -115,7 +116,7 @@ export function CrossSectionSheet({
       {observation && !section && <NoLineNotice layers={layers} />}
       {section && (
         <>
-          <SectionProfile section={section} pictureRef={pictureRef}>
+          <SectionProfile section={section} layers={layers} pictureRef={pictureRef}>
             {section.crossings.length === 0 && (
               <NothingFoundCard
                 layers={layers}

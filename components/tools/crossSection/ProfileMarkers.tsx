@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Ellipse, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { COLORS, FONT_FAMILIES } from '@/constants/theme';
 import {
@@ -8,10 +8,12 @@ import {
   type ProfileLayout,
   type ProfileMarker,
 } from '@/domain/measurement/profileLayout';
+import { isUncertaintyLow } from '@/domain/measurement/viewpoint';
 import { formatCssColor } from '@/domain/symbology/colors';
 
 const TAG_Y = TAG_RADIUS_PX + 1;
 const BAND_OPACITY = 0.12;
+const MERGED_BAND_OPACITY = 0.3;
 
 interface ProfileMarkersProps {
   layout: ProfileLayout;
@@ -33,7 +35,9 @@ function UncertaintyBand({
     Math.hypot(crossing.recordAccuracyM, positionAccuracyM) * offsetAxis.pxPerMeter;
   const left = Math.max(plot.left, x - halfWidthPx);
   const right = Math.min(plot.right, x + halfWidthPx);
-  const fill = formatCssColor(crossing.color, BAND_OPACITY);
+  const fill = isUncertaintyLow(positionAccuracyM)
+    ? formatCssColor(crossing.color, BAND_OPACITY)
+    : COLORS.border;
   return (
     <Rect x={left} y={plot.top} width={right - left} height={plot.bottom - plot.top} fill={fill} />
   );
@@ -116,8 +120,8 @@ function DepthLabel({ marker: { label } }: MarkerProps): ReactElement | null {
   );
 }
 
-/** From back to front, so that no band or leader covers a pipe or a label. */
-const MARKER_PARTS = [UncertaintyBand, NumberTag, Pipe, DepthLabel];
+/** From back to front, so that no leader covers a pipe or a label. */
+const MARKER_PARTS = [NumberTag, Pipe, DepthLabel];
 
 export function ProfileMarkers(props: ProfileMarkersProps): ReactElement {
   // A small pipe is drawn after a large one that it overlaps.
@@ -126,6 +130,12 @@ export function ProfileMarkers(props: ProfileMarkersProps): ReactElement {
   );
   return (
     <>
+      {/* Wide bands are opaque and fade as one, because a paler gap in a stack reads as clear. */}
+      <G opacity={isUncertaintyLow(props.positionAccuracyM) ? 1 : MERGED_BAND_OPACITY}>
+        {markers.map((marker) => (
+          <UncertaintyBand key={marker.ordinal} marker={marker} {...props} />
+        ))}
+      </G>
       {MARKER_PARTS.flatMap((Part, partIndex) =>
         markers.map((marker) => (
           <Part key={`${partIndex}/${marker.ordinal}`} marker={marker} {...props} />

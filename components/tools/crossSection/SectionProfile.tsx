@@ -6,6 +6,7 @@ import Svg from 'react-native-svg';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { METERS_PER_UNIT } from '@/contract/layers';
+import type { LayerData } from '@/domain/layers/layerData';
 import type { Crossing, CrossSection } from '@/domain/measurement/crossSection';
 import { computeProfileLayout, PROFILE_HEIGHT_PX } from '@/domain/measurement/profileLayout';
 import { isUncertaintyLow } from '@/domain/measurement/viewpoint';
@@ -27,6 +28,7 @@ const MIN_WIDTH_PX = 280;
 
 interface SectionProfileProps {
   section: CrossSection;
+  layers: readonly LayerData[];
   /** The view that goes into the report as a picture, with its warnings. */
   pictureRef: RefObject<View | null>;
   /** Shown between the warnings and the profile. */
@@ -35,6 +37,7 @@ interface SectionProfileProps {
 
 export const SectionProfile = memo(function SectionProfile({
   section,
+  layers,
   pictureRef,
   children,
 }: SectionProfileProps): ReactElement {
@@ -59,7 +62,7 @@ export const SectionProfile = memo(function SectionProfile({
       onLayout={({ nativeEvent }) => setWidthPx(Math.max(MIN_WIDTH_PX, nativeEvent.layout.width))}
       className="gap-2 bg-surface"
     >
-      <MissingLayersBanner layerNames={section.missingLayerNames} />
+      <MissingLayersBanner layers={layers} layerNames={section.missingLayerNames} />
       {!isUncertaintyLow(section.line.accuracyM) && (
         <Banner message={t('tools.crossSection.lowAccuracy', { accuracy })} />
       )}

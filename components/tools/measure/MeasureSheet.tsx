@@ -118,7 +118,7 @@ export function MeasureSheet({ layers, nudge, onAnnotate, onClose }: ToolProps):
             </StatRow>
           )}
         </View>
-        <MissingLayersBanner layerNames={listMissingLayerNames(snapLayers)} />
+        <MissingLayersBanner layers={layers} layerNames={listMissingLayerNames(snapLayers)} />
         <SwitchRow
           label={t('tools.distance.snap')}
           isOn={isSnapEnabled}

@@ -72,7 +72,7 @@ export function NearbyAssetsSheet({
         )}
         <LayerFilter layers={suitableLayers} layerId={layerId} onChange={setLayerId} />
       </View>
-      <MissingLayersBanner layerNames={listMissingLayerNames(listedLayers)} />
+      <MissingLayersBanner layers={listedLayers} layerNames={listMissingLayerNames(listedLayers)} />
       <NearbyAssetList purpose={purpose} layers={listedLayers} onSelect={onSelect} />
     </Sheet>
   );

@@ -15,6 +15,8 @@ export const layers = {
   namedCount: '{{completeCount}} of {{layerCount}} layers',
   completeCount: '{{completeCount}} of {{layerCount}} complete',
   failedToLoad: 'Did not load: {{layerNames}}',
+  stillLoading_one: 'Still loading {{count}} layer',
+  stillLoading_other: 'Still loading {{count}} layers',
   countLabel: '{{completeCount}} of {{layerCount}} layers complete',
   geometry: { point: 'Points', polyline: 'Lines', polygon: 'Areas' },
   depth: {
