@@ -6,7 +6,7 @@ import { PassThroughView } from '@/components/ui/PassThroughView';
 import { SearchField } from '@/components/ui/SearchField';
 import { SHADOWS } from '@/constants/theme';
 import type { Place } from '@/contract/places';
-import { useHasLargeText } from '@/hooks/useFontScale';
+import { useHasLargeText, useHasLargeTextOnPhone } from '@/hooks/useFontScale';
 import type { ViewportStore } from '@/stores/viewportStore';
 
 import { PlaceResults } from './PlaceResults';
@@ -20,7 +20,7 @@ interface PlaceSearchProps {
   onPlaceChange?(place: Place | null): void;
   /** Shown beside the field. */
   action?: ReactNode;
-  /** Shown under the field, except while it lists results. */
+  /** Shown under the field and its results. With large text, a phone has room for only one of them. */
   children?: ReactNode;
 }
 
@@ -37,8 +37,10 @@ export function PlaceSearch({
   const hasLargeText = useHasLargeText();
   const [text, setText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
+  const hasLargeTextOnPhone = useHasLargeTextOnPhone();
+  const hasResults = isSearching && !isFieldHidden;
 
-  // The results take the place of the map's warnings, which a user who moves the map needs back.
+  // The results can take the place of the map's warnings, which a user who moves the map needs back.
   useEffect(
     () =>
       store.subscribe(({ viewport, mode }, previous) => {
@@ -82,7 +84,7 @@ export function PlaceSearch({
           {action}
         </PassThroughView>
       )}
-      {isSearching && !isFieldHidden ? (
+      {hasResults && (
         <View className="shrink rounded-card bg-surface" style={SHADOWS.floating}>
           <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
             <View className="gap-2 px-3.5 py-2">
@@ -90,9 +92,8 @@ export function PlaceSearch({
             </View>
           </ScrollView>
         </View>
-      ) : (
-        children
       )}
+      {!(hasResults && hasLargeTextOnPhone) && children}
     </PassThroughView>
   );
 }

@@ -23,14 +23,14 @@ describe('place search', () => {
     await waitForCenter(app, 30, 100);
   });
 
-  it('gives way to the layer count once the map moves', async () => {
+  it('closes its results when the map moves', async () => {
     const app = await renderMap2d();
     await searchPlace(app, 'city hall');
     await screen.findByRole('button', { name: /City Hall, Main Street/ });
 
     await pressButton('Zoom out');
 
-    expect(await screen.findByRole('button', { name: /layers complete$/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /City Hall, Main Street/ })).not.toBeOnTheScreen();
   });
 
   it('marks the chosen place', async () => {
