@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenBody } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/Switch';
 import type { Report } from '@/domain/reports/report';
+import { useIsTablet } from '@/hooks/useDevice';
 import { useDeleteReport, useRemoveItem } from '@/hooks/useReportActions';
 import { useReportEditor, type ReportEditorState } from '@/hooks/useReportEditor';
 
@@ -59,7 +60,13 @@ export function ReportEditor({
   const deleteReport = useDeleteReport(onClose);
   const isDraft = report.status === 'draft';
   const onRemove = isDraft ? removeItem : undefined;
+  const isTablet = useIsTablet();
 
+  const fields = isDraft ? (
+    <DraftFields fields={report} onChange={editor.editDraft} />
+  ) : (
+    <SentFields fields={report} />
+  );
   const attachments = (
     <>
       <ItemSections
@@ -89,18 +96,22 @@ export function ReportEditor({
   return (
     <>
       <EditorBanner editor={editor} />
-      <ScreenBody isWide>
-        <Columns
-          first={
-            isDraft ? (
-              <DraftFields fields={report} onChange={editor.editDraft} />
-            ) : (
-              <SentFields fields={report} />
-            )
-          }
-          second={attachments}
-        />
-      </ScreenBody>
+      {isTablet ? (
+        // Each column scrolls by itself, so the notes stay beside a long measurement.
+        <View className="w-full max-w-7xl flex-1 flex-row self-center">
+          <View className="flex-1">
+            <ScreenBody>{fields}</ScreenBody>
+          </View>
+          <View className="-ml-4 flex-1">
+            <ScreenBody>{attachments}</ScreenBody>
+          </View>
+        </View>
+      ) : (
+        <ScreenBody>
+          {fields}
+          {attachments}
+        </ScreenBody>
+      )}
       <SendFooter editor={editor} />
     </>
   );

@@ -23,7 +23,7 @@ export function SheetTitle({ title, headerAction, onClose }: SheetTitleProps): R
       <View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center gap-x-2">
         <View className={`max-w-full grow ${hasLargeText ? '' : 'basis-24'}`}>
           {typeof title === 'string' ? (
-            <Text role="heading" variant={hasLargeText ? 'heading' : 'title'}>
+            <Text role="heading" variant={hasLargeText ? 'label' : 'title'}>
               {title}
             </Text>
           ) : (
