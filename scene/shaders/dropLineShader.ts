@@ -28,10 +28,10 @@ export const DROP_LINE_SHADER = createShaderSource({
     }
   `,
   fragment: /* glsl */ `
-    const float HALF_WIDTH_PX = 0.9;
-    const float DOT_SPACING_M = 0.08;
+    const float HALF_WIDTH_PX = 1.3;
+    const float DOT_SPACING_M = 0.05;
     // A longer dot would read as the dash of a trace.
-    const float MAX_DOT_HALF_LENGTH_PX = 1.2;
+    const float MAX_DOT_HALF_LENGTH_PX = 1.5;
 
     void main() {
       float alongPerPixelM = getChangePerPixel(alongM);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Ellipse, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { Circle, Defs, Ellipse, Path, Pattern, Rect, Text as SvgText } from 'react-native-svg';
 
 import { COLORS, FONT_FAMILIES } from '@/constants/theme';
 import {
@@ -13,7 +13,7 @@ import { formatCssColor } from '@/domain/symbology/colors';
 
 const TAG_Y = TAG_RADIUS_PX + 1;
 const BAND_OPACITY = 0.12;
-const MERGED_BAND_OPACITY = 0.3;
+const HATCH_PATTERN_ID = 'hatch';
 
 interface ProfileMarkersProps {
   layout: ProfileLayout;
@@ -22,6 +22,17 @@ interface ProfileMarkersProps {
 
 interface MarkerProps extends ProfileMarkersProps {
   marker: ProfileMarker;
+}
+
+/** Wide bands merge into one hatching: a paler gap in a stack of tints would read as clear ground. */
+function HatchPattern(): ReactElement {
+  return (
+    <Defs>
+      <Pattern id={HATCH_PATTERN_ID} patternUnits="userSpaceOnUse" width={10} height={10}>
+        <Path d="M-1 1L1-1M0 10L10 0M9 11L11 9" stroke={COLORS.border} />
+      </Pattern>
+    </Defs>
+  );
 }
 
 /** The strip of ground in which the line lies, given the accuracy of its record and the position. */
@@ -37,7 +48,7 @@ function UncertaintyBand({
   const right = Math.min(plot.right, x + halfWidthPx);
   const fill = isUncertaintyLow(positionAccuracyM)
     ? formatCssColor(crossing.color, BAND_OPACITY)
-    : COLORS.border;
+    : `url(#${HATCH_PATTERN_ID})`;
   return (
     <Rect x={left} y={plot.top} width={right - left} height={plot.bottom - plot.top} fill={fill} />
   );
@@ -130,12 +141,10 @@ export function ProfileMarkers(props: ProfileMarkersProps): ReactElement {
   );
   return (
     <>
-      {/* Wide bands are opaque and fade as one, because a paler gap in a stack reads as clear. */}
-      <G opacity={isUncertaintyLow(props.positionAccuracyM) ? 1 : MERGED_BAND_OPACITY}>
-        {markers.map((marker) => (
-          <UncertaintyBand key={marker.ordinal} marker={marker} {...props} />
-        ))}
-      </G>
+      <HatchPattern />
+      {markers.map((marker) => (
+        <UncertaintyBand key={marker.ordinal} marker={marker} {...props} />
+      ))}
       {MARKER_PARTS.flatMap((Part, partIndex) =>
         markers.map((marker) => (
           <Part key={`${partIndex}/${marker.ordinal}`} marker={marker} {...props} />

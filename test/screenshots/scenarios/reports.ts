@@ -121,10 +121,11 @@ export const scenarios: Scenario[] = [
       await dismissToast(page);
       await captureState('editor');
 
-      await pressButton(page, /^Cross-section/);
-      await captureState('editor-measurement', () =>
-        page.getByRole('button', { name: 'Delete report' }).scrollIntoViewIfNeeded(),
-      );
+      await captureState('editor-measurement', async () => {
+        const closedCard = page.getByRole('button', { name: /^Cross-section/, expanded: false });
+        if (await closedCard.isVisible()) await closedCard.click();
+        await page.getByRole('button', { name: 'Delete report' }).scrollIntoViewIfNeeded();
+      });
 
       await pressButton(page, 'View photo 1');
       await captureState('photo-viewer');
