@@ -38,7 +38,7 @@ export function PlaceSearch({
   const [text, setText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
   const hasLargeTextOnPhone = useHasLargeTextOnPhone();
-  const hasResults = isSearching && !isFieldHidden;
+  const isResultCardOpen = isSearching && !isFieldHidden;
 
   // The results can take the place of the map's warnings, which a user who moves the map needs back.
   useEffect(
@@ -84,7 +84,7 @@ export function PlaceSearch({
           {action}
         </PassThroughView>
       )}
-      {hasResults && (
+      {isResultCardOpen && (
         <View className="shrink rounded-card bg-surface" style={SHADOWS.floating}>
           <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
             <View className="gap-2 px-3.5 py-2">
@@ -93,7 +93,7 @@ export function PlaceSearch({
           </ScrollView>
         </View>
       )}
-      {!(hasResults && hasLargeTextOnPhone) && children}
+      {!(isResultCardOpen && hasLargeTextOnPhone) && children}
     </PassThroughView>
   );
 }

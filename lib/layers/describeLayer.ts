@@ -10,9 +10,9 @@ function describeLayerDepth(layer: MapLayer, formatter: Formatter): string {
     return i18n.t('layers.depth.recorded');
   }
   if (layer.hasZ) return i18n.t('layers.depth.fromZ');
-  const hasDepthField =
+  const hasSuggestedDepthField =
     suggestFields({ layer, features: [] }, 'depthField', formatter.units).length > 0;
-  return i18n.t(`layers.depth.${hasDepthField ? 'unconfirmed' : 'assumed'}`, {
+  return i18n.t(`layers.depth.${hasSuggestedDepthField ? 'unconfirmed' : 'assumed'}`, {
     depth: formatter.formatLength(layer.depthOffsetM),
   });
 }

@@ -181,13 +181,17 @@ describe('datum offset', () => {
     expect(await screen.findByText('E −1.35 m · N 0.00 m · Up 0.00 m')).toBeOnTheScreen();
   });
 
-  it('is measured on a control point', async () => {
+  async function renderControlPointForm() {
     const { user } = await renderConnectedReceiver();
     const { lat, lon } = buildLatLon(-1.35, 0.51);
     await pressButton(/^Datum offset/);
     await user.press(screen.getByRole('radio', { name: 'Measure it' }));
     await enterText('Latitude', lat.toFixed(9));
     await enterText('Longitude', lon.toFixed(9));
+  }
+
+  it('is measured on a control point', async () => {
+    await renderControlPointForm();
     await enterText('Elevation in m', '343.14');
 
     await pressButton('Measure');
@@ -197,12 +201,7 @@ describe('datum offset', () => {
   });
 
   it('reports no height for a control point without an elevation', async () => {
-    const { user } = await renderConnectedReceiver();
-    const { lat, lon } = buildLatLon(-1.35, 0.51);
-    await pressButton(/^Datum offset/);
-    await user.press(screen.getByRole('radio', { name: 'Measure it' }));
-    await enterText('Latitude', lat.toFixed(9));
-    await enterText('Longitude', lon.toFixed(9));
+    await renderControlPointForm();
 
     await pressButton('Measure');
 
